@@ -1,0 +1,71 @@
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Day, Month } from '../types/calendar';
+
+const MS_PER_DAY = 86_400_000;
+
+/** What a schedule needs to know of a month to find its due dates in whole numbers. */
+export interface CalendarMonth {
+  month: Month;
+  index: number;
+  /** The `dayNumber` of its 1st. */
+  firstDay: number;
+  length: number;
+}
+
+/** The day that the device's clock shows at an instant. */
+export const localDay = (instant: Date): Day => lightFormat(instant, 'yyyy-MM-dd');
+
+/** The local midnight with which a day or month begins. */
+export const localDate = (dayOrMonth: Day | Month): Date => parseISO(dayOrMonth);
+
+export const monthOf = (day: Day): Month => day.slice(0, 7);
+
+export const firstDayOf = (month: Month): Day => `${month}-01`;
+
+export const yearOf = (dayOrMonth: Day | Month): number => +dayOrMonth.slice(0, 4);
+
+export const dayOfMonth = (day: Day): number => +day.slice(8);
+
+/** Months since January of the year 0. */
+export function monthIndex(dayOrMonth: Day | Month): number {
+  return yearOf(dayOrMonth) * 12 + +dayOrMonth.slice(5, 7) - 1;
+}
+
+export function monthAt(index: number): Month {
+  const number = (index % 12) + 1;
+  return `${Math.floor(index / 12)}${number < 10 ? '-0' : '-'}${number}`;
+}
+
+export const shiftMonth = (month: Month, by: number): Month => monthAt(monthIndex(month) + by);
+
+export const monthsBetween = (from: Month, to: Month): number => monthIndex(to) - monthIndex(from);
+
+/** `count` months in a row. */
+export function monthsFrom(first: Month, count: number): Month[] {
+  return Array.from({ length: count }, (_, offset) => shiftMonth(first, offset));
+}
+
+/** Days since 1 January 1970. */
+export function dayNumber(day: Day): number {
+  return Date.parse(day) / MS_PER_DAY;
+}
+
+export function monthIndexOfDayNumber(number: number): number {
+  const date = new Date(number * MS_PER_DAY);
+  return date.getUTCFullYear() * 12 + date.getUTCMonth();
+}
+
+export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
+
+export function calendarMonth(index: number): CalendarMonth {
+  const year = Math.floor(index / 12);
+  return {
+    month: monthAt(index),
+    index,
+    firstDay: Date.UTC(year, index % 12) / MS_PER_DAY,
+    length: getDaysInMonth(new Date(year, index % 12, 15)),
+  };
+}

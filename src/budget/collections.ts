@@ -1,0 +1,26 @@
+export function sumBy<Row>(rows: readonly Row[], valueOf: (row: Row) => number): number {
+  return rows.reduce((sum, row) => sum + valueOf(row), 0);
+}
+
+export type NonEmpty<Row> = [Row, ...Row[]];
+
+/** Groups in the order in which their keys first appear. Hermes has no `Map.groupBy`. */
+export function groupBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string) {
+  const groups = new Map<string, NonEmpty<Row>>();
+  for (const row of rows) {
+    const key = keyOf(row);
+    const group = groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
+  }
+  return groups;
+}
+
+export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** Orders days, months, ids and other text that sorts by code unit. */
+export function ascending(first: string, second: string): number {
+  return first < second ? -1 : first > second ? 1 : 0;
+}

@@ -1,0 +1,93 @@
+import type { Day, Month } from '../types/calendar';
+import type { Entry, RegularEntry } from '../types/entry';
+import type { RecurringItem, Terms } from '../types/item';
+import { type CalendarMonth, firstDayOf, monthIndex, monthOf } from './calendar';
+import { indexById } from './collections';
+import { countsInDays, cycleLength, monthlyShare } from './interval';
+import { firstParts } from './money';
+import { pauseIn } from './pauses';
+import { dueDatesIn } from './schedule';
+import { firstMonthUnder, isSpread, termsIn } from './terms';
+
+/** A generated entry, with what it was generated from. */
+export interface BookedEntry extends RegularEntry {
+  item: RecurringItem;
+  terms: Terms;
+  /** Whether it is a month's share of a bill rather than a payment. */
+  spread: boolean;
+  /** The amount without any override. */
+  plannedCents: number;
+  /** The days of this month on which money really moves. A share may have none, or several. */
+  paymentDates: Day[];
+}
+
+/** The user's overrides and tombstones, by entry id. */
+export type EntryEdits = ReadonlyMap<string, RegularEntry>;
+
+export const NO_EDITS: EntryEdits = new Map();
+
+export function indexEdits(stored: readonly Entry[]): EntryEdits {
+  return indexById(stored.filter((entry) => entry.kind === 'regular'));
+}
+
+export const entryId = (itemId: string, slot: Month | Day): string => `${itemId}@${slot}`;
+
+/** An entry goes by its month, unless the item can have several in one. */
+export function goesByDate(item: RecurringItem, terms: Terms): boolean {
+  return countsInDays(terms) && !isSpread(item, terms);
+}
+
+function shareIn(terms: Terms, { index }: CalendarMonth): number {
+  if (countsInDays(terms)) return monthlyShare(terms);
+  const cycle = cycleLength(terms);
+  const endsCycle = (index + 1 - monthIndex(terms.startDate)) % cycle === 0;
+  return endsCycle
+    ? terms.amountCents - firstParts(terms.amountCents, cycle, cycle - 1)
+    : monthlyShare(terms);
+}
+
+/** What one item books in one month, deleted entries included. Every figure starts here. */
+export function itemEntriesIn(
+  item: RecurringItem,
+  calendar: CalendarMonth,
+  edits: EntryEdits,
+): BookedEntry[] {
+  const { month } = calendar;
+  const { endDate } = item;
+  if ((endDate && monthOf(endDate) < month) || pauseIn(item, month)) return [];
+
+  const terms = termsIn(item, month);
+  const spread = isSpread(item, terms);
+  const scheduled = dueDatesIn(terms, [calendar]);
+  const dueDates = endDate ? scheduled.filter((date) => date <= endDate) : scheduled;
+
+  const book = (dueDate: Day, plannedCents: number, paymentDates: Day[]): BookedEntry => {
+    const id = entryId(item.id, goesByDate(item, terms) ? dueDate : month);
+    const edit = edits.get(id);
+    return {
+      id,
+      kind: 'regular',
+      itemId: item.id,
+      month,
+      dueDate,
+      amountCents: edit?.overridden ? edit.amountCents : plannedCents,
+      overridden: edit?.overridden ?? false,
+      deleted: edit?.deleted ?? false,
+      item,
+      terms,
+      spread,
+      plannedCents,
+      paymentDates,
+    };
+  };
+
+  if (!spread) return dueDates.map((date) => book(date, terms.amountCents, [date]));
+  if (month < firstMonthUnder(item, terms)) return [];
+  return [book(dueDates[0] ?? firstDayOf(month), shareIn(terms, calendar), dueDates)];
+}
+
+/** The row that stores a generated entry. */
+export function toStoredEntry(entry: RegularEntry): RegularEntry {
+  const { id, kind, itemId, month, dueDate, amountCents, overridden, deleted } = entry;
+  return { id, kind, itemId, month, dueDate, amountCents, overridden, deleted };
+}

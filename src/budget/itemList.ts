@@ -1,0 +1,88 @@
+import type { Day } from '../types/calendar';
+import type { ItemKind, RecurringItem, Terms } from '../types/item';
+import { monthOf } from './calendar';
+import { ascending, sumBy } from './collections';
+import { type IntervalName, intervalName, monthlyShare } from './interval';
+import type { Ledger } from './month';
+import { searchKey } from './names';
+import { pauseIn } from './pauses';
+import { nextPayment } from './payments';
+import { termsIn } from './terms';
+
+export const ITEM_STATUSES = ['active', 'paused', 'ended'] as const;
+export type ItemStatus = (typeof ITEM_STATUSES)[number];
+
+export const ITEM_SORTS = ['amount', 'name', 'nextDue'] as const;
+export type ItemSort = (typeof ITEM_SORTS)[number];
+
+/** An item as it stands today. */
+export interface ItemSummary {
+  item: RecurringItem;
+  terms: Terms;
+  status: ItemStatus;
+  monthlyCents: number;
+  nextDue?: Day;
+  searchKey: string;
+}
+
+export interface ItemFilter {
+  search: string;
+  kind?: ItemKind;
+  categoryId?: string;
+  personId?: string;
+  interval?: IntervalName;
+  status?: ItemStatus;
+}
+
+export function statusOf(item: RecurringItem, today: Day): ItemStatus {
+  if (item.endDate && item.endDate < today) return 'ended';
+  return pauseIn(item, monthOf(today)) ? 'paused' : 'active';
+}
+
+export function summariseItems({ items, edits }: Ledger, today: Day): ItemSummary[] {
+  return items.map((item) => {
+    const terms = termsIn(item, monthOf(today));
+    return {
+      item,
+      terms,
+      status: statusOf(item, today),
+      monthlyCents: monthlyShare(terms),
+      nextDue: nextPayment(item, edits, today)?.dueDate,
+      searchKey: searchKey(item.name),
+    };
+  });
+}
+
+export function filterItems(summaries: readonly ItemSummary[], filter: ItemFilter): ItemSummary[] {
+  const words = searchKey(filter.search).split(' ');
+  const allows = (wanted: string | undefined, actual: string) => !wanted || wanted === actual;
+  return summaries.filter(
+    (summary) =>
+      allows(filter.kind, summary.item.kind) &&
+      allows(filter.categoryId, summary.item.categoryId) &&
+      allows(filter.personId, summary.terms.personId) &&
+      allows(filter.interval, intervalName(summary.terms)) &&
+      allows(filter.status, summary.status) &&
+      words.every((word) => summary.searchKey.includes(word)),
+  );
+}
+
+/** Sorts after every day. */
+const NEVER = 'never';
+
+const ORDERS: Record<ItemSort, (a: ItemSummary, b: ItemSummary) => number> = {
+  amount: (a, b) => b.monthlyCents - a.monthlyCents,
+  name: (a, b) => ascending(a.searchKey, b.searchKey),
+  nextDue: (a, b) => ascending(a.nextDue ?? NEVER, b.nextDue ?? NEVER),
+};
+
+export function sortItems(summaries: readonly ItemSummary[], sort: ItemSort): ItemSummary[] {
+  return [...summaries].sort((a, b) => ORDERS[sort](a, b) || ORDERS.name(a, b));
+}
+
+/** What the active items of one kind come to in an ordinary month. */
+export function monthlyTotal(summaries: readonly ItemSummary[], kind: ItemKind): number {
+  return sumBy(summaries, ({ item, status, monthlyCents }) =>
+    item.kind === kind && status === 'active' ? monthlyCents : 0,
+  );
+}

@@ -1,0 +1,42 @@
+import type { Category } from '../types/category';
+import { groupBy, sumBy } from './collections';
+import type { BookedEntry } from './entries';
+
+const LEGEND_LENGTH = 5;
+
+export interface CategoryTotal {
+  category: Category;
+  cents: number;
+}
+
+export interface Legend {
+  top: CategoryTotal[];
+  other?: { categoryIds: string[]; cents: number };
+}
+
+/** The categories that have entries, largest first, with ties by name. */
+export function categoryTotals(
+  entries: readonly BookedEntry[],
+  categories: readonly Category[],
+): CategoryTotal[] {
+  const groups = groupBy(entries, (entry) => entry.item.categoryId);
+  return categories
+    .flatMap((category) => {
+      const group = groups.get(category.id);
+      return group ? [{ category, cents: sumBy(group, (entry) => entry.amountCents) }] : [];
+    })
+    .sort((a, b) => b.cents - a.cents || a.category.name.localeCompare(b.category.name));
+}
+
+export function legendOf(entries: readonly BookedEntry[], categories: readonly Category[]): Legend {
+  const totals = categoryTotals(entries, categories);
+  const rest = totals.slice(LEGEND_LENGTH);
+  if (rest.length === 0) return { top: totals };
+  return {
+    top: totals.slice(0, LEGEND_LENGTH),
+    other: {
+      categoryIds: rest.map(({ category }) => category.id),
+      cents: sumBy(rest, ({ cents }) => cents),
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import type { Month } from '../types/calendar';
+import type { RecurringItem } from '../types/item';
+import { calendarMonth, monthIndex } from './calendar';
+import { type BookedEntry, type EntryEdits, itemEntriesIn } from './entries';
+import { percentOf } from './money';
+
+/** All that months are generated from: the real household's, or a scenario's. */
+export interface Ledger {
+  items: readonly RecurringItem[];
+  edits: EntryEdits;
+}
+
+export interface MonthTotals {
+  month: Month;
+  incomeCents: number;
+  expenseCents: number;
+  availableCents: number;
+}
+
+export interface BookedMonth extends MonthTotals {
+  income: BookedEntry[];
+  expenses: BookedEntry[];
+  /** Entries that the user deleted. They count nowhere. */
+  deleted: BookedEntry[];
+}
+
+/** The month generator. */
+export function bookMonth({ items, edits }: Ledger, month: Month): BookedMonth {
+  const calendar = calendarMonth(monthIndex(month));
+  const income: BookedEntry[] = [];
+  const expenses: BookedEntry[] = [];
+  const deleted: BookedEntry[] = [];
+  let incomeCents = 0;
+  let expenseCents = 0;
+
+  for (const item of items) {
+    for (const entry of itemEntriesIn(item, calendar, edits)) {
+      if (entry.deleted) {
+        deleted.push(entry);
+      } else if (item.kind === 'income') {
+        income.push(entry);
+        incomeCents += entry.amountCents;
+      } else {
+        expenses.push(entry);
+        expenseCents += entry.amountCents;
+      }
+    }
+  }
+  const availableCents = incomeCents - expenseCents;
+  return { month, income, expenses, deleted, incomeCents, expenseCents, availableCents };
+}
+
+/** Percentages of income that always add up to 100. There are none without income. */
+export function incomeShares(totals: Pick<MonthTotals, 'incomeCents' | 'expenseCents'>) {
+  const fixed = percentOf(totals.expenseCents, totals.incomeCents);
+  return fixed === undefined ? undefined : { fixed, available: 100 - fixed };
+}

@@ -1,0 +1,36 @@
+import type { RecurringItem } from '../types/item';
+import type { Scenario, ScenarioAdjustment } from '../types/scenario';
+import type { Ledger } from './month';
+
+function adjusted(item: RecurringItem, adjustment?: ScenarioAdjustment): RecurringItem[] {
+  if (adjustment?.enabled === false) return [];
+  const amountCents = adjustment?.overrideAmountCents;
+  if (amountCents === undefined) return [item];
+  const changes = item.changes.map((change) => ({ ...change, amountCents }));
+  return [{ ...item, amountCents, changes }];
+}
+
+/** A scenario as something that the month generator can book. The real ledger is only read. */
+export function scenarioLedger(
+  real: Ledger,
+  scenario: Scenario,
+  allAdjustments: readonly ScenarioAdjustment[],
+): Ledger {
+  const adjustments = allAdjustments.filter(({ scenarioId }) => scenarioId === scenario.id);
+  const byItem = new Map(adjustments.map((adjustment) => [adjustment.itemId, adjustment]));
+  const base = scenario.includesRealItems ? real.items : [];
+
+  // An override replaces every payment, also those that the user changed one by one.
+  const edits = new Map(real.edits);
+  for (const { id, itemId, deleted } of real.edits.values()) {
+    if (!deleted && byItem.get(itemId)?.overrideAmountCents !== undefined) edits.delete(id);
+  }
+
+  return {
+    edits,
+    items: [
+      ...base.flatMap((item) => adjusted(item, byItem.get(item.id))),
+      ...adjustments.flatMap((own) => (own.ownItem ? adjusted(own.ownItem, own) : [])),
+    ],
+  };
+}

@@ -1,0 +1,18 @@
+export const MAX_AMOUNT_CENTS = 99_999_999_999;
+export const MAX_ITEM_NAME_LENGTH = 60;
+export const MAX_CATEGORY_NAME_LENGTH = 40;
+export const MAX_PERSON_NAME_LENGTH = 40;
+export const MAX_SCENARIO_NAME_LENGTH = 60;
+export const MAX_INTERVAL_COUNT = 999;
+export const MAX_REMINDER_DAYS = 30;
+
+/** How far Home goes either side of the current month. */
+export const MONTH_REACH = 120;
+
+/** The span of the calendar. Four-digit years keep days and months sortable as text. */
+export const FIRST_MONTH = '1900-01';
+export const LAST_MONTH = '9999-12';
+
+export const MIN_PASSPHRASE_LENGTH = 8;
+export const MAX_FILE_BYTES = 25_000_000;
+export const MAX_KEY_ITERATIONS = 5_000_000;

@@ -1,0 +1,17 @@
+import type { CategoryIcon, StarterKey } from '../types/category';
+import { PALETTE, UNCATEGORISED_COLOR } from './palette';
+
+/** The categories of a new household. Each one's key is also its id. */
+export const STARTER_CATEGORIES: Record<StarterKey, { color: string; icon: CategoryIcon }> = {
+  housing: { color: PALETTE.orange, icon: 'home' },
+  utilities: { color: PALETTE.apricot, icon: 'flash' },
+  insurance: { color: PALETTE.blue, icon: 'shield-checkmark' },
+  transport: { color: PALETTE.turquoise, icon: 'bus' },
+  communication: { color: PALETTE.sky, icon: 'wifi' },
+  subscriptions: { color: PALETTE.purple, icon: 'play-circle' },
+  health: { color: PALETTE.sage, icon: 'barbell' },
+  family: { color: PALETTE.pink, icon: 'people' },
+  finance: { color: PALETTE.yellow, icon: 'card' },
+  work: { color: PALETTE.green, icon: 'briefcase' },
+  uncategorised: { color: UNCATEGORISED_COLOR, icon: 'pricetag' },
+};

@@ -1,0 +1,32 @@
+import type { Category } from './category';
+import type { Entry } from './entry';
+import type { RecurringItem } from './item';
+import type { Scenario, ScenarioAdjustment } from './scenario';
+import type { DeviceSettings, Settings } from './settings';
+import type { Settlement, SplitSettings } from './split';
+
+export interface Person {
+  id: string;
+  name: string;
+  color: string;
+  order: number;
+}
+
+/** Every table that a backup holds. */
+export interface Household {
+  /** One or two, by `order`. */
+  people: Person[];
+  categories: Category[];
+  recurringItems: RecurringItem[];
+  entries: Entry[];
+  scenarios: Scenario[];
+  scenarioAdjustments: ScenarioAdjustment[];
+  splitSettings: SplitSettings;
+  settlements: Settlement[];
+  settings: Settings;
+}
+
+/** Everything that the phone stores. */
+export interface StoredState extends Household {
+  device: DeviceSettings;
+}

@@ -1,0 +1,12 @@
+import type { Theme } from '../constants/themes';
+import type { MoreRoutes, StackRoutes } from './routes';
+
+declare module 'styled-components/native' {
+  export interface DefaultTheme extends Theme {}
+}
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes, MoreRoutes {}
+  }
+}

@@ -1,0 +1,48 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { Month } from './calendar';
+import type { ItemKind } from './item';
+
+export type TabRoutes = {
+  Home: undefined;
+  Items: undefined;
+  Analytics: undefined;
+  More: undefined;
+};
+
+/** The More tab's menu, and the screens that it opens with the tab bar still showing. */
+export type MoreRoutes = {
+  Menu: undefined;
+  Categories: undefined;
+  People: undefined;
+  FairSplit: undefined;
+  Scenarios: undefined;
+  Themes: undefined;
+  Data: undefined;
+  Licences: undefined;
+};
+
+/** Editors and details, stacked over the tabs. */
+export type StackRoutes = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  QuickSetup: undefined;
+  ItemEditor: { itemId?: string; copyOf?: string; kind?: ItemKind; month?: Month };
+  EntryDetail: { month: Month; entryId: string };
+  ItemEntries: { month: Month; itemId: string };
+  CategoryEntries: { month: Month; categoryIds: string[] };
+  DeletedEntries: { month: Month };
+  Insight: { month: Month; topic: 'due' | 'setAside' | 'changes' };
+  CategoryEditor: { categoryId: string };
+  CategoryItems: { categoryId: string };
+  Licence: { name: string };
+  MonthList: undefined;
+  ScenarioEditor: { scenarioId: string };
+  ScenarioItemEditor: { scenarioId: string; adjustmentId?: string };
+  Comparison: { scenarioId?: string };
+  SharedItems: undefined;
+  SettlementDetail: { month: Month };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
