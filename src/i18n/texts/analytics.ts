@@ -1,0 +1,45 @@
+import { defineTexts } from '../defineTexts';
+
+export const analytics = defineTexts({
+  en: {
+    ratio: 'Fixed-cost ratio',
+    average: 'Monthly average, {{span}}',
+    earlier: 'Twelve months earlier',
+    later: 'Twelve months later',
+    flows: 'Month by month',
+    monthSpoken: '{{month}}: fixed costs {{expenses}}, income {{income}}',
+    deviation: 'Deviation',
+    deviationNote: 'Fixed costs above or below a typical month: the median of the twelve before.',
+    by: {
+      category: 'Fixed costs by category',
+      person: 'Fixed costs by person',
+    },
+    allMonths: 'All months',
+    allMonthsDetail: 'Income, fixed costs and deviation',
+    empty: {
+      title: 'Nothing to analyse yet',
+      message: 'Add your income and fixed costs to see how they develop.',
+    },
+  },
+  de: {
+    ratio: 'Fixkostenquote',
+    average: 'Monatsschnitt, {{span}}',
+    earlier: 'Zwölf Monate früher',
+    later: 'Zwölf Monate später',
+    flows: 'Monat für Monat',
+    monthSpoken: '{{month}}: Fixkosten {{expenses}}, Einnahmen {{income}}',
+    deviation: 'Abweichung',
+    deviationNote:
+      'Fixkosten über oder unter einem typischen Monat, dem Median der zwölf Monate davor.',
+    by: {
+      category: 'Fixkosten nach Kategorie',
+      person: 'Fixkosten nach Person',
+    },
+    allMonths: 'Alle Monate',
+    allMonthsDetail: 'Einnahmen, Fixkosten und Abweichung',
+    empty: {
+      title: 'Noch nichts auszuwerten',
+      message: 'Trag deine Einnahmen und Fixkosten ein, um ihren Verlauf zu sehen.',
+    },
+  },
+});

@@ -1,0 +1,53 @@
+import { analytics } from './analytics';
+import { categories } from './categories';
+import { colors } from './colors';
+import { common } from './common';
+import { data } from './data';
+import { editor } from './editor';
+import { entries } from './entries';
+import { forms } from './forms';
+import { history } from './history';
+import { home } from './home';
+import { importing } from './importing';
+import { insights } from './insights';
+import { items } from './items';
+import { lock } from './lock';
+import { more } from './more';
+import { pauses } from './pauses';
+import { people } from './people';
+import { pro } from './pro';
+import { recovery } from './recovery';
+import { reminders } from './reminders';
+import { scenarios } from './scenarios';
+import { setup } from './setup';
+import { split } from './split';
+import { starters } from './starters';
+import { welcome } from './welcome';
+
+export const TEXTS = {
+  analytics,
+  categories,
+  colors,
+  common,
+  data,
+  editor,
+  entries,
+  forms,
+  history,
+  home,
+  importing,
+  insights,
+  items,
+  lock,
+  more,
+  pauses,
+  people,
+  pro,
+  recovery,
+  reminders,
+  scenarios,
+  setup,
+  split,
+  starters,
+  welcome,
+};

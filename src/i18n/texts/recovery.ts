@@ -1,0 +1,85 @@
+import { defineTexts } from '../defineTexts';
+
+export const recovery = defineTexts({
+  en: {
+    unreadable: {
+      title: 'Your data could not be read',
+      message:
+        'Nothing has been changed or deleted. Try again, or close the app fully and open it anew.',
+    },
+    damaged: {
+      title: 'Your data is damaged',
+      message: 'Monthroom has left it untouched. Save the raw data, then restore a backup.',
+    },
+    vanished: {
+      title: 'Your data is missing',
+      message:
+        'This phone has held Monthroom data before, but its storage is empty now. Try again, or restore a backup.',
+    },
+    newer: {
+      title: 'Your data is from a newer version',
+      message: 'Update Monthroom to open it. Until then it stays untouched.',
+    },
+    fellBack: {
+      title: 'The latest save is damaged',
+      message:
+        'Monthroom found the save from {{savedAt}} whole. If you go on with it, check whether your last change is there.',
+    },
+    crashed: {
+      title: 'Something went wrong',
+      message: 'A screen could not be shown. Your saved data is untouched.',
+    },
+    retry: 'Try again',
+    goOn: 'Go on with that save',
+    stillFails: 'It still does not work.',
+    restore: 'Restore a backup file',
+    saveRaw: 'Save the raw data',
+    noRawData: 'No raw data can be read.',
+    afresh: {
+      title: 'Start afresh',
+      message: 'This erases the stored data for good. Backups stay.',
+      confirm: 'Erase and start afresh',
+    },
+  },
+  de: {
+    unreadable: {
+      title: 'Deine Daten ließen sich nicht lesen',
+      message:
+        'Es wurde nichts geändert oder gelöscht. Versuch es noch einmal oder schließ die App ganz und öffne sie neu.',
+    },
+    damaged: {
+      title: 'Deine Daten sind beschädigt',
+      message:
+        'Monthroom hat sie nicht angerührt. Sichere die Rohdaten und stell dann ein Backup wieder her.',
+    },
+    vanished: {
+      title: 'Deine Daten fehlen',
+      message:
+        'Auf diesem Handy gab es schon Monthroom-Daten, aber der Speicher ist jetzt leer. Versuch es noch einmal oder stell ein Backup wieder her.',
+    },
+    newer: {
+      title: 'Deine Daten stammen aus einer neueren Version',
+      message: 'Aktualisiere Monthroom, um sie zu öffnen. Bis dahin bleiben sie unberührt.',
+    },
+    fellBack: {
+      title: 'Der letzte Speicherstand ist beschädigt',
+      message:
+        'Der Stand vom {{savedAt}} ist vollständig. Wenn du damit weitermachst, prüf, ob deine letzte Änderung noch da ist.',
+    },
+    crashed: {
+      title: 'Etwas ist schiefgelaufen',
+      message: 'Eine Ansicht ließ sich nicht anzeigen. Deine gespeicherten Daten sind unberührt.',
+    },
+    retry: 'Noch einmal versuchen',
+    goOn: 'Mit diesem Stand weitermachen',
+    stillFails: 'Es klappt immer noch nicht.',
+    restore: 'Backup-Datei wiederherstellen',
+    saveRaw: 'Rohdaten sichern',
+    noRawData: 'Es lassen sich keine Rohdaten lesen.',
+    afresh: {
+      title: 'Neu anfangen',
+      message: 'Das löscht die gespeicherten Daten endgültig. Backups bleiben erhalten.',
+      confirm: 'Löschen und neu anfangen',
+    },
+  },
+});
