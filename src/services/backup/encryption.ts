@@ -1,0 +1,78 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+
+import { type Bytes, type Cryptography, toBytes } from '../cryptography';
+import { DataError } from '../schema/DataError';
+
+export const KEY_DERIVATION = 'PBKDF2-SHA256';
+const ITERATIONS = 600_000;
+const SALT_BYTES = 16;
+const NONCE_BYTES = 12;
+const KEY_BITS = 256;
+
+interface Header {
+  format: string;
+  version: number;
+  kdf: typeof KEY_DERIVATION;
+  iterations: number;
+  salt: string;
+  nonce: string;
+}
+
+export interface Sealed extends Header {
+  /** The ciphertext followed by its tag, in base64. */
+  payload: string;
+}
+
+async function applyCipher(
+  direction: 'encrypt' | 'decrypt',
+  { subtle }: Cryptography,
+  { format, version, kdf, iterations, salt, nonce }: Header,
+  passphrase: string,
+  data: Bytes,
+): Promise<Bytes> {
+  const secret = await subtle.importKey(
+    'raw',
+    toBytes(passphrase.normalize('NFC')),
+    'PBKDF2',
+    false,
+    ['deriveBits'],
+  );
+  const derivation = { name: 'PBKDF2', hash: 'SHA-256', salt: fromBase64(salt), iterations };
+  const bits = await subtle.deriveBits(derivation, secret, KEY_BITS);
+  const key = await subtle.importKey('raw', bits, 'AES-GCM', false, [direction]);
+
+  const additionalData = toBytes([format, version, kdf, iterations, salt, nonce].join('|'));
+  const cipher = { name: 'AES-GCM', iv: fromBase64(nonce), additionalData };
+  return new Uint8Array(await subtle[direction](cipher, key, data));
+}
+
+const fromBase64 = (text: string): Bytes => new Uint8Array(toByteArray(text));
+
+export async function seal(
+  crypto: Cryptography,
+  file: Pick<Header, 'format' | 'version'>,
+  plain: Bytes,
+  passphrase: string,
+): Promise<Sealed> {
+  const random = (length: number) => fromByteArray(crypto.getRandomValues(new Uint8Array(length)));
+  const header: Header = {
+    ...file,
+    kdf: KEY_DERIVATION,
+    iterations: ITERATIONS,
+    salt: random(SALT_BYTES),
+    nonce: random(NONCE_BYTES),
+  };
+  return {
+    ...header,
+    payload: fromByteArray(await applyCipher('encrypt', crypto, header, passphrase, plain)),
+  };
+}
+
+export async function unseal(crypto: Cryptography, sealed: Sealed, passphrase: string) {
+  try {
+    return await applyCipher('decrypt', crypto, sealed, passphrase, fromBase64(sealed.payload));
+  } catch {
+    // The cipher cannot tell a wrong key from changed bytes, and each library names that differently.
+    throw new DataError('wrongPassphrase');
+  }
+}

@@ -1,0 +1,52 @@
+import type { Billing } from './billing';
+import type { Cryptography } from './cryptography';
+import type {
+  BackupFolder,
+  BackupSchedule,
+  BackupTarget,
+  FileExchange,
+  SecretStore,
+} from './files';
+import type { Authenticator, ScreenGuard } from './lock';
+import type { Notifier } from './notifier';
+import type { DataMarker, KeyValueStorage } from './storage/interfaces';
+import type { WriteQueue } from './writeQueue';
+
+export interface DeviceLocale {
+  languageCode: string | null;
+  currencyCode: string | null;
+}
+
+/** The native window around the app. */
+export interface AppWindow {
+  hideSplash(): void;
+  /** Colours what the app does not draw itself, such as the area behind the keyboard. */
+  setBackground(color: string): void;
+}
+
+/** Everything that the app needs from the world around it. An entry point hands these in. */
+export interface Services {
+  appVersion: string;
+  appWindow: AppWindow;
+  clock: { now(): Date };
+  locale: DeviceLocale;
+  newId(): string;
+
+  /** The one queue that every write waits in, the background task's too. */
+  queue: WriteQueue;
+  storage: KeyValueStorage;
+  marker: DataMarker;
+  crypto: Cryptography;
+
+  files: FileExchange;
+  backupFolder: BackupFolder;
+  cloudDrive: BackupTarget;
+  backupSchedule: BackupSchedule;
+  passphrase: SecretStore;
+
+  notifier: Notifier;
+  authenticator: Authenticator;
+  screenGuard: ScreenGuard;
+  /** Without a store, Pro cannot be bought or restored. */
+  billing?: Billing;
+}

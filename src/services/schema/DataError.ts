@@ -1,0 +1,39 @@
+export type DataProblem =
+  | 'empty'
+  | 'tooLarge'
+  | 'notText'
+  | 'cutOff'
+  | 'foreign'
+  | 'newer'
+  | 'tooManyIterations'
+  | 'wrongPassphrase'
+  | 'missing'
+  | 'invalid'
+  | 'date'
+  | 'amount'
+  | 'duplicate'
+  | 'dangling';
+
+const SHOWN_LENGTH = 40;
+
+/** Why stored data or a file cannot be opened, and where in it the fault lies. */
+export class DataError extends Error {
+  readonly problem: DataProblem;
+  readonly value: string;
+  readonly path: (string | number)[];
+
+  constructor(problem: DataProblem, value?: unknown, path: (string | number)[] = []) {
+    super(problem);
+    const text = JSON.stringify(value) ?? '';
+    this.problem = problem;
+    this.value = text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH)}…` : text;
+    this.path = path;
+  }
+
+  /** Such as `recurringItems[2].startDate`. */
+  get place(): string {
+    return this.path
+      .map((key, at) => (typeof key === 'number' ? `[${key}]` : at ? `.${key}` : key))
+      .join('');
+  }
+}

@@ -1,0 +1,31 @@
+import { calendarMonth, dayOfMonth, monthIndex } from '../../budget/calendar';
+import { nameLength } from '../../budget/names';
+import { FIRST_MONTH, MAX_AMOUNT_CENTS } from '../../constants/limits';
+import { integer, text } from './readers';
+
+const MONTH = /^\d{4}-(?:0[1-9]|1[0-2])$/;
+const DAY = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[1-3]\d)$/;
+const SHORTEST_MONTH = 28;
+
+function isDay(value: string): boolean {
+  if (!DAY.test(value) || value < FIRST_MONTH) return false;
+  const number = dayOfMonth(value);
+  return number <= SHORTEST_MONTH || number <= calendarMonth(monthIndex(value)).length;
+}
+
+export const id = text((value) => value !== '');
+export const day = text(isDay, 'date');
+export const month = text((value) => MONTH.test(value) && value >= FIRST_MONTH, 'date');
+export const timestamp = text(
+  (value) => isDay(value.slice(0, 10)) && !isNaN(Date.parse(value)),
+  'date',
+);
+export const color = text((value) => /^#[\da-f]{6}$/i.test(value));
+
+/** An amount that someone typed. */
+export const amount = integer(1, MAX_AMOUNT_CENTS, 'amount');
+/** An amount that was calculated, and so can be zero or above the largest typed one. */
+export const calculatedAmount = integer(0, Number.MAX_SAFE_INTEGER, 'amount');
+
+export const name = (max: number) =>
+  text((value) => value.trim() !== '' && (value.length <= max || nameLength(value) <= max));

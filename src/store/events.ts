@@ -1,0 +1,45 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import type { Month } from '../types/calendar';
+import type { SettlementEntry } from '../types/entry';
+import type { Household, StoredState } from '../types/household';
+import type { RecurringItem } from '../types/item';
+import type { Scenario, ScenarioAdjustment } from '../types/scenario';
+import type { Settlement } from '../types/split';
+
+// Events that several slices answer. One that concerns a single table lives in that table's slice.
+
+/** A restore, an import or an undo puts every table in place at once. */
+export const householdReplaced = createAction<Household | StoredState>('household/replaced');
+
+/** Adds or replaces items. `droppedEntryIds` are the overrides and tombstones to go with it. */
+export const itemsSaved = createAction<{ items: RecurringItem[]; droppedEntryIds?: string[] }>(
+  'items/saved',
+);
+
+export const itemsDeleted = createAction<{ itemIds: string[] }>('items/deleted');
+
+/** Everything in the category, scenario-only items included, moves to its heir. */
+export const categoryDeleted = createAction<{ categoryId: string; heirId: string }>(
+  'categories/deleted',
+);
+
+/** `itemIds` are deleted with the person. All else that names the person goes to the heir. */
+export const personRemoved = createAction<{ personId: string; heirId: string; itemIds: string[] }>(
+  'people/removed',
+);
+
+export const scenarioCreated = createAction<{
+  scenario: Scenario;
+  adjustments: ScenarioAdjustment[];
+}>('scenarios/created');
+
+export const scenarioDeleted = createAction<{ scenarioId: string }>('scenarios/deleted');
+
+/** Every month before `openMonth` is now settled. */
+export const monthsSettled = createAction<{
+  openMonth: Month;
+  booked: { settlement: Settlement; entry: SettlementEntry }[];
+}>('split/monthsSettled');
+
+export const proRefunded = createAction('pro/refunded');

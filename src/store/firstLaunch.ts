@@ -1,0 +1,40 @@
+import { DEFAULT_DEVICE_SETTINGS, DEFAULT_SETTINGS, DEFAULT_SPLIT } from '../constants/defaults';
+import { PALETTE } from '../constants/palette';
+import { STARTER_CATEGORIES } from '../constants/starterCategories';
+import { translatorFor } from '../i18n';
+import type { DeviceLocale } from '../services';
+import { STARTER_KEYS } from '../types/category';
+import type { StoredState } from '../types/household';
+import type { Settings } from '../types/settings';
+
+export function settingsFor({ languageCode, currencyCode }: DeviceLocale): Settings {
+  return {
+    ...DEFAULT_SETTINGS,
+    language: languageCode === 'de' ? 'de' : 'en',
+    currency: currencyCode ?? DEFAULT_SETTINGS.currency,
+  };
+}
+
+/** What a phone holds before anything is typed: one person and the starter categories. */
+export function firstLaunchState(locale: DeviceLocale): StoredState {
+  const settings = settingsFor(locale);
+  const t = translatorFor(settings.language);
+  return {
+    people: [{ id: 'person-1', name: t('starters.person'), color: PALETTE.turquoise, order: 1 }],
+    categories: STARTER_KEYS.map((key) => ({
+      id: key,
+      name: t(`starters.category.${key}`),
+      nameKey: key,
+      isSystem: key === 'uncategorised',
+      ...STARTER_CATEGORIES[key],
+    })),
+    recurringItems: [],
+    entries: [],
+    scenarios: [],
+    scenarioAdjustments: [],
+    splitSettings: DEFAULT_SPLIT,
+    settlements: [],
+    settings,
+    device: DEFAULT_DEVICE_SETTINGS,
+  };
+}

@@ -1,0 +1,41 @@
+import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import { localDay } from '../budget/calendar';
+import type { Services } from '../services';
+import { createSaver, type Saver } from '../services/storage/saver';
+import type { Vault } from '../services/storage/vault';
+import type { StoredState } from '../types/household';
+import { persistedReducer, startPersisting } from './persistence';
+import type { RootState } from './rootReducer';
+import { dayBegan, saveEnded } from './slices/sessionSlice';
+
+interface ThunkServices extends Services {
+  vault: Vault;
+  saver: Saver;
+}
+
+/** Starts the store on a state that the vault has read, or on that of a first launch. */
+export async function openStore(services: Services, vault: Vault, stored: StoredState) {
+  const saver: Saver = createSaver({
+    saved: stored,
+    commit: vault.commit,
+    onResult: (isSaved) => void store.dispatch(saveEnded({ isSaved })),
+  });
+  const extraArgument: ThunkServices = { ...services, vault, saver };
+
+  const store = configureStore({
+    reducer: persistedReducer(stored, saver),
+    devTools: false,
+    middleware: (defaults) =>
+      // Both checks walk every table on every action, which a large household makes slow.
+      defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
+  });
+  store.dispatch(dayBegan(localDay(services.clock.now())));
+  await startPersisting(store);
+  return { store, saver };
+}
+
+export type OpenStore = Awaited<ReturnType<typeof openStore>>;
+export type AppStore = OpenStore['store'];
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>;

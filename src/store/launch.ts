@@ -1,0 +1,35 @@
+import { DEFAULT_DEVICE_SETTINGS } from '../constants/defaults';
+import type { Services } from '../services';
+import type { Snapshot } from '../services/storage/snapshot';
+import type { OpenFailure, Vault } from '../services/storage/vault';
+import type { Household, StoredState } from '../types/household';
+import { type OpenStore, openStore } from '.';
+import { firstLaunchState } from './firstLaunch';
+
+export type Launch =
+  ({ outcome: 'running' } & OpenStore) | { outcome: OpenFailure | 'fellBack'; snapshot?: Snapshot };
+
+/** Starts the store only on data that is whole. In every other case, nothing can write. */
+export async function launch(services: Services, vault: Vault): Promise<Launch> {
+  const { outcome, snapshot } = await vault.open();
+  if (outcome !== 'whole' && outcome !== 'firstLaunch') return { outcome, snapshot };
+  const state = snapshot?.state ?? firstLaunchState(services.locale);
+  return { outcome: 'running', ...(await openStore(services, vault, state)) };
+}
+
+/** Stores a state that the user chose in recovery, and starts on it. */
+export async function launchWith(
+  services: Services,
+  vault: Vault,
+  state: StoredState,
+): Promise<Launch> {
+  await vault.commit(state);
+  return { outcome: 'running', ...(await openStore(services, vault, state)) };
+}
+
+export function restoredState(household: Household, known: StoredState | undefined): StoredState {
+  return {
+    ...household,
+    device: { ...(known?.device ?? DEFAULT_DEVICE_SETTINGS), onboarded: true },
+  };
+}

@@ -1,0 +1,48 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
+import { monthOf } from '../../budget/calendar';
+import { createFormat } from '../../i18n/format';
+import type { Household, Person, StoredState } from '../../types/household';
+import type { RootState } from '../rootReducer';
+
+export const selectItems = (state: RootState) => state.recurringItems;
+export const selectPeople = (state: RootState) => state.people;
+export const selectSettings = (state: RootState) => state.settings;
+export const selectDevice = (state: RootState) => state.device;
+export const selectLanguage = (state: RootState) => state.settings.language;
+export const selectProOwned = (state: RootState) => state.device.proOwned;
+export const selectToday = (state: RootState) => state.session.today;
+export const selectThisMonth = (state: RootState) => monthOf(state.session.today);
+
+export const selectItem = (state: RootState, itemId: string | undefined) =>
+  state.recurringItems.find(({ id }) => id === itemId);
+
+export function selectFirstPerson({ people: [first] }: RootState): Person {
+  if (!first) throw new Error('A household always has a person.');
+  return first;
+}
+
+const formatFor = lruMemoize(createFormat);
+
+export const selectFormat = ({ settings }: RootState) =>
+  formatFor(settings.language, settings.currency);
+
+/** The tables that a backup holds. The result is a new object, so compare it table by table. */
+export function pickHousehold(state: Household): Household {
+  return {
+    people: state.people,
+    categories: state.categories,
+    recurringItems: state.recurringItems,
+    entries: state.entries,
+    scenarios: state.scenarios,
+    scenarioAdjustments: state.scenarioAdjustments,
+    splitSettings: state.splitSettings,
+    settlements: state.settlements,
+    settings: state.settings,
+  };
+}
+
+export const pickStored = (state: StoredState): StoredState => ({
+  ...pickHousehold(state),
+  device: state.device,
+});

@@ -1,0 +1,48 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+
+import { assignTo } from '../../budget/revise';
+import type { ScenarioAdjustment } from '../../types/scenario';
+import {
+  categoryDeleted,
+  itemsDeleted,
+  personRemoved,
+  scenarioCreated,
+  scenarioDeleted,
+} from '../events';
+import { mapRows, putRows, withoutRows } from '../rows';
+
+export const adjustmentsSlice = createSlice({
+  name: 'adjustments',
+  initialState: [] as ScenarioAdjustment[],
+  reducers: {
+    adjustmentSaved(rows, { payload: row }: PayloadAction<ScenarioAdjustment>) {
+      const changesNothing = !row.ownItem && row.enabled && row.overrideAmountCents === undefined;
+      return changesNothing ? withoutRows(rows, 'id', [row.id]) : putRows(rows, row);
+    },
+    adjustmentDeleted: (rows, { payload }: PayloadAction<{ id: string }>) =>
+      withoutRows(rows, 'id', [payload.id]),
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(scenarioCreated, (rows, { payload }) => putRows(rows, ...payload.adjustments))
+      .addCase(scenarioDeleted, (rows, { payload }) =>
+        withoutRows(rows, 'scenarioId', [payload.scenarioId]),
+      )
+      .addCase(categoryDeleted, (rows, { payload: { categoryId, heirId } }) =>
+        mapRows(rows, (row) =>
+          row.ownItem?.categoryId === categoryId
+            ? { ...row, ownItem: { ...row.ownItem, categoryId: heirId } }
+            : row,
+        ),
+      )
+      .addCase(personRemoved, (rows, { payload }) =>
+        mapRows(rows, (row) =>
+          row.ownItem ? { ...row, ownItem: assignTo(row.ownItem, payload.heirId) } : row,
+        ),
+      )
+      .addMatcher(isAnyOf(itemsDeleted, personRemoved), (rows, { payload }) =>
+        withoutRows(rows, 'itemId', payload.itemIds),
+      ),
+});
+
+export const { adjustmentSaved, adjustmentDeleted } = adjustmentsSlice.actions;

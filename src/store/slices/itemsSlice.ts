@@ -1,0 +1,35 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+
+import { assignTo } from '../../budget/revise';
+import type { RecurringItem } from '../../types/item';
+import { categoryDeleted, itemsDeleted, itemsSaved, personRemoved } from '../events';
+import { mapRows, putRows, withoutRows } from '../rows';
+
+export const itemsSlice = createSlice({
+  name: 'items',
+  initialState: [] as RecurringItem[],
+  reducers: {
+    itemsMoved(items, { payload }: PayloadAction<{ itemIds: string[]; categoryId: string }>) {
+      const moved = new Set(payload.itemIds);
+      return mapRows(items, (item) =>
+        moved.has(item.id) ? { ...item, categoryId: payload.categoryId } : item,
+      );
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(itemsSaved, (items, { payload }) => putRows(items, ...payload.items))
+      .addCase(categoryDeleted, (items, { payload: { categoryId, heirId } }) =>
+        mapRows(items, (item) =>
+          item.categoryId === categoryId ? { ...item, categoryId: heirId } : item,
+        ),
+      )
+      .addCase(personRemoved, (items, { payload }) =>
+        mapRows(items, (item) => assignTo(item, payload.heirId)),
+      )
+      .addMatcher(isAnyOf(itemsDeleted, personRemoved), (items, { payload }) =>
+        withoutRows(items, 'id', payload.itemIds),
+      ),
+});
+
+export const { itemsMoved } = itemsSlice.actions;
