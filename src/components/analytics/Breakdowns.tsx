@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { averageCostsBy } from '../../budget/analytics';
+import type { BookedMonth } from '../../budget/month';
+import { useFormat, useRootSelector } from '../../hooks/store';
+import { selectCategories } from '../../store/selectors/categories';
+import { selectPeople } from '../../store/selectors/household';
+import { ShareBars } from '../charts/ShareBars';
+import { Column } from '../common/layout';
+import { SectionTitle } from '../common/SectionTitle';
+
+interface Props {
+  months: readonly BookedMonth[];
+  /** Names the months that the averages cover. */
+  caption: string;
+}
+
+export function Breakdowns({ months, caption }: Props) {
+  const { t } = useTranslation();
+  const { money, percent } = useFormat();
+  const categories = useRootSelector(selectCategories);
+  const people = useRootSelector(selectPeople);
+  const breakdowns = [
+    { by: 'category', parts: averageCostsBy(months, categories, (entry) => entry.item.categoryId) },
+    { by: 'person', parts: averageCostsBy(months, people, (entry) => entry.terms.personId) },
+  ] as const;
+
+  return breakdowns.map(
+    ({ by, parts }) =>
+      parts.length > 0 && (
+        <Column key={by} $gap="sm">
+          <SectionTitle title={t(`analytics.by.${by}`)} note={caption} />
+          <ShareBars
+            testID={`${by}-share`}
+            shares={parts.map(({ owner, cents, share }) => ({
+              key: owner.id,
+              label: owner.name,
+              color: owner.color,
+              text: `${money(cents)} · ${percent(share)}`,
+              fraction: share / 100,
+            }))}
+          />
+        </Column>
+      ),
+  );
+}

@@ -1,0 +1,24 @@
+import type { Day, Month } from '../../types/calendar';
+import { usePresent } from '../common/OverlayHost';
+import { Sheet } from '../common/Sheet';
+import { DayGrid } from './DayGrid';
+import { MonthGrid, type MonthRange } from './MonthGrid';
+
+/** Sheets to pick a day or a month in. Closing one picks nothing. */
+export function usePickers() {
+  const present = usePresent();
+  return {
+    pickDay: (title: string, value: Day, min?: Day) =>
+      present<Day>((close) => (
+        <Sheet title={title} onClose={close}>
+          <DayGrid value={value} min={min} onPick={close} />
+        </Sheet>
+      )),
+    pickMonth: (title: string, value: Month | undefined, range?: MonthRange) =>
+      present<Month>((close) => (
+        <Sheet title={title} onClose={close}>
+          <MonthGrid value={value} {...range} onPick={close} />
+        </Sheet>
+      )),
+  };
+}

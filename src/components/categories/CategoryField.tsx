@@ -1,0 +1,91 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRootSelector } from '../../hooks/store';
+import { useCategory } from '../../hooks/useCategory';
+import { selectCategories } from '../../store/selectors/categories';
+import { Button } from '../common/Button';
+import { PickerField } from '../common/Field';
+import { Disc } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { Fill, Row } from '../common/layout';
+import { OptionRow } from '../common/OptionRow';
+import { usePresent } from '../common/OverlayHost';
+import { Sheet } from '../common/Sheet';
+import { colouredOption } from './colouredOption';
+import { NewCategorySheet } from './NewCategorySheet';
+
+interface Props {
+  value: string;
+  onChange(categoryId: string): void;
+}
+
+/** Picks a category. Editing or creating one from here leaves the form underneath as it is. */
+export function CategoryField({ value, onChange }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const present = usePresent();
+  const categories = useRootSelector(selectCategories);
+  const { name, color } = useCategory(value);
+
+  async function create() {
+    const categoryId = await present<string>((close) => <NewCategorySheet onClose={close} />);
+    if (categoryId) onChange(categoryId);
+  }
+
+  async function pick() {
+    const next = await present<() => void>((close) => (
+      <Sheet
+        title={t('categories.one')}
+        footer={
+          <Button
+            kind="secondary"
+            icon="add"
+            label={t('categories.new')}
+            testID="category-new"
+            onPress={() => close(create)}
+          />
+        }
+        onClose={close}
+      >
+        <View>
+          {categories.map((category) => (
+            <Row key={category.id}>
+              <Fill>
+                <OptionRow
+                  {...colouredOption(category)}
+                  isOn={category.id === value}
+                  onPress={() => close(() => onChange(category.id))}
+                />
+              </Fill>
+              <IconButton
+                icon="create-outline"
+                label={t('common.editNamed', { name: category.name })}
+                tone="secondary"
+                onPress={() =>
+                  close(() =>
+                    navigation.dispatch(
+                      StackActions.push('CategoryEditor', { categoryId: category.id }),
+                    ),
+                  )
+                }
+              />
+            </Row>
+          ))}
+        </View>
+      </Sheet>
+    ));
+    next?.();
+  }
+
+  return (
+    <PickerField
+      label={t('categories.one')}
+      value={name}
+      leading={<Disc color={color} size={16} />}
+      testID="item-category"
+      onPress={pick}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRootSelector } from '../../hooks/store';
+import { selectCategories } from '../../store/selectors/categories';
+import { useChoose } from '../common/useChoose';
+import { colouredOption } from './colouredOption';
+
+/** Asks where a category's items should move to. */
+export function useChooseOtherCategory(categoryId: string) {
+  const { t } = useTranslation();
+  const choose = useChoose();
+  const others = useRootSelector(selectCategories).filter(({ id }) => id !== categoryId);
+  return async () => {
+    const chosenId = await choose(t('categories.moveTo'), others.map(colouredOption));
+    return others.find(({ id }) => id === chosenId);
+  };
+}

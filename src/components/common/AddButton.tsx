@@ -1,0 +1,28 @@
+import { styled } from 'styled-components/native';
+
+import { size, space } from '../../constants/tokens';
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+/** The round button over a tab's list. `List` leaves room for it below its last row. */
+export function AddButton({ label, ...rest }: TouchableProps & { label: string }) {
+  return (
+    <Round aria-label={label} {...rest}>
+      <Icon name="add" size={30} tone="onPrimary" />
+    </Round>
+  );
+}
+
+const Round = styled(Touchable).attrs(({ theme }) => ({
+  style: { boxShadow: theme.shadows.raised },
+}))`
+  position: absolute;
+  right: ${space.md}px;
+  bottom: ${space.md}px;
+  width: ${size.addButton}px;
+  height: ${size.addButton}px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${size.addButton / 2}px;
+  background-color: ${({ theme }) => theme.colors.primary};
+`;

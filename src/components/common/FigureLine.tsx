@@ -1,0 +1,23 @@
+import type { Tone } from '../../constants/themes';
+import { Between } from './layout';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  value: string;
+  tone?: Tone;
+  testID?: string;
+}
+
+export function FigureLine({ label, value, tone, testID }: Props) {
+  return (
+    <Between accessible>
+      <Text variant="caption" tone="secondary">
+        {label}
+      </Text>
+      <Text variant="label" tone={tone} testID={testID}>
+        {value}
+      </Text>
+    </Between>
+  );
+}

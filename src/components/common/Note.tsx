@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { styled } from 'styled-components/native';
+
+import { Icon } from './Icon';
+import { Panel } from './layout';
+import { Text } from './Text';
+
+interface Props {
+  children: ReactNode;
+  testID?: string;
+}
+
+/** A sentence of explanation. */
+export function Note(props: Props) {
+  return <Text variant="caption" tone="secondary" {...props} />;
+}
+
+/** Something that went wrong, shown for as long as it holds. */
+export function Problem({ children, testID }: Props) {
+  return (
+    <Alarm role="alert" accessible>
+      <Icon name="alert-circle" size={20} tone="expense" />
+      <Text variant="caption" testID={testID}>
+        {children}
+      </Text>
+    </Alarm>
+  );
+}
+
+const Alarm = styled(Panel)`
+  flex-direction: row;
+  gap: 10px;
+  background-color: ${({ theme }) => theme.colors.expenseTint};
+`;

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { styled } from 'styled-components/native';
+
+import { size, space } from '../../constants/tokens';
+import { Icon } from './Icon';
+import { Fill } from './layout';
+import { Note } from './Note';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface OptionLook {
+  label: string;
+  detail?: string;
+  leading?: ReactNode;
+}
+
+interface Props extends OptionLook {
+  isOn: boolean;
+  onPress(): void;
+}
+
+export function OptionRow({ label, detail, leading, isOn, onPress }: Props) {
+  return (
+    <Frame role="radio" aria-checked={isOn} onPress={onPress}>
+      {leading}
+      <Fill>
+        <Text variant={isOn ? 'strong' : 'body'} tone={isOn ? 'primary' : 'text'}>
+          {label}
+        </Text>
+        {detail !== undefined && <Note>{detail}</Note>}
+      </Fill>
+      {isOn && <Icon name="checkmark" tone="primary" />}
+    </Frame>
+  );
+}
+
+const Frame = styled(Touchable)`
+  min-height: ${size.field}px;
+  padding: ${space.sm}px 0;
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+`;

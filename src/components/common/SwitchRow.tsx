@@ -1,0 +1,40 @@
+import { Switch } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { INK } from '../../constants/palette';
+import { CardRow, type CardRowProps } from './CardRow';
+import { Inert } from './Inert';
+
+interface Props extends CardRowProps {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+/** The whole row is the switch, which makes it one large target and one thing to read out. */
+export function SwitchRow({ isOn, onChange, ...rest }: Props) {
+  return (
+    <CardRow
+      {...rest}
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      trailing={<SwitchMark isOn={isOn} />}
+    />
+  );
+}
+
+/** A switch to look at. What holds it takes the press. */
+export function SwitchMark({ isOn }: { isOn: boolean }) {
+  const { colors } = useTheme();
+  // A browser has a prop of its own for the thumb of a switch that is on.
+  const thumb = { thumbColor: INK.light, activeThumbColor: INK.light };
+  return (
+    <Inert>
+      <Switch
+        value={isOn}
+        trackColor={{ false: colors.outline, true: colors.primary }}
+        {...thumb}
+      />
+    </Inert>
+  );
+}

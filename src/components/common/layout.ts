@@ -1,0 +1,65 @@
+import { styled } from 'styled-components/native';
+
+import { radius, type Space, space } from '../../constants/tokens';
+
+export const Fill = styled.View`
+  flex: 1;
+`;
+
+export const Column = styled.View<{ $gap?: Space }>`
+  gap: ${({ $gap }) => ($gap ? space[$gap] : 0)}px;
+`;
+
+export const Row = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: ${space.sm}px;
+`;
+
+/** A row that breaks into lines rather than cut anything off. */
+export const Wrap = styled.View<{ $rowGap?: Space }>`
+  flex-flow: row wrap;
+  column-gap: ${space.sm}px;
+  row-gap: ${({ $rowGap }) => ($rowGap ? space[$rowGap] : 0)}px;
+`;
+
+/** One of two fields that share a `Wrap`. */
+export const Half = styled.View`
+  flex: 1 1 136px;
+`;
+
+/** Text at the left and a figure at the right, which moves to its own line when space runs out. */
+export const Between = styled(Wrap)`
+  align-items: center;
+  justify-content: space-between;
+`;
+
+export const Panel = styled.View`
+  padding: 12px ${space.md}px;
+  gap: ${space.xs}px;
+  border-radius: ${radius.card}px;
+  background-color: ${({ theme }) => theme.colors.panel};
+`;
+
+export const Card = styled.View.attrs<{ $raised?: boolean }>(({ theme, $raised }) => ({
+  style: { boxShadow: $raised ? theme.shadows.raised : theme.shadows.card },
+}))`
+  padding: 12px 14px;
+  border: 1px solid ${({ theme }) => theme.colors.cardEdge};
+  border-radius: ${({ $raised }) => ($raised ? radius.raised : radius.card)}px;
+  background-color: ${({ theme }) => theme.colors.card};
+`;
+
+export const Page = styled.View`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.page};
+`;
+
+/** Lies over the whole of its parent. */
+export const Layer = styled.View`
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
+`;

@@ -1,0 +1,50 @@
+import type { ComponentProps, Ref } from 'react';
+import { FlatList, type FlatListProps, ScrollView, StyleSheet, View } from 'react-native';
+
+import { size, space } from '../../constants/tokens';
+
+type ScrollProps = ComponentProps<typeof ScrollView> & {
+  /** Fields stand further apart than cards. */
+  form?: boolean;
+  ref?: Ref<ScrollView>;
+};
+
+/** A screen's content, where it is short enough to draw at once. */
+export function Scroll({ form, ...rest }: ScrollProps) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { gap: form ? space.md : space.sm }]}
+      {...rest}
+    />
+  );
+}
+
+/** A screen's content, where it can be long. Only the rows near the viewport are drawn. */
+export function List<Row>(props: FlatListProps<Row>) {
+  return (
+    <FlatList
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={9}
+      maxToRenderPerBatch={5}
+      windowSize={3}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponentStyle={styles.header}
+      contentContainerStyle={[styles.content, styles.clearOfAddButton]}
+      {...props}
+    />
+  );
+}
+
+function Gap() {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.md },
+  clearOfAddButton: { paddingBottom: size.addButton + space.xl },
+  header: { marginBottom: space.sm },
+  gap: { height: space.sm },
+});

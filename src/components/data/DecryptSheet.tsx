@@ -1,0 +1,55 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Household } from '../../types/household';
+import { Button } from '../common/Button';
+import { Note, Problem } from '../common/Note';
+import { Sheet } from '../common/Sheet';
+import { describeFailure } from './describeFailure';
+import { PassphraseField } from './PassphraseField';
+
+interface Props {
+  unlock(passphrase: string): Promise<Household>;
+  onClose(household?: Household): void;
+}
+
+/** Asks for an encrypted file's passphrase until it is right or the user gives up. */
+export function DecryptSheet({ unlock, onClose }: Props) {
+  const { t } = useTranslation();
+  const { control, formState, handleSubmit, setError } = useForm({
+    defaultValues: { passphrase: '' },
+  });
+  const { errors, isSubmitting } = formState;
+
+  const submit = () =>
+    handleSubmit(({ passphrase }) =>
+      unlock(passphrase).then(onClose, (error: unknown) =>
+        setError('root', { message: describeFailure(t, error, t('importing.unreadable')) }),
+      ),
+    )();
+
+  return (
+    <Sheet
+      title={t('importing.encrypted')}
+      footer={
+        <Button
+          label={t('importing.open')}
+          busy={isSubmitting}
+          testID="sheet-submit"
+          onPress={submit}
+        />
+      }
+      onClose={onClose}
+    >
+      <Note>{t('importing.enterPassphrase')}</Note>
+      <PassphraseField
+        control={control}
+        name="passphrase"
+        label={t('data.passphrase.label')}
+        testID="passphrase"
+        onSubmitEditing={submit}
+      />
+      {errors.root && <Problem testID="import-error">{errors.root.message}</Problem>}
+    </Sheet>
+  );
+}

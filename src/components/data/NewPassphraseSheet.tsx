@@ -1,0 +1,61 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object, ref, string } from 'yup';
+
+import { MIN_PASSPHRASE_LENGTH as min } from '../../constants/limits';
+import { Note } from '../common/Note';
+import { FormSheet } from '../forms/FormSheet';
+import { PassphraseField } from './PassphraseField';
+
+interface Props {
+  submitLabel: string;
+  onClose(passphrase?: string): void;
+}
+
+const normalised = string()
+  .defined()
+  .transform((text: string) => text.normalize('NFC'));
+
+export function NewPassphraseSheet({ submitLabel, onClose }: Props) {
+  const { t } = useTranslation();
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { passphrase: '', again: '' },
+    resolver: yupResolver(
+      object({
+        passphrase: normalised.test(
+          'length',
+          t('data.passphrase.tooShort', { min }),
+          (text) => [...text].length >= min,
+        ),
+        again: normalised.oneOf([ref('passphrase')], t('data.passphrase.differs')),
+      }),
+    ),
+  });
+  const submit = () => handleSubmit(({ passphrase }) => onClose(passphrase))();
+
+  return (
+    <FormSheet
+      title={t('data.passphrase.choose')}
+      submitLabel={submitLabel}
+      isDirty={formState.isDirty}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <Note>{t('data.passphrase.advice', { min })}</Note>
+      <PassphraseField
+        control={control}
+        name="passphrase"
+        label={t('data.passphrase.label')}
+        testID="passphrase"
+      />
+      <PassphraseField
+        control={control}
+        name="again"
+        label={t('data.passphrase.again')}
+        testID="passphrase-again"
+        onSubmitEditing={submit}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,15 @@
+import { useRootDispatch, useRootSelector } from '../../hooks/store';
+import { translatorFor } from '../../i18n';
+import { selectSettings } from '../../store/selectors/household';
+import { importHousehold } from '../../store/thunks/importing';
+import { showNotice } from '../common/notices';
+import { useImportFlow } from './useImportFlow';
+
+/** Imports into the running app. */
+export function useHouseholdImport() {
+  const dispatch = useRootDispatch();
+  return useImportFlow(useRootSelector(selectSettings), async (household) => {
+    await dispatch(importHousehold(household));
+    showNotice(translatorFor(household.settings.language)('importing.done'));
+  });
+}

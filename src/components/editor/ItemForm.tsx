@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+
+import { isMonthly } from '../../budget/interval';
+import { defaultCategory, defaultMode } from '../../budget/itemEdit';
+import { useRootStore } from '../../hooks/store';
+import { selectStarterCategory } from '../../store/selectors/categories';
+import { BOOKING_MODES, ITEM_KINDS, type ItemKind } from '../../types/item';
+import { DayField } from '../calendar/CalendarFields';
+import { CategoryField } from '../categories/CategoryField';
+import { Field } from '../common/Field';
+import { Column, Half, Wrap } from '../common/layout';
+import { Segmented } from '../common/Segmented';
+import { FormAmount, FormText } from '../forms/FormFields';
+import { IntervalFields } from './IntervalFields';
+import { PresetSuggestions } from './PresetSuggestions';
+import { SchedulePreview } from './SchedulePreview';
+import type { ItemFormProps } from './useItemForm';
+
+interface Props extends ItemFormProps {
+  isNew: boolean;
+}
+
+/** The fields that every item needs, for real items and a scenario's own alike. */
+export function ItemForm({ form, isNew }: Props) {
+  const { control, values, set } = form;
+  const { t } = useTranslation();
+  const store = useRootStore();
+
+  /** A new item takes the other kind's defaults, unless the user has chosen a category. */
+  function changeKind(kind: ItemKind) {
+    if (!isNew || kind === values.kind) return set({ kind });
+    const defaultId = (of: ItemKind) =>
+      selectStarterCategory(store.getState(), defaultCategory(of)).id;
+    const categoryId =
+      values.categoryId === defaultId(values.kind) ? defaultId(kind) : values.categoryId;
+    set({ kind, categoryId, yearlyMode: defaultMode(kind) });
+  }
+
+  return (
+    <>
+      <Segmented
+        label={t('items.facet.kind')}
+        options={ITEM_KINDS.map((value) => ({
+          value,
+          label: t(`common.kind.${value}`),
+          testID: `item-kind-${value}`,
+        }))}
+        value={values.kind}
+        onChange={changeKind}
+      />
+      <Column>
+        <FormText control={control} name="name" label={t('forms.name')} testID="item-name" />
+        {isNew && <PresetSuggestions form={form} />}
+      </Column>
+      <Wrap $rowGap="md">
+        <Half style={values.amount.length > 10 && { flexBasis: '100%' }}>
+          <FormAmount
+            control={control}
+            name="amount"
+            label={t('forms.amount')}
+            testID="item-amount"
+          />
+        </Half>
+        <Half>
+          <DayField
+            label={t('editor.firstDue')}
+            value={values.startDate}
+            testID="item-start"
+            onChange={(startDate) => set({ startDate })}
+          />
+        </Half>
+      </Wrap>
+      <IntervalFields form={form} />
+      {!isMonthly(form.edit.terms) && (
+        <Field label={t('editor.countIt')}>
+          <Segmented
+            label={t('editor.countIt')}
+            options={BOOKING_MODES.map((value) => ({
+              value,
+              label: t(`editor.mode.${value}`),
+              testID: `item-mode-${value}`,
+            }))}
+            value={values.yearlyMode}
+            onChange={(yearlyMode) => set({ yearlyMode })}
+          />
+        </Field>
+      )}
+      <SchedulePreview form={form} />
+      <CategoryField value={values.categoryId} onChange={(categoryId) => set({ categoryId })} />
+    </>
+  );
+}

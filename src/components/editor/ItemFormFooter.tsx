@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../common/Button';
+import { Problem } from '../common/Note';
+import type { ItemFormProps } from './useItemForm';
+
+/** Save. A text field with an error gets the focus, but the end date cannot, so it is named here. */
+export function ItemFormFooter({ form, onSave }: ItemFormProps & { onSave(): void }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {form.errors.endDate && <Problem>{t('editor.checkEnd')}</Problem>}
+      <Button label={t('common.save')} testID="item-save" onPress={onSave} />
+    </>
+  );
+}

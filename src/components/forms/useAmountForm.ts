@@ -1,0 +1,23 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { useFormat } from '../../hooks/store';
+import { amountRule } from './rules';
+
+/** A form with one field, `amount`. */
+export function useAmountForm(currentCents: number) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { control, handleSubmit, formState } = useForm({
+    values: { amount: format.amountInput(currentCents) },
+    resolver: yupResolver(object({ amount: amountRule(t, format.language) })),
+  });
+  return {
+    control,
+    isDirty: formState.isDirty,
+    submitTo: (onValid: (cents: number) => void) => () =>
+      handleSubmit(({ amount }) => onValid(format.centsOf(amount)))(),
+  };
+}

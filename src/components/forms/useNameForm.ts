@@ -1,0 +1,22 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { cleanName } from '../../budget/names';
+import { nameRule } from './rules';
+
+/** A form with one field, `name`. */
+export function useNameForm(name: string, maxLength: number, takenNames?: readonly string[]) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { name },
+    resolver: yupResolver(object({ name: nameRule(t, maxLength, takenNames) })),
+  });
+  return {
+    control,
+    isDirty: formState.isDirty,
+    submitTo: (onValid: (name: string) => unknown) => () =>
+      handleSubmit((values) => onValid(cleanName(values.name)))(),
+  };
+}

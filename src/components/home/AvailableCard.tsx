@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { incomeShares, type MonthTotals } from '../../budget/month';
+import { useFormat } from '../../hooks/store';
+import { balanceTone, FigureCard } from '../common/FigureCard';
+import { Wrap } from '../common/layout';
+import { Tile } from '../common/Tile';
+
+export function AvailableCard({ totals }: { totals: MonthTotals }) {
+  const { t } = useTranslation();
+  const { money, percent } = useFormat();
+  const amount = money(totals.availableCents);
+  const share = percent(incomeShares(totals)?.available);
+
+  return (
+    <>
+      <FigureCard
+        label={t('common.available')}
+        value={amount}
+        tone={balanceTone(totals.availableCents)}
+        note={t('home.ofIncome', { share })}
+        spoken={t('home.availableSpoken', { amount, share })}
+        testID="available-amount"
+      />
+      <Wrap $rowGap="sm">
+        <Tile
+          label={t('common.kinds.income')}
+          value={money(totals.incomeCents)}
+          tone="income"
+          testID="income-total"
+        />
+        <Tile
+          label={t('common.kinds.expense')}
+          value={money(totals.expenseCents)}
+          tone="expense"
+          testID="expense-total"
+        />
+      </Wrap>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useRootSelector } from '../../hooks/store';
+import { selectItems } from '../../store/selectors/household';
+import type { Month } from '../../types/calendar';
+import { Button } from '../common/Button';
+import { MenuRow } from '../common/CardRow';
+import { Invitation } from '../common/Invitation';
+
+/** The next step for a household that still lacks its income, its fixed costs or both. */
+export function HomeInvitation({ month }: { month: Month }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const items = useRootSelector(selectItems);
+  const addIncome = () => navigation.navigate('ItemEditor', { kind: 'income', month });
+  const setUp = () => navigation.navigate('QuickSetup');
+
+  if (items.length === 0) {
+    return (
+      <Invitation icon="wallet" title={t('home.empty.title')} message={t('home.empty.message')}>
+        <Button label={t('home.addIncome')} onPress={addIncome} />
+        <Button label={t('setup.title')} kind="secondary" testID="quick-setup" onPress={setUp} />
+      </Invitation>
+    );
+  }
+  if (items.every(({ kind }) => kind === 'expense')) {
+    return (
+      <MenuRow
+        icon="wallet"
+        title={t('home.addIncome')}
+        detail={t('home.noIncome')}
+        onPress={addIncome}
+      />
+    );
+  }
+  if (items.every(({ kind }) => kind === 'income')) {
+    return (
+      <MenuRow
+        icon="flash"
+        title={t('setup.title')}
+        detail={t('setup.teaser')}
+        testID="quick-setup"
+        onPress={setUp}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { INTERVAL_NAMES } from '../../budget/interval';
+import { ITEM_STATUSES, type ItemFilter } from '../../budget/itemList';
+import { space } from '../../constants/tokens';
+import { useRootSelector } from '../../hooks/store';
+import { selectCategories } from '../../store/selectors/categories';
+import { selectPeople } from '../../store/selectors/household';
+import { ITEM_KINDS } from '../../types/item';
+import { colouredOption } from '../categories/colouredOption';
+import { Chip } from '../common/Chip';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { Column } from '../common/layout';
+import { TextField } from '../common/TextField';
+import { type Option, useChoose } from '../common/useChoose';
+
+interface Props {
+  filter: ItemFilter;
+  onChange(filter: ItemFilter): void;
+}
+
+const FACETS = ['kind', 'categoryId', 'interval', 'personId', 'status'] as const;
+type Facet = (typeof FACETS)[number];
+
+export function ItemFilters({ filter, onChange }: Props) {
+  const { t } = useTranslation();
+  const choose = useChoose();
+  const categories = useRootSelector(selectCategories);
+  const people = useRootSelector(selectPeople);
+
+  const options: Record<Facet, Option<string>[]> = {
+    kind: ITEM_KINDS.map((value) => ({ value, label: t(`common.kinds.${value}`) })),
+    categoryId: categories.map(colouredOption),
+    interval: INTERVAL_NAMES.map((value) => ({ value, label: t(`common.interval.${value}`) })),
+    personId: people.map(colouredOption),
+    status: ITEM_STATUSES.map((value) => ({ value, label: t(`items.status.${value}`) })),
+  };
+
+  async function narrow(facet: Facet) {
+    const all = { value: '', label: t('items.all') };
+    const value = await choose(
+      t(`items.facet.${facet}`),
+      [all, ...options[facet]],
+      filter[facet] ?? '',
+    );
+    if (value !== undefined) onChange({ ...filter, [facet]: value || undefined });
+  }
+
+  const search = (text: string) => onChange({ ...filter, search: text });
+  return (
+    <Column $gap="xs">
+      <TextField
+        label={t('items.search')}
+        hideLabel
+        placeholder={t('items.search')}
+        value={filter.search}
+        enterKeyHint="search"
+        autoCorrect={false}
+        leading={<Icon name="search" size={20} tone="secondary" />}
+        trailing={
+          filter.search !== '' && (
+            <IconButton
+              icon="close-circle"
+              label={t('items.clearSearch')}
+              tone="secondary"
+              onPress={() => search('')}
+            />
+          )
+        }
+        testID="item-search"
+        onChangeText={search}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.toTheEdges}
+        contentContainerStyle={styles.chips}
+      >
+        {FACETS.map((facet) => {
+          const name = t(`items.facet.${facet}`);
+          const chosen = options[facet].find(({ value }) => value === filter[facet]);
+          return (
+            <Chip
+              key={facet}
+              label={chosen?.label ?? name}
+              aria-label={`${name}: ${chosen?.label ?? t('items.all')}`}
+              isOn={!!chosen}
+              icon="chevron-down"
+              testID={`filter-${facet}`}
+              onPress={() => narrow(facet)}
+            />
+          );
+        })}
+      </ScrollView>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  toTheEdges: { marginHorizontal: -space.md },
+  chips: { paddingHorizontal: space.md, gap: space.sm },
+});

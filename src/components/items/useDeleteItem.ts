@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { firstDayOf, monthOf } from '../../budget/calendar';
+import { hasPast } from '../../budget/itemEdit';
+import { statusOf } from '../../budget/itemList';
+import { firstMonthOf } from '../../budget/terms';
+import { useFormat, useToday } from '../../hooks/store';
+import { useUndoable } from '../../hooks/useUndoable';
+import { itemsDeleted } from '../../store/events';
+import { saveItem } from '../../store/thunks/items';
+import type { RecurringItem } from '../../types/item';
+import { usePickers } from '../calendar/usePickers';
+import { useAsk } from '../common/useAsk';
+
+/** Deletes an item, or ends one whose past the user wants to keep. Resolves to whether it did. */
+export function useDeleteItem(item: RecurringItem) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const ask = useAsk();
+  const undoable = useUndoable();
+  const { pickDay } = usePickers();
+  const { name } = item;
+
+  async function end(): Promise<boolean> {
+    const endDate = await pickDay(
+      t('editor.endDate'),
+      item.endDate ?? today,
+      firstDayOf(firstMonthOf(item)),
+    );
+    if (endDate)
+      undoable(saveItem({ ...item, endDate }), t('items.ends', { name, day: format.day(endDate) }));
+    return !!endDate;
+  }
+
+  function askAboutPast() {
+    const endIt = { value: 'end', label: t('items.delete.end') } as const;
+    const deleteIt = {
+      value: 'delete',
+      label: t('items.delete.everywhere'),
+      kind: 'danger',
+    } as const;
+    const hasEnded = statusOf(item, today) === 'ended';
+    return ask({
+      title: t('common.deleteTitle', { name }),
+      message: t(hasEnded ? 'items.delete.messageEnded' : 'items.delete.message'),
+      answers: hasEnded ? [deleteIt] : [endIt, deleteIt],
+    });
+  }
+
+  return async (): Promise<boolean> => {
+    const answer = hasPast(item, monthOf(today)) ? await askAboutPast() : 'delete';
+    if (answer === 'delete')
+      undoable(itemsDeleted({ itemIds: [item.id] }), t('common.deleted', { name }));
+    return answer === 'end' ? end() : !!answer;
+  };
+}

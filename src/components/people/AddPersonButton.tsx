@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { leastLikeColor } from '../../constants/colorMath';
+import { useRootSelector } from '../../hooks/store';
+import { useServices } from '../../hooks/useServices';
+import { selectFirstPerson } from '../../store/selectors/household';
+import { Button } from '../common/Button';
+import { usePresent } from '../common/OverlayHost';
+import { useRequirePro } from '../pro/useRequirePro';
+import { PersonSheet } from './PersonSheet';
+
+export function AddPersonButton() {
+  const { t } = useTranslation();
+  const { newId } = useServices();
+  const present = usePresent();
+  const requirePro = useRequirePro();
+  const first = useRootSelector(selectFirstPerson);
+
+  async function add() {
+    if (!(await requirePro())) return;
+    const person = { id: newId(), name: '', color: leastLikeColor([first.color]), order: 2 };
+    await present((close) => (
+      <PersonSheet title={t('people.add')} person={person} onClose={close} />
+    ));
+  }
+
+  return <Button icon="person-add" label={t('people.add')} testID="add-person" onPress={add} />;
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+
+import { useRootSelector } from '../../hooks/store';
+import { selectProOwned } from '../../store/selectors/household';
+import { Inert } from '../common/Inert';
+import { Layer } from '../common/layout';
+import { Scroll } from '../common/scrolling';
+import { SheetSurface } from '../common/Sheet';
+import { Text } from '../common/Text';
+import { UnlockOffer } from './UnlockOffer';
+
+/** Without Pro, shows a screen's content read-only behind the offer. The way back stays free. */
+export function ProGate({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const proOwned = useRootSelector(selectProOwned);
+  return (
+    <>
+      <Content when={!proOwned}>{children}</Content>
+      {!proOwned && (
+        <Veil>
+          <SheetSurface>
+            <Scroll>
+              <Text variant="heading" role="heading">
+                {t('pro.title')}
+              </Text>
+              <UnlockOffer />
+            </Scroll>
+          </SheetSurface>
+        </Veil>
+      )}
+    </>
+  );
+}
+
+const Content = styled(Inert)`
+  flex: 1;
+`;
+
+const Veil = styled(Layer)`
+  justify-content: flex-end;
+  background-color: ${({ theme }) => theme.colors.scrim};
+`;

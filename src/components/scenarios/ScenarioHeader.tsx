@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat, useRootDispatch } from '../../hooks/store';
+import { useScenarioOutcome } from '../../hooks/useScenarioMonths';
+import { scenarioSaved } from '../../store/slices/scenariosSlice';
+import type { Scenario } from '../../types/scenario';
+import { LinkButton } from '../common/Button';
+import { balanceTone, FigureCard } from '../common/FigureCard';
+import { Between, Column } from '../common/layout';
+import { Note } from '../common/Note';
+import { usePresent } from '../common/OverlayHost';
+import { ScenarioNameSheet } from './ScenarioNameSheet';
+
+export function ScenarioHeader({ scenario }: { scenario: Scenario }) {
+  const { t } = useTranslation();
+  const { money, signedMoney } = useFormat();
+  const navigation = useNavigation();
+  const dispatch = useRootDispatch();
+  const present = usePresent();
+  const { availableCents, gainCents } = useScenarioOutcome(scenario.id);
+
+  async function rename() {
+    const name = await present<string>((close) => (
+      <ScenarioNameSheet title={t('scenarios.rename')} name={scenario.name} onClose={close} />
+    ));
+    if (name) dispatch(scenarioSaved({ ...scenario, name }));
+  }
+
+  return (
+    <Column $gap="xs">
+      <FigureCard
+        label={t('common.availableThisMonth')}
+        value={money(availableCents)}
+        tone={balanceTone(availableCents)}
+        note={t('scenarios.againstReal', { amount: signedMoney(gainCents) })}
+        testID="scenario-available"
+      />
+      <Between>
+        <LinkButton
+          icon="git-compare-outline"
+          label={t('scenarios.compare')}
+          testID="scenario-compare"
+          onPress={() => navigation.navigate('Comparison', { scenarioId: scenario.id })}
+        />
+        <LinkButton
+          icon="create-outline"
+          label={t('scenarios.rename')}
+          testID="scenario-rename"
+          onPress={rename}
+        />
+      </Between>
+      <Note>{t('scenarios.howTo')}</Note>
+    </Column>
+  );
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/store';
+import { useScenarioOutcome } from '../../hooks/useScenarioMonths';
+import type { Scenario } from '../../types/scenario';
+import { CardRow } from '../common/CardRow';
+import { balanceTone } from '../common/FigureCard';
+
+export function ScenarioRow({ scenario: { id, name } }: { scenario: Scenario }) {
+  const { t } = useTranslation();
+  const { money, signedMoney } = useFormat();
+  const navigation = useNavigation();
+  const { availableCents, gainCents } = useScenarioOutcome(id);
+  return (
+    <CardRow
+      icon="git-branch"
+      title={name}
+      detail={t('scenarios.againstReal', { amount: signedMoney(gainCents) })}
+      value={money(availableCents)}
+      valueTone={balanceTone(availableCents)}
+      testID="scenario-row"
+      onPress={() => navigation.navigate('ScenarioEditor', { scenarioId: id })}
+    />
+  );
+}

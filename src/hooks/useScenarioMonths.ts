@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+
+import { monthsFrom } from '../budget/calendar';
+import { bookMonth } from '../budget/month';
+import { selectScenarioLedger } from '../store/selectors/scenarios';
+import { useRootSelector, useThisMonth } from './store';
+import { useMonth } from './useMonth';
+
+/** A scenario's months from this one on, or the real household's when there is no id. */
+export function useScenarioMonths(scenarioId: string | undefined, count: number) {
+  const thisMonth = useThisMonth();
+  const ledger = useRootSelector((state) => selectScenarioLedger(state, scenarioId));
+  return useMemo(
+    () => monthsFrom(thisMonth, count).map((month) => bookMonth(ledger, month)),
+    [ledger, thisMonth, count],
+  );
+}
+
+/** What a scenario leaves this month, and how much more that is than really. */
+export function useScenarioOutcome(scenarioId: string) {
+  const real = useMonth(useThisMonth());
+  const [{ availableCents } = real] = useScenarioMonths(scenarioId, 1);
+  return { availableCents, gainCents: availableCents - real.availableCents };
+}

@@ -1,0 +1,56 @@
+import { createStackNavigator } from '@react-navigation/stack';
+
+import { useRootSelector } from '../hooks/store';
+import { QuickSetupScreen } from '../screens/items/QuickSetupScreen';
+import { ItemEditorScreen } from '../screens/items/ItemEditorScreen';
+import { EntryDetailScreen } from '../screens/entries/EntryDetailScreen';
+import { ItemEntriesScreen } from '../screens/entries/ItemEntriesScreen';
+import { CategoryEntriesScreen } from '../screens/entries/CategoryEntriesScreen';
+import { DeletedEntriesScreen } from '../screens/entries/DeletedEntriesScreen';
+import { InsightScreen } from '../screens/home/InsightScreen';
+import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
+import { CategoryItemsScreen } from '../screens/categories/CategoryItemsScreen';
+import { LicenceScreen } from '../screens/more/LicenceScreen';
+import { MonthListScreen } from '../screens/analytics/MonthListScreen';
+import { ScenarioEditorScreen } from '../screens/scenarios/ScenarioEditorScreen';
+import { ScenarioItemEditorScreen } from '../screens/scenarios/ScenarioItemEditorScreen';
+import { ComparisonScreen } from '../screens/scenarios/ComparisonScreen';
+import { SharedItemsScreen } from '../screens/split/SharedItemsScreen';
+import { SettlementDetailScreen } from '../screens/split/SettlementDetailScreen';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import type { StackRoutes } from '../types/routes';
+import { STACK_OPTIONS } from './stackOptions';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<StackRoutes>();
+
+export function RootNavigator() {
+  const isOnboarded = useRootSelector((state) => state.device.onboarded);
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {isOnboarded ? (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="QuickSetup" component={QuickSetupScreen} />
+          <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+          <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+          <Stack.Screen name="ItemEntries" component={ItemEntriesScreen} />
+          <Stack.Screen name="CategoryEntries" component={CategoryEntriesScreen} />
+          <Stack.Screen name="DeletedEntries" component={DeletedEntriesScreen} />
+          <Stack.Screen name="Insight" component={InsightScreen} />
+          <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
+          <Stack.Screen name="CategoryItems" component={CategoryItemsScreen} />
+          <Stack.Screen name="Licence" component={LicenceScreen} />
+          <Stack.Screen name="MonthList" component={MonthListScreen} />
+          <Stack.Screen name="ScenarioEditor" component={ScenarioEditorScreen} />
+          <Stack.Screen name="ScenarioItemEditor" component={ScenarioItemEditorScreen} />
+          <Stack.Screen name="Comparison" component={ComparisonScreen} />
+          <Stack.Screen name="SharedItems" component={SharedItemsScreen} />
+          <Stack.Screen name="SettlementDetail" component={SettlementDetailScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

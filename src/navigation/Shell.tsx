@@ -1,0 +1,68 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTheme } from 'styled-components/native';
+
+import { NoticeHost } from '../components/common/notices';
+import { OverlayHost } from '../components/common/OverlayHost';
+import { UnsavedBanner } from '../components/data/UnsavedBanner';
+import { font } from '../constants/tokens';
+import { useRootSelector } from '../hooks/store';
+import { useHousekeeping } from '../hooks/useHousekeeping';
+import { selectProOwned, selectSettings } from '../store/selectors/household';
+import { LockGate } from './LockGate';
+import { Presentation } from './Presentation';
+import { RootNavigator } from './RootNavigator';
+
+/** The running app. Screens, sheets and notices all lie under the lock. */
+export function Shell() {
+  return (
+    <Presentation
+      settings={useRootSelector(selectSettings)}
+      proOwned={useRootSelector(selectProOwned)}
+    >
+      <LockGate>
+        <OverlayHost>
+          <UnsavedBanner>
+            <Screens />
+          </UnsavedBanner>
+        </OverlayHost>
+        <NoticeHost />
+        <Housekeeping />
+      </LockGate>
+    </Presentation>
+  );
+}
+
+// The font file has the weight. A second one would make Android fall back to the system's font.
+const NAVIGATION_FONTS = {
+  ...DefaultTheme.fonts,
+  medium: { fontFamily: font.semibold, fontWeight: 'normal' },
+} as const;
+
+function Screens() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => {
+    const { primary, page, text, divider, expense } = theme.colors;
+    const colors = {
+      primary,
+      background: page,
+      card: page,
+      text,
+      border: divider,
+      notification: expense,
+    };
+    return { dark: theme.scheme === 'dark', colors, fonts: NAVIGATION_FONTS };
+  }, [theme]);
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}
+
+/** A component of its own, so that what it watches redraws no screen. */
+function Housekeeping() {
+  useHousekeeping();
+  return null;
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { AnalyticsReport } from '../../components/analytics/AnalyticsReport';
+import { Button } from '../../components/common/Button';
+import { Invitation } from '../../components/common/Invitation';
+import { Screen } from '../../components/common/Screen';
+import { Scroll } from '../../components/common/scrolling';
+import { ProGate } from '../../components/pro/ProGate';
+import { useRootSelector } from '../../hooks/store';
+import { selectTimeline } from '../../store/selectors/analytics';
+
+export function AnalyticsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const timeline = useRootSelector(selectTimeline);
+  return (
+    <Screen title={t('common.tabs.Analytics')}>
+      <ProGate>
+        {timeline ? (
+          <AnalyticsReport timeline={timeline} />
+        ) : (
+          <Scroll>
+            <Invitation
+              icon="bar-chart"
+              title={t('analytics.empty.title')}
+              message={t('analytics.empty.message')}
+            >
+              <Button label={t('setup.title')} onPress={() => navigation.navigate('QuickSetup')} />
+            </Invitation>
+          </Scroll>
+        )}
+      </ProGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { Problem } from '../../components/common/Note';
+import { StackedScreen } from '../../components/common/Screen';
+import { Scroll } from '../../components/common/scrolling';
+import { BackupSection } from '../../components/data/BackupSection';
+import { BackupList } from '../../components/data/BackupList';
+import { useRootSelector } from '../../hooks/store';
+import { selectDevice, selectLanguage } from '../../store/selectors/household';
+import { TransferSection } from '../../components/data/TransferSection';
+import { useDataTasks } from '../../components/data/useDataTasks';
+
+export function DataScreen() {
+  const { t } = useTranslation();
+  const tasks = useDataTasks();
+  const language = useRootSelector(selectLanguage);
+  const { lastBackupAt } = useRootSelector(selectDevice);
+  return (
+    <StackedScreen
+      title={t('data.title')}
+      footer={
+        tasks.problem !== undefined && <Problem testID="import-error">{tasks.problem}</Problem>
+      }
+    >
+      <Scroll>
+        <BackupSection tasks={tasks} />
+        <TransferSection tasks={tasks} />
+        <BackupList key={lastBackupAt} language={language} onRestore={tasks.importFrom} />
+      </Scroll>
+    </StackedScreen>
+  );
+}

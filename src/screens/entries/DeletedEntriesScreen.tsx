@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { type BookedEntry, toStoredEntry } from '../../budget/entries';
+import { Note } from '../../components/common/Note';
+import { StackedScreen } from '../../components/common/Screen';
+import { List } from '../../components/common/scrolling';
+import { Icon } from '../../components/common/Icon';
+import { NoEntries } from '../../components/entries/NoEntries';
+import { ItemCardRow } from '../../components/items/ItemCardRow';
+import { useFormat, useRootDispatch } from '../../hooks/store';
+import { useMonth } from '../../hooks/useMonth';
+import { entryEdited } from '../../store/slices/entriesSlice';
+import type { ScreenProps } from '../../types/routes';
+
+export function DeletedEntriesScreen({ route, navigation }: ScreenProps<'DeletedEntries'>) {
+  const { month } = route.params;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dispatch = useRootDispatch();
+  const { deleted } = useMonth(month);
+
+  function bringBack(entry: BookedEntry) {
+    dispatch(entryEdited({ ...toStoredEntry(entry), deleted: false }));
+    if (deleted.length === 1) navigation.goBack();
+  }
+
+  return (
+    <StackedScreen title={t('entries.deletedTitle')}>
+      <List
+        data={deleted}
+        ListHeaderComponent={
+          <Note>{t('entries.deletedNote', { month: format.month(month) })}</Note>
+        }
+        ListEmptyComponent={NoEntries}
+        renderItem={({ item: entry }) => (
+          <ItemCardRow
+            item={entry.item}
+            detail={entry.spread ? format.month(month) : format.day(entry.dueDate)}
+            value={format.flow(entry.item.kind, entry.amountCents)}
+            valueDetail={t('entries.bringBack')}
+            trailing={<Icon name="arrow-undo" tone="primary" />}
+            onPress={() => bringBack(entry)}
+          />
+        )}
+      />
+    </StackedScreen>
+  );
+}

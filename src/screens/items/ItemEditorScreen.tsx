@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { firstDayOf } from '../../budget/calendar';
+import { applyEdit, type ItemEdit } from '../../budget/itemEdit';
+import { ALL_MONTHS } from '../../budget/revise';
+import { Button } from '../../components/common/Button';
+import { DeleteButton } from '../../components/common/DeleteButton';
+import { showNotice } from '../../components/common/notices';
+import { StackedScreen } from '../../components/common/Screen';
+import { Scroll } from '../../components/common/scrolling';
+import { ExtraFields } from '../../components/editor/ExtraFields';
+import { ItemForm } from '../../components/editor/ItemForm';
+import { ItemFormFooter } from '../../components/editor/ItemFormFooter';
+import { Pauses } from '../../components/editor/Pauses';
+import { PriceHistory } from '../../components/editor/PriceHistory';
+import { useItemForm } from '../../components/editor/useItemForm';
+import { useReviseItem } from '../../components/editor/useReviseItem';
+import { useDeleteItem } from '../../components/items/useDeleteItem';
+import { useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { selectItem } from '../../store/selectors/household';
+import { draftCopy, draftItem, saveItem } from '../../store/thunks/items';
+import { askToRemind } from '../../store/thunks/reminders';
+import type { ScreenProps } from '../../types/routes';
+
+export function ItemEditorScreen({ route, navigation }: ScreenProps<'ItemEditor'>) {
+  const { itemId, copyOf, kind = 'expense', month } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useRootDispatch();
+  const thisMonth = useThisMonth();
+  const stored = useRootSelector((state) => selectItem(state, itemId));
+  const original = useRootSelector((state) => selectItem(state, copyOf));
+  const [opened] = useState(() => {
+    if (original) return dispatch(draftCopy(original));
+    return (
+      stored ??
+      dispatch(draftItem(kind, month && month !== thisMonth ? firstDayOf(month) : undefined))
+    );
+  });
+
+  const item = stored ?? opened;
+  const isNew = itemId === undefined;
+  const form = useItemForm(item);
+  const leave = useLeaveGuard(form.isDirty);
+  const revise = useReviseItem(item);
+  const remove = useDeleteItem(item);
+
+  async function save(edit: ItemEdit) {
+    if (isNew) dispatch(saveItem(applyEdit(item, edit, thisMonth, ALL_MONTHS)));
+    else if (!(await revise(edit))) return;
+    leave();
+    // The toggle asks for permission itself. A reminder that was on by default has not asked yet.
+    const isDefaultReminder = edit.whole.remind && form.values.remind === null;
+    if (isDefaultReminder && !(await dispatch(askToRemind()))) showNotice(t('reminders.denied'));
+  }
+
+  return (
+    <StackedScreen
+      closes
+      title={t(isNew ? 'editor.new' : 'editor.edit')}
+      right={!isNew && <DeleteButton onPress={async () => (await remove()) && leave()} />}
+      footer={
+        <ItemFormFooter form={form} onSave={isNew || form.isDirty ? form.submitTo(save) : leave} />
+      }
+    >
+      <Scroll form>
+        <ItemForm form={form} isNew={isNew} />
+        <ExtraFields form={form} offersReminder />
+        {!isNew && (
+          <>
+            <PriceHistory item={item} />
+            <Pauses item={item} />
+            <Button
+              kind="secondary"
+              icon="copy-outline"
+              label={t('editor.duplicate')}
+              onPress={() => navigation.replace('ItemEditor', { copyOf: item.id })}
+            />
+          </>
+        )}
+      </Scroll>
+    </StackedScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+
+import { NO_EDITS } from '../../budget/entries';
+import { bookMonth } from '../../budget/month';
+import { Button } from '../../components/common/Button';
+import { balanceTone } from '../../components/common/FigureCard';
+import { FigureLine } from '../../components/common/FigureLine';
+import { Invitation } from '../../components/common/Invitation';
+import { Column } from '../../components/common/layout';
+import { Note, Problem } from '../../components/common/Note';
+import { StackedScreen } from '../../components/common/Screen';
+import { List } from '../../components/common/scrolling';
+import { SectionTitle } from '../../components/common/SectionTitle';
+import { SetupRow } from '../../components/setup/SetupRow';
+import { useSetupForm } from '../../components/setup/useSetupForm';
+import { useFormat, useRootDispatch, useThisMonth } from '../../hooks/store';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useMonth } from '../../hooks/useMonth';
+import { itemsSaved } from '../../store/events';
+
+export function QuickSetupScreen() {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const dispatch = useRootDispatch();
+  const thisMonth = useThisMonth();
+  const { control, drafts, items, faulty, isDirty, handleSubmit } = useSetupForm();
+  const leave = useLeaveGuard(isDirty);
+  const availableCents =
+    useMonth(thisMonth).availableCents +
+    bookMonth({ items, edits: NO_EDITS }, thisMonth).availableCents;
+
+  function save() {
+    dispatch(itemsSaved({ items }));
+    leave();
+  }
+
+  const footer = (
+    <>
+      {faulty.length > 0 && (
+        <Problem>{t('setup.check', { names: faulty.map(({ name }) => name).join(', ') })}</Problem>
+      )}
+      <FigureLine
+        label={t('common.availableThisMonth')}
+        value={money(availableCents)}
+        tone={balanceTone(availableCents)}
+        testID="setup-available"
+      />
+      <Button
+        label={items.length > 0 ? t('setup.add', { count: items.length }) : t('common.done')}
+        testID="setup-save"
+        onPress={() => handleSubmit(save)()}
+      />
+    </>
+  );
+
+  return (
+    <StackedScreen closes title={t('setup.title')} footer={footer}>
+      <List
+        data={drafts}
+        // Every field stays mounted, so that the keyboard stays up and an error can take the focus.
+        windowSize={21}
+        removeClippedSubviews={false}
+        ListHeaderComponent={drafts.length > 0 ? <Note>{t('setup.note')}</Note> : undefined}
+        ListEmptyComponent={
+          <Invitation
+            icon="checkmark-done"
+            title={t('setup.empty.title')}
+            message={t('setup.empty.message')}
+          />
+        }
+        renderItem={({ item: draft, index }) => (
+          <Column $gap="sm">
+            {draft.kind !== drafts[index - 1]?.kind && (
+              <SectionTitle title={t(`common.kinds.${draft.kind}`)} />
+            )}
+            <SetupRow control={control} draft={draft} at={index} />
+          </Column>
+        )}
+      />
+    </StackedScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { MenuRow } from '../../components/common/CardRow';
+import { StackedScreen } from '../../components/common/Screen';
+import { List } from '../../components/common/scrolling';
+import licences from '../../constants/licences.json';
+
+export function LicencesScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <StackedScreen title={t('more.licences')}>
+      <List
+        data={licences.packages}
+        renderItem={({ item: { name, licence } }) => (
+          <MenuRow
+            title={name}
+            detail={licence}
+            testID="licence-row"
+            onPress={() => navigation.navigate('Licence', { name })}
+          />
+        )}
+      />
+    </StackedScreen>
+  );
+}

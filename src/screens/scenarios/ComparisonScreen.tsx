@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { sumBy } from '../../budget/collections';
+import type { MonthTotals } from '../../budget/month';
+import { PickerField } from '../../components/common/Field';
+import { balanceTone } from '../../components/common/FigureCard';
+import { FigureTable } from '../../components/common/FigureTable';
+import { Half, Wrap } from '../../components/common/layout';
+import { Note } from '../../components/common/Note';
+import { StackedScreen } from '../../components/common/Screen';
+import { Scroll } from '../../components/common/scrolling';
+import { useChoose } from '../../components/common/useChoose';
+import { useFormat, useRootSelector } from '../../hooks/store';
+import { useScenarioMonths } from '../../hooks/useScenarioMonths';
+import { selectScenarios } from '../../store/selectors/scenarios';
+import type { ScreenProps } from '../../types/routes';
+
+const MONTHS_COMPARED = 12;
+const REAL = '';
+
+/** One column of the comparison: the real figures or a scenario. */
+function useSide(label: string, initialId: string) {
+  const { t } = useTranslation();
+  const choose = useChoose();
+  const [id, setId] = useState(initialId);
+  const scenarios = useRootSelector(selectScenarios);
+  const real = { value: REAL, label: t('scenarios.real') };
+  const options = [
+    real,
+    ...scenarios.map((scenario) => ({ value: scenario.id, label: scenario.name })),
+  ];
+  const name = (options.find(({ value }) => value === id) ?? real).label;
+  const onPress = async () => setId((await choose(label, options, id)) ?? id);
+  return {
+    name,
+    field: { label, value: name, onPress },
+    months: useScenarioMonths(id, MONTHS_COMPARED),
+  };
+}
+
+const sumOf = (months: readonly MonthTotals[]) =>
+  sumBy(months, ({ availableCents }) => availableCents);
+
+export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const left = useSide(t('scenarios.left'), REAL);
+  const right = useSide(t('scenarios.right'), route.params.scenarioId ?? REAL);
+
+  const rowOf = (title: string, from: number, to: number) => {
+    const [before, after] = [
+      sumOf(left.months.slice(from, to)),
+      sumOf(right.months.slice(from, to)),
+    ];
+    const cells = [format.money(before), format.money(after)] as const;
+    return {
+      title,
+      cells,
+      note: format.signedMoney(after - before),
+      noteTone: balanceTone(after - before),
+    };
+  };
+  const rows = [
+    ...left.months.map(({ month }, at) => rowOf(format.month(month), at, at + 1)),
+    rowOf(t('scenarios.total', { count: MONTHS_COMPARED }), 0, MONTHS_COMPARED),
+  ];
+
+  return (
+    <StackedScreen title={t('scenarios.comparison')}>
+      <Scroll form>
+        <Wrap $rowGap="md">
+          <Half>
+            <PickerField {...left.field} testID="compare-left" />
+          </Half>
+          <Half>
+            <PickerField {...right.field} testID="compare-right" />
+          </Half>
+        </Wrap>
+        <Note>{t('scenarios.comparisonNote')}</Note>
+        <FigureTable headings={[left.name, right.name]} rows={rows} rowID="comparison-row" />
+      </Scroll>
+    </StackedScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { AddButton } from '../../components/common/AddButton';
+import { DeleteButton } from '../../components/common/DeleteButton';
+import { StackedScreen } from '../../components/common/Screen';
+import { List } from '../../components/common/scrolling';
+import { ProGate } from '../../components/pro/ProGate';
+import { AdjustmentRow } from '../../components/scenarios/AdjustmentRow';
+import { ScenarioHeader } from '../../components/scenarios/ScenarioHeader';
+import { useRootSelector } from '../../hooks/store';
+import { useUndoable } from '../../hooks/useUndoable';
+import { scenarioDeleted } from '../../store/events';
+import { selectCurrentSummaries } from '../../store/selectors/items';
+import { selectAdjustments, selectScenario } from '../../store/selectors/scenarios';
+import type { ScreenProps } from '../../types/routes';
+
+export function ScenarioEditorScreen({ route, navigation }: ScreenProps<'ScenarioEditor'>) {
+  const { scenarioId } = route.params;
+  const { t } = useTranslation();
+  const undoable = useUndoable();
+  const scenario = useRootSelector((state) => selectScenario(state, scenarioId));
+  const summaries = useRootSelector(selectCurrentSummaries);
+  const adjustments = useRootSelector(selectAdjustments).filter(
+    (row) => row.scenarioId === scenarioId,
+  );
+  if (!scenario) return null;
+
+  const byItem = new Map(adjustments.map((adjustment) => [adjustment.itemId, adjustment]));
+  const ownRows = adjustments.flatMap((adjustment) =>
+    adjustment.ownItem ? [{ item: adjustment.ownItem, adjustment }] : [],
+  );
+  const realRows = (scenario.includesRealItems ? summaries : []).map(({ item }) => ({
+    item,
+    adjustment: byItem.get(item.id),
+  }));
+
+  const remove = () => {
+    navigation.goBack();
+    undoable(scenarioDeleted({ scenarioId }), t('common.deleted', { name: scenario.name }));
+  };
+
+  return (
+    <StackedScreen title={scenario.name} right={<DeleteButton onPress={remove} />}>
+      <ProGate>
+        <List
+          data={[...ownRows, ...realRows]}
+          keyExtractor={({ item }) => item.id}
+          ListHeaderComponent={<ScenarioHeader scenario={scenario} />}
+          renderItem={({ item: row }) => <AdjustmentRow scenarioId={scenarioId} {...row} />}
+        />
+        <AddButton
+          label={t('scenarios.addItem')}
+          testID="add-scenario-item"
+          onPress={() => navigation.navigate('ScenarioItemEditor', { scenarioId })}
+        />
+      </ProGate>
+    </StackedScreen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { AddButton } from '../../components/common/AddButton';
+import { Button, LinkButton } from '../../components/common/Button';
+import { Invitation } from '../../components/common/Invitation';
+import { usePresent } from '../../components/common/OverlayHost';
+import { StackedScreen } from '../../components/common/Screen';
+import { List } from '../../components/common/scrolling';
+import { SectionTitle } from '../../components/common/SectionTitle';
+import { useChoose } from '../../components/common/useChoose';
+import { ProGate } from '../../components/pro/ProGate';
+import { ScenarioNameSheet } from '../../components/scenarios/ScenarioNameSheet';
+import { ScenarioRow } from '../../components/scenarios/ScenarioRow';
+import { useRootDispatch, useRootSelector } from '../../hooks/store';
+import { selectScenarios } from '../../store/selectors/scenarios';
+import { createScenario } from '../../store/thunks/scenarios';
+
+export function ScenariosScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useRootDispatch();
+  const choose = useChoose();
+  const present = usePresent();
+  const scenarios = useRootSelector(selectScenarios);
+
+  async function create() {
+    const bases = ['real', 'blank', ...scenarios] as const;
+    const options = bases.map((base, value) =>
+      typeof base === 'string'
+        ? { value, ...t(`scenarios.base.${base}`, { returnObjects: true }) }
+        : { value, label: t('scenarios.copyOf', { name: base.name }) },
+    );
+    const base = bases[(await choose(t('scenarios.new'), options)) ?? -1];
+    const name =
+      base &&
+      (await present<string>((close) => (
+        <ScenarioNameSheet title={t('scenarios.new')} name="" onClose={close} />
+      )));
+    if (base && name)
+      navigation.navigate('ScenarioEditor', { scenarioId: dispatch(createScenario(name, base)) });
+  }
+
+  const hasAny = scenarios.length > 0;
+  return (
+    <StackedScreen title={t('scenarios.title')}>
+      <ProGate>
+        <List
+          data={scenarios}
+          renderItem={({ item }) => <ScenarioRow scenario={item} />}
+          ListHeaderComponent={
+            hasAny ? <SectionTitle title={t('common.availableThisMonth')} /> : undefined
+          }
+          ListFooterComponent={
+            hasAny ? (
+              <LinkButton
+                icon="git-compare-outline"
+                label={t('scenarios.compare')}
+                onPress={() => navigation.navigate('Comparison', { scenarioId: scenarios[0]?.id })}
+              />
+            ) : undefined
+          }
+          ListEmptyComponent={
+            <Invitation
+              icon="git-branch"
+              title={t('scenarios.empty.title')}
+              message={t('scenarios.empty.message')}
+            >
+              <Button label={t('scenarios.empty.action')} onPress={create} />
+            </Invitation>
+          }
+        />
+        <AddButton label={t('scenarios.new')} testID="add-scenario" onPress={create} />
+      </ProGate>
+    </StackedScreen>
+  );
+}

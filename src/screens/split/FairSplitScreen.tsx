@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { Invitation } from '../../components/common/Invitation';
+import { StackedScreen } from '../../components/common/Screen';
+import { Scroll } from '../../components/common/scrolling';
+import { AddPersonButton } from '../../components/people/AddPersonButton';
+import { ProGate } from '../../components/pro/ProGate';
+import { SplitOverview } from '../../components/split/SplitOverview';
+import { useRootSelector } from '../../hooks/store';
+import { selectSplitter } from '../../store/selectors/split';
+
+export function FairSplitScreen() {
+  const { t } = useTranslation();
+  const split = useRootSelector(selectSplitter);
+  return (
+    <StackedScreen title={t('split.title')}>
+      <ProGate>
+        {split ? (
+          <SplitOverview split={split} />
+        ) : (
+          <Scroll>
+            <Invitation
+              icon="swap-horizontal"
+              title={t('split.empty.title')}
+              message={t('split.empty.message')}
+            >
+              <AddPersonButton />
+            </Invitation>
+          </Scroll>
+        )}
+      </ProGate>
+    </StackedScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { setSharedFrom } from '../../budget/revise';
+import { Button } from '../../components/common/Button';
+import { Invitation } from '../../components/common/Invitation';
+import { Note } from '../../components/common/Note';
+import { StackedScreen } from '../../components/common/Screen';
+import { List } from '../../components/common/scrolling';
+import { SwitchRow } from '../../components/common/SwitchRow';
+import { useFormat, useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
+import { usePersonName } from '../../hooks/usePersonName';
+import { selectCurrentSummaries } from '../../store/selectors/items';
+import { saveItem } from '../../store/thunks/items';
+
+export function SharedItemsScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const dispatch = useRootDispatch();
+  const thisMonth = useThisMonth();
+  const nameOf = usePersonName();
+  const costs = useRootSelector(selectCurrentSummaries).filter(
+    ({ item }) => item.kind === 'expense',
+  );
+
+  return (
+    <StackedScreen title={t('split.shared')}>
+      <List
+        data={costs}
+        keyExtractor={({ item }) => item.id}
+        ListHeaderComponent={<Note>{t('split.sharedNote')}</Note>}
+        ListEmptyComponent={
+          <Invitation icon="list" title={t('items.empty.title')} message={t('items.empty.message')}>
+            <Button label={t('items.add')} onPress={() => navigation.navigate('ItemEditor', {})} />
+          </Invitation>
+        }
+        renderItem={({ item: { item, terms } }) => (
+          <SwitchRow
+            title={item.name}
+            detail={t('split.paidBy', {
+              name: nameOf(terms.personId),
+            })}
+            value={format.money(terms.amountCents)}
+            valueDetail={format.interval(terms)}
+            isOn={terms.shared}
+            testID="shared-row"
+            onChange={(shared) => dispatch(saveItem(setSharedFrom(item, thisMonth, shared)))}
+          />
+        )}
+      />
+    </StackedScreen>
+  );
+}

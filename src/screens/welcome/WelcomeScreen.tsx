@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { applyEdit } from '../../budget/itemEdit';
+import { ALL_MONTHS } from '../../budget/revise';
+import { Button, LinkButton } from '../../components/common/Button';
+import { Between, Fill, Row } from '../../components/common/layout';
+import { Logo } from '../../components/common/Logo';
+import { Note, Problem } from '../../components/common/Note';
+import { Screen } from '../../components/common/Screen';
+import { Scroll } from '../../components/common/scrolling';
+import { SectionTitle } from '../../components/common/SectionTitle';
+import { useHouseholdImport } from '../../components/data/useHouseholdImport';
+import { IntervalFields } from '../../components/editor/IntervalFields';
+import { useItemForm } from '../../components/editor/useItemForm';
+import { FormAmount, FormText } from '../../components/forms/FormFields';
+import { useNameForm } from '../../components/forms/useNameForm';
+import { MAX_PERSON_NAME_LENGTH } from '../../constants/limits';
+import { useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
+import { selectFirstPerson } from '../../store/selectors/household';
+import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
+import { personSaved } from '../../store/slices/peopleSlice';
+import { draftItem, saveItem } from '../../store/thunks/items';
+
+export function WelcomeScreen() {
+  const { t } = useTranslation();
+  const dispatch = useRootDispatch();
+  const thisMonth = useThisMonth();
+  const person = useRootSelector(selectFirstPerson);
+  const [income] = useState(() => ({
+    ...dispatch(draftItem('income')),
+    name: t('welcome.salary'),
+  }));
+  const personForm = useNameForm(person.name, MAX_PERSON_NAME_LENGTH);
+  const incomeForm = useItemForm(income);
+  const { importPicked, problem } = useHouseholdImport();
+
+  const finish = () => dispatch(deviceSettingsChanged({ onboarded: true }));
+  const start = personForm.submitTo((name) =>
+    incomeForm.submitTo((edit) => {
+      dispatch(personSaved({ ...person, name }));
+      dispatch(saveItem(applyEdit(income, edit, thisMonth, ALL_MONTHS)));
+      finish();
+    })(),
+  );
+
+  const footer = (
+    <>
+      {problem !== undefined && <Problem testID="import-error">{problem}</Problem>}
+      <Button label={t('welcome.start')} testID="onboarding-start" onPress={start} />
+      <Between>
+        <LinkButton label={t('welcome.import')} testID="onboarding-import" onPress={importPicked} />
+        <LinkButton label={t('welcome.skip')} testID="onboarding-skip" onPress={finish} />
+      </Between>
+    </>
+  );
+
+  return (
+    <Screen title={t('common.appName')} footer={footer}>
+      <Scroll form>
+        <Row>
+          <Logo />
+          <Fill>
+            <Note>{t('welcome.promise')}</Note>
+          </Fill>
+        </Row>
+        <FormText
+          control={personForm.control}
+          name="name"
+          label={t('welcome.yourName')}
+          selectTextOnFocus
+          testID="onboarding-name"
+        />
+        <SectionTitle title={t('welcome.firstIncome')} />
+        <FormText
+          control={incomeForm.control}
+          name="name"
+          label={t('forms.name')}
+          selectTextOnFocus
+        />
+        <FormAmount
+          control={incomeForm.control}
+          name="amount"
+          label={t('welcome.amount')}
+          testID="onboarding-amount"
+          onSubmitEditing={start}
+        />
+        <IntervalFields form={incomeForm} />
+      </Scroll>
+    </Screen>
+  );
+}
