@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '../src/App';
+import { PhoneFrame } from './PhoneFrame';
+import { seedSample } from './samples/seed';
+import { createStandIns } from './standIns';
+
+const options = new URLSearchParams(location.search);
+const services = createStandIns(options);
+
+void seedSample(services, options.get('sample')).then(() =>
+  registerRootComponent(() => (
+    <PhoneFrame>
+      <App services={services} />
+    </PhoneFrame>
+  )),
+);

@@ -1,0 +1,21 @@
+import { localDay } from '../../src/budget/calendar';
+import type { Services } from '../../src/services';
+import { createVault } from '../../src/services/storage/vault';
+import { sampleHousehold } from './household';
+
+const ITEM_COUNTS: Record<string, number> = { usual: 40, large: 400 };
+
+/** Fills a sample's storage the first time that it is opened. */
+export async function seedSample(services: Services, sample: string | null): Promise<void> {
+  const itemCount = ITEM_COUNTS[sample ?? ''];
+  const vault = createVault(services);
+  if (!itemCount || (await vault.open()).outcome !== 'firstLaunch') return;
+  await vault.commit(
+    sampleHousehold({
+      itemCount,
+      seed: 1,
+      today: localDay(services.clock.now()),
+      locale: services.locale,
+    }),
+  );
+}

@@ -1,0 +1,55 @@
+import { v4 as uuid } from 'uuid';
+
+import appConfig from '../../app.json';
+import type { Services } from '../../src/services';
+import { createWriteQueue } from '../../src/services/writeQueue';
+import { createAuthenticator } from './authenticator';
+import { createBilling } from './billing';
+import { cloudDrive, createBackupFolder, files } from './files';
+import { browserLocale } from './locale';
+import { createNotifier } from './notifier';
+import { createStorage } from './storage';
+
+/** The phone's services as a browser can give them. docs/architecture.md lists the options. */
+export function createStandIns(options: URLSearchParams): Services {
+  // A sample has storage of its own, so it never replaces what was typed in.
+  const area = options.get('sample') ?? 'own';
+  const system = createStorage(`${area}:system`);
+
+  return {
+    appVersion: appConfig.expo.version,
+    appWindow: {
+      hideSplash: () => void performance.mark('splash hidden'),
+      setBackground: (color) => document.body.style.setProperty('background-color', color),
+    },
+    clock: { now: () => new Date() },
+    locale: browserLocale(),
+    newId: () => uuid(),
+    queue: createWriteQueue(),
+    storage: createStorage(area),
+    marker: {
+      exists: async () => (await system.getItem('marker')) !== null,
+      create: () => system.setItem('marker', 'yes'),
+    },
+    crypto,
+    files,
+    backupFolder: createBackupFolder(area),
+    cloudDrive,
+    backupSchedule: {
+      start: () => system.setItem('schedule', 'on'),
+      stop: () => system.removeItem('schedule'),
+    },
+    passphrase: {
+      get: () => system.getItem('passphrase'),
+      set: (secret) => system.setItem('passphrase', secret),
+      clear: () => system.removeItem('passphrase'),
+    },
+    notifier: createNotifier(system, options.get('notifications')),
+    authenticator: createAuthenticator(options.get('auth')),
+    screenGuard: {
+      setGuarded: async (isGuarded) =>
+        void document.body.toggleAttribute('data-guarded', isGuarded),
+    },
+    billing: createBilling(system, options.get('pro') === '1', options.get('store')),
+  };
+}

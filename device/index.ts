@@ -1,0 +1,40 @@
+// uuid and the backup's salt both need this to be in place first.
+import 'react-native-get-random-values';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { v4 as uuid } from 'uuid';
+
+import appConfig from '../app.json';
+import type { Services } from '../src/services';
+import { createWriteQueue } from '../src/services/writeQueue';
+import { appWindow } from './appWindow';
+import { authenticator } from './authenticator';
+import { backupFolder, marker } from './documents';
+import { backupSchedule } from './backupSchedule';
+import { cryptography } from './cryptography';
+import { cloudDrive, files } from './fileExchange';
+import { notifier } from './notifier';
+import { passphrase } from './passphrase';
+import { screenGuard } from './screenGuard';
+
+/** The phone's services. A store's `Billing` connects here, as `billing`. */
+export const deviceServices: Services = {
+  appVersion: appConfig.expo.version,
+  appWindow,
+  clock: { now: () => new Date() },
+  locale: getLocales()[0],
+  newId: () => uuid(),
+  queue: createWriteQueue(),
+  storage: AsyncStorage,
+  marker,
+  crypto: cryptography,
+  files,
+  backupFolder,
+  cloudDrive,
+  backupSchedule,
+  passphrase,
+  notifier,
+  authenticator,
+  screenGuard,
+};
