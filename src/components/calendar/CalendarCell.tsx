@@ -40,7 +40,6 @@ export function CalendarCell({ text, columns, isChosen, isNow, ...rest }: Props)
 export const CalendarGrid = styled.View`
   flex-flow: row wrap;
   align-content: flex-start;
-  margin: 0 -12px;
 `;
 
 const Cell = styled(Touchable)<{ $columns: number; $isChosen: boolean; $isNow: boolean }>`

@@ -63,7 +63,7 @@ export function DayGrid({ value, min = FIRST_MONTH, onPick }: Props) {
           onPress={() => setPickingMonth(true)}
         />
       </Stepper>
-      <CalendarGrid aria-hidden>
+      <Week aria-hidden>
         {days.slice(0, 7).map((day) => (
           <Slot key={day}>
             <Text variant="tag" tone="secondary" align="center">
@@ -71,7 +71,7 @@ export function DayGrid({ value, min = FIRST_MONTH, onPick }: Props) {
             </Text>
           </Slot>
         ))}
-      </CalendarGrid>
+      </Week>
       <SixWeeks role="radiogroup" aria-label={format.month(month)}>
         {days.map((day) =>
           monthOf(day) === month ? (
@@ -102,7 +102,12 @@ const Slot = styled.View`
   width: ${cellWidth(7)}%;
 `;
 
+/** Reaches into the sheet's padding, so that seven full targets fit the narrowest phone. */
+const Week = styled(CalendarGrid)`
+  margin: 0 -10px;
+`;
+
 /** As tall as the longest month, so that the arrows stay under the thumb. */
-const SixWeeks = styled(CalendarGrid)`
+const SixWeeks = styled(Week)`
   height: ${size.target * 6}px;
 `;

@@ -6,9 +6,9 @@ import { sumBy } from '../../budget/collections';
 import { needsOutline } from '../../constants/colorMath';
 import { Layer } from '../common/layout';
 
-const SIZE = 168;
+const SIZE = 152;
 const OUTER = SIZE / 2 - 1;
-const INNER = 52;
+const INNER = 49;
 /** Keeps neighbouring slices apart, even when they have one colour. */
 const GAP = 2.5;
 

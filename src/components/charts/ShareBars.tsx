@@ -2,7 +2,8 @@ import { styled } from 'styled-components/native';
 
 import { radius } from '../../constants/tokens';
 import { FigureLine } from '../common/FigureLine';
-import { Card, Column } from '../common/layout';
+import { Card } from '../common/Card';
+import { Column } from '../common/layout';
 
 interface Props {
   shares: readonly { key: string; label: string; text: string; color: string; fraction: number }[];

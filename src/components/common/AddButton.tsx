@@ -1,4 +1,4 @@
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 
 import { size, space } from '../../constants/tokens';
 import { Icon } from './Icon';
@@ -7,15 +7,13 @@ import { Touchable, type TouchableProps } from './Touchable';
 /** The round button over a tab's list. `List` leaves room for it below its last row. */
 export function AddButton({ label, ...rest }: TouchableProps & { label: string }) {
   return (
-    <Round aria-label={label} {...rest}>
+    <Round aria-label={label} style={{ boxShadow: useTheme().shadows.raised }} {...rest}>
       <Icon name="add" size={30} tone="onPrimary" />
     </Round>
   );
 }
 
-const Round = styled(Touchable).attrs(({ theme }) => ({
-  style: { boxShadow: theme.shadows.raised },
-}))`
+const Round = styled(Touchable)`
   position: absolute;
   right: ${space.md}px;
   bottom: ${space.md}px;

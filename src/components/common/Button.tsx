@@ -60,6 +60,7 @@ const Frame = styled(Touchable)<{ $kind: ButtonKind }>`
 
 const LinkFrame = styled(Touchable)`
   min-height: ${size.target}px;
+  min-width: ${size.target}px;
   max-width: 100%;
   flex-direction: row;
   align-items: center;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/themes';
 import { space } from '../../constants/tokens';
 import { Disc, Icon, type IconName } from './Icon';
-import { Card } from './layout';
+import { Card } from './Card';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -48,7 +48,7 @@ export function CardRow({
             {title}
           </Text>
           {value !== undefined && (
-            <Text variant="strong" tone={valueTone}>
+            <Text variant="strong" tone={valueTone} style={styles.figure}>
               {value}
             </Text>
           )}
@@ -62,7 +62,7 @@ export function CardRow({
   const style = [styles.content, accessory !== undefined && styles.beforeAccessory];
 
   return (
-    <Card style={styles.card}>
+    <Card flush style={styles.card}>
       {touch.onPress ? (
         <Touchable {...touch} style={style}>
           {content}
@@ -85,7 +85,7 @@ function SmallLine({ text, figure }: { text?: string; figure?: string }) {
         {text}
       </Text>
       {figure !== undefined && (
-        <Text variant="small" tone="secondary">
+        <Text variant="small" tone="secondary" style={styles.figure}>
           {figure}
         </Text>
       )}
@@ -102,10 +102,6 @@ export function MenuRow(props: CardRowProps) {
 
 const styles = StyleSheet.create({
   card: {
-    paddingTop: 0,
-    paddingRight: 2,
-    paddingBottom: 0,
-    paddingLeft: 0,
     flexDirection: 'row',
     alignItems: 'center',
   },
@@ -121,5 +117,6 @@ const styles = StyleSheet.create({
   lines: { flex: 1 },
   // A figure that does not fit beside its text moves below it, and is never cut off.
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  figure: { marginLeft: 'auto' },
   lead: { flexGrow: 1, flexBasis: 96 },
 });

@@ -46,7 +46,7 @@ export function PickerField(props: PickerProps) {
       <PickerBox {...touch} aria-label={`${label}: ${value}`} $edge={error ? 'expense' : 'outline'}>
         {leading}
         <Fill>
-          <Text>{value}</Text>
+          <Text numberOfLines={2}>{value}</Text>
         </Fill>
         {icon && <Icon name={icon} size={16} tone="secondary" />}
       </PickerBox>

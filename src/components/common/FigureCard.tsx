@@ -3,7 +3,7 @@ import { styled } from 'styled-components/native';
 
 import type { Tone } from '../../constants/themes';
 import { textStyles } from '../../constants/tokens';
-import { Card } from './layout';
+import { Card } from './Card';
 import { Text } from './Text';
 
 const SIZES = ['hero', 'display', 'figure'] as const;
@@ -26,7 +26,7 @@ export function FigureCard({ label, value, tone, note, spoken, testID }: Props) 
   const ems = value.length * CHARACTER_WIDTH_EM * useWindowDimensions().fontScale;
   const variant = SIZES.find((size) => textStyles[size].fontSize * ems <= ROOM) ?? 'heading';
   return (
-    <Card $raised accessible role="summary" aria-label={spoken}>
+    <Card raised accessible role="summary" aria-label={spoken}>
       <Capitals variant="label" tone="secondary">
         {label}
       </Capitals>

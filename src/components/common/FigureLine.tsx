@@ -15,7 +15,7 @@ export function FigureLine({ label, value, tone, testID }: Props) {
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
-      <Text variant="label" tone={tone} testID={testID}>
+      <Text variant="label" tone={tone} align="right" testID={testID} style={{ flexGrow: 1 }}>
         {value}
       </Text>
     </Between>

@@ -2,7 +2,8 @@ import { styled } from 'styled-components/native';
 
 import type { Tone } from '../../constants/themes';
 import { space } from '../../constants/tokens';
-import { Between, Card, Wrap } from './layout';
+import { Card } from './Card';
+import { Between, Wrap } from './layout';
 import { Text } from './Text';
 
 interface Props {
@@ -63,6 +64,7 @@ export function FigureTable({ headings, rows, rowID }: Props) {
 
 const Heading = styled(Text)`
   flex: 1;
+  min-width: 0;
 `;
 
 const RightCell = styled(Text)`

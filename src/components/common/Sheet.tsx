@@ -4,7 +4,7 @@ import { Animated, KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { space } from '../../constants/tokens';
+import { size, space } from '../../constants/tokens';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './layout';
 import { Scroll } from './scrolling';
@@ -42,7 +42,7 @@ export function Sheet({ title, children, footer, onClose }: Props) {
         aria-label={title}
         aria-modal
         onAccessibilityEscape={close}
-        style={{ marginTop: top + space.xl, paddingBottom: bottom, transform: [{ translateY }] }}
+        style={{ marginTop: top + size.bar, paddingBottom: bottom, transform: [{ translateY }] }}
       >
         <Head>
           <Fill>
@@ -77,7 +77,7 @@ const Head = styled(Row)`
 `;
 
 const Foot = styled.View`
-  padding: 0 ${space.md}px ${space.md}px;
+  padding: ${space.sm}px ${space.md}px ${space.md}px;
   gap: ${space.sm}px;
 `;
 

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import type { Tone } from '../../constants/themes';
@@ -15,7 +15,15 @@ export function Text({ variant = 'body', tone = 'text', align = 'left', style, .
   return (
     <NativeText
       {...rest}
-      style={[textStyles[variant], { color, textAlign: align, flexShrink: 1 }, style]}
+      style={[styles.wraps, styles[variant], styles[align], { color }, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...textStyles,
+  wraps: { flexShrink: 1, maxWidth: '100%' },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

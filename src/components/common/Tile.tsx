@@ -30,7 +30,7 @@ const Frame = styled.View<{ $tone: TileTone }>`
   flex-grow: 1;
   min-width: 48%;
   max-width: 100%;
-  padding: 10px 12px;
+  padding: 8px 12px;
   border-radius: ${radius.card}px;
   border-left-width: 4px;
   border-left-color: ${({ theme, $tone }) => theme.colors[$tone]};

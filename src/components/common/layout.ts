@@ -41,15 +41,6 @@ export const Panel = styled.View`
   background-color: ${({ theme }) => theme.colors.panel};
 `;
 
-export const Card = styled.View.attrs<{ $raised?: boolean }>(({ theme, $raised }) => ({
-  style: { boxShadow: $raised ? theme.shadows.raised : theme.shadows.card },
-}))`
-  padding: 12px 14px;
-  border: 1px solid ${({ theme }) => theme.colors.cardEdge};
-  border-radius: ${({ $raised }) => ($raised ? radius.raised : radius.card)}px;
-  background-color: ${({ theme }) => theme.colors.card};
-`;
-
 export const Page = styled.View`
   flex: 1;
   background-color: ${({ theme }) => theme.colors.page};

@@ -2,7 +2,8 @@ import { ActivityIndicator } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { space } from '../../constants/tokens';
-import { Card, Layer } from './layout';
+import { Card } from './Card';
+import { Layer } from './layout';
 import { usePresent } from './OverlayHost';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
@@ -27,7 +28,7 @@ function ProgressOverlay({ label }: { label: string }) {
   useBackButton();
   return (
     <Scrim role="dialog" aria-modal aria-label={label} testID="progress">
-      <Box $raised>
+      <Box raised flush>
         <Spinner label={label} />
         <Text align="center" aria-live="polite">
           {label}

@@ -4,7 +4,8 @@ import type { Household } from '../../types/household';
 import { ITEM_KINDS } from '../../types/item';
 import { Button } from '../common/Button';
 import { FigureLine } from '../common/FigureLine';
-import { Card, Column } from '../common/layout';
+import { Card } from '../common/Card';
+import { Column } from '../common/layout';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 

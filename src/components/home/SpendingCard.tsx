@@ -10,7 +10,8 @@ import { selectCategories } from '../../store/selectors/categories';
 import { selectLegend } from '../../store/selectors/months';
 import { Donut } from '../charts/Donut';
 import { Disc } from '../common/Icon';
-import { Between, Card } from '../common/layout';
+import { Card } from '../common/Card';
+import { Between } from '../common/layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 

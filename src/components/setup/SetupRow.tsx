@@ -11,7 +11,8 @@ import { useCategory } from '../../hooks/useCategory';
 import type { RecurringItem } from '../../types/item';
 import { MonthField } from '../calendar/CalendarFields';
 import { Disc } from '../common/Icon';
-import { Card, Fill, Row, Wrap } from '../common/layout';
+import { Card } from '../common/Card';
+import { Fill, Row, Wrap } from '../common/layout';
 import { Text } from '../common/Text';
 import { FormAmount } from '../forms/FormFields';
 import type { SetupValues } from './useSetupForm';
@@ -32,7 +33,7 @@ export const SetupRow = memo(function SetupRow({ control, draft, at }: Props) {
   const { field: dueMonth, fieldState } = useController({ control, name: `rows.${at}.dueMonth` });
 
   return (
-    <Frame testID="setup-row">
+    <Frame flush testID="setup-row">
       <Wrap $rowGap="sm">
         <Name>
           <Disc color={color} icon={isTicked ? 'checkmark' : icon} size={36} />

@@ -48,7 +48,7 @@ export const editor = defineTexts({
       all: 'All months (a correction)',
     },
     conflict: {
-      title: 'Some entries were changed by hand',
+      title: 'You changed single entries',
       stranded_one:
         'An entry that you changed or deleted no longer occurs ({{months}}). If you keep the change, it applies again should the entry return.',
       stranded_other:
@@ -108,7 +108,7 @@ export const editor = defineTexts({
       all: 'Alle Monate (Korrektur)',
     },
     conflict: {
-      title: 'Einige Buchungen hast du selbst geändert',
+      title: 'Du hast einzelne Buchungen geändert',
       stranded_one:
         'Eine Buchung, die du geändert oder gelöscht hast, fällt weg ({{months}}). Behältst du die Änderung, gilt sie wieder, falls die Buchung zurückkommt.',
       stranded_other:

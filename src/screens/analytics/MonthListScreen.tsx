@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { monthsFrom, shiftMonth } from '../../budget/calendar';
 import { FigureLine } from '../../components/common/FigureLine';
-import { Card } from '../../components/common/layout';
+import { Card } from '../../components/common/Card';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
 import { Text } from '../../components/common/Text';

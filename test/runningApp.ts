@@ -1,0 +1,30 @@
+import { DEFAULT_DEVICE_SETTINGS } from '../src/constants/defaults';
+import { createVault } from '../src/services/storage/vault';
+import { launch } from '../src/store/launch';
+import { pickHousehold } from '../src/store/selectors/household';
+import { selectMonth } from '../src/store/selectors/months';
+import { fakeServices } from './fakes/services';
+
+/** The app without its screens, launched on what the services' storage holds. */
+export async function runApp(services) {
+  const launched = await launch(services, createVault(services));
+  if (launched.outcome !== 'running') throw new Error(`The data did not open: ${launched.outcome}`);
+  const { store, saver } = launched;
+  return {
+    services,
+    saver,
+    dispatch: store.dispatch,
+    state: store.getState,
+    household: () => pickHousehold(store.getState()),
+    month: (month) => selectMonth(store.getState(), month),
+    relaunch: () => saver.handOver(() => runApp(services)),
+  };
+}
+
+export async function runAppWith(household, device = {}, services = fakeServices()) {
+  await createVault(services).commit({
+    ...household,
+    device: { ...DEFAULT_DEVICE_SETTINGS, onboarded: true, ...device },
+  });
+  return runApp(services);
+}
