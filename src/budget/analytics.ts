@@ -1,16 +1,17 @@
-import type { Month } from '../types/calendar';
-import type { RecurringItem } from '../types/item';
 import { calendarMonth, firstDayOf, monthIndex, monthOf, monthsFrom, shiftMonth } from './calendar';
-import { ascending, sumBy } from './collections';
-import { type BookedEntry, type EntryEdits, itemEntriesIn } from './entries';
+import { sumBy } from './collections';
+import type { EntryEdits } from './edits';
+import { type BookedEntry, itemEntriesIn } from './entries';
 import { divideHalfUp, median, percentOf } from './money';
 import { type BookedMonth, incomeShares, type Ledger, type MonthTotals } from './month';
 import { nextPayment } from './payments';
 import { firstMonthOf } from './terms';
+import type { Month } from '../types/calendar';
+import type { RecurringItem } from '../types/item';
 
 const TYPICAL_MONTHS = 12;
 
-export interface MonthTrend extends MonthTotals {
+interface MonthTrend extends MonthTotals {
   /** Expenses less the median of the twelve months before. Absent where there are none. */
   deviationCents?: number;
 }
@@ -28,7 +29,13 @@ function firstEntryMonthOf(item: RecurringItem, edits: EntryEdits): Month | unde
 
 /** The month of the household's first entry. */
 export function firstEntryMonth({ items, edits }: Ledger): Month | undefined {
-  return items.flatMap((item) => firstEntryMonthOf(item, edits) ?? []).sort(ascending)[0];
+  let first: Month | undefined;
+  for (const item of items) {
+    if (first && firstMonthOf(item) >= first) continue;
+    const own = firstEntryMonthOf(item, edits);
+    if (own && (!first || own < first)) first = own;
+  }
+  return first;
 }
 
 export function trendOf(

@@ -34,7 +34,7 @@ export function monthIndex(dayOrMonth: Day | Month): number {
   return yearOf(dayOrMonth) * 12 + +dayOrMonth.slice(5, 7) - 1;
 }
 
-export function monthAt(index: number): Month {
+function monthAt(index: number): Month {
   const number = (index % 12) + 1;
   return `${Math.floor(index / 12)}${number < 10 ? '-0' : '-'}${number}`;
 }

@@ -1,9 +1,10 @@
+import { calendarMonth, monthIndex } from './calendar';
+import type { EntryEdits } from './edits';
+import { itemEntriesIn } from './entries';
 import type { RegularEntry } from '../types/entry';
 import type { RecurringItem } from '../types/item';
-import { calendarMonth, monthIndex } from './calendar';
-import { type EntryEdits, itemEntriesIn } from './entries';
 
-export interface EditConflicts {
+interface EditConflicts {
   /** Overrides and tombstones whose entry would no longer exist. */
   stranded: RegularEntry[];
   /** Overridden amounts that would turn from a payment into a share, or the other way round. */
@@ -17,7 +18,7 @@ export function editConflicts(
   edits: EntryEdits,
 ): EditConflicts {
   const conflicts: EditConflicts = { stranded: [], reinterpreted: [] };
-  for (const edit of edits.values()) {
+  for (const edit of edits.all) {
     if (edit.itemId !== before.id) continue;
     const calendar = calendarMonth(monthIndex(edit.month));
     const [was, is] = [before, after].map((item) =>

@@ -1,13 +1,13 @@
-import type { Day, Month } from '../types/calendar';
-import type { Entry, RegularEntry } from '../types/entry';
-import type { RecurringItem, Terms } from '../types/item';
 import { type CalendarMonth, firstDayOf, monthIndex, monthOf } from './calendar';
-import { indexById } from './collections';
+import type { EntryEdits } from './edits';
 import { countsInDays, cycleLength, monthlyShare } from './interval';
 import { firstParts } from './money';
 import { pauseIn } from './pauses';
 import { dueDatesIn } from './schedule';
 import { firstMonthUnder, isSpread, termsIn } from './terms';
+import type { Day, Month } from '../types/calendar';
+import type { RegularEntry } from '../types/entry';
+import type { RecurringItem, Terms } from '../types/item';
 
 /** A generated entry, with what it was generated from. */
 export interface BookedEntry extends RegularEntry {
@@ -19,15 +19,6 @@ export interface BookedEntry extends RegularEntry {
   plannedCents: number;
   /** The days of this month on which money really moves. A share may have none, or several. */
   paymentDates: Day[];
-}
-
-/** The user's overrides and tombstones, by entry id. */
-export type EntryEdits = ReadonlyMap<string, RegularEntry>;
-
-export const NO_EDITS: EntryEdits = new Map();
-
-export function indexEdits(stored: readonly Entry[]): EntryEdits {
-  return indexById(stored.filter((entry) => entry.kind === 'regular'));
 }
 
 export const entryId = (itemId: string, slot: Month | Day): string => `${itemId}@${slot}`;
@@ -63,7 +54,7 @@ export function itemEntriesIn(
 
   const book = (dueDate: Day, plannedCents: number, paymentDates: Day[]): BookedEntry => {
     const id = entryId(item.id, goesByDate(item, terms) ? dueDate : month);
-    const edit = edits.get(id);
+    const edit = edits.of(item.id, month)?.find((candidate) => candidate.id === id);
     return {
       id,
       kind: 'regular',

@@ -1,5 +1,5 @@
-import type { Interval } from '../types/item';
 import { divideHalfUp, firstParts } from './money';
+import type { Interval } from '../types/item';
 
 export const INTERVAL_PRESETS = {
   monthly: { intervalUnit: 'month', intervalCount: 1 },
@@ -8,8 +8,8 @@ export const INTERVAL_PRESETS = {
   yearly: { intervalUnit: 'year', intervalCount: 1 },
 } as const satisfies Record<string, Interval>;
 
-export const PRESET_NAMES = ['monthly', 'quarterly', 'halfYearly', 'yearly'] as const;
-export type PresetName = (typeof PRESET_NAMES)[number];
+const PRESET_NAMES = ['monthly', 'quarterly', 'halfYearly', 'yearly'] as const;
+type PresetName = (typeof PRESET_NAMES)[number];
 
 export const INTERVAL_NAMES = [...PRESET_NAMES, 'custom'] as const;
 export type IntervalName = (typeof INTERVAL_NAMES)[number];

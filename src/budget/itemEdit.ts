@@ -1,10 +1,10 @@
+import { INTERVAL_PRESETS } from './interval';
+import { type Reach, reviseTerms } from './revise';
+import { firstMonthOf, termsIn } from './terms';
 import { DEFAULT_REMINDER_DAYS } from '../constants/defaults';
 import { FIRST_MONTH } from '../constants/limits';
 import type { Month, Timestamp } from '../types/calendar';
 import type { BookingMode, ItemKind, RecurringItem, Terms } from '../types/item';
-import { INTERVAL_PRESETS } from './interval';
-import { type Reach, reviseTerms } from './revise';
-import { firstMonthOf, termsIn } from './terms';
 
 /** What the editor holds: the fields of the whole item, and the terms of this month. */
 export interface ItemEdit {

@@ -1,13 +1,13 @@
-import type { Day } from '../types/calendar';
-import type { ItemKind, RecurringItem, Terms } from '../types/item';
 import { monthOf } from './calendar';
 import { ascending, sumBy } from './collections';
+import type { EntryEdits } from './edits';
 import { type IntervalName, intervalName, monthlyShare } from './interval';
-import type { Ledger } from './month';
 import { searchKey } from './names';
 import { pauseIn } from './pauses';
 import { nextPayment } from './payments';
 import { termsIn } from './terms';
+import type { Day } from '../types/calendar';
+import type { ItemKind, RecurringItem, Terms } from '../types/item';
 
 export const ITEM_STATUSES = ['active', 'paused', 'ended'] as const;
 export type ItemStatus = (typeof ITEM_STATUSES)[number];
@@ -39,18 +39,16 @@ export function statusOf(item: RecurringItem, today: Day): ItemStatus {
   return pauseIn(item, monthOf(today)) ? 'paused' : 'active';
 }
 
-export function summariseItems({ items, edits }: Ledger, today: Day): ItemSummary[] {
-  return items.map((item) => {
-    const terms = termsIn(item, monthOf(today));
-    return {
-      item,
-      terms,
-      status: statusOf(item, today),
-      monthlyCents: monthlyShare(terms),
-      nextDue: nextPayment(item, edits, today)?.dueDate,
-      searchKey: searchKey(item.name),
-    };
-  });
+export function summariseItem(item: RecurringItem, edits: EntryEdits, today: Day): ItemSummary {
+  const terms = termsIn(item, monthOf(today));
+  return {
+    item,
+    terms,
+    status: statusOf(item, today),
+    monthlyCents: monthlyShare(terms),
+    nextDue: nextPayment(item, edits, today)?.dueDate,
+    searchKey: searchKey(item.name),
+  };
 }
 
 export function filterItems(summaries: readonly ItemSummary[], filter: ItemFilter): ItemSummary[] {

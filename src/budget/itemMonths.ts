@@ -1,7 +1,7 @@
-import type { RecurringItem } from '../types/item';
 import { ascending, groupBy, type NonEmpty, sumBy } from './collections';
 import type { BookedEntry } from './entries';
 import type { BookedMonth } from './month';
+import type { RecurringItem } from '../types/item';
 
 /** All that one item books in one month. */
 export interface ItemMonth {
@@ -28,7 +28,7 @@ export function itemMonthsOf(entries: readonly BookedEntry[]): ItemMonth[] {
   );
 }
 
-export interface ItemChange {
+interface ItemChange {
   item: RecurringItem;
   beforeCents: number;
   afterCents: number;

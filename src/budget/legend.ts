@@ -1,6 +1,6 @@
-import type { Category } from '../types/category';
 import { groupBy, sumBy } from './collections';
 import type { BookedEntry } from './entries';
+import type { Category } from '../types/category';
 
 const LEGEND_LENGTH = 5;
 

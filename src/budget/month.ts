@@ -1,8 +1,9 @@
+import { calendarMonth, monthIndex } from './calendar';
+import type { EntryEdits } from './edits';
+import { type BookedEntry, itemEntriesIn } from './entries';
+import { percentOf } from './money';
 import type { Month } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
-import { calendarMonth, monthIndex } from './calendar';
-import { type BookedEntry, type EntryEdits, itemEntriesIn } from './entries';
-import { percentOf } from './money';
 
 /** All that months are generated from: the real household's, or a scenario's. */
 export interface Ledger {

@@ -1,8 +1,8 @@
+import { monthsBetween, shiftMonth } from './calendar';
+import { ascending } from './collections';
 import { LAST_MONTH } from '../constants/limits';
 import type { Month } from '../types/calendar';
 import type { Pause, RecurringItem } from '../types/item';
-import { monthsBetween, shiftMonth } from './calendar';
-import { ascending } from './collections';
 
 const endOf = (pause: Pause): Month => pause.to ?? LAST_MONTH;
 

@@ -1,11 +1,12 @@
-import { LAST_MONTH } from '../constants/limits';
-import type { Day } from '../types/calendar';
-import type { RecurringItem } from '../types/item';
 import { type CalendarMonth, calendarMonth, monthIndex } from './calendar';
-import { type BookedEntry, type EntryEdits, itemEntriesIn } from './entries';
+import type { EntryEdits } from './edits';
+import { type BookedEntry, itemEntriesIn } from './entries';
 import { pauseIn } from './pauses';
 import { nextDueMonth } from './schedule';
 import { termsIn } from './terms';
+import { LAST_MONTH } from '../constants/limits';
+import type { Day } from '../types/calendar';
+import type { RecurringItem } from '../types/item';
 
 /** Money that really moves on a day, however the item is booked. */
 export interface Payment {

@@ -1,21 +1,21 @@
 import { setHours } from 'date-fns/setHours';
 import { subDays } from 'date-fns/subDays';
 
-import { MAX_REMINDER_DAYS } from '../constants/limits';
-import type { Day } from '../types/calendar';
-import type { RecurringItem } from '../types/item';
 import { localDate, localDay, monthOf, monthsFrom } from './calendar';
 import { statusOf } from './itemList';
 import { median } from './money';
 import { bookMonth, type Ledger } from './month';
 import { type Payment, paymentsOf } from './payments';
 import { termsIn } from './terms';
+import { MAX_REMINDER_DAYS } from '../constants/limits';
+import type { Day } from '../types/calendar';
+import type { RecurringItem } from '../types/item';
 
 /** iOS keeps 64 pending notifications. */
 const MAX_PLANNED = 60;
 const MONTHS_PLANNED = 25;
 
-export interface PlannedReminder {
+interface PlannedReminder {
   payment: Payment;
   at: Date;
 }

@@ -1,10 +1,10 @@
-import { FIRST_MONTH, LAST_MONTH } from '../constants/limits';
-import type { Month } from '../types/calendar';
-import type { RecurringItem, Terms, TermsChange } from '../types/item';
 import { monthOf } from './calendar';
 import { ascending, type NonEmpty } from './collections';
 import { isMonthly, sameInterval } from './interval';
 import { firstMonthUnder, pickTerms, termsIn } from './terms';
+import { FIRST_MONTH, LAST_MONTH } from '../constants/limits';
+import type { Month } from '../types/calendar';
+import type { RecurringItem, Terms, TermsChange } from '../types/item';
 
 type Aspect = readonly (keyof Terms)[];
 

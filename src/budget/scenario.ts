@@ -1,6 +1,7 @@
+import { indexEdits } from './edits';
+import type { Ledger } from './month';
 import type { RecurringItem } from '../types/item';
 import type { Scenario, ScenarioAdjustment } from '../types/scenario';
-import type { Ledger } from './month';
 
 function adjusted(item: RecurringItem, adjustment?: ScenarioAdjustment): RecurringItem[] {
   if (adjustment?.enabled === false) return [];
@@ -21,10 +22,11 @@ export function scenarioLedger(
   const base = scenario.includesRealItems ? real.items : [];
 
   // An override replaces every payment, also those that the user changed one by one.
-  const edits = new Map(real.edits);
-  for (const { id, itemId, deleted } of real.edits.values()) {
-    if (!deleted && byItem.get(itemId)?.overrideAmountCents !== undefined) edits.delete(id);
-  }
+  const edits = indexEdits(
+    real.edits.all.filter(
+      ({ itemId, deleted }) => deleted || byItem.get(itemId)?.overrideAmountCents === undefined,
+    ),
+  );
 
   return {
     edits,

@@ -1,8 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 
-import type { Day } from '../types/calendar';
-import type { Schedule } from '../types/item';
 import {
   type CalendarMonth,
   dayNumber,
@@ -14,6 +12,8 @@ import {
   monthOf,
 } from './calendar';
 import { countsInDays, cycleLength } from './interval';
+import type { Day } from '../types/calendar';
+import type { Schedule } from '../types/item';
 
 const DAY_SUFFIXES = Array.from({ length: 32 }, (_, day) => `-${String(day).padStart(2, '0')}`);
 

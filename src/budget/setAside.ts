@@ -1,4 +1,3 @@
-import type { Month } from '../types/calendar';
 import { firstDayOf, monthOf, monthsBetween, shiftMonth } from './calendar';
 import { ascending } from './collections';
 import { isLongerThanAMonth } from './interval';
@@ -6,8 +5,9 @@ import { firstParts } from './money';
 import type { Ledger } from './month';
 import { nextPayment, type Payment } from './payments';
 import { monthsSincePreviousDue } from './schedule';
+import type { Month } from '../types/calendar';
 
-export interface Reserve {
+interface Reserve {
   bill: Payment;
   cents: number;
 }

@@ -1,10 +1,10 @@
-import type { Month } from '../types/calendar';
-import type { Person } from '../types/household';
-import type { SplitSettings } from '../types/split';
 import { sumBy } from './collections';
 import type { BookedEntry } from './entries';
 import { percentOf, proportionOf } from './money';
 import type { BookedMonth } from './month';
+import type { Month } from '../types/calendar';
+import type { Person } from '../types/household';
+import type { SplitSettings } from '../types/split';
 
 export type Couple = readonly [Person, Person];
 

@@ -1,7 +1,7 @@
-import type { Month } from '../types/calendar';
-import type { RecurringItem, Terms } from '../types/item';
 import { monthOf } from './calendar';
 import { isMonthly } from './interval';
+import type { Month } from '../types/calendar';
+import type { RecurringItem, Terms } from '../types/item';
 
 /** The terms by which a month books. */
 export function termsIn(item: RecurringItem, month: Month): Terms {

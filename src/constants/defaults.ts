@@ -1,7 +1,7 @@
-import type { DeviceSettings, Settings } from '../types/settings';
-import type { SplitSettings } from '../types/split';
 import { DEFAULT_CURRENCY } from './currencies';
 import { DEFAULT_THEME_ID } from './themes';
+import type { DeviceSettings, Settings } from '../types/settings';
+import type { SplitSettings } from '../types/split';
 
 export const DEFAULT_SETTINGS: Settings = {
   themeId: DEFAULT_THEME_ID,

@@ -1,7 +1,7 @@
 import { toHex, toRgb } from './colorMath';
 
 /** Hue in degrees, saturation and lightness in percent. */
-export interface Hsl {
+interface Hsl {
   hue: number;
   saturation: number;
   lightness: number;

@@ -1,5 +1,5 @@
-import type { CategoryIcon, StarterKey } from '../types/category';
 import { PALETTE, UNCATEGORISED_COLOR } from './palette';
+import type { CategoryIcon, StarterKey } from '../types/category';
 
 /** The categories of a new household. Each one's key is also its id. */
 export const STARTER_CATEGORIES: Record<StarterKey, { color: string; icon: CategoryIcon }> = {

@@ -1,6 +1,6 @@
 import { blend, inkOn } from './colorMath';
 
-export type Scheme = 'light' | 'dark';
+type Scheme = 'light' | 'dark';
 
 export const DEFAULT_THEME_ID = 'forest';
 

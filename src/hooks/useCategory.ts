@@ -1,5 +1,5 @@
-import { selectCategory } from '../store/selectors/categories';
 import { useRootSelector } from './store';
+import { selectCategory } from '../store/selectors/categories';
 
 export const useCategory = (categoryId: string) =>
   useRootSelector((state) => selectCategory(state, categoryId));

@@ -1,10 +1,10 @@
 import { useCallback, useEffect } from 'react';
 
-import { localDay } from '../budget/calendar';
-import { dayBegan } from '../store/slices/sessionSlice';
 import { useRootDispatch } from './store';
 import { useOnResume } from './useOnResume';
 import { useServices } from './useServices';
+import { localDay } from '../budget/calendar';
+import { dayBegan } from '../store/slices/sessionSlice';
 
 const MINUTE_MS = 60_000;
 

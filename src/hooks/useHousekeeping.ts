@@ -1,19 +1,20 @@
 import { useEffect, useEffectEvent, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showNotice } from '../components/common/notices';
-import { selectDevice, selectSettings } from '../store/selectors/household';
-import { selectLedger } from '../store/selectors/months';
-import { selectCouple, selectSplitSettings } from '../store/selectors/split';
-import { askStore } from '../store/thunks/pro';
-import { syncReminders } from '../store/thunks/reminders';
-import { settleEndedMonths } from '../store/thunks/settle';
-import { offerToCloud } from '../services/backup/deviceBackups';
-import { alignBackupSchedule, catchUpOnBackups } from '../store/thunks/backups';
 import { useRootDispatch, useRootSelector, useToday } from './store';
 import { useDayChange } from './useDayChange';
 import { useOnResume } from './useOnResume';
 import { useServices } from './useServices';
+import { nextPaint } from '../components/common/nextPaint';
+import { showNotice } from '../components/common/notices';
+import { offerToCloud } from '../services/backup/deviceBackups';
+import { selectDevice, selectSettings } from '../store/selectors/household';
+import { selectLedger } from '../store/selectors/months';
+import { selectCouple, selectSplitSettings } from '../store/selectors/split';
+import { alignBackupSchedule, catchUpOnBackups } from '../store/thunks/backups';
+import { askStore } from '../store/thunks/pro';
+import { syncReminders } from '../store/thunks/reminders';
+import { settleEndedMonths } from '../store/thunks/settle';
 
 /** What the app does unasked: on launch, on each resume, and when what a job depends on changes. */
 export function useHousekeeping(): void {
@@ -42,7 +43,9 @@ function useReminderSync(resumes: number): void {
   const { reminderHour } = useRootSelector(selectSettings);
   const { lockEnabled } = useRootSelector(selectDevice);
   useEffect(() => {
-    dispatch(syncReminders()).catch(() => showNotice(t('reminders.failed')));
+    nextPaint()
+      .then(() => dispatch(syncReminders()))
+      .catch(() => showNotice(t('reminders.failed')));
   }, [dispatch, t, resumes, today, ledger, reminderHour, lockEnabled]);
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { ItemFilter } from '../budget/itemList';
 import { useRootSelector } from './store';
+import type { ItemFilter } from '../budget/itemList';
 
 export const NO_FILTER: ItemFilter = { search: '' };
 

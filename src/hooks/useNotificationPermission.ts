@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import type { NotificationPermission } from '../services/notifier';
 import { useOnResume } from './useOnResume';
 import { useServices } from './useServices';
+import type { NotificationPermission } from '../services/notifier';
 
 /** Whether reminders may show. It is read again on resume, as the user may have been to Settings. */
 export function useNotificationPermission() {

@@ -1,5 +1,5 @@
-import { selectPeople } from '../store/selectors/household';
 import { useRootSelector } from './store';
+import { selectPeople } from '../store/selectors/household';
 
 export function usePersonName() {
   const people = useRootSelector(selectPeople);

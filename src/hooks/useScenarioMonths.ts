@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
+import { useRootSelector, useThisMonth } from './store';
+import { useMonth } from './useMonth';
 import { monthsFrom } from '../budget/calendar';
 import { bookMonth } from '../budget/month';
 import { selectScenarioLedger } from '../store/selectors/scenarios';
-import { useRootSelector, useThisMonth } from './store';
-import { useMonth } from './useMonth';
 
 /** A scenario's months from this one on, or the real household's when there is no id. */
 export function useScenarioMonths(scenarioId: string | undefined, count: number) {

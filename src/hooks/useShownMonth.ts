@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { useThisMonth } from './store';
 import { shiftMonth } from '../budget/calendar';
 import { MONTH_REACH } from '../constants/limits';
 import type { Month } from '../types/calendar';
-import { useThisMonth } from './store';
 
 /** A month that the user can move within reach. On this month, it moves on with the calendar. */
 export function useShownMonth() {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { showNotice } from '../components/common/notices';
 import type { AppThunk } from '../store';
-import { canUndo, runUndoable, undo } from '../store/thunks/undo';
 import { useRootStore } from './store';
+import { canUndo, runUndoable, undo } from '../store/thunks/undo';
 
 /** Dispatches an action and says so in a notice with Undo, which goes with the next change. */
 export function useUndoable() {

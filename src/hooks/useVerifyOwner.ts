@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { verifyOwner } from '../services/lock';
 import { useServices } from './useServices';
+import { verifyOwner } from '../services/lock';
 
 export function useVerifyOwner() {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ type ParsedAmount = { cents: number; problem?: never } | { cents?: never; proble
 const NO_FIGURE = '—';
 const DECIMAL_SIGN: Record<Language, string> = { en: '.', de: ',' };
 
-const CURRENCY_MARK = `[a-z]{0,2}\\$|[£¥\\u20A0-\\u20BF]|euros?|kr\\.?|fr\\.?|zł|${CURRENCIES.join('|')}`;
+const CURRENCY_MARK = `[a-z]{0,2}[$£¥]|[\\u20A0-\\u20BF]|euros?|kr\\.?|fr\\.?|zł|${CURRENCIES.join('|')}`;
 const CURRENCY_AT_AN_END = new RegExp(`^(?:${CURRENCY_MARK})|(?:${CURRENCY_MARK})$`, 'gi');
 /** "12,-" is how a whole amount is often written in German. */
 const DASH_FOR_CENTS = /(\d)[.,][-–—]{1,2}$/;

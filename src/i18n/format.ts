@@ -1,11 +1,11 @@
+import { translatorFor } from '.';
+import { createAmountFormat } from './amounts';
+import { createDateFormat } from './dates';
 import { daysBetween } from '../budget/calendar';
 import { intervalName } from '../budget/interval';
 import type { Day } from '../types/calendar';
 import type { Interval, ItemKind } from '../types/item';
 import type { Language } from '../types/settings';
-import { translatorFor } from '.';
-import { createAmountFormat } from './amounts';
-import { createDateFormat } from './dates';
 
 const SOON_DAYS = 7;
 

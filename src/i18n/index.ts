@@ -2,8 +2,8 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n, type TFunction } from 'i18next';
 
-import type { Language } from '../types/settings';
 import { TEXTS } from './texts';
+import type { Language } from '../types/settings';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

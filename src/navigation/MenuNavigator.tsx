@@ -1,21 +1,21 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
-import { MenuScreen } from '../screens/more/MenuScreen';
+import { STACK_PROPS } from './stackProps';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
-import { PeopleScreen } from '../screens/people/PeopleScreen';
-import { FairSplitScreen } from '../screens/split/FairSplitScreen';
-import { ScenariosScreen } from '../screens/scenarios/ScenariosScreen';
 import { DataScreen } from '../screens/data/DataScreen';
-import { ThemesScreen } from '../screens/more/ThemesScreen';
 import { LicencesScreen } from '../screens/more/LicencesScreen';
+import { MenuScreen } from '../screens/more/MenuScreen';
+import { ThemesScreen } from '../screens/more/ThemesScreen';
+import { PeopleScreen } from '../screens/people/PeopleScreen';
+import { ScenariosScreen } from '../screens/scenarios/ScenariosScreen';
+import { FairSplitScreen } from '../screens/split/FairSplitScreen';
 import type { MoreRoutes } from '../types/routes';
-import { STACK_OPTIONS } from './stackOptions';
 
 const Stack = createStackNavigator<MoreRoutes>();
 
 export function MenuNavigator() {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator {...STACK_PROPS}>
       <Stack.Screen name="Menu" component={MenuScreen} />
       <Stack.Screen name="Categories" component={CategoriesScreen} />
       <Stack.Screen name="People" component={PeopleScreen} />

@@ -2,6 +2,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 
+import { CrashGuard } from './CrashGuard';
+import { Presentation } from './Presentation';
 import { OverlayHost } from '../components/common/OverlayHost';
 import { useServices } from '../hooks/useServices';
 import { createDateFormat } from '../i18n/dates';
@@ -10,8 +12,6 @@ import { createVault } from '../services/storage/vault';
 import { firstLaunchState, settingsFor } from '../store/firstLaunch';
 import { type Launch, launch, launchWith, restoredState } from '../store/launch';
 import type { StoredState } from '../types/household';
-import { CrashGuard } from './CrashGuard';
-import { Presentation } from './Presentation';
 
 /** Gives its children the store once the data has opened, and offers recovery when it has not. */
 export function RecoveryGate({ children }: { children: ReactNode }) {

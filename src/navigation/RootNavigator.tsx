@@ -1,33 +1,33 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
+import { STACK_PROPS } from './stackProps';
+import { TabNavigator } from './TabNavigator';
 import { useRootSelector } from '../hooks/store';
-import { QuickSetupScreen } from '../screens/items/QuickSetupScreen';
-import { ItemEditorScreen } from '../screens/items/ItemEditorScreen';
-import { EntryDetailScreen } from '../screens/entries/EntryDetailScreen';
-import { ItemEntriesScreen } from '../screens/entries/ItemEntriesScreen';
-import { CategoryEntriesScreen } from '../screens/entries/CategoryEntriesScreen';
-import { DeletedEntriesScreen } from '../screens/entries/DeletedEntriesScreen';
-import { InsightScreen } from '../screens/home/InsightScreen';
+import { MonthListScreen } from '../screens/analytics/MonthListScreen';
 import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
 import { CategoryItemsScreen } from '../screens/categories/CategoryItemsScreen';
+import { CategoryEntriesScreen } from '../screens/entries/CategoryEntriesScreen';
+import { DeletedEntriesScreen } from '../screens/entries/DeletedEntriesScreen';
+import { EntryDetailScreen } from '../screens/entries/EntryDetailScreen';
+import { ItemEntriesScreen } from '../screens/entries/ItemEntriesScreen';
+import { InsightScreen } from '../screens/home/InsightScreen';
+import { ItemEditorScreen } from '../screens/items/ItemEditorScreen';
+import { QuickSetupScreen } from '../screens/items/QuickSetupScreen';
 import { LicenceScreen } from '../screens/more/LicenceScreen';
-import { MonthListScreen } from '../screens/analytics/MonthListScreen';
+import { ComparisonScreen } from '../screens/scenarios/ComparisonScreen';
 import { ScenarioEditorScreen } from '../screens/scenarios/ScenarioEditorScreen';
 import { ScenarioItemEditorScreen } from '../screens/scenarios/ScenarioItemEditorScreen';
-import { ComparisonScreen } from '../screens/scenarios/ComparisonScreen';
-import { SharedItemsScreen } from '../screens/split/SharedItemsScreen';
 import { SettlementDetailScreen } from '../screens/split/SettlementDetailScreen';
+import { SharedItemsScreen } from '../screens/split/SharedItemsScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { StackRoutes } from '../types/routes';
-import { STACK_OPTIONS } from './stackOptions';
-import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<StackRoutes>();
 
 export function RootNavigator() {
   const isOnboarded = useRootSelector((state) => state.device.onboarded);
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator {...STACK_PROPS}>
       {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

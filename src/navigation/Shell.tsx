@@ -2,6 +2,9 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTheme } from 'styled-components/native';
 
+import { LockGate } from './LockGate';
+import { Presentation } from './Presentation';
+import { RootNavigator } from './RootNavigator';
 import { NoticeHost } from '../components/common/notices';
 import { OverlayHost } from '../components/common/OverlayHost';
 import { UnsavedBanner } from '../components/data/UnsavedBanner';
@@ -9,9 +12,6 @@ import { font } from '../constants/tokens';
 import { useRootSelector } from '../hooks/store';
 import { useHousekeeping } from '../hooks/useHousekeeping';
 import { selectProOwned, selectSettings } from '../store/selectors/household';
-import { LockGate } from './LockGate';
-import { Presentation } from './Presentation';
-import { RootNavigator } from './RootNavigator';
 
 /** The running app. Screens, sheets and notices all lie under the lock. */
 export function Shell() {

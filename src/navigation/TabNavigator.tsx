@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
+import { MenuNavigator } from './MenuNavigator';
+import { TabScene } from './TabScene';
 import { Icon } from '../components/common/Icon';
 import { size, textStyles } from '../constants/tokens';
 import { AnalyticsScreen } from '../screens/analytics/AnalyticsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ItemsScreen } from '../screens/items/ItemsScreen';
 import type { TabRoutes } from '../types/routes';
-import { MenuNavigator } from './MenuNavigator';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -21,6 +22,7 @@ export function TabNavigator() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`common.tabs.${name}`),

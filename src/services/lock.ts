@@ -10,7 +10,7 @@ export interface ScreenGuard {
   setGuarded(isGuarded: boolean): Promise<void>;
 }
 
-export type Verdict = 'confirmed' | 'refused' | 'noDeviceLock';
+type Verdict = 'confirmed' | 'refused' | 'noDeviceLock';
 
 /** Asks whether the phone's owner is holding it. An error counts as a refusal. */
 export async function verifyOwner(

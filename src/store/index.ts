@@ -2,11 +2,11 @@ import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/t
 
 import { localDay } from '../budget/calendar';
 import type { Services } from '../services';
+import { persistedReducer, startPersisting } from './persistence';
+import type { RootState } from './rootReducer';
 import { createSaver, type Saver } from '../services/storage/saver';
 import type { Vault } from '../services/storage/vault';
 import type { StoredState } from '../types/household';
-import { persistedReducer, startPersisting } from './persistence';
-import type { RootState } from './rootReducer';
 import { dayBegan, saveEnded } from './slices/sessionSlice';
 
 interface ThunkServices extends Services {

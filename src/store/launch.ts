@@ -1,10 +1,10 @@
+import { type OpenStore, openStore } from '.';
+import { firstLaunchState } from './firstLaunch';
 import { DEFAULT_DEVICE_SETTINGS } from '../constants/defaults';
 import type { Services } from '../services';
 import type { Snapshot } from '../services/storage/snapshot';
 import type { OpenFailure, Vault } from '../services/storage/vault';
 import type { Household, StoredState } from '../types/household';
-import { type OpenStore, openStore } from '.';
-import { firstLaunchState } from './firstLaunch';
 
 export type Launch =
   ({ outcome: 'running' } & OpenStore) | { outcome: OpenFailure | 'fellBack'; snapshot?: Snapshot };

@@ -2,9 +2,9 @@ import type { Store } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 
+import { rootReducer } from './rootReducer';
 import type { Saver } from '../services/storage/saver';
 import type { StoredState } from '../types/household';
-import { rootReducer } from './rootReducer';
 import { pickStored } from './selectors/household';
 
 /**

@@ -1,5 +1,5 @@
-import type { Theme } from '../constants/themes';
 import type { MoreRoutes, StackRoutes } from './routes';
+import type { Theme } from '../constants/themes';
 
 declare module 'styled-components/native' {
   export interface DefaultTheme extends Theme {}

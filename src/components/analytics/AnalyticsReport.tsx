@@ -2,28 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Breakdowns } from './Breakdowns';
+import { KeyFigures } from './KeyFigures';
+import { TrendCharts } from './TrendCharts';
 import { monthsFrom, shiftMonth } from '../../budget/calendar';
 import { MONTH_REACH } from '../../constants/limits';
 import { useFormat, useThisMonth } from '../../hooks/store';
 import type { Timeline } from '../../store/selectors/analytics';
+import { BelowTheFold } from '../common/BelowTheFold';
 import { MenuRow } from '../common/CardRow';
 import { Note } from '../common/Note';
 import { Scroll } from '../common/scrolling';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
-import { Breakdowns } from './Breakdowns';
-import { KeyFigures } from './KeyFigures';
-import { TrendCharts } from './TrendCharts';
 
 const SPAN = 12;
 const MONTHS_BACK = 5;
 
 /** Twelve months at a time, at first around this month. */
-export function AnalyticsReport({
-  timeline: { firstMonth, book, trendIn },
-}: {
-  timeline: Timeline;
-}) {
+export function AnalyticsReport({ timeline }: { timeline: Timeline }) {
+  const { firstMonth, book } = timeline;
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -56,15 +54,17 @@ export function AnalyticsReport({
           <Note testID="average-span">{caption}</Note>
         </>
       )}
-      <TrendCharts trends={months.map(trendIn)} />
-      <Breakdowns months={covered} caption={caption} />
-      <MenuRow
-        icon="list"
-        title={t('analytics.allMonths')}
-        detail={t('analytics.allMonthsDetail')}
-        testID="all-months"
-        onPress={() => navigation.navigate('MonthList')}
-      />
+      <TrendCharts timeline={timeline} months={months} />
+      <BelowTheFold>
+        <Breakdowns months={covered} caption={caption} />
+        <MenuRow
+          icon="list"
+          title={t('analytics.allMonths')}
+          detail={t('analytics.allMonthsDetail')}
+          testID="all-months"
+          onPress={() => navigation.navigate('MonthList')}
+        />
+      </BelowTheFold>
     </Scroll>
   );
 }

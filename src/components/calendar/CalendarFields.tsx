@@ -1,8 +1,8 @@
+import type { MonthRange } from './MonthGrid';
+import { usePickers } from './usePickers';
 import { useFormat } from '../../hooks/store';
 import type { Day, Month } from '../../types/calendar';
 import { PickerField } from '../common/Field';
-import type { MonthRange } from './MonthGrid';
-import { usePickers } from './usePickers';
 
 interface Props<Value> {
   label: string;

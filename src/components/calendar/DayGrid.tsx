@@ -6,6 +6,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
+import { CalendarCell, CalendarGrid, cellWidth } from './CalendarCell';
+import { MonthGrid } from './MonthGrid';
 import { dayOfMonth, localDate, localDay, monthOf, shiftMonth } from '../../budget/calendar';
 import { FIRST_MONTH, LAST_MONTH } from '../../constants/limits';
 import { size } from '../../constants/tokens';
@@ -14,8 +16,6 @@ import type { Day } from '../../types/calendar';
 import { LinkButton } from '../common/Button';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
-import { CalendarCell, CalendarGrid, cellWidth } from './CalendarCell';
-import { MonthGrid } from './MonthGrid';
 
 interface Props {
   value: Day;

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalendarCell, CalendarGrid } from './CalendarCell';
 import { monthsFrom, yearOf } from '../../budget/calendar';
 import { FIRST_MONTH, LAST_MONTH } from '../../constants/limits';
 import { useFormat, useThisMonth } from '../../hooks/store';
 import type { Month } from '../../types/calendar';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
-import { CalendarCell, CalendarGrid } from './CalendarCell';
 
 export interface MonthRange {
   min?: Month;

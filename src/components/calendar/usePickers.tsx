@@ -1,8 +1,8 @@
+import { DayGrid } from './DayGrid';
+import { MonthGrid, type MonthRange } from './MonthGrid';
 import type { Day, Month } from '../../types/calendar';
 import { usePresent } from '../common/OverlayHost';
 import { Sheet } from '../common/Sheet';
-import { DayGrid } from './DayGrid';
-import { MonthGrid, type MonthRange } from './MonthGrid';
 
 /** Sheets to pick a day or a month in. Closing one picks nothing. */
 export function usePickers() {

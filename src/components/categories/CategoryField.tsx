@@ -2,6 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { colouredOption } from './colouredOption';
+import { NewCategorySheet } from './NewCategorySheet';
 import { useRootSelector } from '../../hooks/store';
 import { useCategory } from '../../hooks/useCategory';
 import { selectCategories } from '../../store/selectors/categories';
@@ -13,8 +15,6 @@ import { Fill, Row } from '../common/layout';
 import { OptionRow } from '../common/OptionRow';
 import { usePresent } from '../common/OverlayHost';
 import { Sheet } from '../common/Sheet';
-import { colouredOption } from './colouredOption';
-import { NewCategorySheet } from './NewCategorySheet';
 
 interface Props {
   value: string;

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Category } from '../../types/category';
-import { LinkButton } from '../common/Button';
-import { Disc } from '../common/Icon';
-import { Column, Panel } from '../common/layout';
-import { ColorMixer } from '../colors/ColorMixer';
-import { PaletteChoice } from '../colors/PaletteChoice';
-import { FormText } from '../forms/FormFields';
 import { CategoryRow } from './CategoryRow';
 import { IconChoice } from './IconChoice';
 import type { useCategoryForm } from './useCategoryForm';
+import type { Category } from '../../types/category';
+import { ColorMixer } from '../colors/ColorMixer';
+import { PaletteChoice } from '../colors/PaletteChoice';
+import { LinkButton } from '../common/Button';
+import { Disc } from '../common/Icon';
+import { Column, Panel } from '../common/layout';
+import { FormText } from '../forms/FormFields';
 
 interface Props {
   form: ReturnType<typeof useCategoryForm>;

@@ -3,11 +3,11 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
+import type { CategoryValues } from './useCategoryForm';
 import { radius, size } from '../../constants/tokens';
 import { CATEGORY_ICONS } from '../../types/category';
 import { ChoiceGrid } from '../common/ChoiceGrid';
 import { Icon } from '../common/Icon';
-import type { CategoryValues } from './useCategoryForm';
 
 export const IconChoice = memo(function IconChoice({
   control,

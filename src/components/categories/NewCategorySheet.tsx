@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CategoryForm } from './CategoryForm';
+import { useCategoryForm } from './useCategoryForm';
 import { leastLikeColor } from '../../constants/colorMath';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
@@ -8,8 +10,6 @@ import { selectCategories } from '../../store/selectors/categories';
 import { categorySaved } from '../../store/slices/categoriesSlice';
 import type { Category } from '../../types/category';
 import { FormSheet } from '../forms/FormSheet';
-import { CategoryForm } from './CategoryForm';
-import { useCategoryForm } from './useCategoryForm';
 
 /** Closes with the id of the new category, or of an existing one that the user takes instead. */
 export function NewCategorySheet({ onClose }: { onClose(categoryId?: string): void }) {

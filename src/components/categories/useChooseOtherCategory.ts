@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { colouredOption } from './colouredOption';
 import { useRootSelector } from '../../hooks/store';
 import { selectCategories } from '../../store/selectors/categories';
 import { useChoose } from '../common/useChoose';
-import { colouredOption } from './colouredOption';
 
 /** Asks where a category's items should move to. */
 export function useChooseOtherCategory(categoryId: string) {

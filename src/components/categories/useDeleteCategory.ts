@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { useChooseOtherCategory } from './useChooseOtherCategory';
 import { useRootStore } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
 import { categoryDeleted } from '../../store/events';
 import { selectCategoryUses, selectUncategorised } from '../../store/selectors/categories';
 import type { Category } from '../../types/category';
 import { useAsk } from '../common/useAsk';
-import { useChooseOtherCategory } from './useChooseOtherCategory';
 
 export function useDeleteCategory({ id, name }: Category) {
   const { t } = useTranslation();

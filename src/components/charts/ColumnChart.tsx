@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Polyline, Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
+import { Hatching } from './Hatching';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { Hatching } from './Hatching';
 
 const HEIGHT = 132;
 const INSET = 4;

@@ -1,8 +1,8 @@
 import { styled } from 'styled-components/native';
 
 import { radius } from '../../constants/tokens';
-import { FigureLine } from '../common/FigureLine';
 import { Card } from '../common/Card';
+import { FigureLine } from '../common/FigureLine';
 import { Column } from '../common/layout';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GradientSlider } from './GradientSlider';
 import { hexToHsl, hslToHex } from '../../constants/hsl';
 import { Column } from '../common/layout';
-import { GradientSlider } from './GradientSlider';
 
 const CHANNELS = [
   ['hue', 360],

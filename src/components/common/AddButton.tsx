@@ -1,8 +1,8 @@
 import { styled, useTheme } from 'styled-components/native';
 
-import { size, space } from '../../constants/tokens';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+import { size, space } from '../../constants/tokens';
 
 /** The round button over a tab's list. `List` leaves room for it below its last row. */
 export function AddButton({ label, ...rest }: TouchableProps & { label: string }) {

@@ -1,10 +1,10 @@
 import { ActivityIndicator } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
-import { radius, size, space } from '../../constants/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { radius, size, space } from '../../constants/tokens';
 
 const TONES = { primary: 'onPrimary', secondary: 'primary', danger: 'expense' } as const;
 

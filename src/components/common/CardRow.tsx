@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '../../constants/themes';
-import { space } from '../../constants/tokens';
-import { Disc, Icon, type IconName } from './Icon';
 import { Card } from './Card';
+import { Disc, Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import type { Tone } from '../../constants/themes';
+import { space } from '../../constants/tokens';
 
 export interface CardRowProps extends TouchableProps {
   icon?: IconName;

@@ -1,11 +1,11 @@
 import { styled } from 'styled-components/native';
 
-import { radius, size, space } from '../../constants/tokens';
 import { Icon, type IconName } from './Icon';
 import { Wrap } from './layout';
 import type { ChoiceProps } from './Segmented';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { radius, size, space } from '../../constants/tokens';
 
 interface Props extends TouchableProps {
   label: string;

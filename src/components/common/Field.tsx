@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { css, styled } from 'styled-components/native';
 
-import { radius, size, space } from '../../constants/tokens';
 import { Icon, type IconName } from './Icon';
 import { Column, Fill } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { radius, size, space } from '../../constants/tokens';
 
 interface Props {
   label?: string;

@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import type { Tone } from '../../constants/themes';
-import { textStyles } from '../../constants/tokens';
 import { Card } from './Card';
 import { Text } from './Text';
+import type { Tone } from '../../constants/themes';
+import { textStyles } from '../../constants/tokens';
 
 const SIZES = ['hero', 'display', 'figure'] as const;
 const CHARACTER_WIDTH_EM = 0.62;

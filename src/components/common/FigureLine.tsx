@@ -1,6 +1,6 @@
-import type { Tone } from '../../constants/themes';
 import { Between } from './layout';
 import { Text } from './Text';
+import type { Tone } from '../../constants/themes';
 
 interface Props {
   label: string;

@@ -1,10 +1,10 @@
 import { styled } from 'styled-components/native';
 
-import type { Tone } from '../../constants/themes';
-import { space } from '../../constants/tokens';
 import { Card } from './Card';
 import { Between, Wrap } from './layout';
 import { Text } from './Text';
+import type { Tone } from '../../constants/themes';
+import { space } from '../../constants/tokens';
 
 interface Props {
   headings: readonly [string, string];

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 
 import { inkOn, needsOutline } from '../../constants/colorMath';
@@ -13,9 +14,9 @@ interface Props {
   tone?: Tone;
 }
 
-export function Icon({ name, size = 22, tone = 'text' }: Props) {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }: Props) {
   return <Ionicons name={name} size={size} color={useTheme().colors[tone]} aria-hidden />;
-}
+});
 
 interface DiscProps {
   icon?: IconName;
@@ -24,7 +25,7 @@ interface DiscProps {
   size?: number;
 }
 
-export function Disc({ icon, color, size = sizes.disc }: DiscProps) {
+export const Disc = memo(function Disc({ icon, color, size = sizes.disc }: DiscProps) {
   const { colors } = useTheme();
   const borderWidth = color && needsOutline(color, colors.card) ? 1 : 0;
   const backgroundColor = color ?? colors.primaryTint;
@@ -34,7 +35,7 @@ export function Disc({ icon, color, size = sizes.disc }: DiscProps) {
       {icon && <Ionicons name={icon} size={size / 2} color={ink} aria-hidden />}
     </Circle>
   );
-}
+});
 
 const Circle = styled.View`
   align-items: center;

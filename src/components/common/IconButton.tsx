@@ -1,9 +1,9 @@
 import { styled } from 'styled-components/native';
 
-import type { Tone } from '../../constants/themes';
-import { size } from '../../constants/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+import type { Tone } from '../../constants/themes';
+import { size } from '../../constants/tokens';
 
 interface Props extends TouchableProps {
   icon: IconName;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
-import { space } from '../../constants/tokens';
 import { Disc, type IconName } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
+import { space } from '../../constants/tokens';
 
 interface Props {
   icon: IconName;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
-import { size, space } from '../../constants/tokens';
 import { Icon } from './Icon';
 import { Fill } from './layout';
 import { Note } from './Note';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { size, space } from '../../constants/tokens';
 
 export interface OptionLook {
   label: string;

@@ -6,10 +6,10 @@ import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { size, space } from '../../constants/tokens';
 import { IconButton } from './IconButton';
 import { Fill, Page } from './layout';
 import { Text } from './Text';
+import { size, space } from '../../constants/tokens';
 
 interface Props {
   title: ReactNode;

@@ -1,8 +1,8 @@
 import { styled } from 'styled-components/native';
 
-import { space } from '../../constants/tokens';
 import { Between } from './layout';
 import { Text } from './Text';
+import { space } from '../../constants/tokens';
 
 interface Props {
   title: string;

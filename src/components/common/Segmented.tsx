@@ -1,8 +1,8 @@
 import { styled } from 'styled-components/native';
 
-import { size, space } from '../../constants/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { size, space } from '../../constants/tokens';
 
 export interface ChoiceProps<Value> {
   label: string;

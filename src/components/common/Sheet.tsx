@@ -4,12 +4,12 @@ import { Animated, KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { size, space } from '../../constants/tokens';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './layout';
 import { Scroll } from './scrolling';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
+import { size, space } from '../../constants/tokens';
 
 const RISE = Platform.OS === 'web' ? 0 : space.xxl;
 

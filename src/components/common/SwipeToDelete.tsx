@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { styled } from 'styled-components/native';
 
-import { radius, space } from '../../constants/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { radius, space } from '../../constants/tokens';
 
 interface Props {
   children: ReactNode;

@@ -1,9 +1,9 @@
 import { Switch } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { INK } from '../../constants/palette';
 import { CardRow, type CardRowProps } from './CardRow';
 import { Inert } from './Inert';
+import { INK } from '../../constants/palette';
 
 interface Props extends CardRowProps {
   isOn: boolean;

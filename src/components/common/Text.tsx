@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -10,7 +11,13 @@ interface Props extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', tone = 'text', align = 'left', style, ...rest }: Props) {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'text',
+  align = 'left',
+  style,
+  ...rest
+}: Props) {
   const color = useTheme().colors[tone];
   return (
     <NativeText
@@ -18,7 +25,7 @@ export function Text({ variant = 'body', tone = 'text', align = 'left', style, .
       style={[styles.wraps, styles[variant], styles[align], { color }, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...textStyles,

@@ -2,8 +2,8 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
-import { size, textStyles } from '../../constants/tokens';
 import { Field, fieldBox, type FieldBoxProps } from './Field';
+import { size, textStyles } from '../../constants/tokens';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;

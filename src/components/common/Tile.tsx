@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { styled } from 'styled-components/native';
 
-import { radius } from '../../constants/tokens';
 import { Text } from './Text';
+import { radius } from '../../constants/tokens';
 
 type TileTone = 'income' | 'expense' | 'primary';
 
@@ -13,7 +14,7 @@ interface Props {
 }
 
 /** A tinted figure. Two share a line of a `Wrap` while their amounts fit. */
-export function Tile({ label, value, tone, testID }: Props) {
+export const Tile = memo(function Tile({ label, value, tone, testID }: Props) {
   return (
     <Frame $tone={tone} accessible>
       <Text variant="label" tone="secondary">
@@ -24,7 +25,7 @@ export function Tile({ label, value, tone, testID }: Props) {
       </Text>
     </Frame>
   );
-}
+});
 
 const Frame = styled.View<{ $tone: TileTone }>`
   flex-grow: 1;

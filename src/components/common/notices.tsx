@@ -7,9 +7,9 @@ import FlashMessage, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { radius, size, space } from '../../constants/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { radius, size, space } from '../../constants/tokens';
 
 const SHOWN_MS = { plain: 4500, withAction: 8000 };
 

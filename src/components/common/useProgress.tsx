@@ -1,15 +1,13 @@
 import { ActivityIndicator } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
-import { space } from '../../constants/tokens';
 import { Card } from './Card';
 import { Layer } from './layout';
+import { nextPaint } from './nextPaint';
 import { usePresent } from './OverlayHost';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
-
-const nextPaint = () =>
-  new Promise<void>((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+import { space } from '../../constants/tokens';
 
 /** Runs a task behind an overlay that locks the screen until the task is over. */
 export function useProgress() {
@@ -25,21 +23,18 @@ export function useProgress() {
 }
 
 function ProgressOverlay({ label }: { label: string }) {
+  const { colors } = useTheme();
   useBackButton();
   return (
     <Scrim role="dialog" aria-modal aria-label={label} testID="progress">
       <Box raised flush>
-        <Spinner label={label} />
+        <ActivityIndicator size="large" color={colors.primary} aria-label={label} />
         <Text align="center" aria-live="polite">
           {label}
         </Text>
       </Box>
     </Scrim>
   );
-}
-
-export function Spinner({ label }: { label: string }) {
-  return <ActivityIndicator size="large" color={useTheme().colors.primary} aria-label={label} />;
 }
 
 const Scrim = styled(Layer)`

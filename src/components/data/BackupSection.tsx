@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { DataSectionProps } from './useDataTasks';
 import { useFormat, useRootDispatch, useRootSelector } from '../../hooks/store';
 import { AUTOMATIC_BACKUPS_KEPT } from '../../services/backup/deviceBackups';
 import { selectDevice } from '../../store/selectors/household';
@@ -15,7 +16,6 @@ import { showNotice } from '../common/notices';
 import { Segmented } from '../common/Segmented';
 import { SwitchRow } from '../common/SwitchRow';
 import { useRequirePro } from '../pro/useRequirePro';
-import type { DataSectionProps } from './useDataTasks';
 
 export function BackupSection({ tasks }: DataSectionProps) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { describeFailure } from './describeFailure';
+import { PassphraseField } from './PassphraseField';
 import type { Household } from '../../types/household';
 import { Button } from '../common/Button';
 import { Note, Problem } from '../common/Note';
 import { Sheet } from '../common/Sheet';
-import { describeFailure } from './describeFailure';
-import { PassphraseField } from './PassphraseField';
 
 interface Props {
   unlock(passphrase: string): Promise<Household>;

@@ -3,10 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, ref, string } from 'yup';
 
+import { PassphraseField } from './PassphraseField';
 import { MIN_PASSPHRASE_LENGTH as min } from '../../constants/limits';
 import { Note } from '../common/Note';
 import { FormSheet } from '../forms/FormSheet';
-import { PassphraseField } from './PassphraseField';
 
 interface Props {
   submitLabel: string;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { DataSectionProps } from './useDataTasks';
 import { useFormat, useRootDispatch, useRootSelector } from '../../hooks/store';
 import { selectDevice } from '../../store/selectors/household';
 import { exportHousehold } from '../../store/thunks/backups';
@@ -7,7 +8,6 @@ import { revertImport } from '../../store/thunks/importing';
 import { MenuRow } from '../common/CardRow';
 import { SectionTitle } from '../common/SectionTitle';
 import { useConfirm } from '../common/useAsk';
-import type { DataSectionProps } from './useDataTasks';
 
 export function TransferSection({ tasks }: DataSectionProps) {
   const { t } = useTranslation();

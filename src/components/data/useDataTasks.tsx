@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePresent } from '../common/OverlayHost';
-import { useProgress } from '../common/useProgress';
 import { describeFailure } from './describeFailure';
 import { NewPassphraseSheet } from './NewPassphraseSheet';
 import { useHouseholdImport } from './useHouseholdImport';
+import { usePresent } from '../common/OverlayHost';
+import { useProgress } from '../common/useProgress';
 
 /** What the sections of Backup & data share: progress, the passphrase sheet and one problem. */
 export function useDataTasks() {

@@ -1,9 +1,9 @@
+import { useImportFlow } from './useImportFlow';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { translatorFor } from '../../i18n';
 import { selectSettings } from '../../store/selectors/household';
 import { importHousehold } from '../../store/thunks/importing';
 import { showNotice } from '../common/notices';
-import { useImportFlow } from './useImportFlow';
 
 /** Imports into the running app. */
 export function useHouseholdImport() {

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DecryptSheet } from './DecryptSheet';
+import { describeFailure } from './describeFailure';
+import { ImportPreviewSheet } from './ImportPreviewSheet';
 import { useServices } from '../../hooks/useServices';
 import { openBackup } from '../../services/backup/backupFile';
 import type { ReadableFile } from '../../services/files';
@@ -8,9 +11,6 @@ import type { Household } from '../../types/household';
 import type { Settings } from '../../types/settings';
 import { usePresent } from '../common/OverlayHost';
 import { useProgress } from '../common/useProgress';
-import { DecryptSheet } from './DecryptSheet';
-import { describeFailure } from './describeFailure';
-import { ImportPreviewSheet } from './ImportPreviewSheet';
 
 /** Pick, check, preview, confirm, replace. It needs no store, so recovery can use it too. */
 export function useImportFlow(

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReminderFields } from './ReminderFields';
+import type { ItemFormProps } from './useItemForm';
 import { useRootSelector, useToday } from '../../hooks/store';
 import { selectPeople } from '../../store/selectors/household';
 import { selectCouple } from '../../store/selectors/split';
@@ -10,8 +12,6 @@ import { ChipChoice } from '../common/Chip';
 import { Field } from '../common/Field';
 import { Column } from '../common/layout';
 import { SwitchRow } from '../common/SwitchRow';
-import { ReminderFields } from './ReminderFields';
-import type { ItemFormProps } from './useItemForm';
 
 /** The fields that most items do without. They are folded away until one of them matters. */
 export function ExtraFields({

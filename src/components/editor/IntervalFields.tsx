@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import type { ItemFormProps } from './useItemForm';
 import { INTERVAL_NAMES } from '../../budget/interval';
 import { INTERVAL_UNITS } from '../../types/item';
 import { ChipChoice } from '../common/Chip';
 import { Field } from '../common/Field';
 import { Column } from '../common/layout';
 import { FormText } from '../forms/FormFields';
-import type { ItemFormProps } from './useItemForm';
 
 export function IntervalFields({ form: { control, values, set } }: ItemFormProps) {
   const { t } = useTranslation();

@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { IntervalFields } from './IntervalFields';
+import { PresetSuggestions } from './PresetSuggestions';
+import { SchedulePreview } from './SchedulePreview';
+import type { ItemFormProps } from './useItemForm';
 import { isMonthly } from '../../budget/interval';
 import { defaultCategory, defaultMode } from '../../budget/itemEdit';
 import { useRootStore } from '../../hooks/store';
@@ -11,10 +15,6 @@ import { Field } from '../common/Field';
 import { Column, Half, Wrap } from '../common/layout';
 import { Segmented } from '../common/Segmented';
 import { FormAmount, FormText } from '../forms/FormFields';
-import { IntervalFields } from './IntervalFields';
-import { PresetSuggestions } from './PresetSuggestions';
-import { SchedulePreview } from './SchedulePreview';
-import type { ItemFormProps } from './useItemForm';
 
 interface Props extends ItemFormProps {
   isNew: boolean;

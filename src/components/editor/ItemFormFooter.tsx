@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import type { ItemFormProps } from './useItemForm';
 import { Button } from '../common/Button';
 import { Problem } from '../common/Note';
-import type { ItemFormProps } from './useItemForm';
 
 /** Save. A text field with an error gets the focus, but the end date cannot, so it is named here. */
 export function ItemFormFooter({ form, onSave }: ItemFormProps & { onSave(): void }) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { PauseSheet } from './PauseSheet';
 import { joinPauses, pauseIn, resumeIn } from '../../budget/pauses';
 import { useFormat, useThisMonth } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
@@ -10,7 +11,6 @@ import { MenuRow } from '../common/CardRow';
 import { Column } from '../common/layout';
 import { usePresent } from '../common/OverlayHost';
 import { SectionTitle } from '../common/SectionTitle';
-import { PauseSheet } from './PauseSheet';
 
 /** An item's pauses. Changes to them are saved at once, apart from the form above. */
 export function Pauses({ item }: { item: RecurringItem }) {

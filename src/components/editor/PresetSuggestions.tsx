@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ItemFormProps } from './useItemForm';
 import { searchKey } from '../../budget/names';
 import { ITEM_PRESETS, type ItemPreset } from '../../constants/presets';
 import { useFormat, useRootStore } from '../../hooks/store';
 import { selectStarterCategory } from '../../store/selectors/categories';
 import { Chip } from '../common/Chip';
 import { Wrap } from '../common/layout';
-import type { ItemFormProps } from './useItemForm';
 
 const MOST_SUGGESTED = 3;
 

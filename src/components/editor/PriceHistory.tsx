@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { type StepAnswer, StepSheet } from './StepSheet';
 import { shiftMonth } from '../../budget/calendar';
 import { moveStep, removeStep, setAmountFrom, stepsOf } from '../../budget/revise';
 import { firstMonthOf, termsIn } from '../../budget/terms';
 import { useFormat, useThisMonth } from '../../hooks/store';
-import { useUndoable } from '../../hooks/useUndoable';
 import { usePersonName } from '../../hooks/usePersonName';
+import { useUndoable } from '../../hooks/useUndoable';
 import { saveItem } from '../../store/thunks/items';
 import type { RecurringItem, TermsChange } from '../../types/item';
 import { LinkButton } from '../common/Button';
@@ -13,7 +14,6 @@ import { MenuRow } from '../common/CardRow';
 import { Column } from '../common/layout';
 import { usePresent } from '../common/OverlayHost';
 import { SectionTitle } from '../common/SectionTitle';
-import { type StepAnswer, StepSheet } from './StepSheet';
 
 /** An item's terms over time. Its changes are saved at once, apart from the form above it. */
 export function PriceHistory({ item }: { item: RecurringItem }) {

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ItemFormProps } from './useItemForm';
 import { useRootDispatch } from '../../hooks/store';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../hooks/useServices';
@@ -9,8 +11,6 @@ import { Column } from '../common/layout';
 import { Problem } from '../common/Note';
 import { SwitchRow } from '../common/SwitchRow';
 import { FormText } from '../forms/FormFields';
-import type { ItemFormProps } from './useItemForm';
-import { useState } from 'react';
 
 export function ReminderFields({ form, onToggle }: ItemFormProps & { onToggle(): void }) {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { ItemFormProps } from './useItemForm';
 import { monthOf } from '../../budget/calendar';
 import { isMonthly, monthlyShare } from '../../budget/interval';
 import { applyEdit, usualReach } from '../../budget/itemEdit';
@@ -9,7 +10,6 @@ import { selectEdits } from '../../store/selectors/months';
 import { LinkButton } from '../common/Button';
 import { Panel } from '../common/layout';
 import { Text } from '../common/Text';
-import type { ItemFormProps } from './useItemForm';
 
 const DUE_DATES_SHOWN = 3;
 

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { boolean, object, type ObjectSchema, string } from 'yup';
 
+import { type ItemContext, type ItemValues, toEdit } from './itemValues';
 import { firstDayOf, monthOf } from '../../budget/calendar';
 import { INTERVAL_NAMES } from '../../budget/interval';
 import { hasPast } from '../../budget/itemEdit';
@@ -12,7 +13,6 @@ import {
 } from '../../constants/limits';
 import { BOOKING_MODES, INTERVAL_UNITS, ITEM_KINDS } from '../../types/item';
 import { amountRule, nameRule, wholeNumberRule } from '../forms/rules';
-import { type ItemContext, type ItemValues, toEdit } from './itemValues';
 
 /** An item that is already running can end before the date from which its schedule now counts. */
 function earliestEnd({ startDate }: ItemValues, { item, today }: ItemContext) {

@@ -3,11 +3,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
-import type { ItemEdit } from '../../budget/itemEdit';
-import { useFormat, useRootSelector, useToday } from '../../hooks/store';
-import { selectCategoriesById, selectCategory } from '../../store/selectors/categories';
-import { selectReminderThreshold } from '../../store/selectors/items';
-import type { RecurringItem } from '../../types/item';
 import { itemRules } from './itemRules';
 import {
   earlySpreadMonth,
@@ -16,6 +11,11 @@ import {
   toEdit,
   toValues,
 } from './itemValues';
+import type { ItemEdit } from '../../budget/itemEdit';
+import { useFormat, useRootSelector, useToday } from '../../hooks/store';
+import { selectCategoriesById, selectCategory } from '../../store/selectors/categories';
+import { selectReminderThreshold } from '../../store/selectors/items';
+import type { RecurringItem } from '../../types/item';
 
 /** The state of an item's form. Fields that the user has not touched follow the stored item. */
 export function useItemForm(item: RecurringItem) {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useBillDueDate } from './useBillDueDate';
 import type { BookedEntry } from '../../budget/entries';
 import { useFormat } from '../../hooks/store';
 import { LinkButton } from '../common/Button';
 import { Column } from '../common/layout';
 import { Note } from '../common/Note';
 import { ItemCardRow } from '../items/ItemCardRow';
-import { useBillDueDate } from './useBillDueDate';
 
 /** The item behind an entry, and how the entry comes from it. */
 export function EntryFacts({ entry }: { entry: BookedEntry }) {

@@ -1,9 +1,9 @@
 import { type ReactElement } from 'react';
 
+import { EntryRow } from './EntryRow';
 import type { BookedEntry } from '../../budget/entries';
 import { type ItemMonth, itemMonthsOf } from '../../budget/itemMonths';
 import { List } from '../common/scrolling';
-import { EntryRow } from './EntryRow';
 
 interface EntryGroup {
   key: string;

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBillDueDate } from './useBillDueDate';
 import { isLongerThanAMonth } from '../../budget/interval';
 import type { ItemMonth } from '../../budget/itemMonths';
 import { useFormat, useToday } from '../../hooks/store';
 import { ItemCardRow } from '../items/ItemCardRow';
-import { useBillDueDate } from './useBillDueDate';
 
 /** What an item books in a month. Several payments are one row, which opens their list. */
 export const EntryRow = memo(function EntryRow({ row }: { row: ItemMonth }) {

@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { useFormat } from '../../hooks/store';
 import { amountRule } from './rules';
+import { useFormat } from '../../hooks/store';
 
 /** A form with one field, `amount`. */
 export function useAmountForm(currentCents: number) {

@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { cleanName } from '../../budget/names';
 import { nameRule } from './rules';
+import { cleanName } from '../../budget/names';
 
 /** A form with one field, `name`. */
 export function useNameForm(name: string, maxLength: number, takenNames?: readonly string[]) {

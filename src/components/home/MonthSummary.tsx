@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import { AvailableCard } from './AvailableCard';
+import { HomeInvitation } from './HomeInvitation';
+import { InsightRows } from './InsightRows';
+import { SpendingCard } from './SpendingCard';
 import type { BookedMonth } from '../../budget/month';
 import { useFormat } from '../../hooks/store';
 import { Column, Panel } from '../common/layout';
 import { Note } from '../common/Note';
 import { SectionTitle } from '../common/SectionTitle';
 import { MonthSettlement } from '../split/MonthSettlement';
-import { AvailableCard } from './AvailableCard';
-import { HomeInvitation } from './HomeInvitation';
-import { InsightRows } from './InsightRows';
-import { SpendingCard } from './SpendingCard';
 
 /** All of Home that stands above the month's entries. */
 export function MonthSummary({ booked }: { booked: BookedMonth }) {

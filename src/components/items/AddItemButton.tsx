@@ -1,6 +1,7 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useIsFrontTab } from '../../hooks/useIsFrontTab';
 import type { StackRoutes } from '../../types/routes';
 import { AddButton } from '../common/AddButton';
 
@@ -8,9 +9,7 @@ import { AddButton } from '../common/AddButton';
 export function AddItemButton(start: Pick<StackRoutes['ItemEditor'], 'kind' | 'month'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { key } = useRoute();
-  const isInFront = useNavigationState((tabs) => tabs.routes[tabs.index]?.key === key);
-  if (!isInFront) return null;
+  if (!useIsFrontTab()) return null;
   return (
     <AddButton
       label={t('items.add')}

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ItemSummary } from '../../budget/itemList';
-import { SwipeToDelete } from '../common/SwipeToDelete';
 import { ItemRow } from './ItemRow';
 import { useDeleteItem } from './useDeleteItem';
+import type { ItemSummary } from '../../budget/itemList';
+import { SwipeToDelete } from '../common/SwipeToDelete';
 
 /** Tap to edit, swipe to delete. Screen readers get the swipe as an action. */
 export const DeletableItemRow = memo(function DeletableItemRow({

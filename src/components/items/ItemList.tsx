@@ -36,6 +36,7 @@ export function ItemList({ summaries, header, footer, empty, renderRow }: Props)
   return (
     <List
       data={lines}
+      initialNumToRender={7}
       keyExtractor={(line) => (typeof line === 'string' ? `heading ${line}` : line.item.id)}
       renderItem={({ item: line }) =>
         typeof line === 'string' ? renderTotal(line) : renderRow(line)

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { ItemCardRow } from './ItemCardRow';
 import { isMonthly, yearlyCost } from '../../budget/interval';
 import type { ItemSummary } from '../../budget/itemList';
 import { useFormat, useToday } from '../../hooks/store';
 import type { CardRowProps } from '../common/CardRow';
-import { ItemCardRow } from './ItemCardRow';
 
 interface Props extends Omit<CardRowProps, 'title'> {
   summary: ItemSummary;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { PersonSheet } from './PersonSheet';
 import { leastLikeColor } from '../../constants/colorMath';
 import { useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
@@ -7,7 +8,6 @@ import { selectFirstPerson } from '../../store/selectors/household';
 import { Button } from '../common/Button';
 import { usePresent } from '../common/OverlayHost';
 import { useRequirePro } from '../pro/useRequirePro';
-import { PersonSheet } from './PersonSheet';
 
 export function AddPersonButton() {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
+import { UnlockOffer } from './UnlockOffer';
 import { useRootSelector } from '../../hooks/store';
 import { selectProOwned } from '../../store/selectors/household';
 import { Inert } from '../common/Inert';
@@ -9,7 +10,6 @@ import { Layer } from '../common/layout';
 import { Scroll } from '../common/scrolling';
 import { SheetSurface } from '../common/Sheet';
 import { Text } from '../common/Text';
-import { UnlockOffer } from './UnlockOffer';
 
 /** Without Pro, shows a screen's content read-only behind the offer. The way back stays free. */
 export function ProGate({ children }: { children: ReactNode }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { useRequirePro } from './useRequirePro';
+import { useStoreRequest } from './useStoreRequest';
 import { useRootSelector } from '../../hooks/store';
 import { selectProOwned } from '../../store/selectors/household';
 import { CardRow, MenuRow } from '../common/CardRow';
-import { useRequirePro } from './useRequirePro';
-import { useStoreRequest } from './useStoreRequest';
 
 export function ProRows() {
   const { t } = useTranslation();

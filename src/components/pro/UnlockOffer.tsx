@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { useStoreRequest } from './useStoreRequest';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/layout';
 import { Note, Problem } from '../common/Note';
 import { Text } from '../common/Text';
-import { useStoreRequest } from './useStoreRequest';
 
 const BENEFITS = ['analytics', 'scenarios', 'split', 'extras'] as const;
 

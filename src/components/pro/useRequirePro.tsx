@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { UnlockOffer } from './UnlockOffer';
 import { useRootSelector } from '../../hooks/store';
 import { selectProOwned } from '../../store/selectors/household';
 import { usePresent } from '../common/OverlayHost';
 import { Sheet } from '../common/Sheet';
-import { UnlockOffer } from './UnlockOffer';
 
 /** Resolves to whether Pro is owned, after offering it if it was not. */
 export function useRequirePro() {

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
+import { OverrideSheet } from './OverrideSheet';
 import { termsIn } from '../../budget/terms';
 import { size } from '../../constants/tokens';
 import { useFormat, useRootDispatch, useThisMonth } from '../../hooks/store';
@@ -14,7 +15,6 @@ import { usePresent } from '../common/OverlayHost';
 import { SwitchMark } from '../common/SwitchRow';
 import { Touchable } from '../common/Touchable';
 import { ItemCardRow } from '../items/ItemCardRow';
-import { OverrideSheet } from './OverrideSheet';
 
 interface Props {
   scenarioId: string;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ScenarioNameSheet } from './ScenarioNameSheet';
 import { useFormat, useRootDispatch } from '../../hooks/store';
 import { useScenarioOutcome } from '../../hooks/useScenarioMonths';
 import { scenarioSaved } from '../../store/slices/scenariosSlice';
@@ -10,7 +11,6 @@ import { balanceTone, FigureCard } from '../common/FigureCard';
 import { Between, Column } from '../common/layout';
 import { Note } from '../common/Note';
 import { usePresent } from '../common/OverlayHost';
-import { ScenarioNameSheet } from './ScenarioNameSheet';
 
 export function ScenarioHeader({ scenario }: { scenario: Scenario }) {
   const { t } = useTranslation();

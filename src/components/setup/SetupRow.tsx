@@ -3,6 +3,7 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
+import type { SetupValues } from './useSetupForm';
 import { shiftMonth } from '../../budget/calendar';
 import { cycleLength, isMonthly } from '../../budget/interval';
 import { space } from '../../constants/tokens';
@@ -10,12 +11,11 @@ import { useFormat, useThisMonth } from '../../hooks/store';
 import { useCategory } from '../../hooks/useCategory';
 import type { RecurringItem } from '../../types/item';
 import { MonthField } from '../calendar/CalendarFields';
-import { Disc } from '../common/Icon';
 import { Card } from '../common/Card';
+import { Disc } from '../common/Icon';
 import { Fill, Row, Wrap } from '../common/layout';
 import { Text } from '../common/Text';
 import { FormAmount } from '../forms/FormFields';
-import type { SetupValues } from './useSetupForm';
 
 interface Props {
   control: Control<SetupValues>;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { SettlementRow, TransferRow } from './SettlementRow';
 import { shiftMonth } from '../../budget/calendar';
 import { useRootSelector } from '../../hooks/store';
 import {
@@ -8,7 +9,6 @@ import {
   selectSplitter,
 } from '../../store/selectors/split';
 import type { Month } from '../../types/calendar';
-import { SettlementRow, TransferRow } from './SettlementRow';
 
 /** The settlement that falls on a month's 1st: the booked one, or until then its forecast. */
 export function MonthSettlement({ bookedIn }: { bookedIn: Month }) {

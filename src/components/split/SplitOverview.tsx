@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SettlementRow, TransferRow, useParties } from './SettlementRow';
+import { SplitModeFields } from './SplitModeFields';
 import { monthsFrom, shiftMonth } from '../../budget/calendar';
 import type { MonthSplit } from '../../budget/split';
 import { useFormat, useRootSelector, useThisMonth } from '../../hooks/store';
@@ -13,8 +15,6 @@ import { Column } from '../common/layout';
 import { Note } from '../common/Note';
 import { List } from '../common/scrolling';
 import { Segmented } from '../common/Segmented';
-import { SettlementRow, TransferRow, useParties } from './SettlementRow';
-import { SplitModeFields } from './SplitModeFields';
 
 const VIEWS = ['now', 'preview', 'history'] as const;
 const MONTHS_PREVIEWED = 12;

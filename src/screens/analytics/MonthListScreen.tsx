@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { monthsFrom, shiftMonth } from '../../budget/calendar';
-import { FigureLine } from '../../components/common/FigureLine';
 import { Card } from '../../components/common/Card';
+import { FigureLine } from '../../components/common/FigureLine';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
 import { Text } from '../../components/common/Text';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Problem } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
-import { BackupSection } from '../../components/data/BackupSection';
 import { BackupList } from '../../components/data/BackupList';
-import { useRootSelector } from '../../hooks/store';
-import { selectDevice, selectLanguage } from '../../store/selectors/household';
+import { BackupSection } from '../../components/data/BackupSection';
 import { TransferSection } from '../../components/data/TransferSection';
 import { useDataTasks } from '../../components/data/useDataTasks';
+import { useRootSelector } from '../../hooks/store';
+import { selectDevice, selectLanguage } from '../../store/selectors/household';
 
 export function DataScreen() {
   const { t } = useTranslation();

@@ -81,7 +81,12 @@ export function RecoveryScreen({
             testID="recovery-retry"
             onPress={() => attempt(tryAgain)}
           />
-          <Button kind="secondary" label={t('recovery.restore')} onPress={asOwner(importPicked)} />
+          <Button
+            kind="secondary"
+            label={t('recovery.restore')}
+            testID="recovery-import"
+            onPress={asOwner(importPicked)}
+          />
           <Button kind="secondary" label={t('recovery.saveRaw')} onPress={asOwner(saveRawData)} />
           <Button kind="danger" label={t('recovery.afresh.title')} onPress={asOwner(startAfresh)} />
         </Invitation>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { type BookedEntry, toStoredEntry } from '../../budget/entries';
+import { Icon } from '../../components/common/Icon';
 import { Note } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
-import { Icon } from '../../components/common/Icon';
 import { NoEntries } from '../../components/entries/NoEntries';
 import { ItemCardRow } from '../../components/items/ItemCardRow';
 import { useFormat, useRootDispatch } from '../../hooks/store';

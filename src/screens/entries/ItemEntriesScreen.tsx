@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { sumBy } from '../../budget/collections';
 import { toItemMonth } from '../../budget/itemMonths';
 import { StackedScreen } from '../../components/common/Screen';
@@ -8,7 +10,6 @@ import { NoEntries } from '../../components/entries/NoEntries';
 import { useFormat } from '../../hooks/store';
 import { useMonth } from '../../hooks/useMonth';
 import type { ScreenProps } from '../../types/routes';
-import { useTranslation } from 'react-i18next';
 
 /** The payments of an item that is due several times in a month. */
 export function ItemEntriesScreen({ route }: ScreenProps<'ItemEntries'>) {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { shiftMonth } from '../../budget/calendar';
-import { AddItemButton } from '../../components/items/AddItemButton';
 import { LinkButton } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
@@ -11,6 +10,7 @@ import { EntryList } from '../../components/entries/EntryList';
 import { HomeInvitation } from '../../components/home/HomeInvitation';
 import { MonthSummary } from '../../components/home/MonthSummary';
 import { MonthTitle } from '../../components/home/MonthTitle';
+import { AddItemButton } from '../../components/items/AddItemButton';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { useMonth } from '../../hooks/useMonth';
 import { useShownMonth } from '../../hooks/useShownMonth';

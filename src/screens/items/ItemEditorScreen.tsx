@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { firstDayOf } from '../../budget/calendar';
 import { applyEdit, type ItemEdit } from '../../budget/itemEdit';
 import { ALL_MONTHS } from '../../budget/revise';
+import { BelowTheFold } from '../../components/common/BelowTheFold';
 import { Button } from '../../components/common/Button';
 import { DeleteButton } from '../../components/common/DeleteButton';
 import { showNotice } from '../../components/common/notices';
@@ -68,7 +69,7 @@ export function ItemEditorScreen({ route, navigation }: ScreenProps<'ItemEditor'
         <ItemForm form={form} isNew={isNew} />
         <ExtraFields form={form} offersReminder />
         {!isNew && (
-          <>
+          <BelowTheFold>
             <PriceHistory item={item} />
             <Pauses item={item} />
             <Button
@@ -77,7 +78,7 @@ export function ItemEditorScreen({ route, navigation }: ScreenProps<'ItemEditor'
               label={t('editor.duplicate')}
               onPress={() => navigation.replace('ItemEditor', { copyOf: item.id })}
             />
-          </>
+          </BelowTheFold>
         )}
       </Scroll>
     </StackedScreen>

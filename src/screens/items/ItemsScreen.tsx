@@ -66,7 +66,12 @@ export function ItemsScreen() {
         header={all.length > 0 ? <ItemFilters filter={filter} onChange={setFilter} /> : undefined}
         footer={
           shown.length > 0 ? (
-            <LinkButton icon="flash-outline" label={t('setup.title')} onPress={setUp} />
+            <LinkButton
+              icon="flash-outline"
+              label={t('setup.title')}
+              testID="items-setup"
+              onPress={setUp}
+            />
           ) : undefined
         }
         empty={empty}

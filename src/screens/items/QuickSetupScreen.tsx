@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { NO_EDITS } from '../../budget/entries';
+import { NO_EDITS } from '../../budget/edits';
 import { bookMonth } from '../../budget/month';
 import { Button } from '../../components/common/Button';
 import { balanceTone } from '../../components/common/FigureCard';

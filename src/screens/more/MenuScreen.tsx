@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { BelowTheFold } from '../../components/common/BelowTheFold';
 import { CardRow, MenuRow } from '../../components/common/CardRow';
 import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
@@ -53,15 +54,17 @@ export function MenuScreen() {
         <MenuRow icon="color-palette" title={t('more.appearance')} {...leadingTo('Themes')} />
         <SettingRows />
 
-        <SectionTitle title={t('common.appName')} />
-        <ProRows />
-        <MenuRow icon="code-slash" title={t('more.licences')} {...leadingTo('Licences')} />
-        <CardRow
-          icon="information-circle"
-          title={t('more.version')}
-          value={appVersion}
-          valueTone="secondary"
-        />
+        <BelowTheFold>
+          <SectionTitle title={t('common.appName')} />
+          <ProRows />
+          <MenuRow icon="code-slash" title={t('more.licences')} {...leadingTo('Licences')} />
+          <CardRow
+            icon="information-circle"
+            title={t('more.version')}
+            value={appVersion}
+            valueTone="secondary"
+          />
+        </BelowTheFold>
       </Scroll>
     </Screen>
   );

@@ -4,11 +4,11 @@ import type { Settings } from '../../types/settings';
 import { type Bytes, type Cryptography, toBytes } from '../cryptography';
 import type { ReadableFile } from '../files';
 import { readHousehold, readVersioned } from '../schema';
+import { KEY_DERIVATION, seal, type Sealed, unseal } from './encryption';
 import { DataError } from '../schema/DataError';
 import { FORMAT, FORMAT_VERSION } from '../schema/migrations';
 import { flag, integer, isRecord, oneOf, record } from '../schema/readers';
 import { id as filled } from '../schema/values';
-import { KEY_DERIVATION, seal, type Sealed, unseal } from './encryption';
 
 const readKind = record<{ encrypted: boolean }>({ encrypted: flag });
 
@@ -57,7 +57,7 @@ function parseJson(bytes: Bytes): unknown {
   }
 }
 
-export type OpenedBackup =
+type OpenedBackup =
   | { household: Household; unlock?: never }
   | { household?: never; unlock(passphrase: string): Promise<Household> };
 

@@ -1,10 +1,10 @@
+import type { Services } from '..';
+import { encodeBackup } from './backupFile';
 import { localDay } from '../../budget/calendar';
 import { ascending } from '../../budget/collections';
 import type { Timestamp } from '../../types/calendar';
 import type { Household, StoredState } from '../../types/household';
-import type { Services } from '..';
 import { createVault } from '../storage/vault';
-import { encodeBackup } from './backupFile';
 
 export const AUTOMATIC_BACKUPS_KEPT = 14;
 

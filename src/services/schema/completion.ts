@@ -1,3 +1,5 @@
+import { uniqueKeys } from './integrity';
+import type { ScenarioRow, Tables } from './tables';
 import { indexById } from '../../budget/collections';
 import { entryId, goesByDate } from '../../budget/entries';
 import { termsIn } from '../../budget/terms';
@@ -8,8 +10,6 @@ import type { Entry } from '../../types/entry';
 import type { Household } from '../../types/household';
 import type { Scenario } from '../../types/scenario';
 import { LANGUAGES, type Settings } from '../../types/settings';
-import { uniqueKeys } from './integrity';
-import type { ScenarioRow, Tables } from './tables';
 
 const uncategorisedIn = (language: Settings['language']) =>
   translatorFor(language)('starters.category.uncategorised');

@@ -1,10 +1,10 @@
-import type { Household } from '../../types/household';
-import type { Settings } from '../../types/settings';
 import { completeHousehold } from './completion';
 import { checkIntegrity } from './integrity';
 import { migrate } from './migrations';
 import { integer, record } from './readers';
 import { readTables } from './tables';
+import type { Household } from '../../types/household';
+import type { Settings } from '../../types/settings';
 
 export const readVersioned = record<{ version: number; payload: unknown }>({
   version: integer(1, Number.MAX_SAFE_INTEGER),

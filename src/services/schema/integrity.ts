@@ -1,7 +1,7 @@
-import { FIRST_MONTH } from '../../constants/limits';
-import type { RecurringItem } from '../../types/item';
 import { DataError, type DataProblem } from './DataError';
 import type { Tables } from './tables';
+import { FIRST_MONTH } from '../../constants/limits';
+import type { RecurringItem } from '../../types/item';
 
 type Path = (string | number)[];
 

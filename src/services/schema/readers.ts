@@ -5,7 +5,7 @@ import { DataError, type DataProblem } from './DataError';
 
 export type Reader<Value> = (raw: unknown) => Value;
 
-export const isAbsent = (raw: unknown) => raw === undefined || raw === null;
+const isAbsent = (raw: unknown) => raw === undefined || raw === null;
 
 export const isRecord = (raw: unknown): raw is Record<string, unknown> =>
   typeof raw === 'object' && raw !== null && !Array.isArray(raw);

@@ -1,3 +1,18 @@
+import {
+  type Fields,
+  flag,
+  integer,
+  isRecord,
+  list,
+  oneOf,
+  optional,
+  optionalList,
+  type Reader,
+  record,
+  text,
+  withDefault,
+} from './readers';
+import { amount, calculatedAmount, color, day, id, month, name, timestamp } from './values';
 import { DEFAULT_SPLIT } from '../../constants/defaults';
 import {
   MAX_CATEGORY_NAME_LENGTH,
@@ -30,21 +45,6 @@ import {
   SHELVES,
 } from '../../types/settings';
 import { type Settlement, SPLIT_MODES, type SplitSettings } from '../../types/split';
-import {
-  type Fields,
-  flag,
-  integer,
-  isRecord,
-  list,
-  oneOf,
-  optional,
-  optionalList,
-  type Reader,
-  record,
-  text,
-  withDefault,
-} from './readers';
-import { amount, calculatedAmount, color, day, id, month, name, timestamp } from './values';
 
 const person = record<Person>({
   id,

@@ -1,7 +1,7 @@
+import { integer, text } from './readers';
 import { calendarMonth, dayOfMonth, monthIndex } from '../../budget/calendar';
 import { nameLength } from '../../budget/names';
 import { FIRST_MONTH, MAX_AMOUNT_CENTS } from '../../constants/limits';
-import { integer, text } from './readers';
 
 const MONTH = /^\d{4}-(?:0[1-9]|1[0-2])$/;
 const DAY = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[1-3]\d)$/;

@@ -59,7 +59,9 @@ export function createSaver({ saved: initial, commit, onResult }: Options) {
       await flush();
       isStopped = true;
       try {
-        return await start();
+        const successor = await start();
+        clearTimeout(retry);
+        return successor;
       } catch (error) {
         isStopped = false;
         throw error;

@@ -1,9 +1,10 @@
-import type { StoredState } from '../../types/household';
-import { type Shelf, SHELVES } from '../../types/settings';
 import type { Services } from '..';
-import { DataError } from '../schema/DataError';
 import { createSlots } from './slots';
 import { decodeSnapshot, encodeSnapshot, type Snapshot } from './snapshot';
+import type { StoredState } from '../../types/household';
+import { type Shelf, SHELVES } from '../../types/settings';
+import { DataError } from '../schema/DataError';
+import { checkIntegrity } from '../schema/integrity';
 
 const POINTER = 'monthroom/generation';
 
@@ -14,7 +15,7 @@ const shelfSlot = (shelf: Shelf) => `shelf-${shelf}`;
 
 export type OpenFailure = 'unreadable' | 'damaged' | 'vanished' | 'newer';
 
-export type Opened =
+type Opened =
   | { outcome: 'whole' | 'fellBack'; snapshot: Snapshot }
   | { outcome: 'firstLaunch' | OpenFailure; snapshot?: never };
 
@@ -67,6 +68,8 @@ export function createVault(
   }
 
   async function commit(state: StoredState): Promise<void> {
+    // A state that would not open again must never push out the generations that do.
+    checkIntegrity(state);
     const next = generation + 1;
     await slots.write(slotOf(next), encode(state, next));
     await storage.setItem(POINTER, String(next));

@@ -1,10 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { createSelector } from './createSelector';
+import { selectLedger, selectMonthBooker } from './months';
 import { firstEntryMonth, trendOf } from '../../budget/analytics';
 import type { MonthTotals } from '../../budget/month';
 import type { Month } from '../../types/calendar';
-import { createSelector } from './createSelector';
-import { selectLedger, selectMonthBooker } from './months';
 
 /** The household's figures over time. There are none before its first entry. */
 export const selectTimeline = createSelector([selectLedger, selectMonthBooker], (ledger, book) => {

@@ -1,14 +1,22 @@
-import { monthOf } from '../../budget/calendar';
-import { groupBy } from '../../budget/collections';
-import { sortItems, summariseItems } from '../../budget/itemList';
-import { reminderThreshold } from '../../budget/reminders';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { createSelector } from './createSelector';
 import { selectItems, selectThisMonth, selectToday } from './household';
 import { selectLedger } from './months';
+import { monthOf } from '../../budget/calendar';
+import { groupBy } from '../../budget/collections';
+import { sortItems, summariseItem } from '../../budget/itemList';
+import { reminderThreshold } from '../../budget/reminders';
+
+/** Memoised, so that saving one item redraws only its row. */
+const summaryOf = weakMapMemoize(summariseItem);
 
 /** Every item as it stands today, largest first. */
 export const selectItemSummaries = createSelector([selectLedger, selectToday], (ledger, today) =>
-  sortItems(summariseItems(ledger, today), 'amount'),
+  sortItems(
+    ledger.items.map((item) => summaryOf(item, ledger.edits, today)),
+    'amount',
+  ),
 );
 
 /** The items that can still book something, this month or later. */

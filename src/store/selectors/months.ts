@@ -2,7 +2,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 
 import { shiftMonth } from '../../budget/calendar';
 import { ascending } from '../../budget/collections';
-import { indexEdits } from '../../budget/entries';
+import { indexEdits } from '../../budget/edits';
 import { changesBetween } from '../../budget/itemMonths';
 import { legendOf } from '../../budget/legend';
 import { bookMonth, type Ledger } from '../../budget/month';

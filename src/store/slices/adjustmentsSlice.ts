@@ -17,7 +17,13 @@ export const adjustmentsSlice = createSlice({
   reducers: {
     adjustmentSaved(rows, { payload: row }: PayloadAction<ScenarioAdjustment>) {
       const changesNothing = !row.ownItem && row.enabled && row.overrideAmountCents === undefined;
-      return changesNothing ? withoutRows(rows, 'id', [row.id]) : putRows(rows, row);
+      // A scenario has one adjustment for an item at most.
+      const { id } =
+        rows.find(
+          ({ scenarioId, itemId }) =>
+            itemId && itemId === row.itemId && scenarioId === row.scenarioId,
+        ) ?? row;
+      return changesNothing ? withoutRows(rows, 'id', [id]) : putRows(rows, { ...row, id });
     },
     adjustmentDeleted: (rows, { payload }: PayloadAction<{ id: string }>) =>
       withoutRows(rows, 'id', [payload.id]),

@@ -1,3 +1,4 @@
+import type { AppThunk } from '..';
 import { encodeBackup } from '../../services/backup/backupFile';
 import {
   type DeviceBackup,
@@ -6,7 +7,6 @@ import {
   makeManualBackup,
   offerToCloud,
 } from '../../services/backup/deviceBackups';
-import type { AppThunk } from '..';
 import { pickHousehold, pickStored, selectToday } from '../selectors/household';
 import { deviceSettingsChanged } from '../slices/deviceSlice';
 import { autoBackupEnded } from '../slices/sessionSlice';

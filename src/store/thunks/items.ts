@@ -1,5 +1,6 @@
+import type { AppThunk } from '..';
 import { firstDayOf } from '../../budget/calendar';
-import { NO_EDITS } from '../../budget/entries';
+import { NO_EDITS } from '../../budget/edits';
 import { INTERVAL_PRESETS } from '../../budget/interval';
 import { blankItem, defaultCategory } from '../../budget/itemEdit';
 import { searchKey } from '../../budget/names';
@@ -9,7 +10,6 @@ import { pickTerms, termsIn } from '../../budget/terms';
 import { ITEM_PRESETS } from '../../constants/presets';
 import type { Day } from '../../types/calendar';
 import type { ItemKind, RecurringItem } from '../../types/item';
-import type { AppThunk } from '..';
 import { itemsSaved } from '../events';
 import { selectStarterCategory } from '../selectors/categories';
 import { selectFirstPerson, selectThisMonth, selectToday } from '../selectors/household';

@@ -1,9 +1,9 @@
-import type { Billing } from '../../services/billing';
 import type { AppThunk } from '..';
+import type { Billing } from '../../services/billing';
 import { proRefunded } from '../events';
 import { deviceSettingsChanged } from '../slices/deviceSlice';
 
-export type StoreAnswer = 'owned' | 'notOwned' | 'refunded' | 'unavailable';
+type StoreAnswer = 'owned' | 'notOwned' | 'refunded' | 'unavailable';
 
 /** Asks the app store and acts on its answer. Without a definite one, nothing changes. */
 export const askStore =

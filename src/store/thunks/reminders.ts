@@ -1,10 +1,10 @@
+import type { AppThunk } from '..';
 import { localDay } from '../../budget/calendar';
 import { entryId } from '../../budget/entries';
 import { planReminders } from '../../budget/reminders';
 import { translatorFor } from '../../i18n';
 import { reconcileReminders, type Reminder } from '../../services/notifier';
 import { createWriteQueue } from '../../services/writeQueue';
-import type { AppThunk } from '..';
 import type { RootState } from '../rootReducer';
 import { selectFormat } from '../selectors/household';
 import { selectLedger } from '../selectors/months';

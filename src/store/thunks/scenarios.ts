@@ -1,5 +1,5 @@
-import type { Scenario } from '../../types/scenario';
 import type { AppThunk } from '..';
+import type { Scenario } from '../../types/scenario';
 import { scenarioCreated } from '../events';
 
 /** Creates a scenario from today's items, from nothing, or as a copy. Returns its id. */

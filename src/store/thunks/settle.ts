@@ -1,5 +1,5 @@
-import { firstDayOf, monthsBetween, monthsFrom, shiftMonth } from '../../budget/calendar';
 import type { AppThunk } from '..';
+import { firstDayOf, monthsBetween, monthsFrom, shiftMonth } from '../../budget/calendar';
 import { monthsSettled } from '../events';
 import { selectThisMonth } from '../selectors/household';
 import { type BookedSettlement, selectSplitter } from '../selectors/split';

@@ -1,14 +1,14 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import type { Household } from '../../types/household';
 import type { AppThunk } from '..';
+import type { Household } from '../../types/household';
 import { householdReplaced } from '../events';
 import type { RootState } from '../rootReducer';
 import { pickHousehold } from '../selectors/household';
 
 /** The household on either side of a change. The two share every row that it left alone. */
-export interface Undoable {
+interface Undoable {
   before: Household;
   after: Household;
 }

@@ -1,0 +1,3 @@
+/** Resolves once what has been rendered so far is on the screen. */
+export const nextPaint = () =>
+  new Promise<void>((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
