@@ -6,17 +6,17 @@ import { getLocales } from 'expo-localization';
 import { v4 as uuid } from 'uuid';
 
 import appConfig from '../app.json';
-import type { Services } from '../src/services';
-import { createWriteQueue } from '../src/services/writeQueue';
 import { appWindow } from './appWindow';
 import { authenticator } from './authenticator';
-import { backupFolder, marker } from './documents';
 import { backupSchedule } from './backupSchedule';
 import { cryptography } from './cryptography';
+import { backupFolder, marker } from './documents';
 import { cloudDrive, files } from './fileExchange';
 import { notifier } from './notifier';
 import { passphrase } from './passphrase';
 import { screenGuard } from './screenGuard';
+import type { Services } from '../src/services';
+import { createWriteQueue } from '../src/services/writeQueue';
 
 /** The phone's services. A store's `Billing` connects here, as `billing`. */
 export const deviceServices: Services = {

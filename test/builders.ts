@@ -1,4 +1,4 @@
-import { indexEdits } from '../src/budget/entries';
+import { indexEdits } from '../src/budget/edits';
 import { INTERVAL_PRESETS } from '../src/budget/interval';
 import { blankItem } from '../src/budget/itemEdit';
 import { bookMonth } from '../src/budget/month';

@@ -1,9 +1,9 @@
+import { fakeServices } from './fakes/services';
 import { DEFAULT_DEVICE_SETTINGS } from '../src/constants/defaults';
 import { createVault } from '../src/services/storage/vault';
 import { launch } from '../src/store/launch';
 import { pickHousehold } from '../src/store/selectors/household';
 import { selectMonth } from '../src/store/selectors/months';
-import { fakeServices } from './fakes/services';
 
 /** The app without its screens, launched on what the services' storage holds. */
 export async function runApp(services) {

@@ -1,7 +1,7 @@
 import { randomUUID, webcrypto } from 'node:crypto';
 
-import { createWriteQueue } from '../../src/services/writeQueue';
 import { memoryStorage } from './memoryStorage';
+import { createWriteQueue } from '../../src/services/writeQueue';
 
 function memoryFolder() {
   const contents = new Map();

@@ -1,3 +1,4 @@
+import type { Driver } from './Driver';
 import {
   cost,
   couple,
@@ -8,7 +9,6 @@ import {
   PARTNER,
   yearly,
 } from '../../builders';
-import type { Driver } from './Driver';
 
 const LONGEST_NAME = 'Wohngebäudeversicherungsbeitragsnachzahlung für das Haus Süd';
 const LARGEST_AMOUNT = 999_999_999.99;

@@ -1,0 +1,61 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { shareAsync } from 'expo-sharing';
+
+import { disk, File } from '../../test/phone/memoryFileSystem';
+import { backupFolder, marker } from '../documents';
+import { cloudDrive, files } from '../fileExchange';
+
+const BYTES = Uint8Array.of(1, 2, 3);
+const onDisk = () => [...disk.files.keys()];
+
+beforeEach(() => Object.values(disk).forEach((entries) => entries.clear()));
+
+test('the marker exists once created, however often', async () => {
+  expect(await marker.exists()).toBe(false);
+  await marker.create();
+  await marker.create();
+  expect(await marker.exists()).toBe(true);
+});
+
+test('a backup is written, listed, read and removed', async () => {
+  expect(await backupFolder.list()).toEqual([]);
+  for (const name of ['a.json', 'b.json']) await backupFolder.write(name, BYTES);
+  await backupFolder.remove('a.json');
+  const file = await backupFolder.open('b.json');
+  expect([await backupFolder.list(), file.size, await file.read()]).toEqual([['b.json'], 3, BYTES]);
+});
+
+test('a backup that does not read back never gets its name', async () => {
+  jest.spyOn(File.prototype, 'bytes').mockResolvedValueOnce(Uint8Array.of(1, 2, 0));
+  await expect(backupFolder.write('a.json', BYTES)).rejects.toThrow('read back');
+  expect(onDisk()).toEqual([]);
+});
+
+test('any type of file can be picked, and its copy goes once it is read', async () => {
+  const uri = 'cache/DocumentPicker/picked';
+  disk.files.set(uri, BYTES);
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri }] });
+  expect(await (await files.pick()).read()).toEqual(BYTES);
+  expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
+  expect(onDisk()).toEqual([]);
+});
+
+test('a cancelled pick gives nothing, and a failed one is not taken for cancelled', async () => {
+  expect(await files.pick()).toBeUndefined();
+  getDocumentAsync.mockRejectedValueOnce(new Error('offline'));
+  await expect(files.pick()).rejects.toThrow('offline');
+});
+
+test('an export passes through the cache, and is swept', async () => {
+  await files.share('export.json', BYTES);
+  expect(shareAsync).toHaveBeenCalledWith('cache/outbox/export.json', {
+    mimeType: 'application/json',
+  });
+  await files.sweep();
+  expect(onDisk()).toEqual([]);
+});
+
+test('a refusing share sheet makes the cloud drive refuse', async () => {
+  shareAsync.mockRejectedValueOnce(new Error('unavailable'));
+  await expect(cloudDrive.write('a.json', BYTES)).rejects.toThrow('unavailable');
+});

@@ -1,0 +1,37 @@
+const android = require('jest-expo/android/jest-preset');
+const ios = require('jest-expo/ios/jest-preset');
+
+/** Packages that ship only modules or untranspiled source. */
+const TRANSPILED =
+  '@?react-native|@?expo|@react-navigation|standard-navigation|@reduxjs|immer|react-redux|uuid';
+
+const shared = {
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED})`, '/@react-native/babel-preset/'],
+};
+const babel = { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] };
+
+const onPhone = (preset) => ({
+  ...preset,
+  ...shared,
+  transform: { ...preset.transform, ...babel },
+  testMatch: ['<rootDir>/(device|test/phone)/**/*.test.ts?(x)'],
+  setupFiles: [
+    ...preset.setupFiles,
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/phone/nativeLibraries.ts',
+  ],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      transform: babel,
+      testMatch: ['<rootDir>/src/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/seedProperties.ts'],
+    },
+    ...[ios, android].map(({ watchPlugins: _, ...preset }) => onPhone(preset)),
+  ],
+};

@@ -1,0 +1,47 @@
+import { cost, fortnightly, income, TODAY, yearly } from '../../../test/builders';
+import { NO_EDITS } from '../edits';
+import { filterItems, monthlyTotal, sortItems, summariseItem } from '../itemList';
+import { cleanName, nameLength, sameName } from '../names';
+
+const summaries = [
+  cost('Straßenbahn', 600, { ...yearly, startDate: '2027-03-01', categoryId: 'transport' }),
+  cost('Café', 30, { ...fortnightly, personId: 'person-2' }),
+  cost('Ärzte', 55, { pauses: [{ from: '2026-12' }] }),
+  cost('Zoo', 10, { startDate: '2026-01-01', endDate: '2027-01-06' }),
+  income('Pay', 20),
+].map((item) => summariseItem(item, NO_EDITS, TODAY));
+
+const namesOf = (rows) => rows.map(({ item }) => item.name).join(' ');
+
+test.each([
+  ['amount', 'Café Ärzte Straßenbahn Pay Zoo'],
+  ['name', 'Ärzte Café Pay Straßenbahn Zoo'],
+  ['nextDue', 'Café Pay Straßenbahn Ärzte Zoo'],
+])('sorting by %s', (sort, names) => {
+  expect(namesOf(sortItems(summaries, sort))).toBe(names);
+});
+
+test.each([
+  [{ search: ' CAFE ' }, 'Café'],
+  [{ search: 'bahn strasse' }, 'Straßenbahn'],
+  [{ search: '.*' }, ''],
+  [{ kind: 'income' }, 'Pay'],
+  [{ categoryId: 'transport' }, 'Straßenbahn'],
+  [{ personId: 'person-2', interval: 'custom' }, 'Café'],
+  [{ status: 'paused' }, 'Ärzte'],
+  [{ status: 'ended' }, 'Zoo'],
+])('filtering by %j', (filter, names) => {
+  expect(namesOf(filterItems(summaries, { search: '', ...filter }))).toBe(names);
+});
+
+test('the monthly total leaves out paused and ended items', () => {
+  expect(monthlyTotal(summaries, 'expense')).toBe(5000 + 6522);
+});
+
+test('names are compared and counted as people see them', () => {
+  expect(cleanName('  Cafe\u0301 \n Bar ')).toBe('Café Bar');
+  expect(sameName('CAFE\u0301', 'café')).toBe(true);
+  expect(sameName('Straße', 'STRASSE')).toBe(true);
+  expect(sameName('Cafe', 'Café')).toBe(false);
+  expect(['👩‍👩‍👧', '🇩🇪', '👍🏽', '❤️', '家賃', ' '].map(nameLength)).toEqual([1, 1, 1, 1, 2, 0]);
+});

@@ -1,0 +1,56 @@
+import { readFileSync } from 'node:fs';
+
+import { memoryStorage } from '../../../../test/fakes/memoryStorage';
+import { fakeServices, fileOf } from '../../../../test/fakes/services';
+import { runApp } from '../../../../test/runningApp';
+import { DEFAULT_SETTINGS } from '../../../constants/defaults';
+import { revertImport } from '../../../store/thunks/importing';
+import { openBackup } from '../../backup/backupFile';
+import { migrate } from '../migrations';
+
+// The fixtures are what version 1 wrote. They never change: a later version must still open them.
+describe('version 1', () => {
+  const fixture = (name) => readFileSync(`test/fixtures/v1/${name}.json`, 'utf8');
+  const open = (name) => openBackup(fakeServices().crypto, fileOf(fixture(name)), DEFAULT_SETTINGS);
+  const whole = JSON.parse(fixture('plain')).payload;
+
+  test('a plain file opens whole', async () => {
+    expect(Object.values(whole).filter((table) => table.length === 0)).toEqual([]);
+    expect((await open('plain')).household).toEqual(whole);
+  });
+
+  test('an encrypted file opens whole', async () => {
+    expect(await (await open('encrypted')).unlock('fixture passphrase')).toEqual(whole);
+  });
+
+  test('stored data opens whole, with the same figures and the import still to undo', async () => {
+    const rows = Object.entries(JSON.parse(fixture('stored'))).map(([key, value]) => [
+      key,
+      Buffer.from(value),
+    ]);
+    const app = await runApp(fakeServices({ storage: memoryStorage(new Map(rows)) }));
+    expect(app.household()).toEqual(whole);
+    expect(app.state().device).toMatchObject({
+      lockEnabled: true,
+      proOwned: true,
+      autoBackup: true,
+      backupTarget: 'cloud',
+    });
+    expect(
+      ['2027-01', '2027-04', '2027-06'].map((month) => app.month(month).availableCents),
+    ).toEqual([273_000, 272_000, 380_000]);
+
+    await app.dispatch(revertImport());
+    expect(app.state().recurringItems.map(({ name }) => name)).toEqual(['Before the import']);
+  });
+});
+
+test('data runs through the migrations from its version on, and newer data through none', () => {
+  const chain = [(tables) => `${tables} to 2`, (tables) => `${tables} to 3`];
+  expect([1, 2, 3].map((version) => migrate('from', version, chain))).toEqual([
+    'from to 2 to 3',
+    'from to 3',
+    'from',
+  ]);
+  expect(() => migrate('from', 4, chain)).toThrow('newer');
+});

@@ -1,0 +1,125 @@
+import { sampleHousehold } from '../../../../dev/samples/household';
+import { cost, household, TODAY } from '../../../../test/builders';
+import { fakeServices, fileOf } from '../../../../test/fakes/services';
+import { runApp, runAppWith } from '../../../../test/runningApp';
+import { DEFAULT_SETTINGS } from '../../../constants/defaults';
+import { launch } from '../../../store/launch';
+import { dayBegan } from '../../../store/slices/sessionSlice';
+import { saveItem } from '../../../store/thunks/items';
+import { encodeBackup, openBackup } from '../../backup/backupFile';
+import { createSlots } from '../slots';
+import { createVault } from '../vault';
+
+const namesIn = ({ recurringItems }) => recurringItems.map(({ name }) => name);
+const failing = (wanted) => async (operation) => {
+  if (operation === wanted) throw new Error('The disk refuses.');
+};
+
+/** Generation 1 holds the rent, and generation 2 the gym as well. */
+async function savedTwice() {
+  const app = await runAppWith(household([cost('Rent', 900)]));
+  app.dispatch(saveItem(cost('Gym', 30)));
+  await app.saver.flush();
+  return app.services;
+}
+
+test('a launch that changes nothing writes nothing', async () => {
+  for (const services of [fakeServices(), await savedTwice()]) {
+    const { writes } = services.storage;
+    const app = await runApp(services);
+    app.dispatch(dayBegan('2027-01-08'));
+    await app.saver.flush();
+    expect(services.storage.writes).toBe(writes);
+  }
+});
+
+test('a save needs no timer, and a failed one is shown and retried until it succeeds', async () => {
+  const app = await runAppWith(household());
+  const settled = () => app.services.queue(async () => undefined);
+  const wait = (ms) =>
+    jest
+      .advanceTimersByTimeAsync(ms)
+      .then(settled)
+      .then(() => jest.advanceTimersByTimeAsync(0));
+  jest.useFakeTimers();
+  try {
+    app.services.storage.before = failing('write');
+    app.dispatch(saveItem(cost('Rent', 900)));
+    expect(await app.saver.flush()).toBe(false);
+    await wait(10_000);
+    expect(app.state().session.isSaved).toBe(false);
+
+    app.services.storage.before = failing('nothing');
+    await wait(30_000);
+    expect(app.state().session.isSaved).toBe(true);
+  } finally {
+    jest.useRealTimers();
+  }
+  expect(namesIn((await runApp(app.services)).state())).toEqual(['Rent']);
+});
+
+test.each([
+  ['fellBack', ({ storage }) => storage.rows.get('monthroom/slot-2/0').fill('7', 300, 301)],
+  ['fellBack', ({ storage }) => storage.rows.delete('monthroom/slot-2/manifest')],
+  [
+    'damaged',
+    ({ storage }) => [1, 2].forEach((slot) => storage.rows.delete(`monthroom/slot-${slot}/0`)),
+  ],
+  ['vanished', ({ storage }) => storage.rows.clear()],
+  ['unreadable', ({ storage }) => (storage.before = failing('read'))],
+  [
+    'newer',
+    ({ storage, crypto }) =>
+      createSlots(storage, crypto).write('slot-2', '{"version": 2, "payload": {}}'),
+  ],
+])('data that opens as %s starts no store and is left untouched', async (outcome, harm) => {
+  const services = await savedTwice();
+  await harm(services);
+  const { writes } = services.storage;
+  const launched = await launch(services, createVault(services));
+  expect(launched.outcome).toBe(outcome);
+  expect(launched.snapshot && namesIn(launched.snapshot.state)).toEqual(
+    outcome === 'fellBack' ? ['Rent'] : undefined,
+  );
+  expect(services.storage.writes).toBe(writes);
+});
+
+test('null after a failed read is not a first launch', async () => {
+  const services = fakeServices();
+  const vault = createVault(services);
+  services.storage.before = failing('read');
+  await vault.open();
+  services.storage.before = failing('nothing');
+  expect((await vault.open()).outcome).toBe('unreadable');
+});
+
+test('each line of the raw data can be imported', async () => {
+  const services = await savedTwice();
+  const lines = (await createVault(services).dump()).split('\n');
+  const opened = await Promise.all(
+    lines.map((line) => openBackup(services.crypto, fileOf(line), DEFAULT_SETTINGS)),
+  );
+  expect(opened.map((backup) => namesIn(backup.household))).toEqual([['Rent'], ['Rent', 'Gym']]);
+});
+
+test('no emoji is split between two chunks', async () => {
+  const { storage, crypto } = fakeServices();
+  const slots = createSlots(storage, crypto);
+  const text = `x${'🧀'.repeat(300_000)}`;
+  await slots.write('slot', text);
+  expect((await slots.read('slot')) === text).toBe(true);
+});
+
+test('40 items with ten years of history take under 100 KB a generation', async () => {
+  const { services } = await runAppWith(sampleHousehold({ itemCount: 40, seed: 3, today: TODAY }));
+  expect(services.storage.bytes()).toBeLessThan(100_000);
+});
+
+test('4,000 items with ten years of history save, reopen and round-trip', async () => {
+  const { device, ...large } = sampleHousehold({ itemCount: 4000, seed: 3, today: TODAY });
+  const { services, household: reopened } = await runAppWith(large);
+  const file = fileOf(await encodeBackup(services.crypto, reopened(), 'a long passphrase'));
+  expect(
+    await (await openBackup(services.crypto, file, DEFAULT_SETTINGS)).unlock('a long passphrase'),
+  ).toEqual(large);
+});

@@ -1,0 +1,78 @@
+/** As much of expo-file-system as the app uses, with the refusals that its native code makes. */
+
+export const disk = { files: new Map<string, Uint8Array>(), folders: new Set<string>() };
+
+export const Paths = { document: 'documents', cache: 'cache' };
+
+const parentOf = (uri) => uri.slice(0, uri.lastIndexOf('/'));
+
+class Entry {
+  uri: string;
+
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join('/');
+  }
+
+  get name() {
+    return this.uri.split('/').pop();
+  }
+}
+
+export class Directory extends Entry {
+  get exists() {
+    return disk.folders.has(this.uri) || Object.values(Paths).includes(this.uri);
+  }
+
+  create({ idempotent = false } = {}) {
+    if (this.exists && !idempotent) throw new Error('The folder exists.');
+    disk.folders.add(this.uri);
+  }
+
+  list() {
+    if (!this.exists) throw new Error('There is no such folder.');
+    return [...disk.files.keys()]
+      .filter((uri) => parentOf(uri) === this.uri)
+      .map((uri) => new File(uri));
+  }
+
+  delete() {
+    this.list().forEach((file) => file.delete());
+    disk.folders.delete(this.uri);
+  }
+}
+
+export class File extends Entry {
+  get exists() {
+    return disk.files.has(this.uri);
+  }
+
+  get size() {
+    return disk.files.get(this.uri)?.length ?? 0;
+  }
+
+  create({ intermediates = false, overwrite = false } = {}) {
+    if (intermediates) disk.folders.add(parentOf(this.uri));
+    if (!new Directory(parentOf(this.uri)).exists || (this.exists && !overwrite))
+      throw new Error('The file cannot be created.');
+    disk.files.set(this.uri, new Uint8Array());
+  }
+
+  write(bytes) {
+    disk.files.set(this.uri, bytes);
+  }
+
+  async bytes() {
+    if (!this.exists) throw new Error('There is no such file.');
+    return disk.files.get(this.uri);
+  }
+
+  async move(destination) {
+    destination.create();
+    destination.write(await this.bytes());
+    this.delete();
+  }
+
+  delete() {
+    if (!disk.files.delete(this.uri)) throw new Error('There is no such file.');
+  }
+}

@@ -1,0 +1,72 @@
+// The native libraries, and nothing of the app's own, as a phone on which all goes well.
+
+const mockAnswers = (answers) =>
+  Object.fromEntries(
+    Object.entries(answers).map(([name, answer]) => [name, jest.fn(async () => answer)]),
+  );
+const mockCalls = (...names) =>
+  mockAnswers(Object.fromEntries(names.map((name) => [name, undefined])));
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-quick-crypto', () => ({
+  subtle: jest.requireActual('node:crypto').subtle,
+}));
+jest.mock('expo-file-system', () => jest.requireActual('./memoryFileSystem'));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', currencyCode: 'GBP' }],
+}));
+jest.mock('expo-sharing', () => mockCalls('shareAsync'));
+jest.mock('expo-document-picker', () =>
+  mockAnswers({ getDocumentAsync: { canceled: true, assets: null } }),
+);
+jest.mock('expo-splash-screen', () => mockCalls('hide', 'preventAutoHideAsync'));
+jest.mock('expo-system-ui', () => mockCalls('setBackgroundColorAsync'));
+jest.mock('expo-task-manager', () => mockCalls('defineTask'));
+
+jest.mock('expo-background-task', () => ({
+  ...jest.requireActual('expo-background-task/src/BackgroundTask.types'),
+  ...mockCalls('registerTaskAsync', 'unregisterTaskAsync'),
+}));
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: jest.requireActual('expo-local-authentication/src/LocalAuthentication.types')
+    .SecurityLevel,
+  ...mockAnswers({ getEnrolledLevelAsync: 3, authenticateAsync: { success: true } }),
+}));
+
+jest.mock('expo-screen-capture', () =>
+  mockCalls(
+    'preventScreenCaptureAsync',
+    'allowScreenCaptureAsync',
+    'enableAppSwitcherProtectionAsync',
+    'disableAppSwitcherProtectionAsync',
+  ),
+);
+
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock, this device only',
+  ...mockCalls('setItemAsync', 'deleteItemAsync'),
+  ...mockAnswers({ getItemAsync: null }),
+}));
+
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications/src/Notifications.types'),
+  ...jest.requireActual('expo-notifications/src/NotificationChannelManager.types'),
+  ...mockCalls(
+    'setNotificationHandler',
+    'setNotificationChannelAsync',
+    'scheduleNotificationAsync',
+    'cancelScheduledNotificationAsync',
+  ),
+  ...mockAnswers({
+    getPermissionsAsync: { granted: true },
+    requestPermissionsAsync: { granted: true },
+    getAllScheduledNotificationsAsync: [],
+  }),
+}));
