@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
-import { App } from '../src/App';
 import { PhoneFrame } from './PhoneFrame';
+import { App } from '../src/App';
 import { seedSample } from './samples/seed';
 import { createStandIns } from './standIns';
 

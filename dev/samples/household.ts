@@ -1,6 +1,9 @@
+import { CATALOGUE } from './catalogue';
+import { createRandom, type Random } from './random';
 import { calendarMonth, monthIndex, monthOf, shiftMonth } from '../../src/budget/calendar';
 import { indexById } from '../../src/budget/collections';
-import { itemEntriesIn, NO_EDITS, toStoredEntry } from '../../src/budget/entries';
+import { NO_EDITS } from '../../src/budget/edits';
+import { itemEntriesIn, toStoredEntry } from '../../src/budget/entries';
 import { blankItem } from '../../src/budget/itemEdit';
 import { setAmountFrom } from '../../src/budget/revise';
 import { termsIn } from '../../src/budget/terms';
@@ -11,8 +14,6 @@ import type { Day, Month } from '../../src/types/calendar';
 import type { RegularEntry } from '../../src/types/entry';
 import type { StoredState } from '../../src/types/household';
 import type { RecurringItem } from '../../src/types/item';
-import { CATALOGUE } from './catalogue';
-import { createRandom, type Random } from './random';
 
 interface Options {
   itemCount: number;

@@ -1,7 +1,7 @@
+import { sampleHousehold } from './household';
 import { localDay } from '../../src/budget/calendar';
 import type { Services } from '../../src/services';
 import { createVault } from '../../src/services/storage/vault';
-import { sampleHousehold } from './household';
 
 const ITEM_COUNTS: Record<string, number> = { usual: 40, large: 400 };
 

@@ -1,14 +1,14 @@
 import { v4 as uuid } from 'uuid';
 
-import appConfig from '../../app.json';
-import type { Services } from '../../src/services';
-import { createWriteQueue } from '../../src/services/writeQueue';
 import { createAuthenticator } from './authenticator';
 import { createBilling } from './billing';
 import { cloudDrive, createBackupFolder, files } from './files';
 import { browserLocale } from './locale';
 import { createNotifier } from './notifier';
 import { createStorage } from './storage';
+import appConfig from '../../app.json';
+import type { Services } from '../../src/services';
+import { createWriteQueue } from '../../src/services/writeQueue';
 
 /** The phone's services as a browser can give them. docs/architecture.md lists the options. */
 export function createStandIns(options: URLSearchParams): Services {

@@ -1,0 +1,57 @@
+// Generates both native projects, which needs no SDK, and checks what a release is allowed to do.
+
+import assert from 'node:assert/strict';
+import { execSync } from 'node:child_process';
+import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs';
+
+const PROJECT = 'dist/native';
+
+const PERMISSIONS_IN_USE = [
+  // The app lock.
+  'DETECT_SCREEN_CAPTURE',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  // Reminders, which also have to outlast a restart.
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+  'VIBRATE',
+];
+
+rmSync(PROJECT, { recursive: true, force: true });
+for (const part of ['app.json', 'package.json', 'assets', 'plugins'])
+  cpSync(part, `${PROJECT}/${part}`, { recursive: true });
+execSync(`npm run --silent expo -- prebuild ${PROJECT} --no-install`, { stdio: 'inherit' });
+
+const generated = (file) => readFileSync(`${PROJECT}/${file}`, 'utf8');
+const [main, release] = ['main', 'release'].map((variant) =>
+  generated(`android/app/src/${variant}/AndroidManifest.xml`),
+);
+const libraries = Object.keys(JSON.parse(readFileSync('package-lock.json', 'utf8')).packages)
+  .map((folder) => `./${folder}/android/src/main/AndroidManifest.xml`)
+  .filter(existsSync)
+  .map((file) => readFileSync(file, 'utf8'));
+
+const tags = [main, release, ...libraries].flatMap(
+  (xml) => xml.match(/<uses-permission[^>]*>/g) ?? [],
+);
+const namesOf = (some) =>
+  some.map((tag) => /name="(?:android\.permission\.)?([^"]+)"/.exec(tag)[1]);
+const removed = namesOf(tags.filter((tag) => tag.includes('tools:node="remove"')));
+const granted = new Set(namesOf(tags).filter((name) => !removed.includes(name)));
+
+assert.deepEqual(granted, new Set(PERMISSIONS_IN_USE));
+assert(
+  removed.includes('INTERNET'),
+  'A release must remove INTERNET, whichever library asks for it.',
+);
+assert.match(main, /android:allowBackup="false"/);
+assert(!existsSync(`${PROJECT}/android/app/google-services.json`), 'Push must stay unconfigured.');
+assert.doesNotMatch(generated('ios/Monthroom/Monthroom.entitlements'), /<key>/);
+assert.deepEqual(generated('ios/Monthroom/Info.plist').match(/NS\w+UsageDescription/g), [
+  'NSFaceIDUsageDescription',
+]);
+assert.match(generated('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=/m);
+
+console.log(
+  `A release has no network, push or Android cloud backup. It asks for: ${[...granted].join(', ')}`,
+);
