@@ -9,7 +9,6 @@ export const INTERVAL_PRESETS = {
 } as const satisfies Record<string, Interval>;
 
 const PRESET_NAMES = ['monthly', 'quarterly', 'halfYearly', 'yearly'] as const;
-type PresetName = (typeof PRESET_NAMES)[number];
 
 export const INTERVAL_NAMES = [...PRESET_NAMES, 'custom'] as const;
 export type IntervalName = (typeof INTERVAL_NAMES)[number];
