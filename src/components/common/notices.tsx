@@ -11,7 +11,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { radius, size, space } from '../../constants/tokens';
 
-const SHOWN_MS = { plain: 4500, withAction: 8000 };
+const SHOWN_MS = { plain: 2500, withAction: 7000, perCharacter: 50 };
 
 interface NoticeAction {
   label: string;
@@ -26,7 +26,8 @@ export function showNotice(message: string, action?: NoticeAction): () => void {
   AccessibilityInfo.announceForAccessibility(message);
   showMessage({
     message,
-    duration: action ? SHOWN_MS.withAction : SHOWN_MS.plain,
+    duration:
+      (action ? SHOWN_MS.withAction : SHOWN_MS.plain) + message.length * SHOWN_MS.perCharacter,
     renderAfterContent: () => (action ? <ActionButton {...action} /> : null),
   });
   return () => {

@@ -32,7 +32,7 @@ export const importing = defineTexts({
       empty: 'The file is empty.',
       tooLarge: 'The file is too large. The limit is 25 MB.',
       notText: 'This is not a Monthroom backup, or it was not saved as UTF-8 text.',
-      cutOff: 'The file is cut off or damaged: it is not complete JSON.',
+      cutOff: 'The file is cut off or damaged: it is not valid JSON.',
       foreign: 'This is not a Monthroom backup.',
       newer: 'The file comes from a newer version of Monthroom. Update the app to import it.',
       tooManyIterations:
@@ -40,7 +40,7 @@ export const importing = defineTexts({
       wrongPassphrase: 'Wrong passphrase or damaged file',
       missing: 'A value is missing from the file: {{place}}.',
       invalid: 'The file has an invalid value at {{place}}: {{value}}.',
-      date: 'The file has an impossible date at {{place}}: {{value}}.',
+      date: 'The file has an impossible date at {{place}}: {{value}}. A day is written like 2027-01-31, and a month like 2027-01.',
       amount:
         'The file has an invalid amount at {{place}}: {{value}}. Amounts are whole cents, above zero and within the limit.',
       duplicate: 'The file has a duplicate id at {{place}}: {{value}}.',
@@ -79,7 +79,7 @@ export const importing = defineTexts({
       empty: 'Die Datei ist leer.',
       tooLarge: 'Die Datei ist zu groß. Die Grenze liegt bei 25 MB.',
       notText: 'Das ist kein Monthroom-Backup, oder es wurde nicht als UTF-8-Text gespeichert.',
-      cutOff: 'Die Datei ist abgeschnitten oder beschädigt: Sie ist kein vollständiges JSON.',
+      cutOff: 'Die Datei ist abgeschnitten oder beschädigt: Sie ist kein gültiges JSON.',
       foreign: 'Das ist kein Monthroom-Backup.',
       newer:
         'Die Datei stammt aus einer neueren Version von Monthroom. Aktualisiere die App, um sie zu importieren.',
@@ -88,7 +88,7 @@ export const importing = defineTexts({
       wrongPassphrase: 'Falsche Passphrase oder beschädigte Datei',
       missing: 'In der Datei fehlt ein Wert: {{place}}.',
       invalid: 'Die Datei enthält bei {{place}} einen ungültigen Wert: {{value}}.',
-      date: 'Die Datei enthält bei {{place}} ein unmögliches Datum: {{value}}.',
+      date: 'Die Datei enthält bei {{place}} ein unmögliches Datum: {{value}}. Ein Tag wird wie 2027-01-31 geschrieben, ein Monat wie 2027-01.',
       amount:
         'Die Datei enthält bei {{place}} einen ungültigen Betrag: {{value}}. Beträge sind ganze Cent, größer als null und innerhalb der Grenze.',
       duplicate: 'Die Datei enthält bei {{place}} eine doppelte ID: {{value}}.',

@@ -53,7 +53,7 @@ function parseJson(bytes: Bytes): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new DataError(text.startsWith('{') ? 'cutOff' : 'foreign');
+    throw new DataError(text.startsWith('{') || text.includes(FORMAT) ? 'cutOff' : 'foreign');
   }
 }
 
