@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { BackupTarget, FileExchange } from '../src/services/files';
 
@@ -10,8 +11,10 @@ const inbox = () => new Directory(Paths.cache, 'DocumentPicker');
 
 export const files: FileExchange = {
   async pick() {
+    // iOS makes a copy of its own, and would keep that one if a second were asked for.
+    const copyToCacheDirectory = Platform.OS === 'android';
     // Drives label JSON files in many ways, and a narrower type would hide some.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory });
     const uri = assets?.[0]?.uri;
     if (!uri) return undefined;
     const copy = new File(uri);
@@ -24,7 +27,7 @@ export const files: FileExchange = {
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
     await shareAsync(file.uri, {
-      mimeType: name.endsWith('.json') ? 'application/json' : 'text/plain',
+      mimeType: 'application/json',
     });
   },
 

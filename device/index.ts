@@ -16,7 +16,7 @@ import { notifier } from './notifier';
 import { passphrase } from './passphrase';
 import { screenGuard } from './screenGuard';
 import type { Services } from '../src/services';
-import { createWriteQueue } from '../src/services/writeQueue';
+import { createQueue } from '../src/services/queue';
 
 /** The phone's services. A store's `Billing` connects here, as `billing`. */
 export const deviceServices: Services = {
@@ -25,7 +25,7 @@ export const deviceServices: Services = {
   clock: { now: () => new Date() },
   locale: getLocales()[0],
   newId: () => uuid(),
-  queue: createWriteQueue(),
+  queue: createQueue(),
   storage: AsyncStorage,
   marker,
   crypto: cryptography,

@@ -8,7 +8,7 @@ import { createNotifier } from './notifier';
 import { createStorage } from './storage';
 import appConfig from '../../app.json';
 import type { Services } from '../../src/services';
-import { createWriteQueue } from '../../src/services/writeQueue';
+import { createQueue } from '../../src/services/queue';
 
 /** The phone's services as a browser can give them. docs/architecture.md lists the options. */
 export function createStandIns(options: URLSearchParams): Services {
@@ -25,7 +25,7 @@ export function createStandIns(options: URLSearchParams): Services {
     clock: { now: () => new Date() },
     locale: browserLocale(),
     newId: () => uuid(),
-    queue: createWriteQueue(),
+    queue: createQueue(),
     storage: createStorage(area),
     marker: {
       exists: async () => (await system.getItem('marker')) !== null,

@@ -3,7 +3,7 @@ export type Space = keyof typeof space;
 
 export const radius = { field: 8, card: 12, raised: 16, pill: 999 } as const;
 
-export const size = { target: 44, field: 48, disc: 40, bar: 56, addButton: 56 } as const;
+export const size = { target: 44, field: 48, disc: 40, bar: 56, addButton: 56, plot: 132 } as const;
 
 export const font = {
   regular: 'Inter_400Regular',

@@ -1,9 +1,13 @@
 import { type ReactNode, useState } from 'react';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Inert } from '../components/common/Inert';
 import { Page } from '../components/common/layout';
 import { useAppLock } from '../hooks/useAppLock';
 import { LockCover, LockScreen } from '../screens/lock/LockScreen';
+
+/** On iOS, `display: none` would destroy the native views and their gestures with them. */
+const HIDDEN: ViewStyle = Platform.OS === 'web' ? { display: 'none' } : { opacity: 0 };
 
 /**
  * Draws nothing of the app before it is first unlocked. After that the app stays mounted but hidden
@@ -17,10 +21,7 @@ export function LockGate({ children }: { children: ReactNode }) {
   return (
     <Page>
       {wasEverOpen && (
-        <Inert
-          when={isLocked || isCovered}
-          style={{ flex: 1, display: isLocked ? 'none' : 'flex' }}
-        >
+        <Inert when={isLocked || isCovered} style={[StyleSheet.absoluteFill, isLocked && HIDDEN]}>
           {children}
         </Inert>
       )}

@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 
 import { STACK_PROPS } from './stackProps';
 import { TabNavigator } from './TabNavigator';
+import { space } from '../constants/tokens';
 import { useRootSelector } from '../hooks/store';
 import { MonthListScreen } from '../screens/analytics/MonthListScreen';
 import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
@@ -24,6 +25,9 @@ import type { StackRoutes } from '../types/routes';
 
 const Stack = createStackNavigator<StackRoutes>();
 
+/** iOS's swipe back would otherwise take a slider's thumb at its left end. */
+const CLEAR_OF_SLIDERS = { gestureResponseDistance: space.md };
+
 export function RootNavigator() {
   const isOnboarded = useRootSelector((state) => state.device.onboarded);
   return (
@@ -38,7 +42,11 @@ export function RootNavigator() {
           <Stack.Screen name="CategoryEntries" component={CategoryEntriesScreen} />
           <Stack.Screen name="DeletedEntries" component={DeletedEntriesScreen} />
           <Stack.Screen name="Insight" component={InsightScreen} />
-          <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
+          <Stack.Screen
+            name="CategoryEditor"
+            component={CategoryEditorScreen}
+            options={CLEAR_OF_SLIDERS}
+          />
           <Stack.Screen name="CategoryItems" component={CategoryItemsScreen} />
           <Stack.Screen name="Licence" component={LicenceScreen} />
           <Stack.Screen name="MonthList" component={MonthListScreen} />

@@ -9,8 +9,8 @@ import type {
 } from './files';
 import type { Authenticator, ScreenGuard } from './lock';
 import type { Notifier } from './notifier';
+import type { Queue } from './queue';
 import type { DataMarker, KeyValueStorage } from './storage/interfaces';
-import type { WriteQueue } from './writeQueue';
 
 export interface DeviceLocale {
   languageCode: string | null;
@@ -33,7 +33,7 @@ export interface Services {
   newId(): string;
 
   /** The one queue that every write waits in, the background task's too. */
-  queue: WriteQueue;
+  queue: Queue;
   storage: KeyValueStorage;
   marker: DataMarker;
   crypto: Cryptography;

@@ -7,7 +7,7 @@ import type { OpenFailure, Vault } from '../services/storage/vault';
 import type { Household, StoredState } from '../types/household';
 
 export type Launch =
-  ({ outcome: 'running' } & OpenStore) | { outcome: OpenFailure | 'fellBack'; snapshot?: Snapshot };
+  ({ outcome: 'running' } & OpenStore) | { outcome: OpenFailure; snapshot?: Snapshot };
 
 /** Starts the store only on data that is whole. In every other case, nothing can write. */
 export async function launch(services: Services, vault: Vault): Promise<Launch> {

@@ -1,7 +1,7 @@
 import { randomUUID, webcrypto } from 'node:crypto';
 
 import { memoryStorage } from './memoryStorage';
-import { createWriteQueue } from '../../src/services/writeQueue';
+import { createQueue } from '../../src/services/queue';
 
 function memoryFolder() {
   const contents = new Map();
@@ -39,7 +39,7 @@ export function fakeServices(overrides = {}) {
     clock,
     locale: { languageCode: 'en', currencyCode: 'EUR' },
     newId: randomUUID,
-    queue: createWriteQueue(),
+    queue: createQueue(),
     storage: memoryStorage(),
     marker: { exists: async () => isMarked, create: async () => void (isMarked = true) },
     crypto: webcrypto,

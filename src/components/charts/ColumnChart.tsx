@@ -3,10 +3,11 @@ import Svg, { Polyline, Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
 import { Hatching } from './Hatching';
+import { size } from '../../constants/tokens';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-const HEIGHT = 132;
+const HEIGHT = size.plot;
 const INSET = 4;
 /** As fractions of a column. */
 const BAR = { left: 0.18, width: 0.64 };

@@ -3,7 +3,8 @@ import { memo } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-const SIDE = 132;
+import { size } from '../../constants/tokens';
+
 const BAND_COUNT = 56;
 const LATER_BANDS = Array.from({ length: BAND_COUNT - 1 }, (_, at) => at + 1);
 
@@ -39,5 +40,5 @@ const Stripes = memo(function Stripes({ color }: { color: string }) {
 
 const styles = StyleSheet.create({
   box: { overflow: 'hidden', borderWidth: 1 },
-  square: { width: SIDE, height: SIDE },
+  square: { width: size.plot, height: size.plot },
 });

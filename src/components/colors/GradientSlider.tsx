@@ -38,7 +38,7 @@ export function GradientSlider({ label, value, max, colorAt, onChange }: Props) 
     <Field label={label}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={max}

@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Fill } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 import { radius, size, space } from '../../constants/tokens';
 
 interface Props {
@@ -15,12 +16,13 @@ interface Props {
 
 /** A label above a control, and its error below. */
 export function Field({ label, error, children }: Props) {
+  useAnnouncement(error);
   return (
     <Column $gap="xs">
       {label !== undefined && <Text variant="label">{label}</Text>}
       {children}
       {error !== undefined && (
-        <Text variant="caption" tone="expense" role="alert" aria-live="polite">
+        <Text variant="caption" tone="expense" role="alert">
           {error}
         </Text>
       )}

@@ -1,12 +1,12 @@
-import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
 import { Icon } from './Icon';
 import { Panel } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
-  children: ReactNode;
+  children: string | undefined;
   testID?: string;
 }
 
@@ -17,6 +17,7 @@ export function Note(props: Props) {
 
 /** Something that went wrong, shown for as long as it holds. */
 export function Problem({ children, testID }: Props) {
+  useAnnouncement(children);
   return (
     <Alarm role="alert" accessible>
       <Icon name="alert-circle" size={20} tone="expense" />

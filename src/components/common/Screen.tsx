@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,9 @@ import { IconButton } from './IconButton';
 import { Fill, Page } from './layout';
 import { Text } from './Text';
 import { size, space } from '../../constants/tokens';
+
+/** Something for every screen to show below its title. */
+export const BannerContext = createContext<ReactNode>(null);
 
 interface Props {
   title: ReactNode;
@@ -21,6 +24,7 @@ interface Props {
 }
 
 export function Screen({ title, left, right, footer, children }: Props) {
+  const banner = use(BannerContext);
   const insets = useSafeAreaInsets();
   // The tab bar keeps clear of the home bar itself.
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
@@ -32,6 +36,7 @@ export function Screen({ title, left, right, footer, children }: Props) {
           <Fill>{typeof title === 'string' ? <ScreenTitle>{title}</ScreenTitle> : title}</Fill>
           <Side>{right}</Side>
         </Bar>
+        {banner && <Banner>{banner}</Banner>}
         <Fill>{children}</Fill>
         {footer && <Footer>{footer}</Footer>}
       </AboveKeyboard>
@@ -80,6 +85,10 @@ const Bar = styled.View`
   align-items: center;
   border-bottom-width: 1px;
   border-bottom-color: ${({ theme }) => theme.colors.divider};
+`;
+
+const Banner = styled.View`
+  padding: ${space.sm}px ${space.md}px 0;
 `;
 
 const Side = styled.View`

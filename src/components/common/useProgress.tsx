@@ -6,6 +6,7 @@ import { Layer } from './layout';
 import { nextPaint } from './nextPaint';
 import { usePresent } from './OverlayHost';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useBackButton } from './useBackButton';
 import { space } from '../../constants/tokens';
 
@@ -24,14 +25,13 @@ export function useProgress() {
 
 function ProgressOverlay({ label }: { label: string }) {
   const { colors } = useTheme();
+  useAnnouncement(label);
   useBackButton();
   return (
     <Scrim role="dialog" aria-modal aria-label={label} testID="progress">
       <Box raised flush>
         <ActivityIndicator size="large" color={colors.primary} aria-label={label} />
-        <Text align="center" aria-live="polite">
-          {label}
-        </Text>
+        <Text align="center">{label}</Text>
       </Box>
     </Scrim>
   );

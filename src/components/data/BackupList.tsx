@@ -14,11 +14,12 @@ import { useConfirm } from '../common/useAsk';
 
 interface Props {
   language: Language;
+  canDelete?: boolean;
   onRestore(source: () => Promise<ReadableFile>): void;
 }
 
 /** The backups on the device. It needs no store, so recovery can show it too. */
-export function BackupList({ language, onRestore }: Props) {
+export function BackupList({ language, canDelete, onRestore }: Props) {
   const { t } = useTranslation();
   const services = useServices();
   const { backupFolder, queue } = services;
@@ -51,12 +52,14 @@ export function BackupList({ language, onRestore }: Props) {
             detail={t(`data.kinds.${backup.kind}`)}
             testID="backup-row"
             accessory={
-              <IconButton
-                icon="trash-outline"
-                label={t('common.deleteNamed', { name })}
-                tone="expense"
-                onPress={() => remove(backup)}
-              />
+              canDelete && (
+                <IconButton
+                  icon="trash-outline"
+                  label={t('common.deleteNamed', { name })}
+                  tone="expense"
+                  onPress={() => remove(backup)}
+                />
+              )
             }
             onPress={() => onRestore(() => backupFolder.open(backup.name))}
           />

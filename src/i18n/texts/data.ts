@@ -6,7 +6,7 @@ export const data = defineTexts({
     lastBackup: 'Last backup',
     never: 'None yet',
     onlyHere:
-      'Uninstalling Monthroom removes your data and the backups on this device, so keep a copy somewhere else.',
+      'Uninstalling Monthroom removes your data and the backups on this device, so keep a copy somewhere else. A new phone needs one too.',
     destination: 'Destination',
     targets: {
       device: 'This device',
@@ -77,7 +77,7 @@ export const data = defineTexts({
     lastBackup: 'Letztes Backup',
     never: 'Noch keins',
     onlyHere:
-      'Wenn du Monthroom deinstallierst, sind deine Daten und die Backups auf diesem Gerät weg, also bewahr eine Kopie woanders auf.',
+      'Wenn du Monthroom deinstallierst, sind deine Daten und die Backups auf diesem Gerät weg, also bewahr eine Kopie woanders auf. Die brauchst du auch für ein neues Handy.',
     destination: 'Speicherort',
     targets: {
       device: 'Dieses Gerät',

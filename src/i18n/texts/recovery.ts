@@ -14,7 +14,7 @@ export const recovery = defineTexts({
     vanished: {
       title: 'Your data is missing',
       message:
-        'This phone has held Monthroom data before, but its storage is empty now. Try again, or restore a backup.',
+        'Monthroom has been used before, but its storage is empty. That also happens on a new phone. Try again, or restore a backup.',
     },
     newer: {
       title: 'Your data is from a newer version',
@@ -22,13 +22,16 @@ export const recovery = defineTexts({
     },
     fellBack: {
       title: 'The latest save is damaged',
-      message:
-        'Monthroom found the save from {{savedAt}} whole. If you go on with it, check whether your last change is there.',
+      message: 'Monthroom keeps an earlier one for this case.',
     },
     crashed: {
       title: 'Something went wrong',
       message: 'A screen could not be shown. Your saved data is untouched.',
     },
+    fallback:
+      'The save from {{savedAt}} is whole. If you go on with it, check whether your last change is there.',
+    switchOnAgain:
+      'After a restore, switch the app lock and daily backups on again if you used them.',
     retry: 'Try again',
     goOn: 'Go on with that save',
     stillFails: 'It still does not work.',
@@ -55,7 +58,7 @@ export const recovery = defineTexts({
     vanished: {
       title: 'Deine Daten fehlen',
       message:
-        'Auf diesem Handy gab es schon Monthroom-Daten, aber der Speicher ist jetzt leer. Versuch es noch einmal oder stell ein Backup wieder her.',
+        'Monthroom wurde schon genutzt, aber der Speicher ist leer. Das passiert auch auf einem neuen Handy. Versuch es noch einmal oder stell ein Backup wieder her.',
     },
     newer: {
       title: 'Deine Daten stammen aus einer neueren Version',
@@ -63,13 +66,16 @@ export const recovery = defineTexts({
     },
     fellBack: {
       title: 'Der letzte Speicherstand ist beschädigt',
-      message:
-        'Der Stand vom {{savedAt}} ist vollständig. Wenn du damit weitermachst, prüf, ob deine letzte Änderung noch da ist.',
+      message: 'Für diesen Fall bewahrt Monthroom einen früheren auf.',
     },
     crashed: {
       title: 'Etwas ist schiefgelaufen',
       message: 'Eine Ansicht ließ sich nicht anzeigen. Deine gespeicherten Daten sind unberührt.',
     },
+    fallback:
+      'Der Stand vom {{savedAt}} ist vollständig. Wenn du damit weitermachst, prüf, ob deine letzte Änderung noch da ist.',
+    switchOnAgain:
+      'Schalte nach dem Wiederherstellen die App-Sperre und das tägliche Backup wieder ein, falls du sie genutzt hast.',
     retry: 'Noch einmal versuchen',
     goOn: 'Mit diesem Stand weitermachen',
     stillFails: 'Es klappt immer noch nicht.',

@@ -25,7 +25,7 @@ export function DataScreen() {
       <Scroll>
         <BackupSection tasks={tasks} />
         <TransferSection tasks={tasks} />
-        <BackupList key={lastBackupAt} language={language} onRestore={tasks.importFrom} />
+        <BackupList key={lastBackupAt} language={language} canDelete onRestore={tasks.importFrom} />
       </Scroll>
     </StackedScreen>
   );

@@ -2,51 +2,52 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
 import { Invitation } from '../../components/common/Invitation';
-import { Problem } from '../../components/common/Note';
+import { Note, Problem } from '../../components/common/Note';
 import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { useConfirm } from '../../components/common/useAsk';
 import { BackupList } from '../../components/data/BackupList';
 import { useImportFlow } from '../../components/data/useImportFlow';
+import type { Launcher } from '../../hooks/useLaunch';
 import { useServices } from '../../hooks/useServices';
 import { useVerifyOwner } from '../../hooks/useVerifyOwner';
+import { createDateFormat } from '../../i18n/dates';
 import { toBytes } from '../../services/cryptography';
+import type { Snapshot } from '../../services/storage/snapshot';
 import type { OpenFailure } from '../../services/storage/vault';
-import type { Household } from '../../types/household';
+import { restoredState } from '../../store/launch';
+import type { StoredState } from '../../types/household';
 import type { Settings } from '../../types/settings';
 
-export interface Recovery {
-  reason: OpenFailure | 'fellBack' | 'crashed';
-  /** When the state was saved that `retry` goes on with, as text. */
-  savedAt?: string;
+export interface Mishap {
+  reason: OpenFailure | 'crashed';
+  /** The newest state that there is, whose device settings a restore keeps. */
+  known?: StoredState;
+  /** A whole save to go on with. */
+  fallback?: Snapshot;
+  retry(): unknown;
+}
+
+interface Props extends Mishap {
   settings: Settings;
-  /** Where the data cannot say whether the app lock is on, it counts as on. */
-  mayBeLocked: boolean;
-  retry(): Promise<void>;
-  rawData(): Promise<string>;
-  /** Without a household, it starts afresh. */
-  replaceWith(household?: Household): Promise<void>;
+  launcher: Launcher;
 }
 
 /** The way out when the data does not open or a screen crashes. It overwrites nothing unasked. */
-export function RecoveryScreen({
-  reason,
-  savedAt = '',
-  settings,
-  mayBeLocked,
-  retry,
-  rawData,
-  replaceWith,
-}: Recovery) {
+export function RecoveryScreen({ reason, known, fallback, retry, settings, launcher }: Props) {
   const { t } = useTranslation();
   const { files } = useServices();
   const confirm = useConfirm();
   const verifyOwner = useVerifyOwner();
-  const { problem, setProblem, importFrom, importPicked } = useImportFlow(settings, replaceWith);
+  const { problem, setProblem, importFrom, importPicked } = useImportFlow(settings, (household) =>
+    launcher.restartWith(restoredState(household, known)),
+  );
 
-  const attempt = (task: () => Promise<void>) => task().catch(() => setProblem(t('data.failed')));
+  // Only a running app knows for sure that its lock is off.
+  const isUnlocked = reason === 'crashed' && !known?.device.lockEnabled;
   const asOwner = (task: () => Promise<void>) => async () => {
-    if (!mayBeLocked || (await verifyOwner()) !== 'refused') await attempt(task);
+    if (!isUnlocked && (await verifyOwner()) === 'refused') return;
+    await task().catch(() => setProblem(t('data.failed')));
   };
 
   async function tryAgain() {
@@ -56,14 +57,22 @@ export function RecoveryScreen({
   }
 
   async function saveRawData() {
-    const text = await rawData();
-    if (text === '') setProblem(t('recovery.noRawData'));
-    else await files.share('monthroom-raw-data.txt', toBytes(text));
+    const text = await launcher.rawData();
+    if (text) await files.share('monthroom-raw-data.json', toBytes(text));
+    else setProblem(t('recovery.noRawData'));
   }
 
   async function startAfresh() {
-    if (await confirm(t('recovery.afresh', { returnObjects: true }))) await replaceWith();
+    if (await confirm(t('recovery.afresh', { returnObjects: true }))) await launcher.startAfresh();
   }
+
+  const message = [
+    t(`recovery.${reason}.message`),
+    fallback &&
+      t('recovery.fallback', {
+        savedAt: createDateFormat(settings.language).dayAndTime(fallback.savedAt),
+      }),
+  ];
 
   return (
     <Screen
@@ -74,13 +83,18 @@ export function RecoveryScreen({
         <Invitation
           icon="medkit"
           title={t(`recovery.${reason}.title`)}
-          message={t(`recovery.${reason}.message`, { savedAt })}
+          message={message.filter(Boolean).join(' ')}
         >
-          <Button
-            label={t(reason === 'fellBack' ? 'recovery.goOn' : 'recovery.retry')}
-            testID="recovery-retry"
-            onPress={() => attempt(tryAgain)}
-          />
+          {reason !== 'fellBack' && (
+            <Button label={t('recovery.retry')} testID="recovery-retry" onPress={tryAgain} />
+          )}
+          {fallback && (
+            <Button
+              kind={reason === 'fellBack' ? 'primary' : 'secondary'}
+              label={t('recovery.goOn')}
+              onPress={asOwner(() => launcher.restartWith(fallback.state))}
+            />
+          )}
           <Button
             kind="secondary"
             label={t('recovery.restore')}
@@ -90,6 +104,7 @@ export function RecoveryScreen({
           <Button kind="secondary" label={t('recovery.saveRaw')} onPress={asOwner(saveRawData)} />
           <Button kind="danger" label={t('recovery.afresh.title')} onPress={asOwner(startAfresh)} />
         </Invitation>
+        {!known && <Note>{t('recovery.switchOnAgain')}</Note>}
         <BackupList
           language={settings.language}
           onRestore={(source) => asOwner(() => importFrom(source))()}

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Button } from '../../components/common/Button';
@@ -22,11 +22,17 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
   function attempt() {
     void verifyOwner().then((verdict) => {
       if (verdict === 'confirmed') onUnlock();
+      // The phone must say twice that it has no lock: for the notice, and as the user goes on.
+      else if (verdict === 'noDeviceLock' && lacksDeviceLock)
+        dispatch(deviceSettingsChanged({ lockEnabled: false }));
       else setLacksDeviceLock(verdict === 'noDeviceLock');
     });
   }
 
-  const attemptAtOnce = useEffectEvent(attempt);
+  // iOS also mounts the app when it starts it for the background task.
+  const attemptAtOnce = useEffectEvent(() => {
+    if (AppState.currentState !== 'background') attempt();
+  });
   useEffect(() => attemptAtOnce(), []);
   useBackButton(() => BackHandler.exitApp());
 
@@ -39,14 +45,12 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
       <Text tone="secondary" align="center">
         {t(lacksDeviceLock ? 'lock.deviceLockGone' : 'lock.howTo')}
       </Text>
-      {lacksDeviceLock ? (
-        <Wide
-          label={t('lock.goOnWithout')}
-          onPress={() => dispatch(deviceSettingsChanged({ lockEnabled: false }))}
-        />
-      ) : (
-        <Wide label={t('lock.unlock')} icon="lock-open" testID="lock-unlock" onPress={attempt} />
-      )}
+      <Wide
+        label={t(lacksDeviceLock ? 'lock.goOnWithout' : 'lock.unlock')}
+        icon="lock-open"
+        testID="lock-unlock"
+        onPress={attempt}
+      />
     </Opaque>
   );
 }

@@ -20,12 +20,12 @@ export function createSaver({ saved: initial, commit, onResult }: Options) {
   let run = Promise.resolve(true);
   let retry: ReturnType<typeof setTimeout> | undefined;
   let retryMs = FIRST_RETRY_MS;
-  let isStopped = false;
+  let isActive = true;
 
   async function catchUp(): Promise<boolean> {
     const state = newest;
     if (shallowEqual(state, saved)) return true;
-    if (isStopped) return false;
+    if (!isActive) return false;
     clearTimeout(retry);
     try {
       await commit(state);
@@ -46,8 +46,15 @@ export function createSaver({ saved: initial, commit, onResult }: Options) {
     return run;
   }
 
+  function setActive(active: boolean): void {
+    isActive = active;
+    if (active) void flush();
+    else clearTimeout(retry);
+  }
+
   return {
     flush,
+    setActive,
 
     save(state: StoredState): Promise<boolean> {
       newest = state;
@@ -57,13 +64,11 @@ export function createSaver({ saved: initial, commit, onResult }: Options) {
     /** Makes one last try, then leaves the storage to a successor, unless that fails to start. */
     async handOver<Successor>(start: () => Promise<Successor>): Promise<Successor> {
       await flush();
-      isStopped = true;
+      setActive(false);
       try {
-        const successor = await start();
-        clearTimeout(retry);
-        return successor;
+        return await start();
       } catch (error) {
-        isStopped = false;
+        setActive(true);
         throw error;
       }
     },

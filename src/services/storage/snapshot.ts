@@ -2,9 +2,10 @@ import { DEFAULT_SETTINGS } from '../../constants/defaults';
 import type { Timestamp } from '../../types/calendar';
 import type { StoredState } from '../../types/household';
 import { readHousehold } from '../schema';
+import { checkIntegrity } from '../schema/integrity';
 import { FORMAT, FORMAT_VERSION } from '../schema/migrations';
 import { integer, record } from '../schema/readers';
-import { readDeviceSettings } from '../schema/tables';
+import { readDeviceSettings, readTables } from '../schema/tables';
 import { timestamp } from '../schema/values';
 
 /** One save of everything. */
@@ -21,10 +22,10 @@ const readLabel = record<Omit<Snapshot, 'state'> & Pick<StoredState, 'device'>>(
 });
 
 /** A stored text is also a valid plain backup file, so that rescued raw data can be imported. */
-export function encodeSnapshot({ generation, savedAt, state }: Snapshot): string {
+export function encodeSnapshot({ generation, savedAt, state }: Snapshot, extra?: object): string {
   const { device, ...payload } = state;
   const head = { format: FORMAT, version: FORMAT_VERSION, encrypted: false };
-  return JSON.stringify({ ...head, generation, savedAt, device, payload });
+  return JSON.stringify({ ...head, generation, savedAt, device, payload, ...extra });
 }
 
 export function decodeSnapshot(text: string): Snapshot {
@@ -32,4 +33,19 @@ export function decodeSnapshot(text: string): Snapshot {
   const household = readHousehold(document, DEFAULT_SETTINGS);
   const { generation, savedAt, device } = readLabel(document);
   return { generation, savedAt, state: { ...household, device } };
+}
+
+/**
+ * Throws for a state that would not open again, which must never push out those that do.
+ * Rows that are still those of the state before are not read twice.
+ */
+export function checkStorable(state: StoredState, before: StoredState | undefined): void {
+  const checked = new Set<unknown>(Object.values(before ?? {}).flat());
+  const fresh = Object.entries(state).map(([name, table]: [string, unknown]) => [
+    name,
+    Array.isArray(table) ? table.filter((row) => !checked.has(row)) : table,
+  ]);
+  readTables(Object.fromEntries(fresh));
+  readDeviceSettings(state.device);
+  checkIntegrity(state);
 }

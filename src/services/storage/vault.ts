@@ -1,23 +1,24 @@
 import type { Services } from '..';
 import { createSlots } from './slots';
-import { decodeSnapshot, encodeSnapshot, type Snapshot } from './snapshot';
+import { checkStorable, decodeSnapshot, encodeSnapshot, type Snapshot } from './snapshot';
 import type { StoredState } from '../../types/household';
 import { type Shelf, SHELVES } from '../../types/settings';
 import { DataError } from '../schema/DataError';
-import { checkIntegrity } from '../schema/integrity';
 
 const POINTER = 'monthroom/generation';
 
 /** The current generation, the one before it and the one being written take turns in three slots. */
 const slotOf = (generation: number) => `slot-${generation % 3}`;
-const SLOTS = [0, 1, 2].map(slotOf);
 const shelfSlot = (shelf: Shelf) => `shelf-${shelf}`;
+const GENERATION_SLOTS = [0, 1, 2].map(slotOf);
+const ALL_SLOTS = [...GENERATION_SLOTS, ...SHELVES.map(shelfSlot)];
 
-export type OpenFailure = 'unreadable' | 'damaged' | 'vanished' | 'newer';
+export type OpenFailure = 'fellBack' | 'unreadable' | 'damaged' | 'vanished' | 'newer';
 
 type Opened =
-  | { outcome: 'whole' | 'fellBack'; snapshot: Snapshot }
-  | { outcome: 'firstLaunch' | OpenFailure; snapshot?: never };
+  | { outcome: 'whole'; snapshot: Snapshot }
+  // Here the snapshot is the newest that is left, for the user to fall back on.
+  | { outcome: 'firstLaunch' | OpenFailure; snapshot?: Snapshot };
 
 /**
  * The stored household. A save writes a new generation beside the current one and switches one
@@ -28,12 +29,22 @@ export function createVault(
 ) {
   const { storage, marker, queue, clock } = services;
   const slots = createSlots(storage, services.crypto);
-  let generation = 0;
+  /** The whole generation that the next one follows. */
+  let latest: Snapshot | undefined;
   let hasFailedToRead = false;
 
-  const encode = (state: StoredState, number: number) =>
-    encodeSnapshot({ generation: number, savedAt: clock.now().toISOString(), state });
+  const snapshotOf = (state: StoredState, generation: number): Snapshot => ({
+    generation,
+    savedAt: clock.now().toISOString(),
+    state,
+  });
 
+  async function readPointer() {
+    const text = await storage.getItem(POINTER);
+    return { exists: text !== null, generation: /^\d+$/.test(text ?? '') ? Number(text) : 0 };
+  }
+
+  /** Nothing if the slot is damaged. It rejects if it cannot be read, or is from a newer version. */
   async function readSlot(slot: string): Promise<Snapshot | undefined> {
     const text = await slots.read(slot);
     try {
@@ -44,78 +55,77 @@ export function createVault(
     }
   }
 
-  async function find(): Promise<Opened> {
-    const pointer = await storage.getItem(POINTER);
-    const pointed = /^\d+$/.test(pointer ?? '') ? Number(pointer) : undefined;
-    generation = pointed ?? generation;
-    const current = pointed === undefined ? undefined : await readSlot(slotOf(pointed));
-    if (current && current.generation === pointed) return { outcome: 'whole', snapshot: current };
-
-    // After a failed read, iOS answers null for what it could not read.
-    if (hasFailedToRead) return { outcome: 'unreadable' };
-
-    const survivors = (await Promise.all(SLOTS.map(readSlot))).flatMap((found) => found ?? []);
-    const [newest] = survivors.sort((a, b) => b.generation - a.generation);
-    const wasEverSaved = pointer !== null || (await marker.exists());
-    if (newest) return { outcome: wasEverSaved ? 'fellBack' : 'whole', snapshot: newest };
-    if (!wasEverSaved) return { outcome: 'firstLaunch' };
-    return { outcome: pointer === null ? 'vanished' : 'damaged' };
+  async function newestWhole(): Promise<Snapshot | undefined> {
+    const found = await Promise.all(
+      GENERATION_SLOTS.map((slot) => readSlot(slot).catch(() => undefined)),
+    );
+    return found
+      .flatMap((snapshot) => snapshot ?? [])
+      .sort((a, b) => b.generation - a.generation)[0];
   }
 
-  /** The save has succeeded by now, and the next one tries again what fails here. */
-  async function tidy(): Promise<void> {
-    await Promise.allSettled([slots.clear(slotOf(generation + 1)), marker.create()]);
+  async function find(): Promise<Opened> {
+    const pointer = await readPointer();
+    const current = await readSlot(slotOf(pointer.generation));
+    if (current?.generation === pointer.generation) return { outcome: 'whole', snapshot: current };
+
+    const snapshot = await newestWhole();
+    // After a failed read, iOS answers null for what it could not read.
+    if (hasFailedToRead) return { outcome: 'unreadable', snapshot };
+    const wasEverSaved = pointer.exists || (await marker.exists());
+    if (snapshot) return { outcome: wasEverSaved ? 'fellBack' : 'whole', snapshot };
+    if (!wasEverSaved) return { outcome: 'firstLaunch' };
+    return { outcome: pointer.exists ? 'damaged' : 'vanished' };
+  }
+
+  async function open(): Promise<Opened> {
+    const opened = await find().catch(async (error: unknown): Promise<Opened> => {
+      if (error instanceof DataError) return { outcome: 'newer' };
+      hasFailedToRead = true;
+      return { outcome: 'unreadable', snapshot: await newestWhole() };
+    });
+    // What could not be read may be whole, so the next generation must not take its slot.
+    latest = opened.outcome === 'unreadable' ? undefined : opened.snapshot;
+    return opened;
   }
 
   async function commit(state: StoredState): Promise<void> {
-    // A state that would not open again must never push out the generations that do.
-    checkIntegrity(state);
-    const next = generation + 1;
-    await slots.write(slotOf(next), encode(state, next));
-    await storage.setItem(POINTER, String(next));
-    generation = next;
-    await tidy();
+    checkStorable(state, latest?.state);
+    const next = snapshotOf(state, (latest ?? (await readPointer())).generation + 1);
+    await slots.write(slotOf(next.generation), encodeSnapshot(next));
+    await storage.setItem(POINTER, String(next.generation));
+    latest = next;
+    // The save has succeeded by now, and the next one tries again what fails here.
+    await Promise.allSettled([slots.clear(slotOf(next.generation + 1)), marker.create()]);
+  }
+
+  async function dump(): Promise<string | undefined> {
+    const texts = await Promise.all(ALL_SLOTS.map((slot) => slots.readRaw(slot).catch(() => '')));
+    const raw = texts.filter((text) => text !== '');
+    const whole = await newestWhole();
+    if (whole) return encodeSnapshot(whole, { raw });
+    return raw.length > 0 ? JSON.stringify({ raw }) : undefined;
+  }
+
+  async function dropAllButLatest(): Promise<void> {
+    const others = ALL_SLOTS.filter((slot) => latest && slot !== slotOf(latest.generation));
+    await Promise.allSettled(others.map(slots.clear));
   }
 
   return {
     /** Reads, migrates and validates. It never writes and never rejects. */
-    open: () =>
-      queue(async (): Promise<Opened> => {
-        try {
-          const opened = await find();
-          generation = opened.snapshot?.generation ?? generation;
-          return opened;
-        } catch (error) {
-          if (error instanceof DataError) return { outcome: 'newer' };
-          hasFailedToRead = true;
-          return { outcome: 'unreadable' };
-        }
-      }),
-
+    open: () => queue(open),
     commit: (state: StoredState) => queue(() => commit(state)),
-
+    /** Every stored text, unchecked, in a file that imports as the newest whole generation. */
+    dump: () => queue(dump),
     /** After a fresh start, none of what was there may come back as a fallback. */
-    dropAllButCurrent: () =>
-      queue(async () => {
-        const others = [...SLOTS, ...SHELVES.map(shelfSlot)].filter(
-          (slot) => slot !== slotOf(generation),
-        );
-        await Promise.allSettled(others.map(slots.clear));
-      }),
+    dropAllButLatest: () => queue(dropAllButLatest),
 
     /** Keeps a household aside, for undoing an import. */
     shelve: (shelf: Shelf, state: StoredState) =>
-      queue(() => slots.write(shelfSlot(shelf), encode(state, 0))),
+      queue(() => slots.write(shelfSlot(shelf), encodeSnapshot(snapshotOf(state, 0)))),
     readShelf: (shelf: Shelf) => queue(async () => (await readSlot(shelfSlot(shelf)))?.state),
     clearShelf: (shelf: Shelf) => queue(() => slots.clear(shelfSlot(shelf))),
-
-    /** Every stored text that can still be read, unchecked, for the user to keep. */
-    dump: () =>
-      queue(async () => {
-        const names = [...SLOTS, ...SHELVES.map(shelfSlot)];
-        const texts = await Promise.all(names.map((slot) => slots.readRaw(slot).catch(() => '')));
-        return texts.filter((text) => text !== '').join('\n');
-      }),
   };
 }
 

@@ -4,7 +4,7 @@ import { entryId } from '../../budget/entries';
 import { planReminders } from '../../budget/reminders';
 import { translatorFor } from '../../i18n';
 import { reconcileReminders, type Reminder } from '../../services/notifier';
-import { createWriteQueue } from '../../services/writeQueue';
+import { createQueue } from '../../services/queue';
 import type { RootState } from '../rootReducer';
 import { selectFormat } from '../selectors/household';
 import { selectLedger } from '../selectors/months';
@@ -30,7 +30,7 @@ function remindersFor(state: RootState, now: Date): Reminder[] {
 }
 
 /** Two runs at once could bring back a reminder that the later one has cancelled. */
-const oneAtATime = createWriteQueue();
+const oneAtATime = createQueue();
 
 export const syncReminders =
   (): AppThunk<Promise<void>> =>

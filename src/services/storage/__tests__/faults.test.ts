@@ -9,7 +9,7 @@ import { launch, launchWith } from '../../../store/launch';
 import { backUpNow } from '../../../store/thunks/backups';
 import { importHousehold } from '../../../store/thunks/importing';
 import { saveItem } from '../../../store/thunks/items';
-import { createWriteQueue } from '../../writeQueue';
+import { createQueue } from '../../queue';
 import { createVault } from '../vault';
 
 /** In one run of ten, a long id puts the first and the last item into different chunks. */
@@ -121,7 +121,7 @@ test('1,000 runs of faults always reopen whole, and lose a confirmed save only t
           if (damaged)
             rows.set(damaged, Buffer.concat([Buffer.from('?'), rows.get(damaged).subarray(1)]));
 
-          services = { ...services, storage: memoryStorage(rows), queue: createWriteQueue() };
+          services = { ...services, storage: memoryStorage(rows), queue: createQueue() };
           const vault = createVault(services);
           launched = await launch(services, vault);
           outcomes[launched.outcome] += 1;

@@ -93,14 +93,39 @@ test('null after a failed read is not a first launch', async () => {
   expect((await vault.open()).outcome).toBe('unreadable');
 });
 
-test('each line of the raw data can be imported', async () => {
+test('the raw data imports as the newest whole generation', async () => {
   const services = await savedTwice();
-  const lines = (await createVault(services).dump()).split('\n');
-  const opened = await Promise.all(
-    lines.map((line) => openBackup(services.crypto, fileOf(line), DEFAULT_SETTINGS)),
-  );
-  expect(opened.map((backup) => namesIn(backup.household))).toEqual([['Rent'], ['Rent', 'Gym']]);
+  const file = fileOf(await createVault(services).dump());
+  expect(namesIn((await openBackup(services.crypto, file, DEFAULT_SETTINGS)).household)).toEqual([
+    'Rent',
+    'Gym',
+  ]);
 });
+
+test('beside a generation that cannot be read, the one before is offered and neither is overwritten', async () => {
+  const services = await savedTwice();
+  const vault = createVault(services);
+  services.storage.before = async (operation, key) => {
+    if (key.endsWith(operation === 'read' ? 'slot-2/0' : '/0'))
+      throw new Error('The disk refuses.');
+  };
+  const { outcome, snapshot } = await vault.open();
+  expect([outcome, namesIn(snapshot.state)]).toEqual(['unreadable', ['Rent']]);
+  await expect(vault.commit(snapshot.state)).rejects.toThrow();
+
+  services.storage.before = failing('nothing');
+  expect(namesIn((await runApp(services)).state())).toEqual(['Rent', 'Gym']);
+});
+
+test.each([{ name: ' ' }, { categoryId: 'gone' }])(
+  'an item with %j would not open again, and is not saved',
+  async (fault) => {
+    const app = await runApp(await savedTwice());
+    app.dispatch(saveItem(cost('Phone', 20, fault)));
+    expect(await app.saver.flush()).toBe(false);
+    expect(namesIn((await app.relaunch()).state())).toEqual(['Rent', 'Gym']);
+  },
+);
 
 test('no emoji is split between two chunks', async () => {
   const { storage, crypto } = fakeServices();

@@ -1,7 +1,7 @@
 /** Runs a task once all earlier ones are over. A task must not itself wait for the queue. */
-export type WriteQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type Queue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
-export function createWriteQueue(): WriteQueue {
+export function createQueue(): Queue {
   let tail: Promise<unknown> = Promise.resolve();
   return (task) => {
     const result = tail.then(task);
