@@ -43,6 +43,9 @@ export const shiftMonth = (month: Month, by: number): Month => monthAt(monthInde
 
 export const monthsBetween = (from: Month, to: Month): number => monthIndex(to) - monthIndex(from);
 
+export const getLaterMonth = (first: Month, second: Month): Month =>
+  first > second ? first : second;
+
 /** `count` months in a row. */
 export function monthsFrom(first: Month, count: number): Month[] {
   return Array.from({ length: count }, (_, offset) => shiftMonth(first, offset));

@@ -1,5 +1,6 @@
-import { INTERVAL_PRESETS } from './interval';
-import { type Reach, reviseTerms } from './revise';
+import { getLaterMonth, monthOf } from './calendar';
+import { INTERVAL_PRESETS, isMonthly } from './interval';
+import { type EditScope, reviseTerms } from './revise';
 import { firstMonthOf, termsIn } from './terms';
 import { DEFAULT_REMINDER_DAYS } from '../constants/defaults';
 import { FIRST_MONTH } from '../constants/limits';
@@ -43,23 +44,34 @@ export function blankItem(
 
 export const hasPast = (item: RecurringItem, thisMonth: Month) => firstMonthOf(item) < thisMonth;
 
-/** From a month on, and at least through this month, whose terms the editor showed. */
-export function reachFrom(from: Month, thisMonth: Month): Reach {
-  return { from, through: from > thisMonth ? from : thisMonth };
+/** The scope starts at `from` and includes `thisMonth`, because the editor showed its terms. */
+export function createScope(from: Month, thisMonth: Month): EditScope {
+  return { from, through: getLaterMonth(from, thisMonth) };
 }
 
-/** An edit applies from this month, or from the start to an item that has no past to keep. */
-export function usualReach(item: RecurringItem, thisMonth: Month): Reach {
-  return reachFrom(hasPast(item, thisMonth) ? thisMonth : FIRST_MONTH, thisMonth);
+/** Starts at `thisMonth`, or covers the whole item if it has no earlier entries. */
+export function getDefaultScope(item: RecurringItem, thisMonth: Month): EditScope {
+  return createScope(hasPast(item, thisMonth) ? thisMonth : FIRST_MONTH, thisMonth);
 }
 
-export function applyEdit(item: RecurringItem, edit: ItemEdit, thisMonth: Month, reach: Reach) {
-  const { spreadFrom } = edit.terms;
-  // A new schedule that is spread ahead of its first due date leaves no gap after the old one.
-  const wouldLeaveGap =
-    reach.from !== FIRST_MONTH &&
-    spreadFrom !== termsIn(item, thisMonth).spreadFrom &&
-    reach.from < (spreadFrom ?? FIRST_MONTH);
-  const terms = wouldLeaveGap ? { ...edit.terms, spreadFrom: reach.from } : edit.terms;
-  return reviseTerms({ ...item, ...edit.whole }, thisMonth, terms, reach);
+export function applyEdit(
+  item: RecurringItem,
+  { whole, terms }: ItemEdit,
+  thisMonth: Month,
+  scope: EditScope,
+): RecurringItem {
+  const updated = { ...item, ...whole };
+  if (scope.from === FIRST_MONTH) return reviseTerms(updated, thisMonth, terms, scope);
+
+  // Both adjustments prevent empty months between the previous schedule and the edited one.
+  const current = termsIn(item, thisMonth);
+  const spreadStartsLate =
+    terms.spreadFrom !== current.spreadFrom && scope.from < (terms.spreadFrom ?? FIRST_MONTH);
+  const spreadFrom = spreadStartsLate ? scope.from : terms.spreadFrom;
+
+  const hasEnded = item.endDate !== undefined && monthOf(item.endDate) < thisMonth;
+  const staysMonthly = !hasEnded && isMonthly(current) && isMonthly(terms);
+  const scheduleFrom = scope.scheduleFrom ?? (staysMonthly ? monthOf(terms.startDate) : undefined);
+
+  return reviseTerms(updated, thisMonth, { ...terms, spreadFrom }, { ...scope, scheduleFrom });
 }

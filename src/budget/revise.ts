@@ -1,29 +1,35 @@
-import { monthOf } from './calendar';
+import { getLaterMonth } from './calendar';
 import { ascending, type NonEmpty } from './collections';
-import { isMonthly, sameInterval } from './interval';
+import { sameInterval } from './interval';
 import { firstMonthUnder, pickTerms, termsIn } from './terms';
 import { FIRST_MONTH, LAST_MONTH } from '../constants/limits';
 import type { Month } from '../types/calendar';
 import type { RecurringItem, Terms, TermsChange } from '../types/item';
 
-type Aspect = readonly (keyof Terms)[];
+/** Fields of `Terms` that are compared and written as one unit. */
+type FieldGroup = readonly (keyof Terms)[];
 
-const AMOUNT: Aspect = ['amountCents'];
-const SCHEDULE: Aspect = ['startDate', 'spreadFrom', 'intervalUnit', 'intervalCount'];
-/** What can change independently of the rest. */
-const ASPECTS: readonly Aspect[] = [AMOUNT, SCHEDULE, ['personId'], ['shared']];
+const AMOUNT_FIELDS: FieldGroup = ['amountCents'];
+const SCHEDULE_FIELDS: FieldGroup = ['startDate', 'spreadFrom', 'intervalUnit', 'intervalCount'];
+const OWNERSHIP_GROUPS: readonly FieldGroup[] = [['personId'], ['shared']];
 
-const agree = (aspect: Aspect, a: Terms, b: Terms) => aspect.every((key) => a[key] === b[key]);
+const areFieldsEqual = (fields: FieldGroup, a: Terms, b: Terms) =>
+  fields.every((key) => a[key] === b[key]);
 
-export const sameTerms = (a: Terms, b: Terms) => ASPECTS.every((aspect) => agree(aspect, a, b));
+export const areTermsEqual = (a: Terms, b: Terms) =>
+  [AMOUNT_FIELDS, SCHEDULE_FIELDS, ...OWNERSHIP_GROUPS].every((fields) =>
+    areFieldsEqual(fields, a, b),
+  );
 
-/** The months on which an edit is imposed, whatever they held. */
-export interface Reach {
+/** The inclusive range of months in which an edit overwrites the stored terms. */
+export interface EditScope {
   from: Month;
   through: Month;
+  /** Delays an edited schedule until this month, if that is later than `from`. */
+  scheduleFrom?: Month;
 }
 
-export const ALL_MONTHS: Reach = { from: FIRST_MONTH, through: LAST_MONTH };
+export const ALL_MONTHS: EditScope = { from: FIRST_MONTH, through: LAST_MONTH };
 
 /** An item's history as steps. The first holds the terms that it began with. */
 export function stepsOf(item: RecurringItem): NonEmpty<TermsChange> {
@@ -34,7 +40,7 @@ export function stepsOf(item: RecurringItem): NonEmpty<TermsChange> {
 function withSteps(item: RecurringItem, steps: readonly TermsChange[]): RecurringItem {
   const [first = item, ...changes] = steps.filter((step, at) => {
     const previous = steps[at - 1];
-    return !previous || !sameTerms(previous, step);
+    return !previous || !areTermsEqual(previous, step);
   });
   const [second] = changes;
   if (second && [first, second].every((terms) => firstMonthUnder(item, terms) >= second.from)) {
@@ -43,57 +49,70 @@ function withSteps(item: RecurringItem, steps: readonly TermsChange[]): Recurrin
   return { ...item, ...pickTerms(first), changes };
 }
 
-/** Sets one aspect within the reach, and after it until a step that has a change of its own. */
-function impose(
+/**
+ * Copies `fields` from `edited` to every step in the scope, and to later steps up to the first
+ * one that has its own value for them. Steps that match `isExcluded` keep their values.
+ */
+function overwriteFields(
   item: RecurringItem,
-  aspect: Aspect,
+  fields: FieldGroup,
   edited: Terms,
-  { from, through }: Reach,
-  spares: (step: TermsChange) => boolean = () => false,
+  { from, through }: EditScope,
+  isExcluded: (step: TermsChange) => boolean = () => false,
 ): RecurringItem {
-  const values = Object.fromEntries(aspect.map((key) => [key, edited[key]]));
+  const values = Object.fromEntries(fields.map((key) => [key, edited[key]]));
   const steps: TermsChange[] = stepsOf(item).filter((step) => step.from !== from);
   steps.push({ ...pickTerms(termsIn(item, from)), from });
   steps.sort((a, b) => ascending(a.from, b.from));
 
   const inherited = termsIn(item, through);
-  const stop = steps.find((step) => step.from > through && !agree(aspect, step, inherited));
-  const takesIt = (step: TermsChange) =>
-    step.from >= from && (!stop || step.from < stop.from) && !spares(step);
+  const stopStep = steps.find(
+    (step) => step.from > through && !areFieldsEqual(fields, step, inherited),
+  );
+  const isOverwritten = (step: TermsChange) =>
+    step.from >= from && (!stopStep || step.from < stopStep.from) && !isExcluded(step);
   return withSteps(
     item,
-    steps.map((step) => (takesIt(step) ? { ...step, ...values } : step)),
+    steps.map((step) => (isOverwritten(step) ? { ...step, ...values } : step)),
   );
 }
 
+function getScheduleScope({ from, through, scheduleFrom = from }: EditScope): EditScope {
+  return { from: getLaterMonth(from, scheduleFrom), through: getLaterMonth(through, scheduleFrom) };
+}
+
 /**
- * Applies what the user changed in the terms of `shownMonth`. Months before `reach.from` never
- * move, and what the user left alone keeps its own history.
+ * Applies the fields in which `edited` differs from the terms of `shownMonth`. Months before
+ * `scope.from` never change, and unedited fields keep their history.
  */
 export function reviseTerms(
   item: RecurringItem,
   shownMonth: Month,
   edited: Terms,
-  reach: Reach,
+  scope: EditScope,
 ): RecurringItem {
   const shown = termsIn(item, shownMonth);
-  const keepsInterval = sameInterval(shown, edited);
+  const isEdited = (fields: FieldGroup) => !areFieldsEqual(fields, shown, edited);
+  let revised = item;
 
-  return ASPECTS.filter((aspect) => !agree(aspect, shown, edited)).reduce((revised, aspect) => {
-    if (aspect === AMOUNT && keepsInterval) {
-      // A yearly amount is no correction of what was once paid monthly.
-      const spares = (step: TermsChange) => step.from < shownMonth && !sameInterval(step, shown);
-      return impose(revised, aspect, edited, reach, spares);
+  if (isEdited(AMOUNT_FIELDS) && !sameInterval(shown, edited)) {
+    // Written as one unit, so that a later step's monthly amount cannot become a yearly one.
+    const fields = [...AMOUNT_FIELDS, ...SCHEDULE_FIELDS];
+    revised = overwriteFields(revised, fields, edited, getScheduleScope(scope));
+  } else {
+    if (isEdited(AMOUNT_FIELDS)) {
+      const hadOtherInterval = (step: TermsChange) =>
+        step.from < shownMonth && !sameInterval(step, shown);
+      revised = overwriteFields(revised, AMOUNT_FIELDS, edited, scope, hadOtherInterval);
     }
-    const dueMonth = monthOf(edited.startDate);
-    const movesDueDay = aspect === SCHEDULE && keepsInterval && isMonthly(edited);
-    if (movesDueDay && reach.from !== FIRST_MONTH && dueMonth > reach.from) {
-      // Until the new due day first comes the old one holds, so that no month goes unpaid.
-      const through = dueMonth > reach.through ? dueMonth : reach.through;
-      return impose(revised, aspect, edited, { from: dueMonth, through });
+    if (isEdited(SCHEDULE_FIELDS)) {
+      revised = overwriteFields(revised, SCHEDULE_FIELDS, edited, getScheduleScope(scope));
     }
-    return impose(revised, aspect, edited, reach);
-  }, item);
+  }
+  for (const fields of OWNERSHIP_GROUPS.filter(isEdited)) {
+    revised = overwriteFields(revised, fields, edited, scope);
+  }
+  return revised;
 }
 
 function changeAt(item: RecurringItem, month: Month, change: Partial<Terms>): RecurringItem {

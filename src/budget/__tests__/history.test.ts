@@ -9,7 +9,7 @@ import {
 } from '../../../test/builders';
 import { editConflicts } from '../conflicts';
 import { indexEdits } from '../edits';
-import { applyEdit, reachFrom } from '../itemEdit';
+import { applyEdit, createScope } from '../itemEdit';
 import { bookMonth } from '../month';
 import { joinPauses, resumeIn } from '../pauses';
 import { ALL_MONTHS, moveStep, removeStep, setAmountFrom, setSharedFrom } from '../revise';
@@ -24,7 +24,7 @@ function edit(item, change, from = THIS_MONTH) {
     item,
     { whole: {}, terms },
     THIS_MONTH,
-    from === 'all' ? ALL_MONTHS : reachFrom(from, THIS_MONTH),
+    from === 'all' ? ALL_MONTHS : createScope(from, THIS_MONTH),
   );
 }
 
@@ -96,6 +96,16 @@ test('a switch to a yearly bill from a past month leaves no month empty', () => 
   expect(booked(item, ['2026-10', '2026-11', '2027-01', '2027-03'])).toEqual([
     900, 1000, 1000, 1000,
   ]);
+});
+
+test('a switch to a yearly price leaves a planned monthly price monthly', () => {
+  const item = edit(risen, { ...yearly, amountCents: 1_200_000 });
+  expect(booked(item, ['2026-12', '2027-03', '2027-04'])).toEqual([900, 1000, 950]);
+});
+
+test('an interval corrected for all months keeps the amount of each step', () => {
+  const item = edit(risen, { intervalCount: 2 }, 'all');
+  expect(booked(item, ['2025-01', '2027-04'])).toEqual([450, 475]);
 });
 
 test('a step can be moved, or removed from the later steps that took it over too', () => {

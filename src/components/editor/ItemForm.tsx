@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { BookingModeField } from './BookingModeField';
 import { IntervalFields } from './IntervalFields';
+import { PastMonthsNote } from './PastMonthsNote';
 import { PresetSuggestions } from './PresetSuggestions';
 import { SchedulePreview } from './SchedulePreview';
 import type { ItemFormProps } from './useItemForm';
@@ -8,10 +10,9 @@ import { isMonthly } from '../../budget/interval';
 import { defaultCategory, defaultMode } from '../../budget/itemEdit';
 import { useRootStore } from '../../hooks/store';
 import { selectStarterCategory } from '../../store/selectors/categories';
-import { BOOKING_MODES, ITEM_KINDS, type ItemKind } from '../../types/item';
+import { ITEM_KINDS, type ItemKind } from '../../types/item';
 import { DayField } from '../calendar/CalendarFields';
 import { CategoryField } from '../categories/CategoryField';
-import { Field } from '../common/Field';
 import { Column, Half, Wrap } from '../common/layout';
 import { Segmented } from '../common/Segmented';
 import { FormAmount, FormText } from '../forms/FormFields';
@@ -48,6 +49,7 @@ export function ItemForm({ form, isNew }: Props) {
         value={values.kind}
         onChange={changeKind}
       />
+      {!isNew && <PastMonthsNote item={form.item} field="kind" value={values.kind} />}
       <Column>
         <FormText control={control} name="name" label={t('forms.name')} testID="item-name" />
         {isNew && <PresetSuggestions form={form} />}
@@ -71,20 +73,8 @@ export function ItemForm({ form, isNew }: Props) {
         </Half>
       </Wrap>
       <IntervalFields form={form} />
-      {!isMonthly(form.edit.terms) && (
-        <Field label={t('editor.countIt')}>
-          <Segmented
-            label={t('editor.countIt')}
-            options={BOOKING_MODES.map((value) => ({
-              value,
-              label: t(`editor.mode.${value}`),
-              testID: `item-mode-${value}`,
-            }))}
-            value={values.yearlyMode}
-            onChange={(yearlyMode) => set({ yearlyMode })}
-          />
-        </Field>
-      )}
+      {!isMonthly(form.edit.terms) && <BookingModeField form={form} />}
+      {!isNew && <PastMonthsNote item={form.item} field="yearlyMode" value={values.yearlyMode} />}
       <SchedulePreview form={form} />
       <CategoryField value={values.categoryId} onChange={(categoryId) => set({ categoryId })} />
     </>

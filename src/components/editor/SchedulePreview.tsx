@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ItemFormProps } from './useItemForm';
 import { monthOf } from '../../budget/calendar';
 import { isMonthly, monthlyShare } from '../../budget/interval';
-import { applyEdit, usualReach } from '../../budget/itemEdit';
+import { applyEdit, getDefaultScope } from '../../budget/itemEdit';
 import { upcomingPayments } from '../../budget/payments';
 import { useFormat, useRootSelector, useToday } from '../../hooks/store';
 import { selectEdits } from '../../store/selectors/months';
@@ -21,7 +21,7 @@ export function SchedulePreview({ form: { item, edit, values, earlyMonth, set } 
   const edits = useRootSelector(selectEdits);
 
   const { terms } = edit;
-  const edited = applyEdit(item, edit, monthOf(today), usualReach(item, monthOf(today)));
+  const edited = applyEdit(item, edit, monthOf(today), getDefaultScope(item, monthOf(today)));
   const days = upcomingPayments(edited, edits, today, DUE_DATES_SHOWN).map(({ dueDate }) =>
     format.day(dueDate),
   );

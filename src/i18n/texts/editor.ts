@@ -40,12 +40,31 @@ export const editor = defineTexts({
     },
     shared: 'Shared cost',
     sharedDetail: 'Counts in Fair Split',
-    reach: {
+    scope: {
       title: 'From when does this apply?',
       message: 'Earlier months stay as they were, unless you correct them all.',
       now: 'From this month',
       chosen: 'From another month',
       all: 'All months (a correction)',
+    },
+    affectsPast: 'This applies to the whole item, so earlier months change too.',
+    savedWithPast: '“{{name}}” saved, also for earlier months',
+    savedWithReset: '“{{name}}” saved and its entries reset',
+    removedEntries: {
+      title: 'Keep the entries so far?',
+      message_one:
+        'The new schedule starts on {{day}}. That would remove an entry before it ({{months}}).',
+      message_other:
+        'The new schedule starts on {{day}}. That would remove {{count}} entries before it ({{months}}).',
+      keep: 'Keep, and switch in {{month}}',
+      remove_one: 'Remove the entry',
+      remove_other: 'Remove the entries',
+    },
+    restart: {
+      title: 'Was there a break?',
+      message: 'This item had ended. Should the time since then count ({{months}})?',
+      pause: 'Leave it empty, as a pause',
+      book: 'Count it too',
     },
     conflict: {
       title: 'You changed single entries',
@@ -100,12 +119,31 @@ export const editor = defineTexts({
     },
     shared: 'Gemeinsame Kosten',
     sharedDetail: 'Zählt bei Fair Split mit',
-    reach: {
+    scope: {
       title: 'Ab wann gilt das?',
       message: 'Frühere Monate bleiben, wie sie waren, außer du korrigierst alle.',
       now: 'Ab diesem Monat',
       chosen: 'Ab einem anderen Monat',
       all: 'Alle Monate (Korrektur)',
+    },
+    affectsPast: 'Das gilt für den ganzen Posten, also ändern sich auch frühere Monate.',
+    savedWithPast: '„{{name}}“ gespeichert, auch für frühere Monate',
+    savedWithReset: '„{{name}}“ gespeichert, Buchungen zurückgesetzt',
+    removedEntries: {
+      title: 'Bisherige Buchungen behalten?',
+      message_one:
+        'Der neue Rhythmus beginnt am {{day}}. Davor würde eine Buchung wegfallen ({{months}}).',
+      message_other:
+        'Der neue Rhythmus beginnt am {{day}}. Davor würden {{count}} Buchungen wegfallen ({{months}}).',
+      keep: 'Behalten, ab {{month}} umstellen',
+      remove_one: 'Buchung entfernen',
+      remove_other: 'Buchungen entfernen',
+    },
+    restart: {
+      title: 'Gab es eine Pause?',
+      message: 'Dieser Posten war beendet. Soll die Zeit seitdem mitzählen ({{months}})?',
+      pause: 'Als Pause leer lassen',
+      book: 'Mitzählen',
     },
     conflict: {
       title: 'Du hast einzelne Buchungen geändert',

@@ -12,7 +12,7 @@ import { cost, entryEdit, household, THIS_MONTH } from '../../../test/builders';
 import { runAppWith } from '../../../test/runningApp';
 import { monthsFrom, shiftMonth } from '../../budget/calendar';
 import { toStoredEntry } from '../../budget/entries';
-import { applyEdit, reachFrom } from '../../budget/itemEdit';
+import { applyEdit, createScope } from '../../budget/itemEdit';
 import { joinPauses, resumeIn } from '../../budget/pauses';
 import { removeStep } from '../../budget/revise';
 import { pickTerms, termsIn } from '../../budget/terms';
@@ -58,7 +58,7 @@ function actionFor(app, { kind, pick, month, amountCents, schedule }) {
         item,
         { whole: {}, terms: { ...pickTerms(termsIn(item, THIS_MONTH)), ...change } },
         THIS_MONTH,
-        reachFrom(month, THIS_MONTH),
+        createScope(month, THIS_MONTH),
       ),
     );
   const step = item.changes.find(({ from }) => from >= month);

@@ -186,7 +186,7 @@ export async function tourFull(
     await app.tap('interval-custom');
     await app.type('item-count', '5');
     await look('editor-custom');
-    await inSheet('reach', 'item-save', () => app.tap('reach-now').then(() => look('conflict')));
+    await inSheet('scope', 'item-save', () => app.tap('scope-now').then(() => look('conflict')));
   });
   await look('discard');
   await sheet().getByRole('button').nth(1).click();
