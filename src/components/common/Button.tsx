@@ -6,7 +6,12 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { radius, size, space } from '../../constants/tokens';
 
-const TONES = { primary: 'onPrimary', secondary: 'primary', danger: 'expense' } as const;
+const TONES = {
+  primary: 'onPrimary',
+  secondary: 'primary',
+  plain: 'primary',
+  danger: 'expense',
+} as const;
 
 export type ButtonKind = keyof typeof TONES;
 
@@ -53,8 +58,8 @@ const Frame = styled(Touchable)<{ $kind: ButtonKind }>`
   justify-content: center;
   gap: ${space.sm}px;
   border-radius: ${radius.field}px;
-  border: 1px solid
-    ${({ theme, $kind }) => theme.colors[$kind === 'danger' ? 'expense' : 'primary']};
+  border-width: ${({ $kind }) => ($kind === 'plain' ? 0 : 1)}px;
+  border-color: ${({ theme, $kind }) => theme.colors[$kind === 'danger' ? 'expense' : 'primary']};
   background-color: ${({ theme, $kind }) => ($kind === 'primary' ? theme.colors.primary : 'transparent')};
 `;
 

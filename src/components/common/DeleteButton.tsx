@@ -11,6 +11,7 @@ export function DeleteButton({ onPress }: { onPress(): void }) {
       label={t('common.delete')}
       tone="expense"
       testID="delete"
+      ignoresDoubleTap
       onPress={onPress}
     />
   );

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonKind } from './Button';
@@ -10,38 +9,50 @@ interface Question<Answer> {
   title: string;
   message: string;
   answers: readonly { value: Answer; label: string; kind?: ButtonKind; testID?: string }[];
+  cancelLabel?: string;
 }
 
-/** Asks in a sheet. Closing it gives no answer. */
+/**
+ * Shows a question in a sheet, and resolves to undefined if it is cancelled. Cancel is the last
+ * button because that position covers a form's Save, where the second tap of a double tap lands.
+ */
 export function useAsk() {
+  const { t } = useTranslation();
   const present = usePresent();
-  return useCallback(
-    <const Answer,>({ title, message, answers }: Question<Answer>) =>
-      present<Answer>((close) => (
-        <Sheet
-          title={title}
-          onClose={close}
-          footer={answers.map(({ value, ...button }) => (
-            <Button key={button.label} {...button} onPress={() => close(value)} />
-          ))}
-        >
-          <Text>{message}</Text>
-        </Sheet>
-      )),
-    [present],
-  );
+  return <const Answer,>({ title, message, answers, cancelLabel }: Question<Answer>) =>
+    present<Answer>((close) => (
+      <Sheet
+        title={title}
+        onClose={close}
+        footer={
+          <>
+            {answers.map(({ value, ...button }) => (
+              <Button key={button.label} {...button} onPress={() => close(value)} />
+            ))}
+            <Button
+              kind="plain"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={() => close()}
+            />
+          </>
+        }
+      >
+        <Text>{message}</Text>
+      </Sheet>
+    ));
 }
 
-/** Asks before something that takes data away. */
+/** Asks for confirmation of a destructive action. */
 export function useConfirm() {
-  const { t } = useTranslation();
   const ask = useAsk();
   return async (text: { title: string; message: string; confirm: string; cancel?: string }) => {
-    const answers = [
-      { value: true, label: text.confirm, kind: 'danger' },
-      { value: false, label: text.cancel ?? t('common.cancel'), kind: 'secondary' },
-    ] as const;
-    return (await ask<boolean>({ ...text, answers })) ?? false;
+    const answer = await ask({
+      title: text.title,
+      message: text.message,
+      answers: [{ value: true, label: text.confirm, kind: 'danger' }],
+      cancelLabel: text.cancel,
+    });
+    return answer ?? false;
   };
 }
 

@@ -19,7 +19,7 @@ export function DeletedEntriesScreen({ route, navigation }: ScreenProps<'Deleted
   const dispatch = useRootDispatch();
   const { deleted } = useMonth(month);
 
-  function bringBack(entry: BookedEntry) {
+  function restoreEntry(entry: BookedEntry) {
     dispatch(entryEdited({ ...toStoredEntry(entry), deleted: false }));
     if (deleted.length === 1) navigation.goBack();
   }
@@ -39,7 +39,8 @@ export function DeletedEntriesScreen({ route, navigation }: ScreenProps<'Deleted
             value={format.flow(entry.item.kind, entry.amountCents)}
             valueDetail={t('entries.bringBack')}
             trailing={<Icon name="arrow-undo" tone="primary" />}
-            onPress={() => bringBack(entry)}
+            ignoresDoubleTap
+            onPress={() => restoreEntry(entry)}
           />
         )}
       />
