@@ -1,15 +1,16 @@
 import { monthOf } from './calendar';
 import { ascending, sumBy } from './collections';
 import type { EntryEdits } from './edits';
-import { type IntervalName, intervalName, monthlyShare } from './interval';
+import { type IntervalName, intervalName, isLongerThanAMonth, monthlyShare } from './interval';
 import { searchKey } from './names';
 import { pauseIn } from './pauses';
 import { nextPayment } from './payments';
-import { termsIn } from './terms';
+import { startsWithinACycle } from './schedule';
+import { firstMonthOf, termsIn } from './terms';
 import type { Day } from '../types/calendar';
 import type { ItemKind, RecurringItem, Terms } from '../types/item';
 
-export const ITEM_STATUSES = ['active', 'paused', 'ended'] as const;
+export const ITEM_STATUSES = ['active', 'upcoming', 'paused', 'ended'] as const;
 export type ItemStatus = (typeof ITEM_STATUSES)[number];
 
 export const ITEM_SORTS = ['amount', 'name', 'nextDue'] as const;
@@ -34,9 +35,15 @@ export interface ItemFilter {
   status?: ItemStatus;
 }
 
-export function statusOf(item: RecurringItem, today: Day): ItemStatus {
+export function getItemStatus(item: RecurringItem, today: Day): ItemStatus {
+  const thisMonth = monthOf(today);
   if (item.endDate && item.endDate < today) return 'ended';
-  return pauseIn(item, monthOf(today)) ? 'paused' : 'active';
+  if (pauseIn(item, thisMonth)) return 'paused';
+  if (firstMonthOf(item) <= thisMonth) return 'active';
+
+  // For an existing yearly or quarterly bill, users enter the next due date as `startDate`.
+  const terms = termsIn(item, thisMonth);
+  return isLongerThanAMonth(terms) && startsWithinACycle(terms, today) ? 'active' : 'upcoming';
 }
 
 export function summariseItem(item: RecurringItem, edits: EntryEdits, today: Day): ItemSummary {
@@ -44,7 +51,7 @@ export function summariseItem(item: RecurringItem, edits: EntryEdits, today: Day
   return {
     item,
     terms,
-    status: statusOf(item, today),
+    status: getItemStatus(item, today),
     monthlyCents: monthlyShare(terms),
     nextDue: nextPayment(item, edits, today)?.dueDate,
     searchKey: searchKey(item.name),

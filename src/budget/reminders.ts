@@ -2,7 +2,7 @@ import { setHours } from 'date-fns/setHours';
 import { subDays } from 'date-fns/subDays';
 
 import { localDate, localDay, monthOf, monthsFrom } from './calendar';
-import { statusOf } from './itemList';
+import { getItemStatus } from './itemList';
 import { median } from './money';
 import { bookMonth, type Ledger } from './month';
 import { type Payment, paymentsOf } from './payments';
@@ -43,7 +43,7 @@ export function planReminders(ledger: Ledger, now: Date, hour: number): PlannedR
 /** The amount from which a new expense gets a reminder: 1.5 times the median expense. */
 export function reminderThreshold(items: readonly RecurringItem[], today: Day): number {
   const amounts = items
-    .filter((item) => item.kind === 'expense' && statusOf(item, today) !== 'ended')
+    .filter((item) => item.kind === 'expense' && getItemStatus(item, today) !== 'ended')
     .map((item) => termsIn(item, monthOf(today)).amountCents);
   return (median(amounts) ?? Infinity) * 1.5;
 }

@@ -1,15 +1,22 @@
-import { firstDayOf, monthOf, monthsBetween, shiftMonth } from './calendar';
+import { firstDayOf, localDay, monthOf, monthsBetween, shiftMonth } from './calendar';
 import { ascending } from './collections';
 import { isLongerThanAMonth } from './interval';
 import { firstParts } from './money';
 import type { Ledger } from './month';
 import { nextPayment, type Payment } from './payments';
 import { monthsSincePreviousDue } from './schedule';
+import { firstMonthOf } from './terms';
 import type { Month } from '../types/calendar';
+import type { RecurringItem } from '../types/item';
 
 interface Reserve {
   bill: Payment;
   cents: number;
+}
+
+/** An item exists from its first entry or from `createdAt`, whichever is earlier. */
+function existsInMonth(item: RecurringItem, month: Month): boolean {
+  return firstMonthOf(item) <= month || monthOf(localDay(new Date(item.createdAt))) <= month;
 }
 
 /**
@@ -21,7 +28,7 @@ export function reservesAt({ items, edits }: Ledger, month: Month): Reserve[] {
   const reserves: Reserve[] = [];
   for (const item of items) {
     const isEverLong = isLongerThanAMonth(item) || item.changes.some(isLongerThanAMonth);
-    if (item.kind === 'income' || !isEverLong) continue;
+    if (item.kind === 'income' || !isEverLong || !existsInMonth(item, month)) continue;
     const bill = nextPayment(item, edits, firstDayOf(nextMonth));
     if (!bill || !isLongerThanAMonth(bill.entry.terms)) continue;
 

@@ -38,6 +38,15 @@ test('the monthly total leaves out paused and ended items', () => {
   expect(monthlyTotal(summaries, 'expense')).toBe(5000 + 6522);
 });
 
+test.each([
+  ['a monthly cost that starts next month', { startDate: '2027-02-01' }, 0],
+  ['a yearly bill that is first due in two years', { ...yearly, startDate: '2029-03-01' }, 0],
+  ['a yearly bill that is next due in March', { ...yearly, startDate: '2027-03-01' }, 5000],
+])('the monthly total of %s', (_, fields, expectedCents) => {
+  const summary = summariseItem(cost('Flat', 600, fields), NO_EDITS, TODAY);
+  expect(monthlyTotal([summary], 'expense')).toBe(expectedCents);
+});
+
 test('names are compared and counted as people see them', () => {
   expect(cleanName('  Cafe\u0301 \n Bar ')).toBe('Café Bar');
   expect(sameName('CAFE\u0301', 'café')).toBe(true);

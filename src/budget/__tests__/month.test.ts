@@ -154,6 +154,11 @@ describe('set aside', () => {
     },
   );
 
+  test('is zero before the month in which the item was created', () => {
+    const item = cost('Insurance', 1200, { ...inMarch, createdAt: '2027-01-07T12:00:00.000Z' });
+    expect(reserved(item, ['2026-12', '2027-01'])).toEqual([0, 1100]);
+  });
+
   test('saves for the price that the next bill will have', () => {
     const item = cost('Insurance', 1200, { ...yearly, startDate: '2026-03-15' });
     expect(

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { firstDayOf, monthOf } from '../../budget/calendar';
 import { hasPast } from '../../budget/itemEdit';
-import { statusOf } from '../../budget/itemList';
+import { getItemStatus } from '../../budget/itemList';
 import { firstMonthOf } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
@@ -40,7 +40,7 @@ export function useDeleteItem(item: RecurringItem) {
       label: t('items.delete.everywhere'),
       kind: 'danger',
     } as const;
-    const hasEnded = statusOf(item, today) === 'ended';
+    const hasEnded = getItemStatus(item, today) === 'ended';
     return ask({
       title: t('common.deleteTitle', { name }),
       message: t(hasEnded ? 'items.delete.messageEnded' : 'items.delete.message'),

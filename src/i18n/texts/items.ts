@@ -16,6 +16,7 @@ export const items = defineTexts({
     },
     status: {
       active: 'Active',
+      upcoming: 'Starts later',
       paused: 'Paused',
       ended: 'Ended',
     },
@@ -65,6 +66,7 @@ export const items = defineTexts({
     },
     status: {
       active: 'Aktiv',
+      upcoming: 'Beginnt später',
       paused: 'Pausiert',
       ended: 'Beendet',
     },
