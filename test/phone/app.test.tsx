@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { authenticateAsync } from 'expo-local-authentication';
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 import { getItemAsync } from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
 import { AppRegistry, AppState, BackHandler, Platform } from 'react-native';
@@ -16,19 +17,27 @@ jest.requireActual('../../index');
 const Root = registered.mock.lastCall[1]();
 const [[, backgroundTask]] = defineTask.mock.calls;
 
-const PATIENT = { timeout: 60_000 };
-const fixture = (name) => readFileSync(`test/fixtures/v1/${name}.json`);
-const see = async (testID) => (await screen.findAllByTestId(testID, {}, PATIENT))[0];
-const settle = () => act(() => jest.advanceTimersByTimeAsync(1500));
+const QUERY_OPTIONS = { timeout: 60_000 };
+const readFixture = (name) => readFileSync(`test/fixtures/v1/${name}.json`);
+const findElement = async (testID) => (await screen.findAllByTestId(testID, {}, QUERY_OPTIONS))[0];
+const flushTimers = () => act(() => jest.advanceTimersByTimeAsync(1500));
 
 async function tap(testID) {
-  fireEvent.press(await see(testID));
-  await settle();
+  fireEvent.press(await findElement(testID));
+  await flushTimers();
 }
 
 async function launchOnStoredData() {
-  await AsyncStorage.multiSet(Object.entries(JSON.parse(fixture('stored').toString())));
+  await AsyncStorage.multiSet(Object.entries(JSON.parse(readFixture('stored').toString())));
   render(<Root />);
+}
+
+async function importFixture() {
+  disk.files.set('cache/picked', new Uint8Array(readFixture('plain')));
+  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'cache/picked' }] });
+  render(<Root />);
+  for (const testID of ['onboarding-import', 'import-confirm']) await tap(testID);
+  await findElement('notice');
 }
 
 let errors;
@@ -59,31 +68,31 @@ test('every screen renders from the production entry', async () => {
   }
 
   render(<Root />);
-  await see('onboarding-skip');
+  await findElement('onboarding-skip');
   noteScreens();
   screen.unmount();
 
   disk.files.set('documents/has-data', new Uint8Array());
   render(<Root />);
-  await see('recovery-screen');
-  await settle();
+  await findElement('recovery-screen');
+  await flushTimers();
   noteScreens();
   screen.unmount();
 
   authenticateAsync.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
   await launchOnStoredData();
-  await see('lock-screen');
-  await settle();
+  await findElement('lock-screen');
+  await flushTimers();
   noteScreens();
   expect(screen.queryByTestId('available-amount', { includeHiddenElements: true })).toBeNull();
   await tap('lock-unlock');
-  expect(await see('available-amount')).toHaveTextContent('2.720,00 CHF');
+  expect(await findElement('available-amount')).toHaveTextContent('2.720,00 CHF');
 
   await visit('set-aside');
   await visit('settlement-row');
   await visit('legend-row', () => visit('entry-row'));
   fireEvent.press(screen.getByText('Hay'));
-  await settle();
+  await flushTimers();
   noteScreens();
   for (const testID of ['back', 'month-next', 'month-next']) await tap(testID);
   await visit('deleted-entries');
@@ -109,18 +118,36 @@ test('every screen renders from the production entry', async () => {
 });
 
 test('a picked file is imported and stored, and without a store nothing unlocks', async () => {
-  disk.files.set('cache/picked', new Uint8Array(fixture('plain')));
-  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'cache/picked' }] });
-  render(<Root />);
-  for (const testID of ['onboarding-import', 'import-confirm']) await tap(testID);
-  await see('notice');
+  await importFixture();
   screen.unmount();
 
   render(<Root />);
-  expect(await see('available-amount')).toHaveTextContent('2.720,00 CHF');
+  expect(await findElement('available-amount')).toHaveTextContent('2.720,00 CHF');
   await tap('tab-analytics');
-  expect(await see('unlock-offer')).toHaveTextContent(/Der Store ist nicht verfügbar/);
+  expect(await findElement('unlock-offer')).toHaveTextContent(/Der Store ist nicht verfügbar/);
   expect(screen.queryByTestId('pro-buy')).toBeNull();
+});
+
+describe('before the notification permission is granted', () => {
+  const ASKABLE = { granted: false, canAskAgain: true };
+  beforeEach(() => {
+    getPermissionsAsync.mockResolvedValue(ASKABLE);
+    requestPermissionsAsync.mockClear();
+  });
+  afterEach(() => getPermissionsAsync.mockResolvedValue({ granted: true }));
+
+  test('importing items with reminders requests it', async () => {
+    await importFixture();
+    expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('the editor of an item with a reminder offers to request it', async () => {
+    await launchOnStoredData();
+    await tap('tab-items');
+    fireEvent.press(screen.getByText('Insurance'));
+    await tap('reminder-allow');
+    expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  });
 });
 
 test("Android's back button closes a sheet, and the lock hides one", async () => {
@@ -139,7 +166,7 @@ test("Android's back button closes a sheet, and the lock hides one", async () =>
   }
   expect(screen.queryByTestId('picker-year')).toBeNull();
   await tap('lock-unlock');
-  await see('picker-year');
+  await findElement('picker-year');
 
   if (Platform.OS !== 'android') return;
   act(() => void pressBack());
@@ -152,15 +179,15 @@ test('a render crash offers the way out, and trying again finds the data whole',
     throw new Error('A fault in a screen');
   });
   await launchOnStoredData();
-  expect(await see('recovery-screen')).toHaveTextContent(/Etwas ist schiefgelaufen/);
+  expect(await findElement('recovery-screen')).toHaveTextContent(/Etwas ist schiefgelaufen/);
   broken.mockRestore();
   await tap('recovery-retry');
-  expect(await see('available-amount')).toHaveTextContent('2.720,00 CHF');
+  expect(await findElement('available-amount')).toHaveTextContent('2.720,00 CHF');
   errors.mockClear();
 });
 
 test('the background task of the production entry backs up with no screen mounted', async () => {
-  await AsyncStorage.multiSet(Object.entries(JSON.parse(fixture('stored').toString())));
+  await AsyncStorage.multiSet(Object.entries(JSON.parse(readFixture('stored').toString())));
   getItemAsync.mockResolvedValueOnce('a long passphrase');
   await backgroundTask();
   expect([...disk.files.keys()]).toEqual([

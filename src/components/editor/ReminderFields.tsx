@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ItemFormProps } from './useItemForm';
@@ -17,16 +16,19 @@ export function ReminderFields({ form, onToggle }: ItemFormProps & { onToggle():
   const { notifier } = useServices();
   const dispatch = useRootDispatch();
   const { permission, refresh } = useNotificationPermission();
-  const [wasRefused, setRefused] = useState(false);
   const isOn = form.edit.whole.remind;
-  const isBlocked = permission === 'denied' || (wasRefused && permission !== 'granted');
+  // A default reminder has `values.remind === null`, and requests the permission on save.
+  const needsRequest = permission === 'askable' && form.values.remind === true;
 
-  async function toggle(remind: boolean) {
+  async function requestPermission() {
+    await dispatch(askToRemind());
+    refresh();
+  }
+
+  function toggleReminder(remind: boolean) {
     onToggle();
     form.set({ remind });
-    if (!remind) return;
-    setRefused(!(await dispatch(askToRemind())));
-    refresh();
+    if (remind) void requestPermission();
   }
 
   return (
@@ -36,9 +38,20 @@ export function ReminderFields({ form, onToggle }: ItemFormProps & { onToggle():
         detail={t('reminders.toggleDetail')}
         isOn={isOn}
         testID="item-remind"
-        onChange={toggle}
+        onChange={toggleReminder}
       />
-      {isOn && isBlocked && (
+      {needsRequest && (
+        <Column>
+          <Problem testID="reminder-hint">{t('reminders.notAllowed')}</Problem>
+          <LinkButton
+            icon="notifications-outline"
+            label={t('reminders.allow')}
+            testID="reminder-allow"
+            onPress={requestPermission}
+          />
+        </Column>
+      )}
+      {isOn && permission === 'denied' && (
         <Column>
           <Problem testID="reminder-hint">{t('reminders.denied')}</Problem>
           <LinkButton

@@ -8,6 +8,8 @@ export const reminders = defineTexts({
     hour: 'Reminder time',
     denied:
       'Notifications are off for Monthroom. Allow them in the system settings to get reminders.',
+    notAllowed: 'Reminders need your permission to show notifications.',
+    allow: 'Allow notifications',
     openSettings: 'Open system settings',
     failed: 'Your reminders could not be scheduled. Monthroom tries again when you next open it.',
     channel: 'Payment reminders',
@@ -22,6 +24,8 @@ export const reminders = defineTexts({
     hour: 'Uhrzeit für Erinnerungen',
     denied:
       'Mitteilungen sind für Monthroom aus. Erlaube sie in den Systemeinstellungen, um erinnert zu werden.',
+    notAllowed: 'Erinnerungen brauchen deine Erlaubnis für Mitteilungen.',
+    allow: 'Mitteilungen erlauben',
     openSettings: 'Systemeinstellungen öffnen',
     failed:
       'Deine Erinnerungen ließen sich nicht planen. Monthroom versucht es beim nächsten Öffnen wieder.',
