@@ -1,5 +1,7 @@
 import { indexEdits } from './edits';
 import type { Ledger } from './month';
+import { termsIn } from './terms';
+import type { Month } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
 import type { Scenario, ScenarioAdjustment } from '../types/scenario';
 
@@ -9,6 +11,18 @@ function adjusted(item: RecurringItem, adjustment?: ScenarioAdjustment): Recurri
   if (amountCents === undefined) return [item];
   const changes = item.changes.map((change) => ({ ...change, amountCents }));
   return [{ ...item, amountCents, changes }];
+}
+
+/** Whether `item` already has `amountCents` in `thisMonth` and in every later step. */
+export function isRedundantOverride(
+  item: RecurringItem,
+  amountCents: number,
+  thisMonth: Month,
+): boolean {
+  const laterSteps = item.changes.filter(({ from }) => from > thisMonth);
+  return [termsIn(item, thisMonth), ...laterSteps].every(
+    (terms) => terms.amountCents === amountCents,
+  );
 }
 
 /** A scenario as something that the month generator can book. The real ledger is only read. */

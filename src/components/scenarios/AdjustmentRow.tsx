@@ -3,7 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
-import { OverrideSheet } from './OverrideSheet';
+import { type OverrideResult, OverrideSheet } from './OverrideSheet';
+import { isRedundantOverride } from '../../budget/scenario';
 import { termsIn } from '../../budget/terms';
 import { size } from '../../constants/tokens';
 import { useFormat, useRootDispatch, useThisMonth } from '../../hooks/store';
@@ -30,7 +31,8 @@ export const AdjustmentRow = memo(function AdjustmentRow({ scenarioId, item, adj
   const navigation = useNavigation();
   const dispatch = useRootDispatch();
   const present = usePresent();
-  const terms = termsIn(item, useThisMonth());
+  const thisMonth = useThisMonth();
+  const terms = termsIn(item, thisMonth);
   const { enabled = true, overrideAmountCents: override, ownItem } = adjustment ?? {};
 
   function adjust(change: Partial<ScenarioAdjustment>) {
@@ -42,13 +44,13 @@ export const AdjustmentRow = memo(function AdjustmentRow({ scenarioId, item, adj
     );
   }
 
-  async function edit() {
+  async function editAmount() {
     if (ownItem)
       return navigation.navigate('ScenarioItemEditor', {
         scenarioId,
         adjustmentId: adjustment?.id,
       });
-    const cents = await present<number>((close) => (
+    const result = await present<OverrideResult>((close) => (
       <OverrideSheet
         name={item.name}
         realCents={terms.amountCents}
@@ -56,7 +58,9 @@ export const AdjustmentRow = memo(function AdjustmentRow({ scenarioId, item, adj
         onClose={close}
       />
     ));
-    if (cents) adjust({ overrideAmountCents: cents === terms.amountCents ? undefined : cents });
+    if (result === undefined) return;
+    const removesOverride = result === 'reset' || isRedundantOverride(item, result, thisMonth);
+    adjust({ overrideAmountCents: removesOverride ? undefined : result });
   }
 
   const inReality =
@@ -82,7 +86,7 @@ export const AdjustmentRow = memo(function AdjustmentRow({ scenarioId, item, adj
           <SwitchMark isOn={enabled} />
         </Toggle>
       }
-      onPress={edit}
+      onPress={editAmount}
     />
   );
 });

@@ -6,11 +6,14 @@ import { FormAmount } from '../forms/FormFields';
 import { FormSheet } from '../forms/FormSheet';
 import { useAmountForm } from '../forms/useAmountForm';
 
+/** The override in cents, or `reset` to remove it. */
+export type OverrideResult = number | 'reset';
+
 interface Props {
   name: string;
   realCents: number;
   override?: number;
-  onClose(cents?: number): void;
+  onClose(result?: OverrideResult): void;
 }
 
 export function OverrideSheet({ name, realCents, override, onClose }: Props) {
@@ -31,7 +34,7 @@ export function OverrideSheet({ name, realCents, override, onClose }: Props) {
         <LinkButton
           icon="refresh"
           label={t('entries.reset', { amount })}
-          onPress={() => onClose(realCents)}
+          onPress={() => onClose('reset')}
         />
       )}
     </FormSheet>
