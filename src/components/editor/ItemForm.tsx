@@ -5,13 +5,13 @@ import { IntervalFields } from './IntervalFields';
 import { PastMonthsNote } from './PastMonthsNote';
 import { PresetSuggestions } from './PresetSuggestions';
 import { SchedulePreview } from './SchedulePreview';
+import { StartDateField } from './StartDateField';
 import type { ItemFormProps } from './useItemForm';
 import { isMonthly } from '../../budget/interval';
 import { defaultCategory, defaultMode } from '../../budget/itemEdit';
 import { useRootStore } from '../../hooks/store';
 import { selectStarterCategory } from '../../store/selectors/categories';
 import { ITEM_KINDS, type ItemKind } from '../../types/item';
-import { DayField } from '../calendar/CalendarFields';
 import { CategoryField } from '../categories/CategoryField';
 import { Column, Half, Wrap } from '../common/layout';
 import { Segmented } from '../common/Segmented';
@@ -64,12 +64,7 @@ export function ItemForm({ form, isNew }: Props) {
           />
         </Half>
         <Half>
-          <DayField
-            label={t('editor.firstDue')}
-            value={values.startDate}
-            testID="item-start"
-            onChange={(startDate) => set({ startDate })}
-          />
+          <StartDateField form={form} />
         </Half>
       </Wrap>
       <IntervalFields form={form} />

@@ -16,7 +16,7 @@ export function useNameForm(name: string, maxLength: number, takenNames?: readon
   return {
     control,
     isDirty: formState.isDirty,
-    submitTo: (onValid: (name: string) => unknown) => () =>
-      handleSubmit((values) => onValid(cleanName(values.name)))(),
+    submitTo: (onValid: (name: string) => unknown, onInvalid?: () => void) => () =>
+      handleSubmit((values) => onValid(cleanName(values.name)), onInvalid)(),
   };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isMonthly } from '../../budget/interval';
 import { applyEdit } from '../../budget/itemEdit';
 import { ALL_MONTHS } from '../../budget/revise';
 import { Button, LinkButton } from '../../components/common/Button';
@@ -11,7 +12,10 @@ import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { useHouseholdImport } from '../../components/data/useHouseholdImport';
+import { BookingModeField } from '../../components/editor/BookingModeField';
 import { IntervalFields } from '../../components/editor/IntervalFields';
+import { SchedulePreview } from '../../components/editor/SchedulePreview';
+import { StartDateField } from '../../components/editor/StartDateField';
 import { useItemForm } from '../../components/editor/useItemForm';
 import { FormAmount, FormText } from '../../components/forms/FormFields';
 import { useNameForm } from '../../components/forms/useNameForm';
@@ -35,22 +39,26 @@ export function WelcomeScreen() {
   const incomeForm = useItemForm(income);
   const { importPicked, problem } = useHouseholdImport();
 
-  const finish = () => dispatch(deviceSettingsChanged({ onboarded: true }));
-  const start = personForm.submitTo((name) =>
+  function finishOnboarding(name: string) {
+    if (name !== person.name) dispatch(personSaved({ ...person, name }));
+    dispatch(deviceSettingsChanged({ onboarded: true }));
+  }
+
+  const submitForms = personForm.submitTo((name) =>
     incomeForm.submitTo((edit) => {
-      dispatch(personSaved({ ...person, name }));
       dispatch(saveItem(applyEdit(income, edit, thisMonth, ALL_MONTHS)));
-      finish();
+      finishOnboarding(name);
     })(),
   );
+  const skipIncome = personForm.submitTo(finishOnboarding, () => finishOnboarding(person.name));
 
   const footer = (
     <>
       {problem !== undefined && <Problem testID="import-error">{problem}</Problem>}
-      <Button label={t('welcome.start')} testID="onboarding-start" onPress={start} />
+      <Button label={t('welcome.start')} testID="onboarding-start" onPress={submitForms} />
       <Between>
         <LinkButton label={t('welcome.import')} testID="onboarding-import" onPress={importPicked} />
-        <LinkButton label={t('welcome.skip')} testID="onboarding-skip" onPress={finish} />
+        <LinkButton label={t('welcome.skip')} testID="onboarding-skip" onPress={skipIncome} />
       </Between>
     </>
   );
@@ -83,9 +91,16 @@ export function WelcomeScreen() {
           name="amount"
           label={t('welcome.amount')}
           testID="onboarding-amount"
-          onSubmitEditing={start}
+          onSubmitEditing={submitForms}
         />
         <IntervalFields form={incomeForm} />
+        {!isMonthly(incomeForm.edit.terms) && (
+          <>
+            <StartDateField form={incomeForm} />
+            <BookingModeField form={incomeForm} />
+            <SchedulePreview form={incomeForm} />
+          </>
+        )}
       </Scroll>
     </Screen>
   );
