@@ -27,7 +27,7 @@ test('German and another currency apply at once to texts, dates and amounts', as
   await expect(app.get('month-title')).toHaveText('Januar 2027');
   await expect(app.get('available-amount')).toHaveText('2.900,00 £');
   await expect(app.get('entry-row', 'Rent')).toContainText('Wohnen · 1. Jan.');
-  await expect(app.text('Wohin es geht')).toBeVisible();
+  await expect(app.text('Wohin dein Geld geht')).toBeVisible();
 });
 
 test('each licence shows its text', async ({ app }) => {

@@ -20,6 +20,7 @@ export function EntryFacts({ entry }: { entry: BookedEntry }) {
   const sentences = [
     entry.spread && t('entries.isShare', { amount }),
     dueDate && t('entries.isDue', { day: format.longDay(dueDate) }),
+    entry.spread && entry.paymentDates.length > 0 && t('entries.holdsPayment'),
   ];
 
   return (

@@ -114,7 +114,7 @@ export const editor = defineTexts({
     endsTooEarly: 'Das Enddatum liegt vor der ersten Fälligkeit.',
     checkEnd: 'Prüf das Enddatum.',
     person: {
-      income: 'Erhalten von',
+      income: 'Einnahme von',
       expense: 'Bezahlt von',
     },
     shared: 'Gemeinsame Kosten',

@@ -10,6 +10,7 @@ export const entries = defineTexts({
     changed: 'Changed this month',
     isShare: 'This is one month’s share of {{amount}}.',
     isDue: 'Due on {{day}}.',
+    holdsPayment: 'Deleting this entry also drops the payment itself and its reminder.',
     editItem: 'Edit the item for other months too',
     monthAmount: 'Amount for this month only',
     paymentAmount: 'Amount for this payment only',
@@ -35,6 +36,8 @@ export const entries = defineTexts({
     changed: 'Einmalig geändert',
     isShare: 'Das ist ein Monatsanteil von {{amount}}.',
     isDue: 'Fällig am {{day}}.',
+    holdsPayment:
+      'Löschst du diese Buchung, entfallen auch die Zahlung selbst und ihre Erinnerung.',
     editItem: 'Posten auch für andere Monate ändern',
     monthAmount: 'Betrag nur für diesen Monat',
     paymentAmount: 'Betrag nur für diese Zahlung',

@@ -22,7 +22,7 @@ export const home = defineTexts({
   de: {
     ofIncome: '{{share}} der Einnahmen',
     availableSpoken: 'Verfügbar: {{amount}} ({{share}} der Einnahmen)',
-    whereItGoes: 'Wohin es geht',
+    whereItGoes: 'Wohin dein Geld geht',
     fixedCosts: 'Fixkosten',
     donutSpoken: 'Die Fixkosten machen {{share}} der Einnahmen aus. Es folgen die Kategorien.',
     other: 'Sonstige',

@@ -38,7 +38,7 @@ export const pro = defineTexts({
     buy: 'Pro freischalten',
     restore: 'Kauf wiederherstellen',
     restoreDetail: 'Falls du Pro schon gekauft hast',
-    asking: 'Store wird gefragt …',
+    asking: 'Verbindung zum Store …',
     noStore: 'Der Store ist nicht verfügbar, deshalb lässt sich Pro nicht freischalten.',
     notBought: 'Der Kauf wurde nicht abgeschlossen.',
     answer: {

@@ -67,7 +67,7 @@ export const scenarios = defineTexts({
     addItem: 'Posten zu diesem Szenario hinzufügen',
     onlyHere: 'nur hier',
     off: 'Aus',
-    really: 'echt {{amount}}',
+    really: 'statt {{amount}}',
     amount: 'Betrag in diesem Szenario',
     empty: {
       title: 'Was wäre, wenn?',

@@ -60,7 +60,7 @@ export const split = defineTexts({
     },
     pays: 'Zahlt {{amount}}',
     share: '{{percent}} Anteil',
-    owes: '{{from}} → {{to}}',
+    owes: 'Von „{{from}}“ an „{{to}}“',
     settles: 'Ausgleich für {{month}} · {{day}}',
     even: 'Nichts auszugleichen',
     changed: 'Geändert',
