@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PauseSheet } from './PauseSheet';
@@ -13,7 +14,7 @@ import { usePresent } from '../common/OverlayHost';
 import { SectionTitle } from '../common/SectionTitle';
 
 /** An item's pauses. Changes to them are saved at once, apart from the form above. */
-export function Pauses({ item }: { item: RecurringItem }) {
+export const Pauses = memo(function Pauses({ item }: { item: RecurringItem }) {
   const { t } = useTranslation();
   const { shortMonth, span } = useFormat();
   const present = usePresent();
@@ -60,4 +61,4 @@ export function Pauses({ item }: { item: RecurringItem }) {
       )}
     </Column>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type StepAnswer, StepSheet } from './StepSheet';
@@ -16,7 +17,7 @@ import { usePresent } from '../common/OverlayHost';
 import { SectionTitle } from '../common/SectionTitle';
 
 /** An item's terms over time. Its changes are saved at once, apart from the form above it. */
-export function PriceHistory({ item }: { item: RecurringItem }) {
+export const PriceHistory = memo(function PriceHistory({ item }: { item: RecurringItem }) {
   const { t } = useTranslation();
   const format = useFormat();
   const present = usePresent();
@@ -87,4 +88,4 @@ export function PriceHistory({ item }: { item: RecurringItem }) {
       <LinkButton icon="add" label={t('history.add')} testID="price-add" onPress={add} />
     </Column>
   );
-}
+});
