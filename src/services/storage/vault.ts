@@ -90,9 +90,12 @@ export function createVault(
   }
 
   async function commit(state: StoredState): Promise<void> {
-    checkStorable(state, latest?.state);
     const next = snapshotOf(state, (latest ?? (await readPointer())).generation + 1);
-    await slots.write(slotOf(next.generation), encodeSnapshot(next));
+    const slot = slotOf(next.generation);
+    // This storage call ends the current task, so the screen updates before the work below.
+    await slots.clear(slot);
+    checkStorable(state, latest?.state);
+    await slots.write(slot, encodeSnapshot(next));
     await storage.setItem(POINTER, String(next.generation));
     latest = next;
     // The save has succeeded by now, and the next one tries again what fails here.
