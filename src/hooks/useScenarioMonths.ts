@@ -3,15 +3,15 @@ import { useMemo } from 'react';
 import { useRootSelector, useThisMonth } from './store';
 import { useMonth } from './useMonth';
 import { monthsFrom } from '../budget/calendar';
-import { bookMonth } from '../budget/month';
+import { bookMonth, pickTotals } from '../budget/month';
 import { selectScenarioLedger } from '../store/selectors/scenarios';
 
-/** A scenario's months from this one on, or the real household's when there is no id. */
+/** The totals of `count` months from this one. Without `scenarioId`, those of the real items. */
 export function useScenarioMonths(scenarioId: string | undefined, count: number) {
   const thisMonth = useThisMonth();
   const ledger = useRootSelector((state) => selectScenarioLedger(state, scenarioId));
   return useMemo(
-    () => monthsFrom(thisMonth, count).map((month) => bookMonth(ledger, month)),
+    () => monthsFrom(thisMonth, count).map((month) => pickTotals(bookMonth(ledger, month))),
     [ledger, thisMonth, count],
   );
 }

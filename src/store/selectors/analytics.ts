@@ -3,7 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createSelector } from './createSelector';
 import { selectLedger, selectMonthBooker } from './months';
 import { firstEntryMonth, trendOf } from '../../budget/analytics';
-import type { MonthTotals } from '../../budget/month';
+import { pickTotals } from '../../budget/month';
 import type { Month } from '../../types/calendar';
 
 /** The household's figures over time. There are none before its first entry. */
@@ -12,10 +12,7 @@ export const selectTimeline = createSelector([selectLedger, selectMonthBooker], 
   if (!firstMonth) return undefined;
 
   // Totals are small, so those of every month looked at are kept.
-  const totalsOf = weakMapMemoize((month: Month): MonthTotals => {
-    const { incomeCents, expenseCents, availableCents } = book(month);
-    return { month, incomeCents, expenseCents, availableCents };
-  });
+  const totalsOf = weakMapMemoize((month: Month) => pickTotals(book(month)));
   return { firstMonth, book, trendIn: (month: Month) => trendOf(month, firstMonth, totalsOf) };
 });
 
