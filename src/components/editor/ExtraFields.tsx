@@ -47,6 +47,7 @@ export function ExtraFields({
               <LinkButton
                 icon="close"
                 label={t('editor.removeEnd')}
+                testID="item-end-remove"
                 onPress={() => set({ endDate: null })}
               />
             )}

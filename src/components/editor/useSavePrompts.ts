@@ -32,7 +32,7 @@ export function useSavePrompts() {
       answers: [
         { value: 'now', label: t('editor.scope.now'), testID: 'scope-now' },
         { value: 'chosen', label: t('editor.scope.chosen'), kind: 'secondary' },
-        { value: 'all', label: t('editor.scope.all'), kind: 'secondary' },
+        { value: 'all', label: t('editor.scope.all'), kind: 'secondary', testID: 'scope-all' },
       ],
     });
     if (!answer) return undefined;
@@ -65,6 +65,7 @@ export function useSavePrompts() {
         {
           value: 'keep',
           label: t('editor.removedEntries.keep', { month: format.shortMonth(scheduleFrom) }),
+          testID: 'keep-entries',
         },
         { value: 'remove', label: t('editor.removedEntries.remove', { count }), kind: 'danger' },
       ],
