@@ -29,7 +29,7 @@ export const Tile = memo(function Tile({ label, value, tone, testID }: Props) {
 
 const Frame = styled.View<{ $tone: TileTone }>`
   flex-grow: 1;
-  min-width: 48%;
+  min-width: 48.5%;
   max-width: 100%;
   padding: 8px 12px;
   border-radius: ${radius.card}px;

@@ -38,7 +38,7 @@ export function ImportPreviewSheet({ household, onClose }: Props) {
         testID="import-confirm"
         onPress={() => onClose(true)}
       />
-      <Button label={t('common.cancel')} kind="secondary" onPress={() => onClose()} />
+      <Button label={t('common.cancel')} kind="plain" onPress={() => onClose()} />
     </>
   );
 
