@@ -90,12 +90,11 @@ export function createVault(
   }
 
   async function commit(state: StoredState): Promise<void> {
-    const next = snapshotOf(state, (latest ?? (await readPointer())).generation + 1);
-    const slot = slotOf(next.generation);
-    // This storage call ends the current task, so the screen updates before the work below.
-    await slots.clear(slot);
+    // Read even if `latest` is set: the await moves the work below out of the tap's task.
+    const pointer = await readPointer();
     checkStorable(state, latest?.state);
-    await slots.write(slot, encodeSnapshot(next));
+    const next = snapshotOf(state, (latest ?? pointer).generation + 1);
+    await slots.write(slotOf(next.generation), encodeSnapshot(next));
     await storage.setItem(POINTER, String(next.generation));
     latest = next;
     // The save has succeeded by now, and the next one tries again what fails here.

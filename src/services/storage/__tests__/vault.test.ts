@@ -127,6 +127,15 @@ test.each([{ name: ' ' }, { categoryId: 'gone' }])(
   },
 );
 
+test('an invalid state leaves the existing rows of its target slot in storage', async () => {
+  const app = await runApp(await savedTwice());
+  const slots = createSlots(app.services.storage, app.services.crypto);
+  await slots.write('slot-0', 'damaged generation 3');
+  app.dispatch(saveItem(cost('Phone', 20, { categoryId: 'missing' })));
+  await app.relaunch();
+  expect(await slots.readRaw('slot-0')).toBe('damaged generation 3');
+});
+
 test('no emoji is split between two chunks', async () => {
   const { storage, crypto } = fakeServices();
   const slots = createSlots(storage, crypto);
