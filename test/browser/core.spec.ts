@@ -115,6 +115,15 @@ test('the first launch can spread a yearly income', async ({ app }) => {
   await expect(app.get('available-amount')).toHaveText('€3,000.00');
 });
 
+test('the first launch keeps a changed start date visible for a monthly income', async ({
+  app,
+}) => {
+  await app.open();
+  await app.fillItem({ interval: 'yearly' });
+  await app.fillItem({ start: '2027-03-15', interval: 'monthly' });
+  await expect(app.get('item-start')).toContainText('15 Mar 2027');
+});
+
 test('skipping the first income keeps the typed name', async ({ app }) => {
   await app.open();
   await app.type('onboarding-name', 'Owner');

@@ -38,6 +38,8 @@ export function WelcomeScreen() {
   const personForm = useNameForm(person.name, MAX_PERSON_NAME_LENGTH);
   const incomeForm = useItemForm(income);
   const { importPicked, problem } = useHouseholdImport();
+  const { terms } = incomeForm.edit;
+  const showsSchedule = !isMonthly(terms) || terms.startDate !== income.startDate;
 
   function finishOnboarding(name: string) {
     if (name !== person.name) dispatch(personSaved({ ...person, name }));
@@ -94,10 +96,10 @@ export function WelcomeScreen() {
           onSubmitEditing={submitForms}
         />
         <IntervalFields form={incomeForm} />
-        {!isMonthly(incomeForm.edit.terms) && (
+        {showsSchedule && (
           <>
             <StartDateField form={incomeForm} />
-            <BookingModeField form={incomeForm} />
+            {!isMonthly(terms) && <BookingModeField form={incomeForm} />}
             <SchedulePreview form={incomeForm} />
           </>
         )}
