@@ -51,6 +51,10 @@ export function monthsFrom(first: Month, count: number): Month[] {
   return Array.from({ length: count }, (_, offset) => shiftMonth(first, offset));
 }
 
+/** `from` is inclusive and `end` is exclusive. */
+export const listMonths = (from: Month, end: Month): Month[] =>
+  monthsFrom(from, monthsBetween(from, end));
+
 /** Days since 1 January 1970. */
 export function dayNumber(day: Day): number {
   return Date.parse(day) / MS_PER_DAY;

@@ -1,10 +1,10 @@
-import { type CalendarMonth, firstDayOf, monthIndex, monthOf } from './calendar';
+import { type CalendarMonth, firstDayOf, monthIndex } from './calendar';
 import type { EntryEdits } from './edits';
 import { countsInDays, cycleLength, monthlyShare } from './interval';
 import { firstParts } from './money';
 import { pauseIn } from './pauses';
 import { dueDatesIn } from './schedule';
-import { firstMonthUnder, isSpread, termsIn } from './terms';
+import { endsBeforeMonth, firstMonthUnder, isSpread, termsIn } from './terms';
 import type { Day, Month } from '../types/calendar';
 import type { RegularEntry } from '../types/entry';
 import type { RecurringItem, Terms } from '../types/item';
@@ -45,7 +45,7 @@ export function itemEntriesIn(
 ): BookedEntry[] {
   const { month } = calendar;
   const { endDate } = item;
-  if ((endDate && monthOf(endDate) < month) || pauseIn(item, month)) return [];
+  if (endsBeforeMonth(item, month) || pauseIn(item, month)) return [];
 
   const terms = termsIn(item, month);
   const spread = isSpread(item, terms);

@@ -1,7 +1,7 @@
 import { getLaterMonth, monthOf } from './calendar';
 import { INTERVAL_PRESETS, isMonthly } from './interval';
 import { type EditScope, reviseTerms } from './revise';
-import { firstMonthOf, termsIn } from './terms';
+import { endsBeforeMonth, firstMonthOf, termsIn } from './terms';
 import { DEFAULT_REMINDER_DAYS } from '../constants/defaults';
 import { FIRST_MONTH } from '../constants/limits';
 import type { Month, Timestamp } from '../types/calendar';
@@ -69,8 +69,7 @@ export function applyEdit(
     terms.spreadFrom !== current.spreadFrom && scope.from < (terms.spreadFrom ?? FIRST_MONTH);
   const spreadFrom = spreadStartsLate ? scope.from : terms.spreadFrom;
 
-  const hasEnded = item.endDate !== undefined && monthOf(item.endDate) < thisMonth;
-  const staysMonthly = !hasEnded && isMonthly(current) && isMonthly(terms);
+  const staysMonthly = !endsBeforeMonth(item, thisMonth) && isMonthly(current) && isMonthly(terms);
   const scheduleFrom = scope.scheduleFrom ?? (staysMonthly ? monthOf(terms.startDate) : undefined);
 
   return reviseTerms(updated, thisMonth, { ...terms, spreadFrom }, { ...scope, scheduleFrom });

@@ -3,16 +3,15 @@
 import {
   calendarMonth,
   getLaterMonth,
+  listMonths,
   monthIndex,
   monthOf,
-  monthsBetween,
-  monthsFrom,
   shiftMonth,
 } from './calendar';
 import { type EntryEdits, NO_EDITS } from './edits';
 import { type BookedEntry, itemEntriesIn } from './entries';
 import { bookMonth } from './month';
-import { firstMonthOf, firstMonthUnder } from './terms';
+import { endsBeforeMonth, firstMonthOf, firstMonthUnder } from './terms';
 import type { Day, Month } from '../types/calendar';
 import type { Pause, RecurringItem, Terms } from '../types/item';
 
@@ -28,9 +27,6 @@ interface RemovedEntries {
   /** The `EditScope.scheduleFrom` with which none of the entries is removed. */
   scheduleFrom: Month;
 }
-
-/** `from` is inclusive and `end` is exclusive. */
-const listMonths = (from: Month, end: Month) => monthsFrom(from, monthsBetween(from, end));
 
 function listEntries(item: RecurringItem, month: Month, edits = NO_EDITS): BookedEntry[] {
   return itemEntriesIn(item, calendarMonth(monthIndex(month)), edits);
@@ -83,8 +79,7 @@ export function findRestartGap(
   { before, after }: Revision,
   thisMonth: Month,
 ): Required<Pause> | undefined {
-  const continues = after.endDate === undefined || monthOf(after.endDate) >= thisMonth;
-  if (before.endDate === undefined || !continues) return undefined;
+  if (before.endDate === undefined || endsBeforeMonth(after, thisMonth)) return undefined;
 
   const endMonth = monthOf(before.endDate);
   const from = listEntries(before, endMonth).length > 0 ? shiftMonth(endMonth, 1) : endMonth;

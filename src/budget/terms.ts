@@ -1,4 +1,4 @@
-import { monthOf } from './calendar';
+import { getLaterMonth, monthOf } from './calendar';
 import { isMonthly } from './interval';
 import type { Month } from '../types/calendar';
 import type { RecurringItem, Terms } from '../types/item';
@@ -36,8 +36,11 @@ export function firstMonthOf(item: RecurringItem): Month {
   let first = firstMonthUnder(item, item);
   for (const change of item.changes) {
     if (first < change.from) break;
-    const own = firstMonthUnder(item, change);
-    first = own > change.from ? own : change.from;
+    first = getLaterMonth(firstMonthUnder(item, change), change.from);
   }
   return first;
+}
+
+export function endsBeforeMonth({ endDate }: RecurringItem, month: Month): boolean {
+  return endDate !== undefined && monthOf(endDate) < month;
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getLaterMonth } from '../../budget/calendar';
 import type { Pause } from '../../types/item';
 import { MonthField } from '../calendar/CalendarFields';
 import { Button, LinkButton } from '../common/Button';
@@ -31,7 +32,7 @@ export function PauseSheet({ pause: initial, isRemovable, onClose }: Props) {
         label={t('pauses.first')}
         value={from}
         testID="pause-from"
-        onChange={(month) => setPause({ from: month, to: to && to < month ? month : to })}
+        onChange={(month) => setPause({ from: month, to: to && getLaterMonth(to, month) })}
       />
       <MonthField
         label={t('pauses.last')}

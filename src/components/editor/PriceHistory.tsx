@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type StepAnswer, StepSheet } from './StepSheet';
-import { shiftMonth } from '../../budget/calendar';
+import { getLaterMonth, shiftMonth } from '../../budget/calendar';
 import { moveStep, removeStep, setAmountFrom, stepsOf } from '../../budget/revise';
 import { firstMonthOf, termsIn } from '../../budget/terms';
 import { useFormat, useThisMonth } from '../../hooks/store';
@@ -29,7 +29,7 @@ export const PriceHistory = memo(function PriceHistory({ item }: { item: Recurri
   const save = (revised: RecurringItem) => undoable(saveItem(revised), t('history.saved'));
 
   async function add() {
-    const from = shiftMonth(firstMonth > thisMonth ? firstMonth : thisMonth, 1);
+    const from = shiftMonth(getLaterMonth(firstMonth, thisMonth), 1);
     const step = { from, amountCents: termsIn(item, from).amountCents };
     const answer = await present<StepAnswer>((close) => (
       <StepSheet title={t('history.add')} step={step} range={{ min: firstMonth }} onClose={close} />

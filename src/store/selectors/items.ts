@@ -3,10 +3,10 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createSelector } from './createSelector';
 import { selectItems, selectThisMonth, selectToday } from './household';
 import { selectLedger } from './months';
-import { monthOf } from '../../budget/calendar';
 import { groupBy } from '../../budget/collections';
 import { sortItems, summariseItem } from '../../budget/itemList';
 import { reminderThreshold } from '../../budget/reminders';
+import { endsBeforeMonth } from '../../budget/terms';
 
 /** Memoised, so that saving one item redraws only its row. */
 const summaryOf = weakMapMemoize(summariseItem);
@@ -22,8 +22,7 @@ export const selectItemSummaries = createSelector([selectLedger, selectToday], (
 /** The items that can still book something, this month or later. */
 export const selectCurrentSummaries = createSelector(
   [selectItemSummaries, selectThisMonth],
-  (summaries, thisMonth) =>
-    summaries.filter(({ item }) => !item.endDate || monthOf(item.endDate) >= thisMonth),
+  (summaries, thisMonth) => summaries.filter(({ item }) => !endsBeforeMonth(item, thisMonth)),
 );
 
 export const selectSummariesByCategory = createSelector([selectItemSummaries], (summaries) =>

@@ -1,5 +1,5 @@
 import type { AppThunk } from '..';
-import { firstDayOf, monthsBetween, monthsFrom, shiftMonth } from '../../budget/calendar';
+import { firstDayOf, listMonths, shiftMonth } from '../../budget/calendar';
 import { monthsSettled } from '../events';
 import { selectThisMonth } from '../selectors/household';
 import { type BookedSettlement, selectSplitter } from '../selectors/split';
@@ -14,7 +14,7 @@ export const settleEndedMonths =
     const { openMonth } = state.splitSettings;
     if (!split || (openMonth && openMonth >= thisMonth)) return;
 
-    const ended = openMonth ? monthsFrom(openMonth, monthsBetween(openMonth, thisMonth)) : [];
+    const ended = openMonth ? listMonths(openMonth, thisMonth) : [];
     const booked = ended.flatMap((month): BookedSettlement[] => {
       const { transfer } = split(month);
       if (!transfer || state.settlements.some((settled) => settled.month === month)) return [];
