@@ -3,12 +3,12 @@ import { expect, test } from './support/test';
 
 const rent = cost('Rent', 900, { startDate: '2025-01-01' });
 
-/** Clicks the same coordinates twice, with time for the screen to update in between. */
+/** Clicks the same coordinates twice, the second time after the dialog has opened. */
 async function doubleTap(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   const page = locator.page();
   await page.mouse.click(x + width / 2, y + height / 2);
-  await page.waitForTimeout(50);
+  await page.getByRole('dialog').waitFor();
   await page.mouse.click(x + width / 2, y + height / 2);
 }
 
