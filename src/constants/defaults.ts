@@ -1,6 +1,7 @@
 import { DEFAULT_CURRENCY } from './currencies';
 import { DEFAULT_THEME_ID } from './themes';
-import type { DeviceSettings, Settings } from '../types/settings';
+import type { DeviceSettings } from '../types/device';
+import type { Settings } from '../types/settings';
 import type { SplitSettings } from '../types/split';
 
 export const DEFAULT_SETTINGS: Settings = {

@@ -1,8 +1,9 @@
 import type { Category } from './category';
+import type { DeviceSettings } from './device';
 import type { Entry } from './entry';
 import type { RecurringItem } from './item';
 import type { Scenario, ScenarioAdjustment } from './scenario';
-import type { DeviceSettings, Settings } from './settings';
+import type { Settings } from './settings';
 import type { Settlement, SplitSettings } from './split';
 
 export interface Person {

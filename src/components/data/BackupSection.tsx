@@ -6,7 +6,7 @@ import { AUTOMATIC_BACKUPS_KEPT } from '../../services/backup/deviceBackups';
 import { selectDevice } from '../../store/selectors/household';
 import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
 import { backUpNow, startAutoBackups } from '../../store/thunks/backups';
-import { BACKUP_TARGETS } from '../../types/settings';
+import { BACKUP_TARGETS } from '../../types/device';
 import { Button } from '../common/Button';
 import { Field } from '../common/Field';
 import { FigureLine } from '../common/FigureLine';

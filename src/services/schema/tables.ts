@@ -35,15 +35,7 @@ import {
   type TermsChange,
 } from '../../types/item';
 import { type Scenario, SCENARIO_BASES, type ScenarioAdjustment } from '../../types/scenario';
-import {
-  APPEARANCES,
-  BACKUP_TARGETS,
-  type DeviceSettings,
-  LANGUAGES,
-  type LastImport,
-  type Settings,
-  SHELVES,
-} from '../../types/settings';
+import { APPEARANCES, LANGUAGES, type Settings } from '../../types/settings';
 import { type Settlement, SPLIT_MODES, type SplitSettings } from '../../types/split';
 
 const person = record<Person>({
@@ -161,14 +153,4 @@ export const readTables = record<Tables>({
   splitSettings: withDefault(splitSettings, DEFAULT_SPLIT),
   settlements: optionalList(settlement),
   settings: withDefault(settings, {}),
-});
-
-export const readDeviceSettings = record<DeviceSettings>({
-  onboarded: flag,
-  lockEnabled: flag,
-  proOwned: flag,
-  autoBackup: flag,
-  backupTarget: oneOf(BACKUP_TARGETS),
-  lastBackupAt: optional(timestamp),
-  lastImport: optional(record<LastImport>({ at: timestamp, shelf: oneOf(SHELVES), undone: flag })),
 });

@@ -2,10 +2,11 @@ import { DEFAULT_SETTINGS } from '../../constants/defaults';
 import type { Timestamp } from '../../types/calendar';
 import type { StoredState } from '../../types/household';
 import { readHousehold } from '../schema';
+import { readDeviceSettings } from '../schema/deviceSettings';
 import { checkIntegrity } from '../schema/integrity';
 import { FORMAT, FORMAT_VERSION } from '../schema/migrations';
 import { integer, record } from '../schema/readers';
-import { readDeviceSettings, readTables } from '../schema/tables';
+import { readTables } from '../schema/tables';
 import { timestamp } from '../schema/values';
 
 /** One save of everything. */

@@ -1,8 +1,8 @@
 import type { Services } from '..';
 import { createSlots } from './slots';
 import { checkStorable, decodeSnapshot, encodeSnapshot, type Snapshot } from './snapshot';
+import { type Shelf, SHELVES } from '../../types/device';
 import type { StoredState } from '../../types/household';
-import { type Shelf, SHELVES } from '../../types/settings';
 import { DataError } from '../schema/DataError';
 
 const POINTER = 'monthroom/generation';

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { DEFAULT_DEVICE_SETTINGS } from '../../constants/defaults';
-import type { DeviceSettings } from '../../types/settings';
+import type { DeviceSettings } from '../../types/device';
 import { proRefunded } from '../events';
 
 export const deviceSlice = createSlice({

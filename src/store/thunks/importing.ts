@@ -1,6 +1,6 @@
 import type { AppThunk } from '..';
+import type { LastImport } from '../../types/device';
 import type { Household } from '../../types/household';
-import type { LastImport } from '../../types/settings';
 import { householdReplaced } from '../events';
 import { pickHousehold, pickStored } from '../selectors/household';
 
