@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
-import { useConfirmDiscard } from '../components/common/useAsk';
+import { useConfirmDiscard } from '../components/common/useChoiceDialog';
 
 /** Asks before a screen with unsaved input is left. Returns the way out for after a save. */
 export function useLeaveGuard(hasUnsavedInput: boolean): () => void {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
-import { CrashGuard } from './CrashGuard';
+import { ErrorBoundary } from './ErrorBoundary';
 import { Presentation } from './Presentation';
 import { OverlayHost } from '../components/common/OverlayHost';
 import { useLaunch } from '../hooks/useLaunch';
@@ -39,13 +39,13 @@ export function RecoveryGate({ children }: { children: ReactNode }) {
 
   const { store } = launched;
   return (
-    <CrashGuard
+    <ErrorBoundary
       key={restarts}
       renderFallback={(retry) =>
         renderRecovery({ reason: 'crashed', known: store.getState(), retry })
       }
     >
       <Provider store={store}>{children}</Provider>
-    </CrashGuard>
+    </ErrorBoundary>
   );
 }

@@ -10,7 +10,7 @@ import { OverlayHost } from '../components/common/OverlayHost';
 import { UnsavedBanner } from '../components/data/UnsavedBanner';
 import { font } from '../constants/tokens';
 import { useRootSelector } from '../hooks/store';
-import { useHousekeeping } from '../hooks/useHousekeeping';
+import { useLifecycleTasks } from '../hooks/useLifecycleTasks';
 import { selectProOwned, selectSettings } from '../store/selectors/household';
 
 /** The running app. Screens, sheets and notices all lie under the lock. */
@@ -27,7 +27,7 @@ export function Shell() {
           </UnsavedBanner>
         </OverlayHost>
         <NoticeHost />
-        <Housekeeping />
+        <LifecycleTasks />
       </LockGate>
     </Presentation>
   );
@@ -62,7 +62,7 @@ function Screens() {
 }
 
 /** A component of its own, so that what it watches redraws no screen. */
-function Housekeeping() {
-  useHousekeeping();
+function LifecycleTasks() {
+  useLifecycleTasks();
   return null;
 }

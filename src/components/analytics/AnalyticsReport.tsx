@@ -9,8 +9,8 @@ import { monthsFrom, shiftMonth } from '../../budget/calendar';
 import { MONTH_REACH } from '../../constants/limits';
 import { useFormat, useThisMonth } from '../../hooks/store';
 import type { Timeline } from '../../store/selectors/analytics';
-import { BelowTheFold } from '../common/BelowTheFold';
 import { MenuRow } from '../common/CardRow';
+import { DeferredContent } from '../common/DeferredContent';
 import { Note } from '../common/Note';
 import { Scroll } from '../common/scrolling';
 import { Stepper } from '../common/Stepper';
@@ -55,7 +55,7 @@ export function AnalyticsReport({ timeline }: { timeline: Timeline }) {
         </>
       )}
       <TrendCharts timeline={timeline} months={months} />
-      <BelowTheFold>
+      <DeferredContent>
         <Breakdowns months={covered} caption={caption} />
         <MenuRow
           icon="list"
@@ -64,7 +64,7 @@ export function AnalyticsReport({ timeline }: { timeline: Timeline }) {
           testID="all-months"
           onPress={() => navigation.navigate('MonthList')}
         />
-      </BelowTheFold>
+      </DeferredContent>
     </Scroll>
   );
 }

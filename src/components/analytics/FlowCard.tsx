@@ -7,7 +7,7 @@ import { shiftMonth } from '../../budget/calendar';
 import { useFormat } from '../../hooks/store';
 import { ColumnChart } from '../charts/ColumnChart';
 import { Card } from '../common/Card';
-import { balanceTone } from '../common/FigureCard';
+import { getBalanceTone } from '../common/FigureCard';
 import { FigureLine } from '../common/FigureLine';
 import { Column } from '../common/layout';
 import { Stepper } from '../common/Stepper';
@@ -71,7 +71,7 @@ export function FlowCard({ timeline: { book }, months, selected, onSelect }: Mon
         <FigureLine
           label={t('common.difference')}
           value={signedMoney(totals.availableCents)}
-          tone={balanceTone(totals.availableCents)}
+          tone={getBalanceTone(totals.availableCents)}
           testID="trend-difference"
         />
       </Column>

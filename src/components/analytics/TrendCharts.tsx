@@ -6,7 +6,7 @@ import { FlowCard } from './FlowCard';
 import { useThisMonth } from '../../hooks/store';
 import type { Timeline } from '../../store/selectors/analytics';
 import type { Month } from '../../types/calendar';
-import { BelowTheFold } from '../common/BelowTheFold';
+import { DeferredContent } from '../common/DeferredContent';
 import { SectionTitle } from '../common/SectionTitle';
 
 interface Props {
@@ -25,10 +25,10 @@ export function TrendCharts({ timeline, months }: Props) {
     <>
       <SectionTitle title={t('analytics.flows')} />
       <FlowCard {...chart} />
-      <BelowTheFold>
+      <DeferredContent>
         <SectionTitle title={t('analytics.deviation')} />
         <DeviationCard {...chart} />
-      </BelowTheFold>
+      </DeferredContent>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { Disc, type IconName } from '../common/Icon';
-import type { Option } from '../common/useChoose';
+import type { Option } from '../common/useOptionPicker';
 
 interface Coloured {
   id: string;

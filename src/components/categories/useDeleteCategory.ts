@@ -6,12 +6,12 @@ import { useUndoable } from '../../hooks/useUndoable';
 import { categoryDeleted } from '../../store/events';
 import { selectCategoryUses, selectUncategorised } from '../../store/selectors/categories';
 import type { Category } from '../../types/category';
-import { useAsk } from '../common/useAsk';
+import { useChoiceDialog } from '../common/useChoiceDialog';
 
 export function useDeleteCategory({ id, name }: Category) {
   const { t } = useTranslation();
   const store = useRootStore();
-  const ask = useAsk();
+  const showChoiceDialog = useChoiceDialog();
   const undoable = useUndoable();
   const chooseOther = useChooseOtherCategory(id);
 
@@ -26,7 +26,7 @@ export function useDeleteCategory({ id, name }: Category) {
     const uncategorised = selectUncategorised(store.getState());
     const count = selectCategoryUses(store.getState(), id);
     if (count === 0) return uncategorised;
-    const answer = await ask({
+    const answer = await showChoiceDialog({
       title: t('common.deleteTitle', { name }),
       message: t('categories.deleteMessage', { count, heir: uncategorised.name }),
       answers: [

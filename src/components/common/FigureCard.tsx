@@ -43,7 +43,7 @@ export function FigureCard({ label, value, tone, note, spoken, testID }: Props) 
 }
 
 /** Red when money is short. The minus sign says the same without colour. */
-export const balanceTone = (cents: number): Tone => (cents < 0 ? 'expense' : 'income');
+export const getBalanceTone = (cents: number): Tone => (cents < 0 ? 'expense' : 'income');
 
 const Capitals = styled(Text)`
   text-transform: uppercase;

@@ -16,7 +16,7 @@ export function Note(props: Props) {
 }
 
 /** Something that went wrong, shown for as long as it holds. */
-export function Problem({ children, testID }: Props) {
+export function ErrorMessage({ children, testID }: Props) {
   useAnnouncement(children);
   return (
     <Alarm role="alert" accessible>

@@ -8,13 +8,13 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { size, space } from '../../constants/tokens';
 
-export interface OptionLook {
+export interface OptionContent {
   label: string;
   detail?: string;
   leading?: ReactNode;
 }
 
-interface Props extends OptionLook {
+interface Props extends OptionContent {
   isOn: boolean;
   onPress(): void;
 }

@@ -18,13 +18,13 @@ export function SwitchRow({ isOn, onChange, ...rest }: Props) {
       role="switch"
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      trailing={<SwitchMark isOn={isOn} />}
+      trailing={<SwitchIndicator isOn={isOn} />}
     />
   );
 }
 
 /** A switch to look at. What holds it takes the press. */
-export function SwitchMark({ isOn }: { isOn: boolean }) {
+export function SwitchIndicator({ isOn }: { isOn: boolean }) {
   const { colors } = useTheme();
   // A browser has a prop of its own for the thumb of a switch that is on.
   const thumb = { thumbColor: INK.light, activeThumbColor: INK.light };

@@ -3,18 +3,18 @@ import { styled, useTheme } from 'styled-components/native';
 
 import { Card } from './Card';
 import { Layer } from './layout';
-import { nextPaint } from './nextPaint';
 import { usePresent } from './OverlayHost';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useBackButton } from './useBackButton';
+import { waitForNextPaint } from './waitForNextPaint';
 import { space } from '../../constants/tokens';
 
 /** Runs a task behind an overlay that locks the screen until the task is over. */
 export function useProgress() {
   const present = usePresent();
   return async <Result,>(label: string, task: () => Promise<Result>): Promise<Result> => {
-    const running = nextPaint().then(task);
+    const running = waitForNextPaint().then(task);
     await present((close) => {
       void Promise.allSettled([running]).then(() => close());
       return <ProgressOverlay label={label} />;

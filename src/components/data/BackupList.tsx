@@ -8,9 +8,9 @@ import type { ReadableFile } from '../../services/files';
 import type { Language } from '../../types/settings';
 import { CardRow } from '../common/CardRow';
 import { IconButton } from '../common/IconButton';
-import { Note, Problem } from '../common/Note';
+import { Note, ErrorMessage } from '../common/Note';
 import { SectionTitle } from '../common/SectionTitle';
-import { useConfirm } from '../common/useAsk';
+import { useConfirm } from '../common/useChoiceDialog';
 
 interface Props {
   language: Language;
@@ -40,7 +40,7 @@ export function BackupList({ language, canDelete, onRestore }: Props) {
   return (
     <>
       <SectionTitle title={t('data.restore')} />
-      {hasFailed && <Problem>{t('data.folderFailed')}</Problem>}
+      {hasFailed && <ErrorMessage>{t('data.folderFailed')}</ErrorMessage>}
       {backups?.length === 0 && <Note>{t('data.noBackups')}</Note>}
       {backups?.map((backup) => {
         const name = createDateFormat(language).dayAndTime(backup.madeAt);

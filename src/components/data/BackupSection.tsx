@@ -11,7 +11,7 @@ import { Button } from '../common/Button';
 import { Field } from '../common/Field';
 import { FigureLine } from '../common/FigureLine';
 import { Panel } from '../common/layout';
-import { Note, Problem } from '../common/Note';
+import { Note, ErrorMessage } from '../common/Note';
 import { showNotice } from '../common/notices';
 import { Segmented } from '../common/Segmented';
 import { SwitchRow } from '../common/SwitchRow';
@@ -68,7 +68,7 @@ export function BackupSection({ tasks }: DataSectionProps) {
         testID="data-automatic"
         onChange={switchAutomatic}
       />
-      {autoBackup && hasFailed && <Problem>{t('data.automatic.failed')}</Problem>}
+      {autoBackup && hasFailed && <ErrorMessage>{t('data.automatic.failed')}</ErrorMessage>}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { describeFailure } from './describeFailure';
 import { PassphraseField } from './PassphraseField';
 import type { Household } from '../../types/household';
 import { Button } from '../common/Button';
-import { Note, Problem } from '../common/Note';
+import { Note, ErrorMessage } from '../common/Note';
 import { Sheet } from '../common/Sheet';
 
 interface Props {
@@ -49,7 +49,7 @@ export function DecryptSheet({ unlock, onClose }: Props) {
         testID="passphrase"
         onSubmitEditing={submit}
       />
-      {errors.root && <Problem testID="import-error">{errors.root.message}</Problem>}
+      {errors.root && <ErrorMessage testID="import-error">{errors.root.message}</ErrorMessage>}
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { exportHousehold } from '../../store/thunks/backups';
 import { revertImport } from '../../store/thunks/importing';
 import { MenuRow } from '../common/CardRow';
 import { SectionTitle } from '../common/SectionTitle';
-import { useConfirm } from '../common/useAsk';
+import { useConfirm } from '../common/useChoiceDialog';
 
 export function TransferSection({ tasks }: DataSectionProps) {
   const { t } = useTranslation();

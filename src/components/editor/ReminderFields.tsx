@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { askToRemind } from '../../store/thunks/reminders';
 import { LinkButton } from '../common/Button';
 import { Column } from '../common/layout';
-import { Problem } from '../common/Note';
+import { ErrorMessage } from '../common/Note';
 import { SwitchRow } from '../common/SwitchRow';
 import { FormText } from '../forms/FormFields';
 
@@ -42,7 +42,7 @@ export function ReminderFields({ form, onToggle }: ItemFormProps & { onToggle():
       />
       {needsRequest && (
         <Column>
-          <Problem testID="reminder-hint">{t('reminders.notAllowed')}</Problem>
+          <ErrorMessage testID="reminder-hint">{t('reminders.notAllowed')}</ErrorMessage>
           <LinkButton
             icon="notifications-outline"
             label={t('reminders.allow')}
@@ -53,7 +53,7 @@ export function ReminderFields({ form, onToggle }: ItemFormProps & { onToggle():
       )}
       {isOn && permission === 'denied' && (
         <Column>
-          <Problem testID="reminder-hint">{t('reminders.denied')}</Problem>
+          <ErrorMessage testID="reminder-hint">{t('reminders.denied')}</ErrorMessage>
           <LinkButton
             icon="settings-outline"
             label={t('reminders.openSettings')}

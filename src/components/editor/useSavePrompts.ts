@@ -11,7 +11,7 @@ import { selectEdits } from '../../store/selectors/months';
 import type { RegularEntry } from '../../types/entry';
 import type { RecurringItem, Terms } from '../../types/item';
 import { usePickers } from '../calendar/usePickers';
-import { useAsk } from '../common/useAsk';
+import { useChoiceDialog } from '../common/useChoiceDialog';
 
 const MAX_LISTED_MONTHS = 6;
 
@@ -22,11 +22,11 @@ export function useSavePrompts() {
   const today = useToday();
   const thisMonth = useThisMonth();
   const edits = useRootSelector(selectEdits);
-  const ask = useAsk();
+  const showChoiceDialog = useChoiceDialog();
   const { pickMonth } = usePickers();
 
   async function promptForScope(item: RecurringItem): Promise<EditScope | undefined> {
-    const answer = await ask({
+    const answer = await showChoiceDialog({
       title: t('editor.scope.title'),
       message: t('editor.scope.message'),
       answers: [
@@ -54,7 +54,7 @@ export function useSavePrompts() {
     if (!removed) return scope;
 
     const { entryCount: count, from, to, scheduleFrom } = removed;
-    const answer = await ask({
+    const answer = await showChoiceDialog({
       title: t('editor.removedEntries.title'),
       message: t('editor.removedEntries.message', {
         count,
@@ -80,7 +80,7 @@ export function useSavePrompts() {
     const gap = findRestartGap(revision, thisMonth);
     if (!gap) return after;
 
-    const answer = await ask({
+    const answer = await showChoiceDialog({
       title: t('editor.restart.title'),
       message: t('editor.restart.message', { months: format.span(gap.from, gap.to) }),
       answers: [
@@ -107,7 +107,7 @@ export function useSavePrompts() {
         ? [t(`editor.conflict.${key}`, { count: entries.length, months })]
         : [];
     };
-    const answer = await ask({
+    const answer = await showChoiceDialog({
       title: t('editor.conflict.title'),
       message: [
         ...describeEntries('stranded', stranded),

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Invitation } from '../common/Invitation';
+import { EmptyState } from '../common/EmptyState';
 
 export function NoEntries() {
   const { t } = useTranslation();
   return (
-    <Invitation
+    <EmptyState
       icon="checkmark-done"
       title={t('entries.none.title')}
       message={t('entries.none.message')}

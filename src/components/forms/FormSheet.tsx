@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
-import { useConfirmDiscard } from '../common/useAsk';
+import { useConfirmDiscard } from '../common/useChoiceDialog';
 
 interface Props {
   title: string;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { incomeShares, type MonthTotals } from '../../budget/month';
 import { useFormat } from '../../hooks/store';
-import { balanceTone, FigureCard } from '../common/FigureCard';
+import { getBalanceTone, FigureCard } from '../common/FigureCard';
 import { Wrap } from '../common/layout';
 import { Tile } from '../common/Tile';
 
@@ -17,7 +17,7 @@ export function AvailableCard({ totals }: { totals: MonthTotals }) {
       <FigureCard
         label={t('common.available')}
         value={amount}
-        tone={balanceTone(totals.availableCents)}
+        tone={getBalanceTone(totals.availableCents)}
         note={t('home.ofIncome', { share })}
         spoken={t('home.availableSpoken', { amount, share })}
         testID="available-amount"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AvailableCard } from './AvailableCard';
-import { HomeInvitation } from './HomeInvitation';
+import { HomeEmptyState } from './HomeEmptyState';
 import { InsightRows } from './InsightRows';
 import { SpendingCard } from './SpendingCard';
 import type { BookedMonth } from '../../budget/month';
@@ -18,7 +18,7 @@ export function MonthSummary({ booked }: { booked: BookedMonth }) {
   return (
     <Column $gap="sm">
       <AvailableCard totals={booked} />
-      <HomeInvitation month={booked.month} />
+      <HomeEmptyState month={booked.month} />
       {booked.expenses.length > 0 && (
         <>
           <SectionTitle title={t('home.whereItGoes')} />

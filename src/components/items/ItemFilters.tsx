@@ -14,7 +14,7 @@ import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Column } from '../common/layout';
 import { TextField } from '../common/TextField';
-import { type Option, useChoose } from '../common/useChoose';
+import { type Option, useOptionPicker } from '../common/useOptionPicker';
 
 interface Props {
   filter: ItemFilter;
@@ -26,7 +26,7 @@ type Facet = (typeof FACETS)[number];
 
 export function ItemFilters({ filter, onChange }: Props) {
   const { t } = useTranslation();
-  const choose = useChoose();
+  const pickOption = useOptionPicker();
   const categories = useRootSelector(selectCategories);
   const people = useRootSelector(selectPeople);
 
@@ -40,7 +40,7 @@ export function ItemFilters({ filter, onChange }: Props) {
 
   async function narrow(facet: Facet) {
     const all = { value: '', label: t('items.all') };
-    const value = await choose(
+    const value = await pickOption(
       t(`items.facet.${facet}`),
       [all, ...options[facet]],
       filter[facet] ?? '',

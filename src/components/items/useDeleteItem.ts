@@ -10,14 +10,14 @@ import { itemsDeleted } from '../../store/events';
 import { saveItem } from '../../store/thunks/items';
 import type { RecurringItem } from '../../types/item';
 import { usePickers } from '../calendar/usePickers';
-import { useAsk } from '../common/useAsk';
+import { useChoiceDialog } from '../common/useChoiceDialog';
 
 /** Deletes an item, or ends one whose past the user wants to keep. Resolves to whether it did. */
 export function useDeleteItem(item: RecurringItem) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const ask = useAsk();
+  const showChoiceDialog = useChoiceDialog();
   const undoable = useUndoable();
   const { pickDay } = usePickers();
   const { name } = item;
@@ -41,7 +41,7 @@ export function useDeleteItem(item: RecurringItem) {
       kind: 'danger',
     } as const;
     const hasEnded = getItemStatus(item, today) === 'ended';
-    return ask({
+    return showChoiceDialog({
       title: t('common.deleteTitle', { name }),
       message: t(hasEnded ? 'items.delete.messageEnded' : 'items.delete.message'),
       answers: hasEnded ? [deleteIt] : [endIt, deleteIt],

@@ -8,7 +8,7 @@ import { settingsChanged } from '../../store/slices/settingsSlice';
 import { LANGUAGES, type Settings } from '../../types/settings';
 import { MenuRow } from '../common/CardRow';
 import type { IconName } from '../common/Icon';
-import { type Option, useChoose } from '../common/useChoose';
+import { type Option, useOptionPicker } from '../common/useOptionPicker';
 
 interface Props<Key extends keyof Settings> {
   setting: Key;
@@ -20,11 +20,11 @@ interface Props<Key extends keyof Settings> {
 
 function SettingRow<Key extends keyof Settings>({ setting, options, ...row }: Props<Key>) {
   const dispatch = useRootDispatch();
-  const choose = useChoose();
+  const pickOption = useOptionPicker();
   const current = useRootSelector(selectSettings)[setting];
 
   async function change() {
-    const value = await choose(row.title, options, current);
+    const value = await pickOption(row.title, options, current);
     if (value !== undefined) dispatch(settingsChanged({ [setting]: value }));
   }
 

@@ -6,13 +6,13 @@ import { personRemoved } from '../../store/events';
 import { selectFirstPerson } from '../../store/selectors/household';
 import { selectItemSummaries } from '../../store/selectors/items';
 import type { Person } from '../../types/household';
-import { useAsk } from '../common/useAsk';
+import { useChoiceDialog } from '../common/useChoiceDialog';
 
 /** Removes the second person, after asking what becomes of their items. */
 export function useRemovePerson() {
   const { t } = useTranslation();
   const store = useRootStore();
-  const ask = useAsk();
+  const showChoiceDialog = useChoiceDialog();
   const undoable = useUndoable();
 
   return async ({ id: personId, name }: Person) => {
@@ -21,7 +21,7 @@ export function useRemovePerson() {
       ({ terms }) => terms.personId === personId,
     );
     const count = theirs.length;
-    const answer = await ask<'handOver' | 'delete'>({
+    const answer = await showChoiceDialog<'handOver' | 'delete'>({
       title: t('people.remove.title', { name }),
       message:
         `${count > 0 ? t('people.remove.items', { name, count }) : ''} ${t('people.remove.settlements')}`.trim(),

@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/layout';
-import { Note, Problem } from '../common/Note';
+import { Note, ErrorMessage } from '../common/Note';
 import { Text } from '../common/Text';
 
 const BENEFITS = ['analytics', 'scenarios', 'split', 'extras'] as const;
@@ -43,7 +43,7 @@ export function UnlockOffer({ onOwned }: { onOwned?(): void }) {
           />
         </>
       ) : (
-        <Problem>{t('pro.noStore')}</Problem>
+        <ErrorMessage>{t('pro.noStore')}</ErrorMessage>
       )}
     </Column>
   );

@@ -13,7 +13,7 @@ import { adjustmentSaved } from '../../store/slices/adjustmentsSlice';
 import type { RecurringItem } from '../../types/item';
 import type { ScenarioAdjustment } from '../../types/scenario';
 import { usePresent } from '../common/OverlayHost';
-import { SwitchMark } from '../common/SwitchRow';
+import { SwitchIndicator } from '../common/SwitchRow';
 import { Touchable } from '../common/Touchable';
 import { ItemCardRow } from '../items/ItemCardRow';
 
@@ -83,7 +83,7 @@ export const AdjustmentRow = memo(function AdjustmentRow({ scenarioId, item, adj
           testID="adjustment-switch"
           onPress={() => adjust({ enabled: !enabled })}
         >
-          <SwitchMark isOn={enabled} />
+          <SwitchIndicator isOn={enabled} />
         </Toggle>
       }
       onPress={editAmount}

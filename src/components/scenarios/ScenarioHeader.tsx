@@ -7,7 +7,7 @@ import { useScenarioOutcome } from '../../hooks/useScenarioMonths';
 import { scenarioSaved } from '../../store/slices/scenariosSlice';
 import type { Scenario } from '../../types/scenario';
 import { LinkButton } from '../common/Button';
-import { balanceTone, FigureCard } from '../common/FigureCard';
+import { getBalanceTone, FigureCard } from '../common/FigureCard';
 import { Between, Column } from '../common/layout';
 import { Note } from '../common/Note';
 import { usePresent } from '../common/OverlayHost';
@@ -32,7 +32,7 @@ export function ScenarioHeader({ scenario }: { scenario: Scenario }) {
       <FigureCard
         label={t('common.availableThisMonth')}
         value={money(availableCents)}
-        tone={balanceTone(availableCents)}
+        tone={getBalanceTone(availableCents)}
         note={t('scenarios.againstReal', { amount: signedMoney(gainCents) })}
         testID="scenario-available"
       />

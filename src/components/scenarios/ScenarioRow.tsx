@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/store';
 import { useScenarioOutcome } from '../../hooks/useScenarioMonths';
 import type { Scenario } from '../../types/scenario';
 import { CardRow } from '../common/CardRow';
-import { balanceTone } from '../common/FigureCard';
+import { getBalanceTone } from '../common/FigureCard';
 
 export function ScenarioRow({ scenario: { id, name } }: { scenario: Scenario }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function ScenarioRow({ scenario: { id, name } }: { scenario: Scenario }) 
       title={name}
       detail={t('scenarios.againstReal', { amount: signedMoney(gainCents) })}
       value={money(availableCents)}
-      valueTone={balanceTone(availableCents)}
+      valueTone={getBalanceTone(availableCents)}
       testID="scenario-row"
       onPress={() => navigation.navigate('ScenarioEditor', { scenarioId: id })}
     />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AnalyticsReport } from '../../components/analytics/AnalyticsReport';
 import { Button } from '../../components/common/Button';
-import { Invitation } from '../../components/common/Invitation';
+import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { ProGate } from '../../components/pro/ProGate';
@@ -21,13 +21,13 @@ export function AnalyticsScreen() {
           <AnalyticsReport timeline={timeline} />
         ) : (
           <Scroll>
-            <Invitation
+            <EmptyState
               icon="bar-chart"
               title={t('analytics.empty.title')}
               message={t('analytics.empty.message')}
             >
               <Button label={t('setup.title')} onPress={() => navigation.navigate('QuickSetup')} />
-            </Invitation>
+            </EmptyState>
           </Scroll>
         )}
       </ProGate>

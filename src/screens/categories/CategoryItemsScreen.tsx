@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { ItemSummary } from '../../budget/itemList';
 import { useChooseOtherCategory } from '../../components/categories/useChooseOtherCategory';
 import { Button, LinkButton } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
-import { Invitation } from '../../components/common/Invitation';
 import { Column } from '../../components/common/layout';
 import { Note } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
@@ -87,7 +87,7 @@ export function CategoryItemsScreen({ route, navigation }: ScreenProps<'Category
         summaries={summaries}
         header={summaries.length > 0 ? header : undefined}
         empty={
-          <Invitation
+          <EmptyState
             icon={category.icon}
             title={t('categories.empty.title')}
             message={t('categories.empty.message')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Problem } from '../../components/common/Note';
+import { ErrorMessage } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { BackupList } from '../../components/data/BackupList';
@@ -19,7 +19,9 @@ export function DataScreen() {
     <StackedScreen
       title={t('data.title')}
       footer={
-        tasks.problem !== undefined && <Problem testID="import-error">{tasks.problem}</Problem>
+        tasks.problem !== undefined && (
+          <ErrorMessage testID="import-error">{tasks.problem}</ErrorMessage>
+        )
       }
     >
       <Scroll>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
-import { Invitation } from '../../components/common/Invitation';
-import { Note, Problem } from '../../components/common/Note';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Note, ErrorMessage } from '../../components/common/Note';
 import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
-import { useConfirm } from '../../components/common/useAsk';
+import { useConfirm } from '../../components/common/useChoiceDialog';
 import { BackupList } from '../../components/data/BackupList';
 import { useImportFlow } from '../../components/data/useImportFlow';
 import type { Launcher } from '../../hooks/useLaunch';
@@ -77,10 +77,10 @@ export function RecoveryScreen({ reason, known, fallback, retry, settings, launc
   return (
     <Screen
       title={t('common.appName')}
-      footer={problem !== undefined && <Problem testID="import-error">{problem}</Problem>}
+      footer={problem !== undefined && <ErrorMessage testID="import-error">{problem}</ErrorMessage>}
     >
       <Scroll testID="recovery-screen">
-        <Invitation
+        <EmptyState
           icon="medkit"
           title={t(`recovery.${reason}.title`)}
           message={message.filter(Boolean).join(' ')}
@@ -103,7 +103,7 @@ export function RecoveryScreen({ reason, known, fallback, retry, settings, launc
           />
           <Button kind="secondary" label={t('recovery.saveRaw')} onPress={asOwner(saveRawData)} />
           <Button kind="danger" label={t('recovery.afresh.title')} onPress={asOwner(startAfresh)} />
-        </Invitation>
+        </EmptyState>
         {!known && <Note>{t('recovery.switchOnAgain')}</Note>}
         <BackupList
           language={settings.language}

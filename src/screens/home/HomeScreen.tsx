@@ -7,7 +7,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { EntryList } from '../../components/entries/EntryList';
-import { HomeInvitation } from '../../components/home/HomeInvitation';
+import { HomeEmptyState } from '../../components/home/HomeEmptyState';
 import { MonthSummary } from '../../components/home/MonthSummary';
 import { MonthTitle } from '../../components/home/MonthTitle';
 import { AddItemButton } from '../../components/items/AddItemButton';
@@ -70,7 +70,7 @@ export function HomeScreen() {
     >
       <EntryList
         groups={groups}
-        header={hasItems ? <MonthSummary booked={booked} /> : <HomeInvitation month={month} />}
+        header={hasItems ? <MonthSummary booked={booked} /> : <HomeEmptyState month={month} />}
         footer={booked.deleted.length > 0 ? deletedLink : undefined}
       />
       <AddItemButton month={month} />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { firstDayOf } from '../../budget/calendar';
 import { applyEdit, type ItemEdit } from '../../budget/itemEdit';
 import { ALL_MONTHS } from '../../budget/revise';
-import { BelowTheFold } from '../../components/common/BelowTheFold';
 import { Button } from '../../components/common/Button';
+import { DeferredContent } from '../../components/common/DeferredContent';
 import { DeleteButton } from '../../components/common/DeleteButton';
 import { showNotice } from '../../components/common/notices';
 import { StackedScreen } from '../../components/common/Screen';
@@ -69,7 +69,7 @@ export function ItemEditorScreen({ route, navigation }: ScreenProps<'ItemEditor'
         <ItemForm form={form} isNew={isNew} />
         <ExtraFields form={form} offersReminder />
         {!isNew && (
-          <BelowTheFold>
+          <DeferredContent>
             <PriceHistory item={item} />
             <Pauses item={item} />
             <Button
@@ -78,7 +78,7 @@ export function ItemEditorScreen({ route, navigation }: ScreenProps<'ItemEditor'
               label={t('editor.duplicate')}
               onPress={() => navigation.replace('ItemEditor', { copyOf: item.id })}
             />
-          </BelowTheFold>
+          </DeferredContent>
         )}
       </Scroll>
     </StackedScreen>

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { filterItems, ITEM_SORTS, type ItemSort, sortItems } from '../../budget/itemList';
 import { Button, LinkButton } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
-import { Invitation } from '../../components/common/Invitation';
 import { Screen } from '../../components/common/Screen';
-import { useChoose } from '../../components/common/useChoose';
+import { useOptionPicker } from '../../components/common/useOptionPicker';
 import { AddItemButton } from '../../components/items/AddItemButton';
 import { DeletableItemRow } from '../../components/items/DeletableItemRow';
 import { ItemFilters } from '../../components/items/ItemFilters';
@@ -19,7 +19,7 @@ import { selectItemSummaries } from '../../store/selectors/items';
 export function ItemsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const choose = useChoose();
+  const pickOption = useOptionPicker();
   const all = useRootSelector(selectItemSummaries);
   const [filter, setFilter] = useItemFilter();
   const [sort, setSort] = useState<ItemSort>('amount');
@@ -28,23 +28,23 @@ export function ItemsScreen() {
 
   async function chooseSort() {
     const options = ITEM_SORTS.map((value) => ({ value, label: t(`items.sorts.${value}`) }));
-    setSort((await choose(t('items.sort'), options, sort)) ?? sort);
+    setSort((await pickOption(t('items.sort'), options, sort)) ?? sort);
   }
 
   const setUp = () => navigation.navigate('QuickSetup');
   const empty =
     all.length === 0 ? (
-      <Invitation icon="list" title={t('items.empty.title')} message={t('items.empty.message')}>
+      <EmptyState icon="list" title={t('items.empty.title')} message={t('items.empty.message')}>
         <Button label={t('setup.title')} onPress={setUp} />
-      </Invitation>
+      </EmptyState>
     ) : (
-      <Invitation
+      <EmptyState
         icon="search"
         title={t('items.noMatch.title')}
         message={t('items.noMatch.message')}
       >
         <Button label={t('items.showAll')} kind="secondary" onPress={() => setFilter(NO_FILTER)} />
-      </Invitation>
+      </EmptyState>
     );
 
   return (

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { NO_EDITS } from '../../budget/edits';
 import { bookMonth } from '../../budget/month';
 import { Button } from '../../components/common/Button';
-import { balanceTone } from '../../components/common/FigureCard';
+import { EmptyState } from '../../components/common/EmptyState';
+import { getBalanceTone } from '../../components/common/FigureCard';
 import { FigureLine } from '../../components/common/FigureLine';
-import { Invitation } from '../../components/common/Invitation';
 import { Column } from '../../components/common/layout';
-import { Note, Problem } from '../../components/common/Note';
+import { Note, ErrorMessage } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';
@@ -37,12 +37,14 @@ export function QuickSetupScreen() {
   const footer = (
     <>
       {faulty.length > 0 && (
-        <Problem>{t('setup.check', { names: faulty.map(({ name }) => name).join(', ') })}</Problem>
+        <ErrorMessage>
+          {t('setup.check', { names: faulty.map(({ name }) => name).join(', ') })}
+        </ErrorMessage>
       )}
       <FigureLine
         label={t('common.availableThisMonth')}
         value={money(availableCents)}
-        tone={balanceTone(availableCents)}
+        tone={getBalanceTone(availableCents)}
         testID="setup-available"
       />
       <Button
@@ -62,7 +64,7 @@ export function QuickSetupScreen() {
         removeClippedSubviews={false}
         ListHeaderComponent={drafts.length > 0 ? <Note>{t('setup.note')}</Note> : undefined}
         ListEmptyComponent={
-          <Invitation
+          <EmptyState
             icon="checkmark-done"
             title={t('setup.empty.title')}
             message={t('setup.empty.message')}

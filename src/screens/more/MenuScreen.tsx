@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { BelowTheFold } from '../../components/common/BelowTheFold';
 import { CardRow, MenuRow } from '../../components/common/CardRow';
+import { DeferredContent } from '../../components/common/DeferredContent';
 import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';
@@ -54,7 +54,7 @@ export function MenuScreen() {
         <MenuRow icon="color-palette" title={t('more.appearance')} {...leadingTo('Themes')} />
         <SettingRows />
 
-        <BelowTheFold>
+        <DeferredContent>
           <SectionTitle title={t('common.appName')} />
           <ProRows />
           <MenuRow icon="code-slash" title={t('more.licences')} {...leadingTo('Licences')} />
@@ -64,7 +64,7 @@ export function MenuScreen() {
             value={appVersion}
             valueTone="secondary"
           />
-        </BelowTheFold>
+        </DeferredContent>
       </Scroll>
     </Screen>
   );

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { sumBy } from '../../budget/collections';
 import type { MonthTotals } from '../../budget/month';
 import { PickerField } from '../../components/common/Field';
-import { balanceTone } from '../../components/common/FigureCard';
+import { getBalanceTone } from '../../components/common/FigureCard';
 import { FigureTable } from '../../components/common/FigureTable';
 import { Half, Wrap } from '../../components/common/layout';
 import { Note } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
-import { useChoose } from '../../components/common/useChoose';
+import { useOptionPicker } from '../../components/common/useOptionPicker';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { useScenarioMonths } from '../../hooks/useScenarioMonths';
 import { selectScenarios } from '../../store/selectors/scenarios';
@@ -22,7 +22,7 @@ const REAL = '';
 /** One column of the comparison: the real figures or a scenario. */
 function useSide(label: string, initialId: string) {
   const { t } = useTranslation();
-  const choose = useChoose();
+  const pickOption = useOptionPicker();
   const [id, setId] = useState(initialId);
   const scenarios = useRootSelector(selectScenarios);
   const real = { value: REAL, label: t('scenarios.real') };
@@ -31,7 +31,7 @@ function useSide(label: string, initialId: string) {
     ...scenarios.map((scenario) => ({ value: scenario.id, label: scenario.name })),
   ];
   const name = (options.find(({ value }) => value === id) ?? real).label;
-  const onPress = async () => setId((await choose(label, options, id)) ?? id);
+  const onPress = async () => setId((await pickOption(label, options, id)) ?? id);
   return {
     name,
     field: { label, value: name, onPress },
@@ -58,7 +58,7 @@ export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
       title,
       cells,
       note: format.signedMoney(after - before),
-      noteTone: balanceTone(after - before),
+      noteTone: getBalanceTone(after - before),
     };
   };
   const rows = [

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AddButton } from '../../components/common/AddButton';
 import { Button, LinkButton } from '../../components/common/Button';
-import { Invitation } from '../../components/common/Invitation';
+import { EmptyState } from '../../components/common/EmptyState';
 import { usePresent } from '../../components/common/OverlayHost';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';
-import { useChoose } from '../../components/common/useChoose';
+import { useOptionPicker } from '../../components/common/useOptionPicker';
 import { ProGate } from '../../components/pro/ProGate';
 import { ScenarioNameSheet } from '../../components/scenarios/ScenarioNameSheet';
 import { ScenarioRow } from '../../components/scenarios/ScenarioRow';
@@ -20,7 +20,7 @@ export function ScenariosScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useRootDispatch();
-  const choose = useChoose();
+  const pickOption = useOptionPicker();
   const present = usePresent();
   const scenarios = useRootSelector(selectScenarios);
 
@@ -31,7 +31,7 @@ export function ScenariosScreen() {
         ? { value, ...t(`scenarios.base.${base}`, { returnObjects: true }) }
         : { value, label: t('scenarios.copyOf', { name: base.name }) },
     );
-    const base = bases[(await choose(t('scenarios.new'), options)) ?? -1];
+    const base = bases[(await pickOption(t('scenarios.new'), options)) ?? -1];
     const name =
       base &&
       (await present<string>((close) => (
@@ -61,13 +61,13 @@ export function ScenariosScreen() {
             ) : undefined
           }
           ListEmptyComponent={
-            <Invitation
+            <EmptyState
               icon="git-branch"
               title={t('scenarios.empty.title')}
               message={t('scenarios.empty.message')}
             >
               <Button label={t('scenarios.empty.action')} onPress={create} />
-            </Invitation>
+            </EmptyState>
           }
         />
         <AddButton label={t('scenarios.new')} testID="add-scenario" onPress={create} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Invitation } from '../../components/common/Invitation';
+import { EmptyState } from '../../components/common/EmptyState';
 import { StackedScreen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { AddPersonButton } from '../../components/people/AddPersonButton';
@@ -19,13 +19,13 @@ export function FairSplitScreen() {
           <SplitOverview split={split} />
         ) : (
           <Scroll>
-            <Invitation
+            <EmptyState
               icon="swap-horizontal"
               title={t('split.empty.title')}
               message={t('split.empty.message')}
             >
               <AddPersonButton />
-            </Invitation>
+            </EmptyState>
           </Scroll>
         )}
       </ProGate>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { setSharedFrom } from '../../budget/revise';
 import { Button } from '../../components/common/Button';
-import { Invitation } from '../../components/common/Invitation';
+import { EmptyState } from '../../components/common/EmptyState';
 import { Note } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
@@ -31,9 +31,9 @@ export function SharedItemsScreen() {
         keyExtractor={({ item }) => item.id}
         ListHeaderComponent={<Note>{t('split.sharedNote')}</Note>}
         ListEmptyComponent={
-          <Invitation icon="list" title={t('items.empty.title')} message={t('items.empty.message')}>
+          <EmptyState icon="list" title={t('items.empty.title')} message={t('items.empty.message')}>
             <Button label={t('items.add')} onPress={() => navigation.navigate('ItemEditor', {})} />
-          </Invitation>
+          </EmptyState>
         }
         renderItem={({ item: { item, terms } }) => (
           <SwitchRow

@@ -7,7 +7,7 @@ import { ALL_MONTHS } from '../../budget/revise';
 import { Button, LinkButton } from '../../components/common/Button';
 import { Between, Fill, Row } from '../../components/common/layout';
 import { Logo } from '../../components/common/Logo';
-import { Note, Problem } from '../../components/common/Note';
+import { Note, ErrorMessage } from '../../components/common/Note';
 import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';
@@ -56,7 +56,7 @@ export function WelcomeScreen() {
 
   const footer = (
     <>
-      {problem !== undefined && <Problem testID="import-error">{problem}</Problem>}
+      {problem !== undefined && <ErrorMessage testID="import-error">{problem}</ErrorMessage>}
       <Button label={t('welcome.start')} testID="onboarding-start" onPress={submitForms} />
       <Between>
         <LinkButton label={t('welcome.import')} testID="onboarding-import" onPress={importPicked} />

@@ -6,17 +6,17 @@ interface Props {
 }
 
 /** Shows a way out in place of a screen that throws while it renders. */
-export class CrashGuard extends Component<Props, { hasCrashed: boolean }> {
-  override state = { hasCrashed: false };
+export class ErrorBoundary extends Component<Props, { hasError: boolean }> {
+  override state = { hasError: false };
 
   static getDerivedStateFromError() {
-    return { hasCrashed: true };
+    return { hasError: true };
   }
 
   override render() {
     const { children, renderFallback } = this.props;
-    return this.state.hasCrashed
-      ? renderFallback(() => this.setState({ hasCrashed: false }))
+    return this.state.hasError
+      ? renderFallback(() => this.setState({ hasError: false }))
       : children;
   }
 }

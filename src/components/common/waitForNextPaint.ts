@@ -1,3 +1,3 @@
 /** Resolves once what has been rendered so far is on the screen. */
-export const nextPaint = () =>
+export const waitForNextPaint = () =>
   new Promise<void>((resolve) => requestAnimationFrame(() => setTimeout(resolve)));

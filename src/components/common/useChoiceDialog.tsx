@@ -16,7 +16,7 @@ interface Question<Answer> {
  * Shows a question in a sheet, and resolves to undefined if it is cancelled. Cancel is the last
  * button because that position covers a form's Save, where the second tap of a double tap lands.
  */
-export function useAsk() {
+export function useChoiceDialog() {
   const { t } = useTranslation();
   const present = usePresent();
   return <const Answer,>({ title, message, answers, cancelLabel }: Question<Answer>) =>
@@ -44,9 +44,9 @@ export function useAsk() {
 
 /** Asks for confirmation of a destructive action. */
 export function useConfirm() {
-  const ask = useAsk();
+  const showChoiceDialog = useChoiceDialog();
   return async (text: { title: string; message: string; confirm: string; cancel?: string }) => {
-    const answer = await ask({
+    const answer = await showChoiceDialog({
       title: text.title,
       message: text.message,
       answers: [{ value: true, label: text.confirm, kind: 'danger' }],

@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Fills a screen or list that has nothing else to show, and says what to do next. */
-export function Invitation({ icon, title, message, children }: Props) {
+export function EmptyState({ icon, title, message, children }: Props) {
   return (
     <Column $gap="sm">
       <Centred>

@@ -6,10 +6,10 @@ import { selectItems } from '../../store/selectors/household';
 import type { Month } from '../../types/calendar';
 import { Button } from '../common/Button';
 import { MenuRow } from '../common/CardRow';
-import { Invitation } from '../common/Invitation';
+import { EmptyState } from '../common/EmptyState';
 
 /** The next step for a household that still lacks its income, its fixed costs or both. */
-export function HomeInvitation({ month }: { month: Month }) {
+export function HomeEmptyState({ month }: { month: Month }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const items = useRootSelector(selectItems);
@@ -18,10 +18,10 @@ export function HomeInvitation({ month }: { month: Month }) {
 
   if (items.length === 0) {
     return (
-      <Invitation icon="wallet" title={t('home.empty.title')} message={t('home.empty.message')}>
+      <EmptyState icon="wallet" title={t('home.empty.title')} message={t('home.empty.message')}>
         <Button label={t('home.addIncome')} onPress={addIncome} />
         <Button label={t('setup.title')} kind="secondary" testID="quick-setup" onPress={setUp} />
-      </Invitation>
+      </EmptyState>
     );
   }
   if (items.every(({ kind }) => kind === 'expense')) {

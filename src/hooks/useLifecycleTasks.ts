@@ -5,8 +5,8 @@ import { useRootDispatch, useRootSelector, useToday } from './store';
 import { useDayChange } from './useDayChange';
 import { useOnResume } from './useOnResume';
 import { useServices } from './useServices';
-import { nextPaint } from '../components/common/nextPaint';
 import { showNotice } from '../components/common/notices';
+import { waitForNextPaint } from '../components/common/waitForNextPaint';
 import { offerToCloud } from '../services/backup/deviceBackups';
 import { selectDevice, selectSettings } from '../store/selectors/household';
 import { selectLedger } from '../store/selectors/months';
@@ -17,7 +17,7 @@ import { syncReminders } from '../store/thunks/reminders';
 import { settleEndedMonths } from '../store/thunks/settle';
 
 /** What the app does unasked: on launch, on each resume, and when what a job depends on changes. */
-export function useHousekeeping(): void {
+export function useLifecycleTasks(): void {
   const [resumes, countResume] = useReducer((count: number) => count + 1, 0);
   useOnResume(countResume);
   useDayChange();
@@ -43,7 +43,7 @@ function useReminderSync(resumes: number): void {
   const { reminderHour } = useRootSelector(selectSettings);
   const { lockEnabled } = useRootSelector(selectDevice);
   useEffect(() => {
-    nextPaint()
+    waitForNextPaint()
       .then(() => dispatch(syncReminders()))
       .catch(() => showNotice(t('reminders.failed')));
   }, [dispatch, t, resumes, today, ledger, reminderHour, lockEnabled]);

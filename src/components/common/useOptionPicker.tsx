@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 
-import { type OptionLook, OptionRow } from './OptionRow';
+import { type OptionContent, OptionRow } from './OptionRow';
 import { usePresent } from './OverlayHost';
 import { Sheet } from './Sheet';
 
-export interface Option<Value> extends OptionLook {
+export interface Option<Value> extends OptionContent {
   value: Value;
 }
 
 /** Offers options in a sheet. Closing it chooses none. */
-export function useChoose() {
+export function useOptionPicker() {
   const present = usePresent();
   return <const Value extends string | number>(
     title: string,
