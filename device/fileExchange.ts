@@ -21,7 +21,7 @@ export const files: FileExchange = {
     return { size: copy.size, read: () => copy.bytes().finally(() => copy.delete()) };
   },
 
-  /** The receiving app may read the file after the sheet has closed, so it stays until the sweep. */
+  /** The receiving app may read the file after the sheet has closed, so it stays until the next launch. */
   async share(name, bytes) {
     const file = new File(outbox(), name);
     file.create({ intermediates: true, overwrite: true });
@@ -31,7 +31,7 @@ export const files: FileExchange = {
     });
   },
 
-  async sweep() {
+  async deleteTemporaryFiles() {
     for (const folder of [outbox(), inbox()]) {
       if (folder.exists) folder.delete();
     }

@@ -1,16 +1,16 @@
 import { sampleHousehold } from './household';
 import { localDay } from '../../src/budget/calendar';
 import type { Services } from '../../src/services';
-import { createVault } from '../../src/services/storage/vault';
+import { createSnapshotRepository } from '../../src/services/storage/snapshotRepository';
 
 const ITEM_COUNTS: Record<string, number> = { usual: 40, large: 400 };
 
 /** Fills a sample's storage the first time that it is opened. */
 export async function seedSample(services: Services, sample: string | null): Promise<void> {
   const itemCount = ITEM_COUNTS[sample ?? ''];
-  const vault = createVault(services);
-  if (!itemCount || (await vault.open()).outcome !== 'firstLaunch') return;
-  await vault.commit(
+  const repository = createSnapshotRepository(services);
+  if (!itemCount || (await repository.open()).outcome !== 'firstLaunch') return;
+  await repository.commit(
     sampleHousehold({
       itemCount,
       seed: 1,

@@ -28,7 +28,7 @@ export const files: FileExchange = {
   },
 
   /** A browser keeps no copies. */
-  sweep: () => Promise.resolve(),
+  deleteTemporaryFiles: () => Promise.resolve(),
 };
 
 /** Unavailable while the browser is offline. */

@@ -51,7 +51,7 @@ test('an export passes through the cache, and is swept', async () => {
   expect(shareAsync).toHaveBeenCalledWith('cache/outbox/export.json', {
     mimeType: 'application/json',
   });
-  await files.sweep();
+  await files.deleteTemporaryFiles();
   expect(onDisk()).toEqual([]);
 });
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from './useServices';
-import { createVault } from '../services/storage/vault';
+import { createSnapshotRepository } from '../services/storage/snapshotRepository';
 import { firstLaunchState } from '../store/firstLaunch';
 import { type Launch, launch, launchWith } from '../store/launch';
 import type { StoredState } from '../types/household';
@@ -10,16 +10,16 @@ import type { StoredState } from '../types/household';
 /** Opens the stored data, and gives the ways to start over when that fails. */
 export function useLaunch() {
   const services = useServices();
-  const [vault] = useState(() => createVault(services));
+  const [repository] = useState(() => createSnapshotRepository(services));
   const [launched, setLaunched] = useState<Launch>();
   const [restarts, setRestarts] = useState(0);
   const saver = launched?.outcome === 'running' ? launched.saver : undefined;
 
   useEffect(() => {
-    void launch(services, vault).then(setLaunched);
-    // What cannot be swept now is swept at the next launch.
-    services.files.sweep().catch(() => undefined);
-  }, [services, vault]);
+    void launch(services, repository).then(setLaunched);
+    // A failure is ignored, because the next launch retries.
+    services.files.deleteTemporaryFiles().catch(() => undefined);
+  }, [services, repository]);
 
   useEffect(() => {
     saver?.setActive(true);
@@ -33,8 +33,8 @@ export function useLaunch() {
   }, [saver]);
 
   async function restartWith(state: StoredState) {
-    const start = () => launchWith(services, vault, state);
-    setLaunched(await (saver ? saver.handOver(start) : start()));
+    const start = () => launchWith(services, repository, state);
+    setLaunched(await (saver ? saver.transferOwnership(start) : start()));
     setRestarts(restarts + 1);
   }
 
@@ -42,9 +42,10 @@ export function useLaunch() {
     launched,
     restarts,
     restartWith,
-    rawData: vault.dump,
-    tryAgain: async () => setLaunched(await launch(services, vault)),
-    startAfresh: () => restartWith(firstLaunchState(services.locale)).then(vault.dropAllButLatest),
+    rawData: repository.dump,
+    tryAgain: async () => setLaunched(await launch(services, repository)),
+    startAfresh: () =>
+      restartWith(firstLaunchState(services.locale)).then(repository.dropAllButLatest),
   };
 }
 

@@ -5,9 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { showNotice } from '../components/common/notices';
 import type { AppThunk } from '../store';
 import { useRootStore } from './store';
+import { waitUntilSaved } from '../store/thunks/saving';
 import { canUndo, runUndoable, undo } from '../store/thunks/undo';
 
-/** Dispatches an action and says so in a notice with Undo, which goes with the next change. */
+/**
+ * Returns a function that dispatches `action` immediately, and shows `message` with Undo once the
+ * change is stored. The next change to the household hides the notice.
+ */
 export function useUndoable() {
   const store = useRootStore();
   const { t } = useTranslation();
@@ -15,14 +19,19 @@ export function useUndoable() {
   return useCallback(
     (action: UnknownAction | AppThunk, message: string) => {
       const undoable = store.dispatch(runUndoable(action));
-      const hide = showNotice(message, {
-        label: t('common.undo'),
-        onPress: () => store.dispatch(undo(undoable)),
-      });
-      const unsubscribe = store.subscribe(() => {
-        if (canUndo(store.getState(), undoable)) return;
-        unsubscribe();
-        hide();
+      const isLatestChange = () => canUndo(store.getState(), undoable);
+
+      void store.dispatch(waitUntilSaved()).then(() => {
+        if (!isLatestChange()) return;
+        const hideNotice = showNotice(message, {
+          label: t('common.undo'),
+          onPress: () => store.dispatch(undo(undoable)),
+        });
+        const unsubscribe = store.subscribe(() => {
+          if (isLatestChange()) return;
+          unsubscribe();
+          hideNotice();
+        });
       });
     },
     [store, t],

@@ -13,7 +13,7 @@ export interface FileExchange {
   /** Hands a file to the share sheet, which never tells whether it was saved. */
   share(name: string, bytes: Bytes): Promise<void>;
   /** Removes the temporary copies that picking and sharing left behind. */
-  sweep(): Promise<void>;
+  deleteTemporaryFiles(): Promise<void>;
 }
 
 export interface BackupTarget {

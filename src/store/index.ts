@@ -5,23 +5,27 @@ import type { Services } from '../services';
 import { persistedReducer, startPersisting } from './persistence';
 import type { RootState } from './rootReducer';
 import { createSaver, type Saver } from '../services/storage/saver';
-import type { Vault } from '../services/storage/vault';
+import type { SnapshotRepository } from '../services/storage/snapshotRepository';
 import type { StoredState } from '../types/household';
-import { dayBegan, saveEnded } from './slices/sessionSlice';
+import { dayBegan, saveStatusChanged } from './slices/sessionSlice';
 
 interface ThunkServices extends Services {
-  vault: Vault;
+  repository: SnapshotRepository;
   saver: Saver;
 }
 
-/** Starts the store on a state that the vault has read, or on that of a first launch. */
-export async function openStore(services: Services, vault: Vault, stored: StoredState) {
+/** Starts the store on a state that the repository has read, or on that of a first launch. */
+export async function openStore(
+  services: Services,
+  repository: SnapshotRepository,
+  stored: StoredState,
+) {
   const saver: Saver = createSaver({
-    saved: stored,
-    commit: vault.commit,
-    onResult: (isSaved) => void store.dispatch(saveEnded({ isSaved })),
+    initialState: stored,
+    commit: repository.commit,
+    onStatus: (status) => void store.dispatch(saveStatusChanged(status)),
   });
-  const extraArgument: ThunkServices = { ...services, vault, saver };
+  const extraArgument: ThunkServices = { ...services, repository, saver };
 
   const store = configureStore({
     reducer: persistedReducer(stored, saver),

@@ -9,7 +9,7 @@ import { pickStored } from './selectors/household';
 
 /**
  * Left to read for itself, redux-persist answers any failure by saving an empty state over the
- * user's. So it is handed a state that the vault has read and checked, and it writes through the
+ * user's. So it is handed a state that the repository has read and checked, and it writes through the
  * saver, which orders, retries and reports.
  */
 export function persistedReducer(stored: StoredState, saver: Saver) {

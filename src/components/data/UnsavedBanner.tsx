@@ -5,12 +5,13 @@ import { useRootSelector } from '../../hooks/store';
 import { ErrorMessage } from '../common/Note';
 import { BannerContext } from '../common/Screen';
 
-/** Stands at the top of every screen for as long as the last write has failed. */
+/** Provides the banner that every screen shows while a save is slow or has failed. */
 export function UnsavedBanner({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const isSaved = useRootSelector((state) => state.session.isSaved);
-  const banner = isSaved ? null : (
-    <ErrorMessage testID="not-saved">{t('data.notSaved')}</ErrorMessage>
-  );
+  const status = useRootSelector((state) => state.session.saveStatus);
+  const banner =
+    status === 'saved' ? null : (
+      <ErrorMessage testID="not-saved">{t(`data.notSaved.${status}`)}</ErrorMessage>
+    );
   return <BannerContext value={banner}>{children}</BannerContext>;
 }

@@ -59,7 +59,13 @@ export const data = defineTexts({
     working: 'One moment…',
     failed:
       'That did not work, and your data is unchanged. Check that the phone has free storage, then try again.',
-    notSaved: 'Not saved yet. Keep the app open and free some storage: Monthroom keeps trying.',
+    notSaved: {
+      slow: 'Not saved yet. Saving is taking longer than usual, so keep the app open.',
+      writeFailed:
+        'Not saved yet. Keep the app open and free some storage: Monthroom keeps trying.',
+      invalidState:
+        'Not saved: Monthroom cannot store your last change. Take it back, or restart the app to return to the last save.',
+    },
     passphrase: {
       choose: 'Choose a passphrase',
       advice:
@@ -133,8 +139,13 @@ export const data = defineTexts({
     working: 'Einen Moment …',
     failed:
       'Das hat nicht geklappt, deine Daten sind unverändert. Prüf, ob auf dem Handy Speicher frei ist, und versuch es noch einmal.',
-    notSaved:
-      'Noch nicht gespeichert. Lass die App offen und schaff Speicherplatz: Monthroom versucht es weiter.',
+    notSaved: {
+      slow: 'Noch nicht gespeichert. Das Speichern dauert länger als sonst, also lass die App offen.',
+      writeFailed:
+        'Noch nicht gespeichert. Lass die App offen und schaff Speicherplatz: Monthroom versucht es weiter.',
+      invalidState:
+        'Nicht gespeichert: Monthroom kann deine letzte Änderung nicht ablegen. Nimm sie zurück oder starte die App neu, um zum letzten Stand zurückzukehren.',
+    },
     passphrase: {
       choose: 'Passphrase festlegen',
       advice:

@@ -14,7 +14,7 @@ import { useVerifyOwner } from '../../hooks/useVerifyOwner';
 import { createDateFormat } from '../../i18n/dates';
 import { toBytes } from '../../services/cryptography';
 import type { Snapshot } from '../../services/storage/snapshot';
-import type { OpenFailure } from '../../services/storage/vault';
+import type { OpenFailure } from '../../services/storage/snapshotRepository';
 import { restoredState } from '../../store/launch';
 import type { StoredState } from '../../types/household';
 import type { Settings } from '../../types/settings';

@@ -4,7 +4,7 @@ import type { Settings } from '../../types/settings';
 import { type Bytes, type Cryptography, toBytes } from '../cryptography';
 import type { ReadableFile } from '../files';
 import { readHousehold, readVersioned } from '../schema';
-import { KEY_DERIVATION, seal, type Sealed, unseal } from './encryption';
+import { KEY_DERIVATION, encryptPayload, type EncryptedFile, decryptPayload } from './encryption';
 import { DataError } from '../schema/DataError';
 import { FORMAT, FORMAT_VERSION } from '../schema/migrations';
 import { flag, integer, isRecord, oneOf, record } from '../schema/readers';
@@ -12,7 +12,7 @@ import { id as filled } from '../schema/values';
 
 const readKind = record<{ encrypted: boolean }>({ encrypted: flag });
 
-const readSealed = record<Sealed>({
+const readEncryptedFile = record<EncryptedFile>({
   format: filled,
   version: integer(1, FORMAT_VERSION),
   kdf: oneOf([KEY_DERIVATION]),
@@ -32,7 +32,7 @@ export async function encodeBackup(
   const file =
     passphrase === undefined
       ? { ...head, payload: household }
-      : await seal(crypto, head, toBytes(JSON.stringify(household)), passphrase);
+      : await encryptPayload(crypto, head, toBytes(JSON.stringify(household)), passphrase);
   const bytes = toBytes(`${JSON.stringify(file, null, 2)}\n`);
   // A file that could not be imported again would be no backup.
   if (bytes.length > MAX_FILE_BYTES) throw new DataError('tooLarge');
@@ -75,10 +75,10 @@ export async function openBackup(
   if (!readKind(document).encrypted) return { household: readHousehold(document, settings) };
 
   if (Number(document.iterations) > MAX_KEY_ITERATIONS) throw new DataError('tooManyIterations');
-  const sealed = readSealed(document);
+  const encryptedFile = readEncryptedFile(document);
   return {
     async unlock(passphrase) {
-      const payload = parseJson(await unseal(crypto, sealed, passphrase));
+      const payload = parseJson(await decryptPayload(crypto, encryptedFile, passphrase));
       return readHousehold({ version, payload }, settings);
     },
   };

@@ -4,7 +4,7 @@ import { localDay } from '../../budget/calendar';
 import { ascending } from '../../budget/collections';
 import type { Timestamp } from '../../types/calendar';
 import type { Household, StoredState } from '../../types/household';
-import { createVault } from '../storage/vault';
+import { createSnapshotRepository } from '../storage/snapshotRepository';
 
 export const AUTOMATIC_BACKUPS_KEPT = 14;
 
@@ -61,8 +61,8 @@ export function makeDueBackup(services: Services, { device, ...household }: Stor
 
 /** The background task. It only reads the stored household, so it is safe beside a running app. */
 export async function backUpInBackground(services: Services): Promise<void> {
-  const { outcome, snapshot } = await createVault(services).open();
-  if (outcome === 'whole') await makeDueBackup(services, snapshot.state);
+  const { outcome, snapshot } = await createSnapshotRepository(services).open();
+  if (outcome === 'valid') await makeDueBackup(services, snapshot.state);
 }
 
 /** Offers a backup to the cloud drive. False means that it is on the device alone. */

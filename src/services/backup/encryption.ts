@@ -18,7 +18,7 @@ interface Header {
   nonce: string;
 }
 
-export interface Sealed extends Header {
+export interface EncryptedFile extends Header {
   /** The ciphertext followed by its tag, in base64. */
   payload: string;
 }
@@ -48,12 +48,12 @@ async function applyCipher(
 
 const fromBase64 = (text: string): Bytes => new Uint8Array(toByteArray(text));
 
-export async function seal(
+export async function encryptPayload(
   crypto: Cryptography,
   file: Pick<Header, 'format' | 'version'>,
   plain: Bytes,
   passphrase: string,
-): Promise<Sealed> {
+): Promise<EncryptedFile> {
   const random = (length: number) => fromByteArray(crypto.getRandomValues(new Uint8Array(length)));
   const header: Header = {
     ...file,
@@ -68,9 +68,19 @@ export async function seal(
   };
 }
 
-export async function unseal(crypto: Cryptography, sealed: Sealed, passphrase: string) {
+export async function decryptPayload(
+  crypto: Cryptography,
+  encryptedFile: EncryptedFile,
+  passphrase: string,
+) {
   try {
-    return await applyCipher('decrypt', crypto, sealed, passphrase, fromBase64(sealed.payload));
+    return await applyCipher(
+      'decrypt',
+      crypto,
+      encryptedFile,
+      passphrase,
+      fromBase64(encryptedFile.payload),
+    );
   } catch {
     // The cipher cannot tell a wrong key from changed bytes, and each library names that differently.
     throw new DataError('wrongPassphrase');

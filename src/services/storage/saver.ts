@@ -1,55 +1,68 @@
 import { shallowEqual } from 'react-redux';
 
 import type { StoredState } from '../../types/household';
+import { DataError } from '../schema/DataError';
 
-const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 30_000;
+const INITIAL_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+const SLOW_SAVE_THRESHOLD_MS = 3000;
+
+/** `invalidState` means that the state failed validation, so storage was not written. */
+export type SaveStatus = 'saved' | 'slow' | 'writeFailed' | 'invalidState';
 
 interface Options {
-  /** What the storage holds already. */
-  saved: StoredState;
+  /** The state that storage already holds. */
+  initialState: StoredState;
   commit(state: StoredState): Promise<void>;
-  onResult(isSaved: boolean): void;
+  onStatus(status: SaveStatus): void;
 }
 
-/** Keeps the storage up with the newest state. Changes made during a write share the next one. */
-export function createSaver({ saved: initial, commit, onResult }: Options) {
-  /** Unknown after a failed write, which may have reached the disk all the same. */
-  let saved: StoredState | undefined = initial;
-  let newest = initial;
-  let run = Promise.resolve(true);
-  let retry: ReturnType<typeof setTimeout> | undefined;
-  let retryMs = FIRST_RETRY_MS;
+/** Writes the latest state and retries failures. Changes made during a write share the next one. */
+export function createSaver({ initialState, commit, onStatus }: Options) {
+  /** `undefined` after a failed write, which may have reached the disk regardless. */
+  let savedState: StoredState | undefined = initialState;
+  let latestState = initialState;
+  let lastWrite = Promise.resolve(true);
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let isActive = true;
+  const retryListeners: (() => void)[] = [];
 
-  async function catchUp(): Promise<boolean> {
-    const state = newest;
-    if (shallowEqual(state, saved)) return true;
+  async function writeLatestState(): Promise<boolean> {
+    const state = latestState;
+    if (shallowEqual(state, savedState)) return true;
     if (!isActive) return false;
-    clearTimeout(retry);
+    clearTimeout(retryTimer);
+    // After a failure the status keeps its cause until a retry succeeds.
+    const slowTimer = savedState && setTimeout(() => onStatus('slow'), SLOW_SAVE_THRESHOLD_MS);
     try {
       await commit(state);
-      saved = state;
-      retryMs = FIRST_RETRY_MS;
-    } catch {
-      saved = undefined;
-      retry = setTimeout(flush, retryMs);
-      retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
+    } catch (error) {
+      savedState = undefined;
+      retryTimer = setTimeout(flush, retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      onStatus(error instanceof DataError ? 'invalidState' : 'writeFailed');
+      return false;
+    } finally {
+      clearTimeout(slowTimer);
     }
-    onResult(saved === state);
-    return saved === state;
+    savedState = state;
+    retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    onStatus('saved');
+    for (const listener of retryListeners.splice(0)) listener();
+    return true;
   }
 
-  /** Resolves to whether everything up to now is stored. */
+  /** Resolves to whether every change so far is stored. */
   function flush(): Promise<boolean> {
-    run = run.then(catchUp);
-    return run;
+    lastWrite = lastWrite.then(writeLatestState);
+    return lastWrite;
   }
 
   function setActive(active: boolean): void {
     isActive = active;
     if (active) void flush();
-    else clearTimeout(retry);
+    else clearTimeout(retryTimer);
   }
 
   return {
@@ -57,12 +70,17 @@ export function createSaver({ saved: initial, commit, onResult }: Options) {
     setActive,
 
     save(state: StoredState): Promise<boolean> {
-      newest = state;
+      latestState = state;
       return flush();
     },
 
-    /** Makes one last try, then leaves the storage to a successor, unless that fails to start. */
-    async handOver<Successor>(start: () => Promise<Successor>): Promise<Successor> {
+    /** Resolves once every change so far is stored, after any number of retries. */
+    async waitUntilSaved(): Promise<void> {
+      if (!(await flush())) await new Promise<void>((resolve) => retryListeners.push(resolve));
+    },
+
+    /** Flushes, then stops writing so that `start` can own storage. Resumes if `start` rejects. */
+    async transferOwnership<Successor>(start: () => Promise<Successor>): Promise<Successor> {
       await flush();
       setActive(false);
       try {

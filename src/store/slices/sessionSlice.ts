@@ -1,17 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { SaveStatus } from '../../services/storage/saver';
 import type { Day } from '../../types/calendar';
 
 /** What holds only while the app runs. It is never stored. */
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { today: '', isSaved: true, hasAutoBackupFailed: false },
+  initialState: { today: '', saveStatus: 'saved' as SaveStatus, hasAutoBackupFailed: false },
   reducers: {
     dayBegan(session, { payload }: PayloadAction<Day>) {
       session.today = payload;
     },
-    saveEnded(session, { payload }: PayloadAction<{ isSaved: boolean }>) {
-      session.isSaved = payload.isSaved;
+    saveStatusChanged(session, { payload }: PayloadAction<SaveStatus>) {
+      session.saveStatus = payload;
     },
     autoBackupEnded(session, { payload }: PayloadAction<{ hasFailed: boolean }>) {
       session.hasAutoBackupFailed = payload.hasFailed;
@@ -19,4 +20,4 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { dayBegan, saveEnded, autoBackupEnded } = sessionSlice.actions;
+export const { dayBegan, saveStatusChanged, autoBackupEnded } = sessionSlice.actions;

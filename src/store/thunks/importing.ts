@@ -7,10 +7,10 @@ import { pickHousehold, pickStored } from '../selectors/household';
 /** Shelves the household and puts another in its place. If that cannot be stored, nothing changes. */
 const swapHousehold =
   (household: Household, note: Omit<LastImport, 'shelf'>): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { vault, saver }) => {
+  async (dispatch, getState, { repository, saver }) => {
     const inUse = getState().device.lastImport?.shelf;
     const shelf = inUse === 'a' ? 'b' : 'a';
-    await vault.shelve(shelf, pickStored(getState()));
+    await repository.shelve(shelf, pickStored(getState()));
 
     const before = pickStored(getState());
     const device = { ...before.device, onboarded: true, lastImport: { ...note, shelf } } as const;
@@ -19,7 +19,7 @@ const swapHousehold =
       dispatch(householdReplaced(before));
       throw new Error('The household could not be stored.');
     }
-    if (inUse) await Promise.allSettled([vault.clearShelf(inUse)]);
+    if (inUse) await Promise.allSettled([repository.clearShelf(inUse)]);
   };
 
 export const importHousehold =
@@ -30,9 +30,9 @@ export const importHousehold =
 /** Undoes the last import, or redoes it. Either way the household that goes is kept in turn. */
 export const revertImport =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { vault }) => {
+  async (dispatch, getState, { repository }) => {
     const { lastImport } = getState().device;
-    const shelved = lastImport && (await vault.readShelf(lastImport.shelf));
+    const shelved = lastImport && (await repository.readShelf(lastImport.shelf));
     if (!shelved) throw new Error('The earlier household could not be read.');
     await dispatch(swapHousehold(shelved, { at: lastImport.at, undone: !lastImport.undone }));
   };

@@ -133,7 +133,7 @@ describe('an encrypted file', () => {
 
   test('can be decrypted with node:crypto alone, as docs/backup-format.md describes', () => {
     const { format, version, kdf, iterations, salt, nonce, payload } = file;
-    const sealed = Buffer.from(payload, 'base64');
+    const encryptedFile = Buffer.from(payload, 'base64');
     const key = pbkdf2Sync(
       PASSPHRASE.normalize('NFC'),
       Buffer.from(salt, 'base64'),
@@ -143,10 +143,10 @@ describe('an encrypted file', () => {
     );
     const cipher = createDecipheriv('aes-256-gcm', key, Buffer.from(nonce, 'base64'));
     cipher.setAAD(Buffer.from([format, version, kdf, iterations, salt, nonce].join('|')));
-    cipher.setAuthTag(sealed.subarray(-16));
+    cipher.setAuthTag(encryptedFile.subarray(-16));
     expect(
       JSON.parse(
-        Buffer.concat([cipher.update(sealed.subarray(0, -16)), cipher.final()]).toString(),
+        Buffer.concat([cipher.update(encryptedFile.subarray(0, -16)), cipher.final()]).toString(),
       ),
     ).toEqual(data);
     expect(file).toMatchObject({ encrypted: true, kdf: 'PBKDF2-SHA256', iterations: 600_000 });

@@ -10,7 +10,7 @@ import { backUpNow } from '../../../store/thunks/backups';
 import { importHousehold } from '../../../store/thunks/importing';
 import { saveItem } from '../../../store/thunks/items';
 import { createQueue } from '../../queue';
-import { createVault } from '../vault';
+import { createSnapshotRepository } from '../snapshotRepository';
 
 /** In one run of ten, a long id puts the first and the last item into different chunks. */
 const anyBallast = fc
@@ -108,7 +108,7 @@ test('1,000 runs of faults always reopen whole, and lose a confirmed save only t
         const everHeld = [contentOf(first.state())];
         first.dispatch(saveItem(cost('Second generation', 1)));
         await first.saver.flush();
-        let launched = await launch(services, createVault(services));
+        let launched = await launch(services, createSnapshotRepository(services));
 
         for (const [label, life] of lives.entries()) {
           const { all, sinceConfirmed } = await live(launched, services.storage, life, label);
@@ -122,14 +122,14 @@ test('1,000 runs of faults always reopen whole, and lose a confirmed save only t
             rows.set(damaged, Buffer.concat([Buffer.from('?'), rows.get(damaged).subarray(1)]));
 
           services = { ...services, storage: memoryStorage(rows), queue: createQueue() };
-          const vault = createVault(services);
-          launched = await launch(services, vault);
+          const repository = createSnapshotRepository(services);
+          launched = await launch(services, repository);
           outcomes[launched.outcome] += 1;
 
           if (damaged.includes(currentSlot) || damaged.endsWith('generation')) {
             expect(launched.outcome).toBe('fellBack');
             expect(everHeld).toContain(contentOf(launched.snapshot.state));
-            launched = await launchWith(services, vault, launched.snapshot.state);
+            launched = await launchWith(services, repository, launched.snapshot.state);
           } else {
             expect(launched.outcome).toBe('running');
             expect(sinceConfirmed).toContain(contentOf(launched.store.getState()));

@@ -8,7 +8,7 @@ import { dayBegan } from '../../../store/slices/sessionSlice';
 import { saveItem } from '../../../store/thunks/items';
 import { encodeBackup, openBackup } from '../../backup/backupFile';
 import { createSlots } from '../slots';
-import { createVault } from '../vault';
+import { createSnapshotRepository } from '../snapshotRepository';
 
 const namesIn = ({ recurringItems }) => recurringItems.map(({ name }) => name);
 const failing = (wanted) => async (operation) => {
@@ -47,11 +47,11 @@ test('a save needs no timer, and a failed one is shown and retried until it succ
     app.dispatch(saveItem(cost('Rent', 900)));
     expect(await app.saver.flush()).toBe(false);
     await wait(10_000);
-    expect(app.state().session.isSaved).toBe(false);
+    expect(app.state().session.saveStatus).toBe('writeFailed');
 
     app.services.storage.before = failing('nothing');
     await wait(30_000);
-    expect(app.state().session.isSaved).toBe(true);
+    expect(app.state().session.saveStatus).toBe('saved');
   } finally {
     jest.useRealTimers();
   }
@@ -76,7 +76,7 @@ test.each([
   const services = await savedTwice();
   await harm(services);
   const { writes } = services.storage;
-  const launched = await launch(services, createVault(services));
+  const launched = await launch(services, createSnapshotRepository(services));
   expect(launched.outcome).toBe(outcome);
   expect(launched.snapshot && namesIn(launched.snapshot.state)).toEqual(
     outcome === 'fellBack' ? ['Rent'] : undefined,
@@ -86,16 +86,16 @@ test.each([
 
 test('null after a failed read is not a first launch', async () => {
   const services = fakeServices();
-  const vault = createVault(services);
+  const repository = createSnapshotRepository(services);
   services.storage.before = failing('read');
-  await vault.open();
+  await repository.open();
   services.storage.before = failing('nothing');
-  expect((await vault.open()).outcome).toBe('unreadable');
+  expect((await repository.open()).outcome).toBe('unreadable');
 });
 
 test('the raw data imports as the newest whole generation', async () => {
   const services = await savedTwice();
-  const file = fileOf(await createVault(services).dump());
+  const file = fileOf(await createSnapshotRepository(services).dump());
   expect(namesIn((await openBackup(services.crypto, file, DEFAULT_SETTINGS)).household)).toEqual([
     'Rent',
     'Gym',
@@ -104,14 +104,14 @@ test('the raw data imports as the newest whole generation', async () => {
 
 test('beside a generation that cannot be read, the one before is offered and neither is overwritten', async () => {
   const services = await savedTwice();
-  const vault = createVault(services);
+  const repository = createSnapshotRepository(services);
   services.storage.before = async (operation, key) => {
     if (key.endsWith(operation === 'read' ? 'slot-2/0' : '/0'))
       throw new Error('The disk refuses.');
   };
-  const { outcome, snapshot } = await vault.open();
+  const { outcome, snapshot } = await repository.open();
   expect([outcome, namesIn(snapshot.state)]).toEqual(['unreadable', ['Rent']]);
-  await expect(vault.commit(snapshot.state)).rejects.toThrow();
+  await expect(repository.commit(snapshot.state)).rejects.toThrow();
 
   services.storage.before = failing('nothing');
   expect(namesIn((await runApp(services)).state())).toEqual(['Rent', 'Gym']);

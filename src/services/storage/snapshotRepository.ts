@@ -16,7 +16,7 @@ const ALL_SLOTS = [...GENERATION_SLOTS, ...SHELVES.map(shelfSlot)];
 export type OpenFailure = 'fellBack' | 'unreadable' | 'damaged' | 'vanished' | 'newer';
 
 type Opened =
-  | { outcome: 'whole'; snapshot: Snapshot }
+  | { outcome: 'valid'; snapshot: Snapshot }
   // Here the snapshot is the newest that is left, for the user to fall back on.
   | { outcome: 'firstLaunch' | OpenFailure; snapshot?: Snapshot };
 
@@ -24,7 +24,7 @@ type Opened =
  * The stored household. A save writes a new generation beside the current one and switches one
  * pointer last, so whenever it is cut short, a whole generation remains.
  */
-export function createVault(
+export function createSnapshotRepository(
   services: Pick<Services, 'storage' | 'marker' | 'crypto' | 'queue' | 'clock'>,
 ) {
   const { storage, marker, queue, clock } = services;
@@ -67,13 +67,13 @@ export function createVault(
   async function find(): Promise<Opened> {
     const pointer = await readPointer();
     const current = await readSlot(slotOf(pointer.generation));
-    if (current?.generation === pointer.generation) return { outcome: 'whole', snapshot: current };
+    if (current?.generation === pointer.generation) return { outcome: 'valid', snapshot: current };
 
     const snapshot = await newestWhole();
     // After a failed read, iOS answers null for what it could not read.
     if (hasFailedToRead) return { outcome: 'unreadable', snapshot };
     const wasEverSaved = pointer.exists || (await marker.exists());
-    if (snapshot) return { outcome: wasEverSaved ? 'fellBack' : 'whole', snapshot };
+    if (snapshot) return { outcome: wasEverSaved ? 'fellBack' : 'valid', snapshot };
     if (!wasEverSaved) return { outcome: 'firstLaunch' };
     return { outcome: pointer.exists ? 'damaged' : 'vanished' };
   }
@@ -131,4 +131,4 @@ export function createVault(
   };
 }
 
-export type Vault = ReturnType<typeof createVault>;
+export type SnapshotRepository = ReturnType<typeof createSnapshotRepository>;

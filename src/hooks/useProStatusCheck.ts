@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRootDispatch } from './store';
+import { showNotice } from '../components/common/notices';
+import { askStore } from '../store/thunks/pro';
+
+export function useProStatusCheck(resumeCount: number): void {
+  const { t } = useTranslation();
+  const dispatch = useRootDispatch();
+  const checkProStatus = useEffectEvent(async () => {
+    if ((await dispatch(askStore('getProStatus'))) === 'refunded')
+      showNotice(t('pro.answer.refunded'));
+  });
+  useEffect(() => void checkProStatus(), [resumeCount]);
+}
