@@ -2,7 +2,6 @@
 import 'react-native-get-random-values';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { v4 as uuid } from 'uuid';
 
 import appConfig from '../app.json';
@@ -12,6 +11,7 @@ import { backupSchedule } from './backupSchedule';
 import { cryptography } from './cryptography';
 import { backupFolder, marker } from './documents';
 import { cloudDrive, files } from './fileExchange';
+import { readDeviceLocale } from './locale';
 import { notifier } from './notifier';
 import { passphrase } from './passphrase';
 import { screenGuard } from './screenGuard';
@@ -23,7 +23,7 @@ export const deviceServices: Services = {
   appVersion: appConfig.expo.version,
   appWindow,
   clock: { now: () => new Date() },
-  locale: getLocales()[0],
+  locale: readDeviceLocale(),
   newId: () => uuid(),
   queue: createQueue(),
   storage: AsyncStorage,

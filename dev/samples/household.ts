@@ -8,12 +8,12 @@ import { blankItem } from '../../src/budget/itemEdit';
 import { setAmountFrom } from '../../src/budget/revise';
 import { termsIn } from '../../src/budget/terms';
 import { PALETTE } from '../../src/constants/palette';
-import type { DeviceLocale } from '../../src/services';
 import { firstLaunchState } from '../../src/store/firstLaunch';
 import type { Day, Month } from '../../src/types/calendar';
 import type { RegularEntry } from '../../src/types/entry';
 import type { StoredState } from '../../src/types/household';
 import type { RecurringItem } from '../../src/types/item';
+import type { DeviceLocale } from '../../src/types/locale';
 
 interface Options {
   itemCount: number;

@@ -3,7 +3,7 @@ import { v4 as uuid } from 'uuid';
 import { createAuthenticator } from './authenticator';
 import { createBilling } from './billing';
 import { cloudDrive, createBackupFolder, files } from './files';
-import { browserLocale } from './locale';
+import { createLocale } from './locale';
 import { createNotifier } from './notifier';
 import { createStorage } from './storage';
 import appConfig from '../../app.json';
@@ -23,7 +23,7 @@ export function createStandIns(options: URLSearchParams): Services {
       setBackground: (color) => document.body.style.setProperty('background-color', color),
     },
     clock: { now: () => new Date() },
-    locale: browserLocale(),
+    locale: createLocale(options.get('locale')),
     newId: () => uuid(),
     queue: createQueue(),
     storage: createStorage(area),

@@ -1,66 +1,56 @@
-import { CURRENCIES } from '../constants/currencies';
-import { MAX_AMOUNT_CENTS } from '../constants/limits';
+import { type AmountPattern, resolveAmountPattern } from './amountPattern';
+import { type AmountOptions, parseAmount } from './parseAmount';
+import { getRoundingUnit } from '../constants/currencies';
+import type { DeviceLocale } from '../types/locale';
 import type { Language } from '../types/settings';
 
-type AmountProblem =
-  'empty' | 'notPositive' | 'notANumber' | 'separators' | 'decimals' | 'tooLarge';
-
-type ParsedAmount = { cents: number; problem?: never } | { cents?: never; problem: AmountProblem };
-
 const NO_FIGURE = '—';
-const DECIMAL_SIGN: Record<Language, string> = { en: '.', de: ',' };
 
-const CURRENCY_MARK = `[a-z]{0,2}[$£¥]|[\\u20A0-\\u20BF]|euros?|kr\\.?|fr\\.?|zł|${CURRENCIES.join('|')}`;
-const CURRENCY_AT_AN_END = new RegExp(`^(?:${CURRENCY_MARK})|(?:${CURRENCY_MARK})$`, 'gi');
-/** "12,-" is how a whole amount is often written in German. */
-const DASH_FOR_CENTS = /(\d)[.,][-–—]{1,2}$/;
-/** Thousands with one kind of separator throughout, or lakhs. */
-const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*$|^[1-9]\d?(?:,\d\d)+,\d{3}$/;
-
-/** Splits at the decimal sign. Only a lone sign before three digits depends on the language. */
-function splitDecimals(text: string, language: Language): [whole: string, decimals: string] {
-  const [, whole = '', sign = '', decimals = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
-  const groupsThousands = sign !== DECIMAL_SIGN[language] && GROUPED.test(text);
-  return !sign || whole.includes(sign) || groupsThousands ? [text, ''] : [whole, decimals];
+function groupDigits(digits: string, { groupSeparator, groupSize }: AmountPattern): string {
+  let grouped = digits.slice(-3);
+  for (let end = digits.length - 3; end > 0; end -= groupSize) {
+    grouped = digits.slice(Math.max(0, end - groupSize), end) + groupSeparator + grouped;
+  }
+  return grouped;
 }
 
-/** Reads an amount as people type or paste it. Both decimal signs work in both languages. */
-export function parseAmount(typed: string, language: Language): ParsedAmount {
-  const text = typed
-    .replace(/[’‘`´]/g, "'")
-    .normalize('NFKC')
-    .trim()
-    .replace(CURRENCY_AT_AN_END, '')
-    .trim()
-    .replace(DASH_FOR_CENTS, '$1');
-  if (text === '') return { problem: 'empty' };
-  if (/^[-−–].*\d/.test(text)) return { problem: 'notPositive' };
-  if (/[^\d.,' ]/.test(text) || !/\d/.test(text)) return { problem: 'notANumber' };
+export function createAmountFormat(language: Language, currency: string, locale: DeviceLocale) {
+  const pattern = resolveAmountPattern(language, currency, locale);
+  const { prefix, suffix, decimalSign } = pattern;
+  const currencySign = (prefix + suffix).trim();
+  const isWholeUnitCurrency = getRoundingUnit(currency) === 100;
+  const parserDefaults = { decimalSign, currency, currencySign };
 
-  const [whole, decimals] = splitDecimals(text, language);
-  if (/\D/.test(whole) && !GROUPED.test(whole)) return { problem: 'separators' };
-  if (decimals.length > 2) return { problem: 'decimals' };
+  /** A non-zero fraction is shown in every currency, so no stored amount is ever rounded. */
+  function formatFraction(cents: number): string {
+    const fraction = cents % 100;
+    if (fraction === 0 && isWholeUnitCurrency) return '';
+    return decimalSign + (fraction < 10 ? '0' : '') + fraction;
+  }
 
-  const cents = Number(whole.replace(/\D/g, '') + decimals.padEnd(2, '0'));
-  if (cents === 0) return { problem: 'notPositive' };
-  return cents > MAX_AMOUNT_CENTS ? { problem: 'tooLarge' } : { cents };
-}
+  function formatMagnitude(cents: number): string {
+    const magnitude = Math.round(Math.abs(cents));
+    return groupDigits(String(Math.floor(magnitude / 100)), pattern) + formatFraction(magnitude);
+  }
 
-export function createAmountFormat(language: Language, currency: string) {
-  const digits = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
-  const withCurrency = new Intl.NumberFormat(language, { style: 'currency', currency, ...digits });
   const money = (cents: number) =>
-    `${cents < 0 ? '-' : ''}${withCurrency.format(Math.abs(cents) / 100)}`;
+    (cents < 0 ? '-' : '') + prefix + formatMagnitude(cents) + suffix;
 
   return {
+    ...parserDefaults,
+    /** €1,234.50 */
     money,
+    /** +€1,234.50 */
     signedMoney: (cents: number | undefined) =>
-      cents === undefined ? NO_FIGURE : `${cents > 0 ? '+' : ''}${money(cents)}`,
-    /** An amount as a field holds it. Without grouping, it stays valid while digits are edited. */
-    amountInput: (cents: number) => (cents / 100).toFixed(2).replace('.', DECIMAL_SIGN[language]),
-    /** What a field's text comes to. Text that is no valid amount comes to nothing. */
-    centsOf: (typed: string) => parseAmount(typed, language).cents ?? 0,
-    currencySign: money(0).replace(/[\d.,\s]/g, ''),
+      cents === undefined ? NO_FIGURE : (cents > 0 ? '+' : '') + money(cents),
+    /** 1,234.50 */
+    number: (cents: number) => (cents < 0 ? '-' : '') + formatMagnitude(cents),
+    /** 1234.50, for a field. Without grouping, it stays valid while digits are edited. */
+    amountInput: (cents: number) => Math.floor(cents / 100) + formatFraction(cents),
+    parseAmount: (typed: string, options?: Partial<AmountOptions>) =>
+      parseAmount(typed, { ...parserDefaults, ...options }),
+    /** Returns 0 if `typed` is not a valid amount. */
+    centsOf: (typed: string) => parseAmount(typed, parserDefaults).cents ?? 0,
     percent: (value: number | undefined) => (value === undefined ? NO_FIGURE : `${value}\u00A0%`),
   };
 }

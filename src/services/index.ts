@@ -11,11 +11,7 @@ import type { Authenticator, ScreenGuard } from './lock';
 import type { Notifier } from './notifier';
 import type { Queue } from './queue';
 import type { DataMarker, KeyValueStorage } from './storage/interfaces';
-
-export interface DeviceLocale {
-  languageCode: string | null;
-  currencyCode: string | null;
-}
+import type { DeviceLocale } from '../types/locale';
 
 /** The native window around the app. */
 export interface AppWindow {

@@ -2,12 +2,14 @@ import { DEFAULT_DEVICE_SETTINGS, DEFAULT_SETTINGS, DEFAULT_SPLIT } from '../con
 import { PALETTE } from '../constants/palette';
 import { STARTER_CATEGORIES } from '../constants/starterCategories';
 import { translatorFor } from '../i18n';
-import type { DeviceLocale } from '../services';
 import { STARTER_KEYS } from '../types/category';
 import type { StoredState } from '../types/household';
+import type { DeviceLocale } from '../types/locale';
 import type { Settings } from '../types/settings';
 
-export function settingsFor({ languageCode, currencyCode }: DeviceLocale): Settings {
+type LocaleCodes = Pick<DeviceLocale, 'languageCode' | 'currencyCode'>;
+
+export function settingsFor({ languageCode, currencyCode }: LocaleCodes): Settings {
   return {
     ...DEFAULT_SETTINGS,
     language: languageCode === 'de' ? 'de' : 'en',
@@ -16,7 +18,7 @@ export function settingsFor({ languageCode, currencyCode }: DeviceLocale): Setti
 }
 
 /** What a phone holds before anything is typed: one person and the starter categories. */
-export function firstLaunchState(locale: DeviceLocale): StoredState {
+export function firstLaunchState(locale: LocaleCodes): StoredState {
   const settings = settingsFor(locale);
   const t = translatorFor(settings.language);
   return {

@@ -7,6 +7,7 @@ import type { RootState } from './rootReducer';
 import { createSaver, type Saver } from '../services/storage/saver';
 import type { SnapshotRepository } from '../services/storage/snapshotRepository';
 import type { StoredState } from '../types/household';
+import { localeDetected } from './slices/localeSlice';
 import { dayBegan, saveStatusChanged } from './slices/sessionSlice';
 
 interface ThunkServices extends Services {
@@ -34,6 +35,7 @@ export async function openStore(
       // Both checks walk every table on every action, which a large household makes slow.
       defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
   });
+  store.dispatch(localeDetected(services.locale));
   store.dispatch(dayBegan(localDay(services.clock.now())));
   await startPersisting(store);
   return { store, saver };

@@ -6,6 +6,7 @@ import { categoriesSlice } from './slices/categoriesSlice';
 import { deviceSlice } from './slices/deviceSlice';
 import { entriesSlice } from './slices/entriesSlice';
 import { itemsSlice } from './slices/itemsSlice';
+import { localeSlice } from './slices/localeSlice';
 import { peopleSlice } from './slices/peopleSlice';
 import { scenariosSlice } from './slices/scenariosSlice';
 import { sessionSlice } from './slices/sessionSlice';
@@ -24,6 +25,7 @@ const slices = combineReducers({
   settlements: settlementsSlice.reducer,
   settings: settingsSlice.reducer,
   device: deviceSlice.reducer,
+  locale: localeSlice.reducer,
   session: sessionSlice.reducer,
 });
 

@@ -19,7 +19,8 @@ jest.mock('react-native-quick-crypto', () => ({
 }));
 jest.mock('expo-file-system', () => jest.requireActual('./memoryFileSystem'));
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: 'en', currencyCode: 'GBP' }],
+  getLocales: () => [{ languageCode: 'en', regionCode: 'GB', currencyCode: 'GBP' }],
+  getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
 }));
 jest.mock('expo-sharing', () => mockCalls('shareAsync'));
 jest.mock('expo-document-picker', () =>

@@ -32,7 +32,7 @@ export function itemRules(
   return object({
     kind: anyText.oneOf(ITEM_KINDS),
     name: nameRule(t, MAX_ITEM_NAME_LENGTH),
-    amount: amountRule(t, context.format.language),
+    amount: amountRule(context.format),
     startDate: anyText,
     interval: anyText.oneOf(INTERVAL_NAMES),
     customCount: values.interval === 'custom' ? wholeNumberRule(t, 1, MAX_INTERVAL_COUNT) : anyText,

@@ -2,8 +2,7 @@ import type { TFunction } from 'i18next';
 import { string } from 'yup';
 
 import { nameLength, sameName } from '../../budget/names';
-import { parseAmount } from '../../i18n/amounts';
-import type { Language } from '../../types/settings';
+import type { Format } from '../../i18n/format';
 
 /** A text field's rule, from a function that names what is wrong with the text. */
 export const textRule = (problemOf: (text: string) => string | undefined) =>
@@ -24,12 +23,10 @@ export const nameRule = (t: TFunction, max: number, takenNames: readonly string[
     return name && t('forms.nameTaken', { name });
   });
 
-export const amountRule = (t: TFunction, language: Language, { optional = false } = {}) =>
+export const amountRule = (format: Format, { optional = false, allowZero = false } = {}) =>
   textRule((text) => {
-    const { problem } = parseAmount(text, language);
-    return !problem || (optional && problem === 'empty')
-      ? undefined
-      : t(`forms.amountProblem.${problem}`);
+    const parsed = format.parseAmount(text, { allowZero });
+    return optional && parsed.problem === 'empty' ? undefined : format.amountProblem(parsed);
   });
 
 /** The whole number that was typed, if it is one and lies in the range. */

@@ -1,18 +1,16 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { amountRule } from './rules';
 import { useFormat } from '../../hooks/store';
 
 /** A form with one field, `amount`. */
-export function useAmountForm(currentCents: number) {
-  const { t } = useTranslation();
+export function useAmountForm(currentCents: number, { allowZero = false } = {}) {
   const format = useFormat();
   const { control, handleSubmit, formState } = useForm({
     values: { amount: format.amountInput(currentCents) },
-    resolver: yupResolver(object({ amount: amountRule(t, format.language) })),
+    resolver: yupResolver(object({ amount: amountRule(format, { allowZero }) })),
   });
   return {
     control,

@@ -25,7 +25,7 @@ export function useSetupForm() {
   const [drafts] = useState(() => dispatch(draftPresets()));
 
   const row = object({
-    amount: amountRule(t, format.language, { optional: true }),
+    amount: amountRule(format, { optional: true }),
     dueMonth: string()
       .defined()
       .when('amount', {

@@ -8,14 +8,6 @@ export const forms = defineTexts({
     nameTaken: '“{{name}}” exists already.',
     nameTooLong: 'Use at most {{max}} characters.',
     wholeNumber: 'Enter a whole number from {{min}} to {{max}}.',
-    amountProblem: {
-      empty: 'Enter an amount.',
-      notPositive: 'The amount must be more than zero.',
-      notANumber: 'Use digits only, such as 12.50.',
-      separators: 'A point, comma or space is out of place. Write it like 1,234.56.',
-      decimals: 'Use at most two decimals.',
-      tooLarge: 'The largest amount is 999,999,999.99.',
-    },
     unsaved: {
       title: 'Discard your changes?',
       message: 'What you entered here has not been saved.',
@@ -35,14 +27,6 @@ export const forms = defineTexts({
     nameTaken: '„{{name}}“ gibt es schon.',
     nameTooLong: 'Verwende höchstens {{max}} Zeichen.',
     wholeNumber: 'Gib eine ganze Zahl von {{min}} bis {{max}} ein.',
-    amountProblem: {
-      empty: 'Gib einen Betrag ein.',
-      notPositive: 'Der Betrag muss größer als null sein.',
-      notANumber: 'Verwende nur Ziffern, etwa 12,50.',
-      separators: 'Ein Punkt, Komma oder Leerzeichen steht falsch. Schreib es wie 1.234,56.',
-      decimals: 'Verwende höchstens zwei Nachkommastellen.',
-      tooLarge: 'Der höchste Betrag ist 999.999.999,99.',
-    },
     unsaved: {
       title: 'Änderungen verwerfen?',
       message: 'Deine Eingaben sind noch nicht gespeichert.',

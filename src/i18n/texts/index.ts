@@ -1,3 +1,4 @@
+import { amounts } from './amounts';
 import { analytics } from './analytics';
 import { categories } from './categories';
 import { colors } from './colors';
@@ -25,6 +26,7 @@ import { starters } from './starters';
 import { welcome } from './welcome';
 
 export const TEXTS = {
+  amounts,
   analytics,
   categories,
   colors,

@@ -24,8 +24,8 @@ export function selectFirstPerson({ people: [first] }: RootState): Person {
 
 const formatFor = lruMemoize(createFormat);
 
-export const selectFormat = ({ settings }: RootState) =>
-  formatFor(settings.language, settings.currency);
+export const selectFormat = ({ settings, locale }: RootState) =>
+  formatFor(settings.language, settings.currency, locale);
 
 /** The tables that a backup holds. The result is a new object, so compare it table by table. */
 export function pickHousehold(state: Household): Household {
