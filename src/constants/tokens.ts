@@ -3,13 +3,26 @@ export type Space = keyof typeof space;
 
 export const radius = { field: 8, card: 12, raised: 16, pill: 999 } as const;
 
-export const size = { target: 44, field: 48, disc: 40, bar: 56, addButton: 56, plot: 132 } as const;
+export const size = {
+  target: 44,
+  field: 48,
+  disc: 40,
+  row: 56,
+  rowDisc: 36,
+  bar: 56,
+  tabBar: 60,
+  addButton: 50,
+  plot: 132,
+} as const;
 
 export const font = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
 } as const;
+
+/** iOS scales text up to 3.57 times, at which no amount fits on a line. WCAG asks for 2. */
+export const MAX_FONT_SCALE = 2;
 
 export const textStyles = {
   hero: { fontFamily: font.bold, fontSize: 34, lineHeight: 42 },
@@ -19,6 +32,8 @@ export const textStyles = {
   heading: { fontFamily: font.bold, fontSize: 18, lineHeight: 24 },
   strong: { fontFamily: font.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: font.regular, fontSize: 16, lineHeight: 22 },
+  row: { fontFamily: font.semibold, fontSize: 15, lineHeight: 20 },
+  rowMuted: { fontFamily: font.regular, fontSize: 15, lineHeight: 20 },
   label: { fontFamily: font.semibold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: font.regular, fontSize: 14, lineHeight: 20 },
   tag: { fontFamily: font.semibold, fontSize: 12, lineHeight: 16 },

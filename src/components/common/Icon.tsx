@@ -1,10 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { styled, useTheme } from 'styled-components/native';
+import { StyleSheet, Text, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { inkOn, needsOutline } from '../../constants/colorMath';
 import type { Tone } from '../../constants/themes';
-import { size as sizes } from '../../constants/tokens';
+import { radius, size as sizes } from '../../constants/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -12,10 +13,22 @@ interface Props {
   name: IconName;
   size?: number;
   tone?: Tone;
+  /** Overrides `tone`. */
+  color?: string;
 }
 
-export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }: Props) {
-  return <Ionicons name={name} size={size} color={useTheme().colors[tone]} aria-hidden />;
+/** One text node. The library's component adds two wrappers that wait for the font, as App does. */
+export const Icon = memo(function Icon({ name, size = 22, tone = 'text', color }: Props) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: color ?? colors[tone] }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 });
 
 interface DiscProps {
@@ -27,19 +40,17 @@ interface DiscProps {
 
 export const Disc = memo(function Disc({ icon, color, size = sizes.disc }: DiscProps) {
   const { colors } = useTheme();
-  const borderWidth = color && needsOutline(color, colors.card) ? 1 : 0;
-  const backgroundColor = color ?? colors.primaryTint;
-  const ink = color ? inkOn(color) : colors.primary;
+  const fill = { width: size, height: size, backgroundColor: color ?? colors.primaryTint };
+  const hasOutline = color !== undefined && needsOutline(color, colors.card);
+  const outline = hasOutline && { borderWidth: 1, borderColor: colors.outline };
   return (
-    <Circle style={{ width: size, height: size, backgroundColor, borderWidth }} testID="disc">
-      {icon && <Ionicons name={icon} size={size / 2} color={ink} aria-hidden />}
-    </Circle>
+    <View style={[styles.disc, fill, outline]} testID="disc">
+      {icon && <Icon name={icon} size={size / 2} color={color ? inkOn(color) : colors.primary} />}
+    </View>
   );
 });
 
-const Circle = styled.View`
-  align-items: center;
-  justify-content: center;
-  border-radius: 999px;
-  border-color: ${({ theme }) => theme.colors.outline};
-`;
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+});

@@ -1,32 +1,44 @@
-import { styled } from 'styled-components/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Between } from './layout';
 import { Text } from './Text';
+import type { Tone } from '../../constants/themes';
 import { space } from '../../constants/tokens';
 
 interface Props {
   title: string;
   note?: string;
+  /** Emphasises the note in this colour. */
+  noteTone?: Tone;
+  /** Adds the spacing that a `grouped` list does not put between its rows. */
+  grouped?: boolean;
   testID?: string;
 }
 
-export function SectionTitle({ title, note, testID }: Props) {
+export const SectionTitle = memo(function SectionTitle(props: Props) {
+  const { title, note, noteTone, grouped, testID } = props;
   return (
-    <Divided testID={testID}>
+    <View style={[styles.line, grouped && styles.grouped]} testID={testID}>
       <Text variant="heading" role="heading">
         {title}
       </Text>
       {note !== undefined && (
-        <Text variant="caption" tone="secondary">
+        <Text variant={noteTone ? 'label' : 'caption'} tone={noteTone ?? 'secondary'}>
           {note}
         </Text>
       )}
-    </Divided>
+    </View>
   );
-}
+});
 
-const Divided = styled(Between)`
-  padding: ${space.sm}px 0 6px;
-  border-bottom-width: 1px;
-  border-bottom-color: ${({ theme }) => theme.colors.divider};
-`;
+const styles = StyleSheet.create({
+  line: {
+    paddingTop: space.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  grouped: { paddingTop: space.md, paddingBottom: space.sm },
+});

@@ -1,7 +1,7 @@
 import type { ComponentProps, Ref } from 'react';
 import { FlatList, type FlatListProps, ScrollView, StyleSheet, View } from 'react-native';
 
-import { size, space } from '../../constants/tokens';
+import { space } from '../../constants/tokens';
 
 type ScrollProps = ComponentProps<typeof ScrollView> & {
   /** Fields stand further apart than cards. */
@@ -21,8 +21,13 @@ export function Scroll({ form, ...rest }: ScrollProps) {
   );
 }
 
+interface ListProps<Row> extends FlatListProps<Row> {
+  /** Leaves no gap between rows, so that `ListRow`s join into cards. */
+  grouped?: boolean;
+}
+
 /** A screen's content, where it can be long. Only the rows near the viewport are drawn. */
-export function List<Row>(props: FlatListProps<Row>) {
+export function List<Row>({ grouped, ...props }: ListProps<Row>) {
   return (
     <FlatList
       tabIndex={0}
@@ -30,9 +35,9 @@ export function List<Row>(props: FlatListProps<Row>) {
       initialNumToRender={9}
       maxToRenderPerBatch={5}
       windowSize={3}
-      ItemSeparatorComponent={Gap}
-      ListHeaderComponentStyle={styles.header}
-      contentContainerStyle={[styles.content, styles.clearOfAddButton]}
+      ItemSeparatorComponent={grouped ? undefined : Gap}
+      ListHeaderComponentStyle={grouped ? undefined : styles.header}
+      contentContainerStyle={styles.content}
       {...props}
     />
   );
@@ -44,7 +49,6 @@ function Gap() {
 
 const styles = StyleSheet.create({
   content: { padding: space.md },
-  clearOfAddButton: { paddingBottom: size.addButton + space.xl },
   header: { marginBottom: space.sm },
   gap: { height: space.sm },
 });

@@ -18,13 +18,17 @@ export function CategoriesScreen() {
   const present = usePresent();
   const categories = useRootSelector(selectCategories);
   return (
-    <StackedScreen title={t('categories.title')}>
+    <StackedScreen
+      title={t('categories.title')}
+      right={
+        <AddButton
+          label={t('categories.new')}
+          testID="add-category"
+          onPress={() => present<string>((close) => <NewCategorySheet onClose={close} />)}
+        />
+      }
+    >
       <List data={categories} renderItem={({ item }) => <ListedCategory category={item} />} />
-      <AddButton
-        label={t('categories.new')}
-        testID="add-category"
-        onPress={() => present<string>((close) => <NewCategorySheet onClose={close} />)}
-      />
     </StackedScreen>
   );
 }

@@ -10,9 +10,9 @@ import { EntryList } from '../../components/entries/EntryList';
 import { HomeEmptyState } from '../../components/home/HomeEmptyState';
 import { MonthSummary } from '../../components/home/MonthSummary';
 import { MonthTitle } from '../../components/home/MonthTitle';
-import { AddItemButton } from '../../components/items/AddItemButton';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { useMonth } from '../../hooks/useMonth';
+import { useNewItemDefaults } from '../../hooks/useNewItemDefaults';
 import { useShownMonth } from '../../hooks/useShownMonth';
 import { selectItems } from '../../store/selectors/household';
 
@@ -24,6 +24,7 @@ export function HomeScreen() {
   const { month, min, max, show } = shown;
   const booked = useMonth(month);
   const hasItems = useRootSelector((state) => selectItems(state).length > 0);
+  useNewItemDefaults({ month });
 
   const groups = [
     {
@@ -73,7 +74,6 @@ export function HomeScreen() {
         header={hasItems ? <MonthSummary booked={booked} /> : <HomeEmptyState month={month} />}
         footer={booked.deleted.length > 0 ? deletedLink : undefined}
       />
-      <AddItemButton month={month} />
     </Screen>
   );
 }

@@ -8,12 +8,12 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { useOptionPicker } from '../../components/common/useOptionPicker';
-import { AddItemButton } from '../../components/items/AddItemButton';
 import { DeletableItemRow } from '../../components/items/DeletableItemRow';
 import { ItemFilters } from '../../components/items/ItemFilters';
 import { ItemList } from '../../components/items/ItemList';
 import { useRootSelector } from '../../hooks/store';
 import { NO_FILTER, useItemFilter } from '../../hooks/useItemFilter';
+import { useNewItemDefaults } from '../../hooks/useNewItemDefaults';
 import { selectItemSummaries } from '../../store/selectors/items';
 
 export function ItemsScreen() {
@@ -25,6 +25,7 @@ export function ItemsScreen() {
   const [sort, setSort] = useState<ItemSort>('amount');
   const sorted = useMemo(() => sortItems(all, sort), [all, sort]);
   const shown = filterItems(sorted, filter);
+  useNewItemDefaults({ kind: filter.kind });
 
   async function chooseSort() {
     const options = ITEM_SORTS.map((value) => ({ value, label: t(`items.sorts.${value}`) }));
@@ -77,7 +78,6 @@ export function ItemsScreen() {
         empty={empty}
         renderRow={(summary) => <DeletableItemRow summary={summary} />}
       />
-      <AddItemButton kind={filter.kind} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AddButton } from '../../components/common/AddButton';
+import { Button } from '../../components/common/Button';
 import { DeleteButton } from '../../components/common/DeleteButton';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
@@ -10,6 +10,7 @@ import { ScenarioHeader } from '../../components/scenarios/ScenarioHeader';
 import { useRootSelector } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
 import { scenarioDeleted } from '../../store/events';
+import { selectProOwned } from '../../store/selectors/household';
 import { selectCurrentSummaries } from '../../store/selectors/items';
 import { selectAdjustments, selectScenario } from '../../store/selectors/scenarios';
 import type { ScreenProps } from '../../types/routes';
@@ -23,6 +24,7 @@ export function ScenarioEditorScreen({ route, navigation }: ScreenProps<'Scenari
   const adjustments = useRootSelector(selectAdjustments).filter(
     (row) => row.scenarioId === scenarioId,
   );
+  const proOwned = useRootSelector(selectProOwned);
   if (!scenario) return null;
 
   const byItem = new Map(adjustments.map((adjustment) => [adjustment.itemId, adjustment]));
@@ -40,18 +42,27 @@ export function ScenarioEditorScreen({ route, navigation }: ScreenProps<'Scenari
   };
 
   return (
-    <StackedScreen title={scenario.name} right={<DeleteButton onPress={remove} />}>
+    <StackedScreen
+      title={scenario.name}
+      right={<DeleteButton onPress={remove} />}
+      footer={
+        proOwned && (
+          <Button
+            kind="secondary"
+            icon="add"
+            label={t('scenarios.addItem')}
+            testID="add-scenario-item"
+            onPress={() => navigation.navigate('ScenarioItemEditor', { scenarioId })}
+          />
+        )
+      }
+    >
       <ProGate>
         <List
           data={[...ownRows, ...realRows]}
           keyExtractor={({ item }) => item.id}
           ListHeaderComponent={<ScenarioHeader scenario={scenario} />}
           renderItem={({ item: row }) => <AdjustmentRow scenarioId={scenarioId} {...row} />}
-        />
-        <AddButton
-          label={t('scenarios.addItem')}
-          testID="add-scenario-item"
-          onPress={() => navigation.navigate('ScenarioItemEditor', { scenarioId })}
         />
       </ProGate>
     </StackedScreen>

@@ -13,6 +13,7 @@ import { ProGate } from '../../components/pro/ProGate';
 import { ScenarioNameSheet } from '../../components/scenarios/ScenarioNameSheet';
 import { ScenarioRow } from '../../components/scenarios/ScenarioRow';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
+import { selectProOwned } from '../../store/selectors/household';
 import { selectScenarios } from '../../store/selectors/scenarios';
 import { createScenario } from '../../store/thunks/scenarios';
 
@@ -23,6 +24,7 @@ export function ScenariosScreen() {
   const pickOption = useOptionPicker();
   const present = usePresent();
   const scenarios = useRootSelector(selectScenarios);
+  const proOwned = useRootSelector(selectProOwned);
 
   async function create() {
     const bases = ['real', 'blank', ...scenarios] as const;
@@ -43,7 +45,12 @@ export function ScenariosScreen() {
 
   const hasAny = scenarios.length > 0;
   return (
-    <StackedScreen title={t('scenarios.title')}>
+    <StackedScreen
+      title={t('scenarios.title')}
+      right={
+        proOwned && <AddButton label={t('scenarios.new')} testID="add-scenario" onPress={create} />
+      }
+    >
       <ProGate>
         <List
           data={scenarios}
@@ -70,7 +77,6 @@ export function ScenariosScreen() {
             </EmptyState>
           }
         />
-        <AddButton label={t('scenarios.new')} testID="add-scenario" onPress={create} />
       </ProGate>
     </StackedScreen>
   );

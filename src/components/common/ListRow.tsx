@@ -1,0 +1,169 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Checkbox, CheckboxIndicator, type CheckboxProps } from './Checkbox';
+import { createThemedStyles } from './createThemedStyles';
+import { Disc, Icon, type IconName } from './Icon';
+import { RowText, type RowTextProps } from './RowText';
+import { Touchable, type TouchableProps } from './Touchable';
+import { radius, size, space } from '../../constants/tokens';
+
+const PADDING = 12;
+const GAP = 10;
+/** The screen's margins, and the card's borders and padding. */
+const FRAME_WIDTH = 2 * (space.md + 1 + PADDING);
+const CHEVRON_SIZE = 18;
+
+export type RowPosition = 'only' | 'first' | 'middle' | 'last';
+
+/** The position of the row at `index` in a group of `count` rows. */
+export function getRowPosition(index: number, count: number): RowPosition {
+  if (count === 1) return 'only';
+  if (index === 0) return 'first';
+  return index === count - 1 ? 'last' : 'middle';
+}
+
+export interface ListRowProps extends RowTextProps, TouchableProps {
+  /** Which part of its group's card the row draws. The default is a card of its own. */
+  position?: RowPosition;
+  /** Shown on a disc of `color`. */
+  icon?: IconName;
+  color?: string;
+  /** Shown in the accent colour, without a disc. */
+  plainIcon?: IconName;
+  hasChevron?: boolean;
+  /** Makes the whole row a checkbox, which `onPress` toggles. */
+  isChecked?: boolean;
+  /** A checkbox with a target of its own, beside what `onPress` does. */
+  checkbox?: CheckboxProps;
+  /** An indicator at the right that is part of the row's target. */
+  trailing?: ReactNode;
+  /** A control of its own at the right. */
+  accessory?: ReactNode;
+}
+
+/**
+ * A row of a grouped card. It draws its own part of the card, so that a virtualised list needs no
+ * view around a group. It is a button if it has an `onPress`.
+ */
+export function ListRow({
+  position = 'only',
+  icon,
+  color,
+  plainIcon,
+  title,
+  detail,
+  detailTone,
+  footnote,
+  value,
+  valueTone,
+  valueDetail,
+  valueFootnote,
+  isMuted,
+  hasChevron,
+  isChecked,
+  checkbox,
+  trailing = isChecked !== undefined && <CheckboxIndicator isChecked={isChecked} />,
+  accessory = checkbox && <Checkbox {...checkbox} />,
+  ...touchableProps
+}: ListRowProps) {
+  const styles = useStyles();
+  const reservedWidth =
+    FRAME_WIDTH +
+    (value ? GAP : 0) +
+    (icon || plainIcon ? size.rowDisc + GAP : 0) +
+    (hasChevron ? CHEVRON_SIZE + GAP : 0) +
+    (trailing || accessory ? size.target : 0);
+
+  const content = (
+    <>
+      {icon && <Disc icon={icon} color={color} size={size.rowDisc} />}
+      {plainIcon && <Icon name={plainIcon} tone="primary" />}
+      <RowText
+        title={title}
+        detail={detail}
+        detailTone={detailTone}
+        footnote={footnote}
+        value={value}
+        valueTone={valueTone}
+        valueDetail={valueDetail}
+        valueFootnote={valueFootnote}
+        isMuted={isMuted}
+        reservedWidth={reservedWidth}
+      />
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={CHEVRON_SIZE} tone="secondary" />}
+    </>
+  );
+  const contentStyle = accessory ? styles.contentBeforeAccessory : styles.content;
+
+  return (
+    <View style={styles[position]}>
+      {touchableProps.onPress ? (
+        <Touchable
+          role={isChecked === undefined ? 'button' : 'checkbox'}
+          aria-checked={isChecked}
+          {...touchableProps}
+          style={contentStyle}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible testID={touchableProps.testID} style={contentStyle}>
+          {content}
+        </View>
+      )}
+      {accessory}
+      {(position === 'middle' || position === 'last') && <View style={styles.divider} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => {
+  const middle = {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.cardEdge,
+    backgroundColor: colors.card,
+  } as const;
+  const top = {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  };
+  const bottom = {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  };
+  const content = {
+    flex: 1,
+    minHeight: size.row,
+    paddingVertical: space.sm,
+    paddingLeft: PADDING,
+    paddingRight: PADDING,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    borderRadius: radius.card,
+  } as const;
+
+  return {
+    only: { ...middle, ...top, ...bottom },
+    first: { ...middle, ...top },
+    middle,
+    last: { ...middle, ...bottom },
+    content,
+    contentBeforeAccessory: { ...content, paddingRight: 0 },
+    divider: {
+      position: 'absolute',
+      top: 0,
+      left: PADDING,
+      right: PADDING,
+      height: StyleSheet.hairlineWidth,
+      backgroundColor: colors.divider,
+    },
+  };
+});

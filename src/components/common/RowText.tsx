@@ -1,0 +1,105 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Text } from './Text';
+import { chooseRowLayout } from './textFit';
+import type { Tone } from '../../constants/themes';
+import { space } from '../../constants/tokens';
+
+export interface RowTextProps {
+  title: string;
+  detail?: string;
+  detailTone?: Tone;
+  footnote?: string;
+  value?: string;
+  valueTone?: Tone;
+  valueDetail?: string;
+  valueFootnote?: string;
+  /** For a row that needs no attention, such as a paid bill or an ended item. */
+  isMuted?: boolean;
+}
+
+interface Props extends RowTextProps {
+  /** How much of the window's width the rest of the row and the screen's margins take. */
+  reservedWidth: number;
+}
+
+/** A row's texts and amounts: two columns where they fit, otherwise full-width lines. */
+export function RowText(props: Props) {
+  const { detail, detailTone, footnote, value, valueDetail, valueFootnote, isMuted } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const layout = chooseRowLayout(props, width - props.reservedWidth, fontScale);
+  const variant = isMuted ? 'rowMuted' : 'row';
+
+  const title = (
+    <Text
+      variant={variant}
+      tone={isMuted ? 'secondary' : 'text'}
+      numberOfLines={layout.titleLineCount}
+    >
+      {props.title}
+    </Text>
+  );
+  const amount = value !== undefined && (
+    <Text variant={variant} tone={isMuted ? 'secondary' : props.valueTone} style={styles.amount}>
+      {value}
+    </Text>
+  );
+  const valueNotes = [valueDetail, valueFootnote].filter(Boolean);
+
+  if (layout.valuePosition === 'ownColumn') {
+    return (
+      <>
+        <View style={styles.textColumn}>
+          {title}
+          {renderSmallText(detail, detailTone)}
+          {renderSmallText(footnote)}
+        </View>
+        {valueNotes.length === 0 ? (
+          amount
+        ) : (
+          <View style={styles.valueColumn}>
+            {amount}
+            {renderSmallText(valueDetail)}
+            {renderSmallText(valueFootnote)}
+          </View>
+        )}
+      </>
+    );
+  }
+
+  const isBesideTitle = layout.valuePosition === 'besideTitle';
+  return (
+    <View style={styles.textColumn}>
+      {!isBesideTitle && title}
+      <View style={isBesideTitle ? styles.line : styles.wrappingLine}>
+        {isBesideTitle ? title : renderSmallText(detail, detailTone)}
+        {amount}
+      </View>
+      {isBesideTitle && renderSmallText(detail, detailTone)}
+      {renderSmallText(footnote)}
+      {renderSmallText(valueNotes.join(' · '))}
+    </View>
+  );
+}
+
+function renderSmallText(text: string | undefined, tone: Tone = 'secondary') {
+  if (!text) return null;
+  return (
+    <Text variant="small" tone={tone}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  textColumn: { flex: 1 },
+  valueColumn: { alignItems: 'flex-end' },
+  line: { flexDirection: 'row', columnGap: space.sm },
+  wrappingLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  amount: { flexShrink: 0, marginLeft: 'auto' },
+});

@@ -1,0 +1,53 @@
+import { MAX_FONT_SCALE, textStyles, type TextVariant } from '../../constants/tokens';
+
+const NARROW_CHARACTERS = /[\sfijlrtI.,'’]/g;
+const NARROW_WIDTH_EM = 0.35;
+const NORMAL_WIDTH_EM = 0.66;
+/** The narrowest text column in which a detail line still reads well, at a font scale of 1. */
+const MIN_COLUMN_WIDTH = 132;
+
+/** Estimates the width in points. Measuring would cost a second layout pass for every row. */
+function estimateTextWidth(text: string, variant: TextVariant): number {
+  const normalCount = text.replace(NARROW_CHARACTERS, '').length;
+  const widthEm = normalCount * NORMAL_WIDTH_EM + (text.length - normalCount) * NARROW_WIDTH_EM;
+  return widthEm * textStyles[variant].fontSize;
+}
+
+/** The width below which `text` would break inside a word, at a font scale of 1. */
+export function estimateLongestWordWidth(text: string, variant: TextVariant): number {
+  return Math.max(...text.split(/[ -]/).map((word) => estimateTextWidth(word, variant)));
+}
+
+interface RowTexts {
+  title: string;
+  value?: string;
+  valueDetail?: string;
+  valueFootnote?: string;
+}
+
+interface RowLayout {
+  valuePosition: 'ownColumn' | 'besideTitle' | 'belowTitle';
+  /** 1 truncates a word that is wider than the row, which would otherwise break with no hyphen. */
+  titleLineCount: 1 | 2;
+}
+
+/** Places a row's amount so that it is never truncated and no word of the title breaks. */
+export function chooseRowLayout(texts: RowTexts, width: number, fontScale: number): RowLayout {
+  const { title, value = '', valueDetail = '', valueFootnote = '' } = texts;
+  const unscaledWidth = width / Math.min(fontScale, MAX_FONT_SCALE);
+  const wordWidth = estimateLongestWordWidth(title, 'row');
+  const valueWidth = estimateTextWidth(value, 'row');
+  const valueColumnWidth = Math.max(
+    valueWidth,
+    estimateTextWidth(valueDetail, 'small'),
+    estimateTextWidth(valueFootnote, 'small'),
+  );
+  const titleLineCount = wordWidth <= unscaledWidth ? 2 : 1;
+  const columnsWidth = Math.max(wordWidth, MIN_COLUMN_WIDTH) + valueColumnWidth;
+
+  if (valueColumnWidth === 0 || columnsWidth <= unscaledWidth)
+    return { valuePosition: 'ownColumn', titleLineCount };
+  if (wordWidth + valueWidth <= unscaledWidth)
+    return { valuePosition: 'besideTitle', titleLineCount };
+  return { valuePosition: 'belowTitle', titleLineCount };
+}
