@@ -1,17 +1,17 @@
-/** The colours offered for categories and people. */
+/** The colours offered for categories and people. They differ in lightness as well as in hue. */
 export const PALETTE = {
+  red: '#C9304E',
   orange: '#FF6B35',
-  turquoise: '#4ECDC4',
-  blue: '#45B7D1',
-  sage: '#96CEB4',
-  cream: '#FFEAA7',
-  pink: '#DDA0DD',
-  mint: '#98D8C8',
-  yellow: '#F7DC6F',
-  purple: '#BB8FCE',
-  sky: '#85C1E9',
-  apricot: '#F8C471',
-  green: '#82E0AA',
+  yellow: '#F9BE3F',
+  lime: '#B4E66E',
+  green: '#3DA85F',
+  turquoise: '#35CDC0',
+  sky: '#9CD2FF',
+  blue: '#4193E8',
+  indigo: '#5152B8',
+  purple: '#B274DB',
+  pink: '#FA96C0',
+  brown: '#94684A',
 } as const;
 
 export const PALETTE_NAMES = Object.keys(PALETTE) as (keyof typeof PALETTE)[];

@@ -4,14 +4,14 @@ import type { CategoryIcon, StarterKey } from '../types/category';
 /** The categories of a new household. Each one's key is also its id. */
 export const STARTER_CATEGORIES: Record<StarterKey, { color: string; icon: CategoryIcon }> = {
   housing: { color: PALETTE.orange, icon: 'home' },
-  utilities: { color: PALETTE.apricot, icon: 'flash' },
+  utilities: { color: PALETTE.yellow, icon: 'flash' },
   insurance: { color: PALETTE.blue, icon: 'shield-checkmark' },
   transport: { color: PALETTE.turquoise, icon: 'bus' },
   communication: { color: PALETTE.sky, icon: 'wifi' },
   subscriptions: { color: PALETTE.purple, icon: 'play-circle' },
-  health: { color: PALETTE.sage, icon: 'barbell' },
+  health: { color: PALETTE.lime, icon: 'barbell' },
   family: { color: PALETTE.pink, icon: 'people' },
-  finance: { color: PALETTE.yellow, icon: 'card' },
+  finance: { color: PALETTE.indigo, icon: 'card' },
   work: { color: PALETTE.green, icon: 'briefcase' },
   uncategorised: { color: UNCATEGORISED_COLOR, icon: 'pricetag' },
 };
