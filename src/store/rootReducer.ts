@@ -1,8 +1,10 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
+import { repairCategoryReferences } from './categoryReferences';
 import { householdReplaced } from './events';
 import { adjustmentsSlice } from './slices/adjustmentsSlice';
 import { categoriesSlice } from './slices/categoriesSlice';
+import { categoryReplacementsSlice } from './slices/categoryReplacementsSlice';
 import { deviceSlice } from './slices/deviceSlice';
 import { entriesSlice } from './slices/entriesSlice';
 import { itemsSlice } from './slices/itemsSlice';
@@ -25,6 +27,7 @@ const slices = combineReducers({
   settlements: settlementsSlice.reducer,
   settings: settingsSlice.reducer,
   device: deviceSlice.reducer,
+  categoryReplacements: categoryReplacementsSlice.reducer,
   locale: localeSlice.reducer,
   session: sessionSlice.reducer,
 });
@@ -33,5 +36,6 @@ export type RootState = ReturnType<typeof slices>;
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   const next = slices(state, action);
-  return householdReplaced.match(action) ? { ...next, ...action.payload } : next;
+  if (householdReplaced.match(action)) return { ...next, ...action.payload };
+  return repairCategoryReferences(next, state);
 }

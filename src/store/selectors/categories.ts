@@ -1,30 +1,47 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { type CategorySuggester, createCategorySuggester } from '../../budget/categorySuggestion';
+import { findCategoryTopic } from '../../budget/categoryTopics';
 import { indexById } from '../../budget/collections';
 import { sameName } from '../../budget/names';
+import type { CategoryTopic } from '../../constants/categoryKeywords';
 import { translatorFor } from '../../i18n';
-import type { Category, StarterKey } from '../../types/category';
-import type { Language } from '../../types/settings';
+import { type Category, STARTER_KEYS, type StarterKey } from '../../types/category';
+import { type Language, LANGUAGES } from '../../types/settings';
+import { resolveCategoryId } from '../categoryReferences';
 import type { RootState } from '../rootReducer';
 import { createSelector } from './createSelector';
-import { selectLanguage } from './household';
+import { selectItems, selectLanguage } from './household';
+
+const getStarterName = (key: StarterKey, language: Language) =>
+  translatorFor(language)(`starters.category.${key}`);
 
 /** Memoised, so that editing one category redraws only the rows of that one. */
-const translated = weakMapMemoize((category: Category, language: Language): Category => {
-  const { nameKey } = category;
-  return nameKey
-    ? { ...category, name: translatorFor(language)(`starters.category.${nameKey}`) }
-    : category;
-});
+const applyName = weakMapMemoize((category: Category, name: string): Category => ({
+  ...category,
+  name,
+}));
+
+/** A starter keeps its name in another language if a user-named category has the translated one. */
+function translateCategories(categories: readonly Category[], language: Language): Category[] {
+  const userNames = categories.filter(({ nameKey }) => !nameKey).map(({ name }) => name);
+  const isAvailable = (name: string) => !userNames.some((userName) => sameName(userName, name));
+  return categories.map((category) => {
+    const { nameKey } = category;
+    if (!nameKey) return category;
+    const names = [language, ...LANGUAGES].map((candidate) => getStarterName(nameKey, candidate));
+    return applyName(category, names.find(isAvailable) ?? `${names[0]} (2)`);
+  });
+}
 
 /** The categories under the names that the user sees, by name, with Uncategorised last. */
 export const selectCategories = createSelector(
   [(state: RootState) => state.categories, selectLanguage],
   (categories, language): Category[] => {
     const { compare } = new Intl.Collator(language);
-    return categories
-      .map((category) => translated(category, language))
-      .sort((a, b) => Number(a.isSystem) - Number(b.isSystem) || compare(a.name, b.name));
+    return translateCategories(categories, language).sort(
+      (a, b) => Number(a.isSystem) - Number(b.isSystem) || compare(a.name, b.name),
+    );
   },
 );
 
@@ -34,24 +51,59 @@ export const selectCategoriesById = createSelector([selectCategories], (categori
 
 export function selectUncategorised(state: RootState): Category {
   const category = selectCategories(state).find(({ isSystem }) => isSystem);
-  if (!category) throw new Error('A household always has Uncategorised.');
+  if (!category) throw new Error('state.categories has no category with isSystem set.');
   return category;
 }
 
-/** A screen or form may outlive its category, and then shows Uncategorised. */
+/** A screen or form may outlive its category, and then gets the one that took over its items. */
 export function selectCategory(state: RootState, categoryId: string): Category {
-  return selectCategoriesById(state).get(categoryId) ?? selectUncategorised(state);
-}
-
-/** Where a preset goes: its starter category, a namesake of a deleted one, or Uncategorised. */
-export function selectStarterCategory(state: RootState, key: StarterKey): Category {
-  const usualName = translatorFor(selectLanguage(state))(`starters.category.${key}`);
+  const categoriesById = selectCategoriesById(state);
   return (
-    selectCategoriesById(state).get(key) ??
-    selectCategories(state).find(({ name }) => sameName(name, usualName)) ??
+    categoriesById.get(categoryId) ??
+    categoriesById.get(resolveCategoryId(state, categoryId)) ??
     selectUncategorised(state)
   );
 }
+
+/**
+ * A topic's category is the one with the starter's name, else the starter unless it was renamed,
+ * else the first whose name has that topic. The id is irrelevant, since a rename keeps it.
+ */
+const selectCategoriesByTopic = createSelector(
+  [selectCategories, selectLanguage],
+  (categories, language) => {
+    const categoriesByTopic = new Map<CategoryTopic | StarterKey, Category>();
+    for (const key of STARTER_KEYS) {
+      const starterName = getStarterName(key, language);
+      const category =
+        categories.find(({ name }) => sameName(name, starterName)) ??
+        categories.find(({ nameKey }) => nameKey === key);
+      if (category) categoriesByTopic.set(key, category);
+    }
+    for (const category of categories.filter(({ nameKey }) => !nameKey)) {
+      const topic =
+        findCategoryTopic(category.name, 'expense') ?? findCategoryTopic(category.name, 'income');
+      if (topic && !categoriesByTopic.has(topic)) categoriesByTopic.set(topic, category);
+    }
+    return categoriesByTopic;
+  },
+);
+
+/** The category for a preset of the starter `key`, or Uncategorised if the household has none. */
+export function selectStarterCategory(state: RootState, key: StarterKey): Category {
+  if (key === 'uncategorised') return selectUncategorised(state);
+  return selectCategoriesByTopic(state).get(key) ?? selectUncategorised(state);
+}
+
+/** Returns a function that suggests a category id for a typed item name. */
+export const selectCategorySuggester = createSelector(
+  [selectItems, selectUncategorised, selectCategoriesByTopic],
+  (items, uncategorised, categoriesByTopic): CategorySuggester =>
+    createCategorySuggester(
+      items.filter(({ categoryId }) => categoryId !== uncategorised.id),
+      (topic) => categoriesByTopic.get(topic)?.id,
+    ),
+);
 
 /** How many items are in a category, ended and scenario-only ones included. */
 export function selectCategoryUses(state: RootState, categoryId: string): number {

@@ -4,16 +4,22 @@ import type { Category } from '../../types/category';
 import { categoryDeleted } from '../events';
 import { putRows, withoutRows } from '../rows';
 
+const isSystemCategory = (categories: readonly Category[], categoryId: string) =>
+  categories.some(({ id, isSystem }) => isSystem && id === categoryId);
+
+/** No action adds or removes a system category, so there is always exactly one. */
 export const categoriesSlice = createSlice({
   name: 'categories',
   initialState: [] as Category[],
   reducers: {
     categorySaved: (categories, { payload }: PayloadAction<Category>) =>
-      putRows(categories, payload),
+      putRows(categories, { ...payload, isSystem: isSystemCategory(categories, payload.id) }),
   },
   extraReducers: (builder) =>
-    builder.addCase(categoryDeleted, (categories, { payload }) =>
-      withoutRows(categories, 'id', [payload.categoryId]),
+    builder.addCase(categoryDeleted, (categories, { payload: { categoryId, heirId } }) =>
+      categoryId === heirId || isSystemCategory(categories, categoryId)
+        ? categories
+        : withoutRows(categories, 'id', [categoryId]),
     ),
 });
 
