@@ -14,6 +14,7 @@ import { ItemEntriesScreen } from '../screens/entries/ItemEntriesScreen';
 import { InsightScreen } from '../screens/home/InsightScreen';
 import { ItemEditorScreen } from '../screens/items/ItemEditorScreen';
 import { QuickSetupScreen } from '../screens/items/QuickSetupScreen';
+import { CurrencyScreen } from '../screens/more/CurrencyScreen';
 import { LicenceScreen } from '../screens/more/LicenceScreen';
 import { ComparisonScreen } from '../screens/scenarios/ComparisonScreen';
 import { ScenarioEditorScreen } from '../screens/scenarios/ScenarioEditorScreen';
@@ -48,6 +49,7 @@ export function RootNavigator() {
             options={CLEAR_OF_SLIDERS}
           />
           <Stack.Screen name="CategoryItems" component={CategoryItemsScreen} />
+          <Stack.Screen name="Currency" component={CurrencyScreen} />
           <Stack.Screen name="Licence" component={LicenceScreen} />
           <Stack.Screen name="MonthList" component={MonthListScreen} />
           <Stack.Screen name="ScenarioEditor" component={ScenarioEditorScreen} />

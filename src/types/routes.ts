@@ -36,6 +36,7 @@ export type StackRoutes = {
   Insight: { month: Month; topic: 'due' | 'setAside' | 'changes' };
   CategoryEditor: { categoryId: string };
   CategoryItems: { categoryId: string };
+  Currency: undefined;
   Licence: { name: string };
   MonthList: undefined;
   ScenarioEditor: { scenarioId: string };

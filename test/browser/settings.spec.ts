@@ -22,7 +22,7 @@ test('German and another currency apply at once to texts, dates and amounts', as
   await app.more('language');
   await app.choose('Deutsch');
   await app.tap('more-currency');
-  await app.choose('GBP · Britisches Pfund');
+  await app.tap('currency-row', 'Britisches Pfund');
   await app.tap('tab-home');
   await expect(app.get('month-title')).toHaveText('Januar 2027');
   await expect(app.get('available-amount')).toHaveText('2.900,00 £');

@@ -1,52 +1,63 @@
-import { styled } from 'styled-components/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { size } from '../../constants/tokens';
+import { radius, size } from '../../constants/tokens';
+import { createThemedStyles } from '../common/createThemedStyles';
 import { Text } from '../common/Text';
 import { Touchable, type TouchableProps } from '../common/Touchable';
 
-interface Props extends TouchableProps {
+/** By column count. Rounded down, so that a row's last cell never wraps to the next row. */
+export const cellWidths = StyleSheet.create({
+  3: { width: '33.33%' },
+  4: { width: '24.99%' },
+  7: { width: '14.28%' },
+});
+
+interface CellProps extends TouchableProps {
   text: string;
-  columns: number;
-  isChosen: boolean;
-  /** Today, or this month. */
-  isNow: boolean;
+  columnCount: keyof typeof cellWidths;
+  isSelected: boolean;
+  /** Marks today, this month or this year. */
+  isCurrent?: boolean;
 }
 
-/** Rounded down, so that rounding never pushes a line's last cell onto the next. */
-export const cellWidth = (columns: number) => Math.floor(10_000 / columns) / 100;
-
-export function CalendarCell({ text, columns, isChosen, isNow, ...rest }: Props) {
+export function CalendarCell({ text, columnCount, isSelected, isCurrent, ...rest }: CellProps) {
+  const styles = useStyles();
   return (
-    <Cell
+    <Touchable
       {...rest}
       role="radio"
-      aria-checked={isChosen}
-      $columns={columns}
-      $isChosen={isChosen}
-      $isNow={isNow}
+      aria-checked={isSelected}
+      style={[
+        styles.cell,
+        cellWidths[columnCount],
+        isCurrent && styles.current,
+        isSelected && styles.selected,
+      ]}
     >
       <Text
-        variant={isChosen || isNow ? 'strong' : 'body'}
-        tone={isChosen ? 'onPrimary' : 'text'}
+        variant={isSelected || isCurrent ? 'strong' : 'body'}
+        tone={isSelected ? 'onPrimary' : 'text'}
         align="center"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.4}
       >
         {text}
       </Text>
-    </Cell>
+    </Touchable>
   );
 }
 
-export const CalendarGrid = styled.View`
-  flex-flow: row wrap;
-  align-content: flex-start;
-`;
+export function CalendarGrid({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={useStyles().grid}>
+      {children}
+    </View>
+  );
+}
 
-const Cell = styled(Touchable)<{ $columns: number; $isChosen: boolean; $isNow: boolean }>`
-  width: ${({ $columns }) => cellWidth($columns)}%;
-  height: ${size.target}px;
-  justify-content: center;
-  border-radius: ${size.target / 2}px;
-  border: 1px solid ${({ theme, $isNow }) => ($isNow ? theme.colors.primary : 'transparent')};
-  background-color: ${({ theme, $isChosen }) => ($isChosen ? theme.colors.primary : 'transparent')};
-`;
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'space-around' },
+  cell: { height: size.target, justifyContent: 'center', borderRadius: radius.pill },
+  current: { borderWidth: 1, borderColor: colors.primary },
+  selected: { backgroundColor: colors.primary },
+}));

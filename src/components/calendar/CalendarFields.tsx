@@ -1,3 +1,4 @@
+import type { DayRange } from './DayGrid';
 import type { MonthRange } from './MonthGrid';
 import { usePickers } from './usePickers';
 import { useFormat } from '../../hooks/store';
@@ -14,11 +15,11 @@ interface Props<Value> {
   onChange(value: Value): void;
 }
 
-export function DayField({ value, blank, onChange, ...field }: Props<Day>) {
+export function DayField({ value, blank, min, max, onChange, ...field }: Props<Day> & DayRange) {
   const format = useFormat();
   const { pickDay } = usePickers();
   const pick = async () => {
-    const day = await pickDay(field.label, value);
+    const day = await pickDay(field.label, value, min, max);
     if (day) onChange(day);
   };
   return <PickerField {...field} value={blank ?? format.day(value)} icon={null} onPress={pick} />;

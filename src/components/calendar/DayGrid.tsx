@@ -1,113 +1,132 @@
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { endOfISOWeek } from 'date-fns/endOfISOWeek';
-import { endOfMonth } from 'date-fns/endOfMonth';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
 
-import { CalendarCell, CalendarGrid, cellWidth } from './CalendarCell';
+import { CalendarCell, CalendarGrid, cellWidths } from './CalendarCell';
+import { clampValue, layOutMonth } from './calendarLayout';
 import { MonthGrid } from './MonthGrid';
-import { dayOfMonth, localDate, localDay, monthOf, shiftMonth } from '../../budget/calendar';
+import { PickerTitle } from './PickerTitle';
+import { monthOf, shiftMonth } from '../../budget/calendar';
 import { FIRST_MONTH, LAST_MONTH } from '../../constants/limits';
-import { size } from '../../constants/tokens';
+import { size, space } from '../../constants/tokens';
 import { useFormat, useToday } from '../../hooks/store';
-import type { Day } from '../../types/calendar';
+import type { Day, Month } from '../../types/calendar';
 import { LinkButton } from '../common/Button';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
 
-interface Props {
-  value: Day;
+const COLUMN_INDEXES = [0, 1, 2, 3, 4, 5, 6];
+const WEEKDAY_ROW_HEIGHT = 32;
+
+/** Both bounds are inclusive. */
+export interface DayRange {
   min?: Day;
+  max?: Day;
+}
+
+interface Props extends DayRange {
+  value: Day;
   onPick(day: Day): void;
 }
 
-export function DayGrid({ value, min = FIRST_MONTH, onPick }: Props) {
+export function DayGrid({
+  value,
+  min = `${FIRST_MONTH}-01`,
+  max = `${LAST_MONTH}-31`,
+  onPick,
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const [month, setMonth] = useState(monthOf(value));
+  const [month, setMonth] = useState(monthOf(clampValue(value, min, max)));
   const [isPickingMonth, setPickingMonth] = useState(false);
+
+  function showMonth(pickedMonth: Month) {
+    setMonth(pickedMonth);
+    setPickingMonth(false);
+  }
 
   if (isPickingMonth) {
     return (
-      <MonthGrid
-        value={month}
-        min={monthOf(min)}
-        onPick={(picked) => {
-          setMonth(picked);
-          setPickingMonth(false);
-        }}
-      />
+      <View style={styles.page}>
+        <MonthGrid value={month} min={monthOf(min)} max={monthOf(max)} onPick={showMonth} />
+      </View>
     );
   }
 
-  const first = localDate(month);
-  const weeks = { start: startOfISOWeek(first), end: endOfISOWeek(endOfMonth(first)) };
-  const days = eachDayOfInterval(weeks).map(localDay);
+  const { firstWeekday } = format.region;
+  const { days, emptyCellCount } = layOutMonth(month, firstWeekday);
+  const canShowToday = month !== monthOf(today) && today >= min && today <= max;
 
   return (
-    <>
+    <View style={styles.page}>
       <Stepper
         backLabel={t('forms.previousMonth')}
         forwardLabel={t('forms.nextMonth')}
         canGoBack={month > monthOf(min)}
-        canGoForward={month < LAST_MONTH}
-        onStep={(by) => setMonth(shiftMonth(month, by))}
+        canGoForward={month < monthOf(max)}
+        onStep={(step) => setMonth(shiftMonth(month, step))}
       >
-        <MonthButton
-          label={format.month(month)}
-          icon="calendar-outline"
+        <PickerTitle
+          text={format.month(month)}
+          actionLabel={t('forms.chooseMonth')}
           testID="picker-month"
           onPress={() => setPickingMonth(true)}
         />
       </Stepper>
-      <Week aria-hidden>
-        {days.slice(0, 7).map((day) => (
-          <Slot key={day}>
-            <Text variant="tag" tone="secondary" align="center">
-              {format.weekday(day)}
+      <View style={styles.weeks}>
+        <View aria-hidden style={styles.weekdays} testID="picker-weekdays">
+          {COLUMN_INDEXES.map((index) => (
+            <Text
+              key={index}
+              variant="tag"
+              tone="secondary"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+              style={cellWidths[7]}
+            >
+              {format.weekday(firstWeekday + index)}
             </Text>
-          </Slot>
-        ))}
-      </Week>
-      <SixWeeks role="radiogroup" aria-label={format.month(month)}>
-        {days.map((day) =>
-          monthOf(day) === month ? (
+          ))}
+        </View>
+        <CalendarGrid label={format.month(month)}>
+          {COLUMN_INDEXES.slice(0, emptyCellCount).map((index) => (
+            <View key={index} style={cellWidths[7]} />
+          ))}
+          {/* Keyed by index, so that a month step updates the cells instead of remounting them. */}
+          {days.map((day, index) => (
             <CalendarCell
-              key={day}
-              columns={7}
-              text={String(dayOfMonth(day))}
+              key={index}
+              columnCount={7}
+              text={String(index + 1)}
               aria-label={format.longDay(day)}
-              isChosen={day === value}
-              isNow={day === today}
-              disabled={day < min}
+              isSelected={day === value}
+              isCurrent={day === today}
+              disabled={day < min || day > max}
               onPress={() => onPick(day)}
             />
-          ) : (
-            <Slot key={day} />
-          ),
-        )}
-      </SixWeeks>
-    </>
+          ))}
+        </CalendarGrid>
+      </View>
+      {canShowToday && (
+        <View style={styles.lastRowEnd}>
+          <LinkButton
+            icon="today-outline"
+            label={t('calendar.thisMonth')}
+            onPress={() => setMonth(monthOf(today))}
+          />
+        </View>
+      )}
+    </View>
   );
 }
 
-const MonthButton = styled(LinkButton)`
-  justify-content: center;
-`;
-
-const Slot = styled.View`
-  width: ${cellWidth(7)}%;
-`;
-
-/** Reaches into the sheet's padding, so that seven full targets fit the narrowest phone. */
-const Week = styled(CalendarGrid)`
-  margin: 0 -10px;
-`;
-
-/** As tall as the longest month, so that the arrows stay under the thumb. */
-const SixWeeks = styled(Week)`
-  height: ${size.target * 6}px;
-`;
+const styles = StyleSheet.create({
+  // As tall as a month of six weeks, so that the arrows do not move between pages.
+  page: { minHeight: size.target + WEEKDAY_ROW_HEIGHT + 6 * size.target },
+  // Extends into the sheet's padding, so that seven full targets fit a width of 320 points.
+  weeks: { marginHorizontal: -10 },
+  weekdays: { height: WEEKDAY_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  // A sixth week has at most two days, so the rest of its row is always free.
+  lastRowEnd: { position: 'absolute', right: space.xs, bottom: 0, maxWidth: '70%' },
+});

@@ -2,13 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CalendarCell, CalendarGrid } from './CalendarCell';
-import { monthsFrom, yearOf } from '../../budget/calendar';
+import { clampValue } from './calendarLayout';
+import { PickerTitle } from './PickerTitle';
+import { YearGrid } from './YearGrid';
+import { monthsBetween, monthsFrom, yearOf } from '../../budget/calendar';
 import { FIRST_MONTH, LAST_MONTH } from '../../constants/limits';
 import { useFormat, useThisMonth } from '../../hooks/store';
 import type { Month } from '../../types/calendar';
 import { Stepper } from '../common/Stepper';
-import { Text } from '../common/Text';
 
+/** Both bounds are inclusive. */
 export interface MonthRange {
   min?: Month;
   max?: Month;
@@ -19,42 +22,54 @@ interface Props extends MonthRange {
   onPick(month: Month): void;
 }
 
-/** A year's months to pick from. A range of up to twelve shows whole, across the year's end. */
+/** A year's months to pick from. A range of up to twelve months is shown on one page. */
 export function MonthGrid({ value, min = FIRST_MONTH, max = LAST_MONTH, onPick }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const thisMonth = useThisMonth();
-  const [year, setYear] = useState(yearOf(value ?? (min > thisMonth ? min : thisMonth)));
-  const firstTwelve = monthsFrom(min, 12);
-  const showsWhole = firstTwelve.includes(max);
-  const months = showsWhole
-    ? firstTwelve.filter((month) => month <= max)
-    : monthsFrom(`${year}-01`, 12);
+  const [year, setYear] = useState(yearOf(clampValue(value ?? thisMonth, min, max)));
+  const [isPickingYear, setPickingYear] = useState(false);
+
+  function showYear(pickedYear: number) {
+    setYear(pickedYear);
+    setPickingYear(false);
+  }
+
+  if (isPickingYear) {
+    return <YearGrid value={year} min={yearOf(min)} max={yearOf(max)} onPick={showYear} />;
+  }
+
+  const monthCount = monthsBetween(min, max) + 1;
+  const isSinglePage = monthCount <= 12;
+  const months = isSinglePage ? monthsFrom(min, monthCount) : monthsFrom(`${year}-01`, 12);
 
   return (
     <>
-      {!showsWhole && (
+      {!isSinglePage && (
         <Stepper
           backLabel={t('forms.previousYear')}
           forwardLabel={t('forms.nextYear')}
           canGoBack={year > yearOf(min)}
           canGoForward={year < yearOf(max)}
-          onStep={(by) => setYear(year + by)}
+          onStep={(step) => setYear(year + step)}
         >
-          <Text variant="strong" align="center" aria-live="polite" testID="picker-year">
-            {year}
-          </Text>
+          <PickerTitle
+            text={String(year)}
+            actionLabel={t('calendar.chooseYear')}
+            testID="picker-year"
+            onPress={() => setPickingYear(true)}
+          />
         </Stepper>
       )}
-      <CalendarGrid role="radiogroup" aria-label={t('forms.chooseMonth')}>
-        {months.map((month) => (
+      <CalendarGrid label={t('forms.chooseMonth')}>
+        {months.map((month, index) => (
           <CalendarCell
-            key={month}
-            columns={3}
-            text={showsWhole ? format.shortMonth(month) : format.shortMonthName(month)}
+            key={index}
+            columnCount={3}
+            text={isSinglePage ? format.shortMonth(month) : format.shortMonthName(month)}
             aria-label={format.month(month)}
-            isChosen={month === value}
-            isNow={month === thisMonth}
+            isSelected={month === value}
+            isCurrent={month === thisMonth}
             disabled={month < min || month > max}
             onPress={() => onPick(month)}
           />

@@ -1,80 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { CURRENCIES } from '../../constants/currencies';
-import { useRootDispatch, useRootSelector } from '../../hooks/store';
-import { useServices } from '../../hooks/useServices';
+import { useFormat, useRootDispatch, useRootSelector } from '../../hooks/store';
+import { getCurrencyName } from '../../i18n/currencies';
 import { selectSettings } from '../../store/selectors/household';
 import { settingsChanged } from '../../store/slices/settingsSlice';
-import { LANGUAGES, type Settings } from '../../types/settings';
+import { LANGUAGES } from '../../types/settings';
+import { usePickers } from '../calendar/usePickers';
 import { MenuRow } from '../common/CardRow';
-import type { IconName } from '../common/Icon';
-import { type Option, useOptionPicker } from '../common/useOptionPicker';
-
-interface Props<Key extends keyof Settings> {
-  setting: Key;
-  icon: IconName;
-  title: string;
-  footnote?: string;
-  options: readonly Option<Settings[Key]>[];
-}
-
-function SettingRow<Key extends keyof Settings>({ setting, options, ...row }: Props<Key>) {
-  const dispatch = useRootDispatch();
-  const pickOption = useOptionPicker();
-  const current = useRootSelector(selectSettings)[setting];
-
-  async function change() {
-    const value = await pickOption(row.title, options, current);
-    if (value !== undefined) dispatch(settingsChanged({ [setting]: value }));
-  }
-
-  return (
-    <MenuRow
-      {...row}
-      detail={options.find(({ value }) => value === current)?.label}
-      testID={`more-${setting}`}
-      onPress={change}
-    />
-  );
-}
+import { useOptionPicker } from '../common/useOptionPicker';
 
 /** Each under its own name, so that it can be found from the other. */
 const LANGUAGE_NAMES = { en: 'English', de: 'Deutsch' };
-const HOURS = Array.from({ length: 24 }, (_, value) => ({
-  value,
-  label: `${String(value).padStart(2, '0')}:00`,
-}));
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function SettingRows() {
   const { t } = useTranslation();
-  const { locale } = useServices();
-  const { currency } = useRootSelector(selectSettings);
-  const names: Record<string, string> = t('more.currencies', { returnObjects: true });
-  const codes = new Set([locale.currencyCode ?? currency, ...CURRENCIES, currency]);
+  const format = useFormat();
+  const dispatch = useRootDispatch();
+  const navigation = useNavigation();
+  const pickOption = useOptionPicker();
+  const { pickHour } = usePickers();
+  const settings = useRootSelector(selectSettings);
+
+  async function changeLanguage() {
+    const language = await pickOption(t('more.language'), LANGUAGE_OPTIONS, settings.language);
+    if (language) dispatch(settingsChanged({ language }));
+  }
+
+  async function changeReminderHour() {
+    const reminderHour = await pickHour(t('reminders.hour'), settings.reminderHour);
+    if (reminderHour !== undefined) dispatch(settingsChanged({ reminderHour }));
+  }
 
   return (
     <>
-      <SettingRow
-        setting="language"
+      <MenuRow
         icon="language"
         title={t('more.language')}
-        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        detail={LANGUAGE_NAMES[settings.language]}
+        testID="more-language"
+        onPress={changeLanguage}
       />
-      <SettingRow
-        setting="currency"
+      <MenuRow
         icon="cash"
         title={t('more.currency')}
-        footnote={t('more.currencyNote')}
-        options={Array.from(codes, (value) => ({
-          value,
-          label: names[value] ? `${value} · ${names[value]}` : value,
-        }))}
+        detail={`${settings.currency} · ${getCurrencyName(settings.currency, settings.language)}`}
+        testID="more-currency"
+        onPress={() => navigation.navigate('Currency')}
       />
-      <SettingRow
-        setting="reminderHour"
+      <MenuRow
         icon="notifications"
         title={t('reminders.hour')}
-        options={HOURS}
+        detail={format.hour(settings.reminderHour)}
+        testID="more-reminderHour"
+        onPress={changeReminderHour}
       />
     </>
   );

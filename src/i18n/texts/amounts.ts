@@ -13,7 +13,8 @@ export const amounts = defineTexts({
       otherCurrency: 'This amount is in {{typed}}, but your household counts in {{household}}.',
     },
     searchCurrencies: 'Search by name or code',
-    noCurrency: 'No currency matches “{{query}}”. Try its three-letter code, such as USD.',
+    noConversion: 'Your amounts keep their numbers. Nothing is converted.',
+    noCurrency: { title: 'No currency found', message: 'Try its three-letter code, such as USD.' },
   },
   de: {
     problem: {
@@ -28,6 +29,10 @@ export const amounts = defineTexts({
       otherCurrency: 'Dieser Betrag ist in {{typed}}, dein Haushalt rechnet aber in {{household}}.',
     },
     searchCurrencies: 'Name oder Kürzel suchen',
-    noCurrency: 'Keine Währung passt zu „{{query}}“. Versuch es mit dem Kürzel, etwa USD.',
+    noConversion: 'Deine Beträge bleiben gleich. Es wird nichts umgerechnet.',
+    noCurrency: {
+      title: 'Keine Währung gefunden',
+      message: 'Versuch es mit dem Kürzel, etwa USD.',
+    },
   },
 });

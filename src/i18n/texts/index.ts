@@ -1,5 +1,6 @@
 import { amounts } from './amounts';
 import { analytics } from './analytics';
+import { calendar } from './calendar';
 import { categories } from './categories';
 import { colors } from './colors';
 import { common } from './common';
@@ -28,6 +29,7 @@ import { welcome } from './welcome';
 export const TEXTS = {
   amounts,
   analytics,
+  calendar,
   categories,
   colors,
   common,

@@ -126,8 +126,8 @@ export async function tourEmpty(app: Driver, look: Look) {
     await look('import-error');
   });
   await inScreen('themes', 'more-themes');
-  for (const setting of ['language', 'currency', 'reminderHour'])
-    await inSheet(setting, `more-${setting}`);
+  await inScreen('currency', 'more-currency');
+  for (const setting of ['language', 'reminderHour']) await inSheet(setting, `more-${setting}`);
   await inScreen('licences', 'more-licences', () => inScreen('licence', 'licence-row'));
   await lookAtEnd('more-end');
   await inScreen('split-locked', 'more-fairsplit', async () => {

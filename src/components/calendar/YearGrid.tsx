@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CalendarCell, CalendarGrid } from './CalendarCell';
+import { listPageYears, YEARS_PER_PAGE } from './calendarLayout';
+import { yearOf } from '../../budget/calendar';
+import { useThisMonth } from '../../hooks/store';
+import { Stepper } from '../common/Stepper';
+import { Text } from '../common/Text';
+
+/** Most picked dates lie ahead, so the first page has more later years than earlier ones. */
+const YEARS_BEFORE_VALUE = 8;
+
+interface Props {
+  value: number;
+  min: number;
+  max: number;
+  onPick(year: number): void;
+}
+
+export function YearGrid({ value, min, max, onPick }: Props) {
+  const { t } = useTranslation();
+  const thisYear = yearOf(useThisMonth());
+  const [years, setYears] = useState(() => listPageYears(value - YEARS_BEFORE_VALUE, min, max));
+  const [firstYear, lastYear] = [Math.min(...years), Math.max(...years)];
+
+  return (
+    <>
+      <Stepper
+        backLabel={t('calendar.earlierYears')}
+        forwardLabel={t('calendar.laterYears')}
+        canGoBack={firstYear > min}
+        canGoForward={lastYear < max}
+        onStep={(step) => setYears(listPageYears(firstYear + step * YEARS_PER_PAGE, min, max))}
+      >
+        <Text variant="strong" align="center" aria-live="polite">
+          {`${firstYear} – ${lastYear}`}
+        </Text>
+      </Stepper>
+      <CalendarGrid label={t('calendar.chooseYear')}>
+        {years.map((year) => (
+          <CalendarCell
+            key={year}
+            columnCount={4}
+            text={String(year)}
+            isSelected={year === value}
+            isCurrent={year === thisYear}
+            onPress={() => onPick(year)}
+          />
+        ))}
+      </CalendarGrid>
+    </>
+  );
+}
