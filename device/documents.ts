@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { writeVerified } from './verifiedWrite';
 import type { BackupFolder } from '../src/services/files';
+import { createQueue } from '../src/services/queue';
 import type { DataMarker } from '../src/services/storage/interfaces';
 
 // iOS copies the documents folder to iCloud, so it holds only an empty file and encrypted ones.
@@ -15,20 +17,19 @@ export const marker: DataMarker = {
   },
 };
 
+/** All writes share one temporary file, which also replaces that of an interrupted write. */
+const writeQueue = createQueue();
+
 export const backupFolder: BackupFolder = {
   /** A write is not atomic, so the file gets its name only once it has been read back. */
-  async write(name, bytes) {
-    folder().create({ idempotent: true });
-    const draft = new File(folder(), 'unfinished');
-    draft.create({ overwrite: true });
-    draft.write(bytes);
-    const written = await draft.bytes();
-    if (written.length !== bytes.length || written.some((byte, at) => byte !== bytes[at])) {
-      draft.delete();
-      throw new Error('The backup did not read back as it was written.');
-    }
-    await draft.move(new File(folder(), name));
-  },
+  write: (name, bytes) =>
+    writeQueue(async () => {
+      folder().create({ idempotent: true });
+      const temporaryFile = new File(folder(), 'unfinished');
+      temporaryFile.create({ overwrite: true });
+      await writeVerified(temporaryFile, bytes);
+      await temporaryFile.move(new File(folder(), name));
+    }),
 
   list: async () =>
     folder().exists

@@ -1,9 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { getNetworkStateAsync } from 'expo-network';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { BackupTarget, FileExchange } from '../src/services/files';
+import { withErrorCode } from '../src/services/OperationError';
 
 const outbox = () => new Directory(Paths.cache, 'outbox');
 /** Where expo-document-picker puts its copies. */
@@ -24,8 +26,10 @@ export const files: FileExchange = {
   /** The receiving app may read the file after the sheet has closed, so it stays until the next launch. */
   async share(name, bytes) {
     const file = new File(outbox(), name);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
+    await withErrorCode('writeFailed', async () => {
+      file.create({ intermediates: true, overwrite: true });
+      file.write(bytes);
+    });
     await shareAsync(file.uri, {
       mimeType: 'application/json',
     });
@@ -39,4 +43,12 @@ export const files: FileExchange = {
 };
 
 /** The user's cloud drive, through the share sheet, which cannot look into it. */
-export const cloudDrive: BackupTarget = { write: files.share, list: async () => [] };
+export const cloudDrive: BackupTarget = {
+  async write(name, bytes) {
+    // The share sheet also opens offline, so it does not report an unreachable drive.
+    const { isConnected } = await getNetworkStateAsync();
+    if (isConnected === false) throw new Error('The device has no network connection.');
+    await files.share(name, bytes);
+  },
+  list: async () => [],
+};

@@ -2,6 +2,7 @@
 import 'react-native-get-random-values';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
 
 import appConfig from '../app.json';
@@ -11,6 +12,7 @@ import { backupSchedule } from './backupSchedule';
 import { cryptography } from './cryptography';
 import { backupFolder, marker } from './documents';
 import { cloudDrive, files } from './fileExchange';
+import { folders } from './folders';
 import { readDeviceLocale } from './locale';
 import { notifier } from './notifier';
 import { passphrase } from './passphrase';
@@ -30,7 +32,9 @@ export const deviceServices: Services = {
   marker,
   crypto: cryptography,
   files,
+  backupQueue: createQueue(),
   backupFolder,
+  folders: Platform.OS === 'android' ? folders : undefined,
   cloudDrive,
   backupSchedule,
   passphrase,

@@ -11,6 +11,8 @@ const PERMISSIONS_IN_USE = [
   'DETECT_SCREEN_CAPTURE',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
+  // The notice that the cloud drive is unavailable offline.
+  'ACCESS_NETWORK_STATE',
   // Reminders, which also have to outlast a restart.
   'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',

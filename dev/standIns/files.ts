@@ -1,7 +1,12 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
 import type { Bytes } from '../../src/services/cryptography';
-import type { BackupFolder, BackupTarget, FileExchange } from '../../src/services/files';
+import type {
+  BackupFolder,
+  BackupTarget,
+  FileExchange,
+  FolderAccess,
+} from '../../src/services/files';
 
 /** The browser's file dialog, and downloads in place of the share sheet. */
 export const files: FileExchange = {
@@ -51,5 +56,16 @@ export function createBackupFolder(area: string): BackupFolder {
       if (!bytes) throw new Error(`There is no ${name}.`);
       return { size: bytes.length, read: async () => bytes };
     },
+  };
+}
+
+/** One folder in IndexedDB, which the picker always returns. `mode` is `revoked`, `none` or null. */
+export function createFolderAccess(area: string, mode: string | null): FolderAccess | undefined {
+  if (mode === 'none') return undefined;
+  const rejectAccess = () => Promise.reject(new Error('Access to the folder has been revoked.'));
+  const revokedFolder = { write: rejectAccess, list: rejectAccess, remove: rejectAccess };
+  return {
+    pick: async () => ({ uri: `${area}-documents`, name: 'Documents' }),
+    open: (uri) => (mode === 'revoked' ? revokedFolder : createBackupFolder(uri)),
   };
 }

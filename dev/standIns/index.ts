@@ -2,7 +2,7 @@ import { v4 as uuid } from 'uuid';
 
 import { createAuthenticator } from './authenticator';
 import { createBilling } from './billing';
-import { cloudDrive, createBackupFolder, files } from './files';
+import { cloudDrive, createBackupFolder, createFolderAccess, files } from './files';
 import { createLocale } from './locale';
 import { createNotifier } from './notifier';
 import { createStorage } from './storage';
@@ -33,7 +33,9 @@ export function createStandIns(options: URLSearchParams): Services {
     },
     crypto,
     files,
+    backupQueue: createQueue(),
     backupFolder: createBackupFolder(area),
+    folders: createFolderAccess(area, options.get('folder')),
     cloudDrive,
     backupSchedule: {
       start: () => system.setItem('schedule', 'on'),

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { getNetworkStateAsync } from 'expo-network';
 import { shareAsync } from 'expo-sharing';
 
 import { disk, File } from '../../test/phone/memoryFileSystem';
@@ -58,4 +59,18 @@ test('an export passes through the cache, and is swept', async () => {
 test('a refusing share sheet makes the cloud drive refuse', async () => {
   shareAsync.mockRejectedValueOnce(new Error('unavailable'));
   await expect(cloudDrive.write('a.json', BYTES)).rejects.toThrow('unavailable');
+});
+
+test('the cloud drive rejects offline, without opening the share sheet', async () => {
+  shareAsync.mockClear();
+  getNetworkStateAsync.mockResolvedValueOnce({ isConnected: false });
+  await expect(cloudDrive.write('a.json', BYTES)).rejects.toThrow('no network');
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('a full disk is reported as the cause of a failed share', async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('ENOSPC');
+  });
+  await expect(files.share('a.json', BYTES)).rejects.toMatchObject({ code: 'writeFailed' });
 });

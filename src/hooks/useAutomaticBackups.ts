@@ -1,28 +1,41 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRootDispatch, useRootSelector, useToday } from './store';
-import { useServices } from './useServices';
 import { showNotice } from '../components/common/notices';
-import { offerToCloud } from '../services/backup/deviceBackups';
+import { selectDailyBackupError } from '../store/selectors/backups';
 import { selectDevice } from '../store/selectors/household';
-import { alignBackupSchedule, catchUpOnBackups } from '../store/thunks/backups';
+import { deliverBackup } from '../store/thunks/backups';
+import { runDailyBackup, syncBackupSchedule } from '../store/thunks/dailyBackups';
 
 export function useAutomaticBackups(resumeCount: number): void {
   const { t } = useTranslation();
-  const services = useServices();
   const dispatch = useRootDispatch();
   const today = useToday();
-  const { autoBackup, backupTarget } = useRootSelector(selectDevice);
+  const device = useRootSelector(selectDevice);
+  const { autoBackup, backupTarget, backupFolder } = device;
+  const errorCode = useRootSelector(selectDailyBackupError);
+  const offeredBackupName = useRef<string>(undefined);
 
-  const catchUp = useEffectEvent(async () => {
-    const fresh = await dispatch(catchUpOnBackups());
-    if (!fresh || backupTarget === 'device') return;
-    const send = async () =>
-      (await offerToCloud(services, fresh.name)) || showNotice(t('data.outcome.cloudUnavailable'));
-    showNotice(t('data.automatic.onDevice'), { label: t('data.automatic.send'), onPress: send });
+  // The share sheet needs a tap, so the cloud destination gets an offer to send the backup.
+  const runAndOfferBackup = useEffectEvent(async () => {
+    const backup = await dispatch(runDailyBackup());
+    if (!backup || backupTarget !== 'cloud' || backup.name === offeredBackupName.current) return;
+    const { externalCopyAt, uncopiedSince } = device;
+    if (externalCopyAt && (!uncopiedSince || externalCopyAt >= backup.createdAt)) return;
+
+    offeredBackupName.current = backup.name;
+    const sendBackup = async () =>
+      showNotice(t(`data.outcome.${await dispatch(deliverBackup(backup, 'cloud'))}`));
+    showNotice(t('data.automatic.onDevice'), { label: t('data.send.action'), onPress: sendBackup });
   });
 
-  useEffect(() => void dispatch(alignBackupSchedule()), [dispatch, autoBackup]);
-  useEffect(() => void catchUp(), [resumeCount, today, autoBackup]);
+  useEffect(() => void dispatch(syncBackupSchedule()), [dispatch, autoBackup]);
+  useEffect(
+    () => void runAndOfferBackup(),
+    [resumeCount, today, autoBackup, backupTarget, backupFolder],
+  );
+  useEffect(() => {
+    if (errorCode === 'folderUnavailable') showNotice(t('data.outcome.folderUnavailable'));
+  }, [t, errorCode]);
 }

@@ -2,17 +2,21 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from './useServices';
+import { localDay } from '../budget/calendar';
+import { DEFAULT_DEVICE_SETTINGS } from '../constants/defaults';
 import { createSnapshotRepository } from '../services/storage/snapshotRepository';
 import { firstLaunchState } from '../store/firstLaunch';
 import { type Launch, launch, launchWith } from '../store/launch';
-import type { StoredState } from '../types/household';
+import { restoreCompleted } from '../store/slices/sessionSlice';
+import { createRestoredState } from '../store/thunks/importing';
+import type { Household, StoredState } from '../types/household';
 
-/** Opens the stored data, and gives the ways to start over when that fails. */
+/** Opens the stored data, and returns the recovery operations for when that fails. */
 export function useLaunch() {
   const services = useServices();
   const [repository] = useState(() => createSnapshotRepository(services));
   const [launched, setLaunched] = useState<Launch>();
-  const [restarts, setRestarts] = useState(0);
+  const [restartCount, setRestartCount] = useState(0);
   const saver = launched?.outcome === 'running' ? launched.saver : undefined;
 
   useEffect(() => {
@@ -32,20 +36,39 @@ export function useLaunch() {
     };
   }, [saver]);
 
-  async function restartWith(state: StoredState) {
-    const start = () => launchWith(services, repository, state);
-    setLaunched(await (saver ? saver.transferOwnership(start) : start()));
-    setRestarts(restarts + 1);
+  async function restartWith(state: StoredState, restoredSlot?: string) {
+    const start = () => launchWith(services, repository, state, restoredSlot);
+    const restarted = await (saver ? saver.transferOwnership(start) : start());
+    setLaunched(restarted);
+    setRestartCount((count) => count + 1);
+    return restarted.store;
+  }
+
+  /** `device` holds the newest known settings of this phone. */
+  async function restoreHousehold(
+    household: Household,
+    device = DEFAULT_DEVICE_SETTINGS,
+    restoredSlot?: string,
+  ) {
+    const state = createRestoredState(household, device, localDay(services.clock.now()));
+    const store = await restartWith(state, restoredSlot);
+    store.dispatch(restoreCompleted());
+  }
+
+  /** The replaced household stays reachable as a rollback snapshot, so the app lock stays too. */
+  async function resetHousehold({ lockEnabled } = DEFAULT_DEVICE_SETTINGS) {
+    const state = firstLaunchState(services.locale);
+    await restartWith({ ...state, device: { ...state.device, lockEnabled } });
+    await repository.deletePreviousGenerations();
   }
 
   return {
     launched,
-    restarts,
+    restartCount,
     restartWith,
-    rawData: repository.dump,
-    tryAgain: async () => setLaunched(await launch(services, repository)),
-    startAfresh: () =>
-      restartWith(firstLaunchState(services.locale)).then(repository.dropAllButLatest),
+    restoreHousehold,
+    resetHousehold,
+    retryLaunch: async () => setLaunched(await launch(services, repository)),
   };
 }
 

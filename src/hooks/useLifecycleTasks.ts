@@ -5,6 +5,7 @@ import { useDayChange } from './useDayChange';
 import { useOnResume } from './useOnResume';
 import { useProStatusCheck } from './useProStatusCheck';
 import { useReminderSync } from './useReminderSync';
+import { useRestoreNotice } from './useRestoreNotice';
 import { useSettlementBooking } from './useSettlementBooking';
 
 /** Runs the tasks that need no user input: on launch, on resume, and when their inputs change. */
@@ -14,6 +15,7 @@ export function useLifecycleTasks(): void {
   useDayChange();
   useSettlementBooking();
   useReminderSync(resumeCount);
+  useRestoreNotice();
   useProStatusCheck(resumeCount);
   useAutomaticBackups(resumeCount);
 }

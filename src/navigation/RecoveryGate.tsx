@@ -6,22 +6,22 @@ import { Presentation } from './Presentation';
 import { OverlayHost } from '../components/common/OverlayHost';
 import { useLaunch } from '../hooks/useLaunch';
 import { useServices } from '../hooks/useServices';
-import { type Mishap, RecoveryScreen } from '../screens/data/RecoveryScreen';
+import { type RecoveryContext, RecoveryScreen } from '../screens/data/RecoveryScreen';
 import { settingsFor } from '../store/firstLaunch';
 
 /** Gives its children the store once the data has opened, and offers recovery when it has not. */
 export function RecoveryGate({ children }: { children: ReactNode }) {
   const { locale } = useServices();
   const launcher = useLaunch();
-  const { launched, restarts, tryAgain } = launcher;
+  const { launched, restartCount, retryLaunch } = launcher;
   if (!launched) return null;
 
-  const renderRecovery = (mishap: Mishap) => {
-    const settings = mishap.known?.settings ?? settingsFor(locale);
+  const renderRecovery = (context: RecoveryContext) => {
+    const settings = context.knownState?.settings ?? settingsFor(locale);
     return (
       <Presentation settings={settings}>
         <OverlayHost>
-          <RecoveryScreen {...mishap} settings={settings} launcher={launcher} />
+          <RecoveryScreen {...context} settings={settings} launcher={launcher} />
         </OverlayHost>
       </Presentation>
     );
@@ -32,17 +32,17 @@ export function RecoveryGate({ children }: { children: ReactNode }) {
     return renderRecovery({
       reason: outcome,
       fallback: snapshot,
-      known: snapshot?.state,
-      retry: tryAgain,
+      knownState: snapshot?.state,
+      retry: retryLaunch,
     });
   }
 
   const { store } = launched;
   return (
     <ErrorBoundary
-      key={restarts}
+      key={restartCount}
       renderFallback={(retry) =>
-        renderRecovery({ reason: 'crashed', known: store.getState(), retry })
+        renderRecovery({ reason: 'crashed', knownState: store.getState(), retry })
       }
     >
       <Provider store={store}>{children}</Provider>

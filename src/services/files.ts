@@ -1,4 +1,5 @@
 import type { Bytes } from './cryptography';
+import type { FolderLocation } from '../types/device';
 
 /** A file whose size is known before it is read, so that a huge one is refused at once. */
 export interface ReadableFile {
@@ -26,6 +27,13 @@ export interface BackupTarget {
 export interface BackupFolder extends BackupTarget {
   open(name: string): Promise<ReadableFile>;
   remove(name: string): Promise<void>;
+}
+
+/** Folders outside the app. Their methods reject once access has been revoked. */
+export interface FolderAccess {
+  /** Returns `undefined` if the user cancels. Access to the result outlasts a restart. */
+  pick(): Promise<FolderLocation | undefined>;
+  open(uri: string): Omit<BackupFolder, 'open'>;
 }
 
 /** The system's scheduler for the daily background backup. */

@@ -5,6 +5,7 @@ import type {
   BackupSchedule,
   BackupTarget,
   FileExchange,
+  FolderAccess,
   SecretStore,
 } from './files';
 import type { Authenticator, ScreenGuard } from './lock';
@@ -28,14 +29,18 @@ export interface Services {
   locale: DeviceLocale;
   newId(): string;
 
-  /** The one queue that every write waits in, the background task's too. */
+  /** Serialises all access to `storage`, the background task's too. */
   queue: Queue;
   storage: KeyValueStorage;
   marker: DataMarker;
   crypto: Cryptography;
 
   files: FileExchange;
+  /** Serialises daily backups. It is separate from `queue`, so that a backup never delays a save. */
+  backupQueue: Queue;
   backupFolder: BackupFolder;
+  /** Undefined where the share sheet already offers saving to a folder. */
+  folders?: FolderAccess;
   cloudDrive: BackupTarget;
   backupSchedule: BackupSchedule;
   passphrase: SecretStore;

@@ -2,6 +2,7 @@ import type { Store } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 
+import { withChangeTracking } from './changeTracking';
 import { rootReducer } from './rootReducer';
 import type { Saver } from '../services/storage/saver';
 import type { StoredState } from '../types/household';
@@ -25,7 +26,7 @@ export function persistedReducer(stored: StoredState, saver: Saver) {
       removeItem: () => Promise.reject(new Error('The household is never purged.')),
     },
   };
-  return persistReducer(config, rootReducer);
+  return persistReducer(config, withChangeTracking(rootReducer));
 }
 
 export async function startPersisting(store: Store): Promise<void> {

@@ -1,16 +1,12 @@
-import type { Timestamp } from './calendar';
+import type { Day, Timestamp } from './calendar';
 
-export const BACKUP_TARGETS = ['device', 'cloud'] as const;
+export const BACKUP_DESTINATIONS = ['device', 'cloud', 'folder'] as const;
+export type BackupDestination = (typeof BACKUP_DESTINATIONS)[number];
 
-export const SHELVES = ['a', 'b'] as const;
-export type Shelf = (typeof SHELVES)[number];
-
-export interface LastImport {
-  at: Timestamp;
-  /** Where the household that was replaced is kept. */
-  shelf: Shelf;
-  /** Once undone, the shelf holds the imported household, with any changes made to it. */
-  undone: boolean;
+/** A folder outside the app to which the user has granted access. */
+export interface FolderLocation {
+  uri: string;
+  name: string;
 }
 
 /** The settings that belong to this phone and are never exported or imported. */
@@ -19,7 +15,12 @@ export interface DeviceSettings {
   lockEnabled: boolean;
   proOwned: boolean;
   autoBackup: boolean;
-  backupTarget: (typeof BACKUP_TARGETS)[number];
-  lastBackupAt?: Timestamp;
-  lastImport?: LastImport;
+  backupTarget: BackupDestination;
+  backupFolder?: FolderLocation;
+  /** The creation time of the newest backup or export of this household that has left the app. */
+  externalCopyAt?: Timestamp;
+  /** The day of the first change or replacement that no external copy contains. */
+  uncopiedSince?: Day;
+  lastChangedOn?: Day;
+  backupReminderSnoozedOn?: Day;
 }

@@ -14,6 +14,7 @@ export function memoryStorage(rows = new Map<string, Buffer>(), capacity = 200e6
 
   const storage = {
     rows,
+    capacity,
     writes: 0,
     before: async (operation, key) => void [operation, key],
     after: async (operation, key) => void [operation, key],
@@ -28,7 +29,8 @@ export function memoryStorage(rows = new Map<string, Buffer>(), capacity = 200e6
     setItem: (key, value) =>
       call('write', key, () => {
         const row = Buffer.from(value);
-        if (storage.bytes() + row.length > capacity) throw new Error('database or disk is full');
+        if (storage.bytes() + row.length > storage.capacity)
+          throw new Error('database or disk is full');
         storage.writes += 1;
         rows.set(key, row);
       }),
@@ -40,3 +42,10 @@ export function memoryStorage(rows = new Map<string, Buffer>(), capacity = 200e6
   };
   return storage;
 }
+
+/** A `before` hook that rejects each `failingOperation` whose key contains `keyPart`. */
+export const failOn =
+  (failingOperation, keyPart = '') =>
+  async (operation, key) => {
+    if (operation === failingOperation && key.includes(keyPart)) throw new Error('I/O error');
+  };

@@ -30,10 +30,26 @@ export function fileOf(content) {
   return { size: bytes.length, read: async () => bytes };
 }
 
+/** Web Crypto with a single PBKDF2 iteration, for tests that create many backups. */
+export function createFastCrypto() {
+  const { subtle } = webcrypto;
+  const methods = ['importKey', 'encrypt', 'decrypt', 'digest'];
+  return {
+    getRandomValues: (bytes) => webcrypto.getRandomValues(bytes),
+    subtle: {
+      ...Object.fromEntries(methods.map((name) => [name, subtle[name].bind(subtle)])),
+      deriveBits: (algorithm, ...rest) =>
+        subtle.deriveBits({ ...algorithm, iterations: 1 }, ...rest),
+    },
+  };
+}
+
 /** A phone in memory, on 7 January 2027. Set `clock.time` to move it on. */
 export function fakeServices(overrides = {}) {
   let isMarked = false;
   let secret = null;
+  const sharedFiles = memoryFolder();
+  const externalFolder = memoryFolder();
   const clock = { time: '2027-01-07T18:00', now: () => new Date(clock.time) };
   return {
     clock,
@@ -43,7 +59,13 @@ export function fakeServices(overrides = {}) {
     storage: memoryStorage(),
     marker: { exists: async () => isMarked, create: async () => void (isMarked = true) },
     crypto: webcrypto,
+    files: { shared: sharedFiles.contents, share: sharedFiles.write },
+    backupQueue: createQueue(),
     backupFolder: memoryFolder(),
+    folders: {
+      pick: async () => ({ uri: 'content://documents', name: 'Documents' }),
+      open: () => externalFolder,
+    },
     cloudDrive: memoryFolder(),
     backupSchedule: { start: async () => undefined, stop: async () => undefined },
     passphrase: {

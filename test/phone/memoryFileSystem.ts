@@ -19,6 +19,16 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    throw Object.assign(new Error('The picker was cancelled.'), { code: 'ERR_PICKER_CANCELLED' });
+  }
+
+  createFile(name) {
+    const file = new File(this, name);
+    file.create();
+    return file;
+  }
+
   get exists() {
     return disk.folders.has(this.uri) || Object.values(Paths).includes(this.uri);
   }

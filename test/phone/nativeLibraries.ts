@@ -22,6 +22,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'GB', currencyCode: 'GBP' }],
   getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
 }));
+jest.mock('expo-network', () => mockAnswers({ getNetworkStateAsync: { isConnected: true } }));
 jest.mock('expo-sharing', () => mockCalls('shareAsync'));
 jest.mock('expo-document-picker', () =>
   mockAnswers({ getDocumentAsync: { canceled: true, assets: null } }),

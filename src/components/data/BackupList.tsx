@@ -1,70 +1,67 @@
-import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { useServices } from '../../hooks/useServices';
-import { createDateFormat } from '../../i18n/dates';
-import { type DeviceBackup, listBackups } from '../../services/backup/deviceBackups';
-import type { ReadableFile } from '../../services/files';
-import type { Language } from '../../types/settings';
-import { CardRow } from '../common/CardRow';
+import type { LoadedList } from './useStoredLists';
+import { useTimestampFormat } from './useTimestampFormat';
+import type { DeviceBackup } from '../../services/backup/deviceBackups';
 import { IconButton } from '../common/IconButton';
-import { Note, ErrorMessage } from '../common/Note';
+import { getRowPosition, ListRow } from '../common/ListRow';
+import { ErrorMessage, Note } from '../common/Note';
 import { SectionTitle } from '../common/SectionTitle';
-import { useConfirm } from '../common/useChoiceDialog';
+
+type BackupAction = (backup: DeviceBackup) => void;
 
 interface Props {
-  language: Language;
-  canDelete?: boolean;
-  onRestore(source: () => Promise<ReadableFile>): void;
+  backups: LoadedList<DeviceBackup>;
+  actions?: { sendBackup: BackupAction; deleteBackup: BackupAction };
+  onRestore: BackupAction;
 }
 
 /** The backups on the device. It needs no store, so recovery can show it too. */
-export function BackupList({ language, canDelete, onRestore }: Props) {
+export function BackupList({ backups: { rows, hasFailed }, actions, onRestore }: Props) {
   const { t } = useTranslation();
-  const services = useServices();
-  const { backupFolder, queue } = services;
-  const confirm = useConfirm();
-  const [backups, setBackups] = useState<DeviceBackup[]>();
-  const [hasFailed, setFailed] = useState(false);
-
-  const refresh = useCallback(() => {
-    listBackups(services).then(setBackups, () => setFailed(true));
-  }, [services]);
-  useEffect(refresh, [refresh]);
-
-  async function remove({ name }: DeviceBackup) {
-    if (!(await confirm(t('data.deleteBackup', { returnObjects: true })))) return;
-    await queue(() => backupFolder.remove(name)).then(refresh, () => setFailed(true));
-  }
+  const formatTimestamp = useTimestampFormat();
 
   return (
     <>
       <SectionTitle title={t('data.restore')} />
       {hasFailed && <ErrorMessage>{t('data.folderFailed')}</ErrorMessage>}
-      {backups?.length === 0 && <Note>{t('data.noBackups')}</Note>}
-      {backups?.map((backup) => {
-        const name = createDateFormat(language).dayAndTime(backup.madeAt);
-        return (
-          <CardRow
-            key={backup.name}
-            icon="time"
-            title={name}
-            detail={t(`data.kinds.${backup.kind}`)}
-            testID="backup-row"
-            accessory={
-              canDelete && (
-                <IconButton
-                  icon="trash-outline"
-                  label={t('common.deleteNamed', { name })}
-                  tone="expense"
-                  onPress={() => remove(backup)}
-                />
-              )
-            }
-            onPress={() => onRestore(() => backupFolder.open(backup.name))}
-          />
-        );
-      })}
+      {rows?.length === 0 && <Note>{t('data.noBackups')}</Note>}
+      <View>
+        {rows?.map((backup, index) => {
+          const name = formatTimestamp(backup.createdAt);
+          const buttons = actions && (
+            <>
+              <IconButton
+                icon="share-outline"
+                label={t('data.send.named', { name })}
+                testID="backup-send"
+                onPress={() => actions.sendBackup(backup)}
+              />
+              <IconButton
+                icon="trash-outline"
+                label={t('common.deleteNamed', { name })}
+                tone="expense"
+                testID="backup-delete"
+                onPress={() => actions.deleteBackup(backup)}
+              />
+            </>
+          );
+          return (
+            <ListRow
+              key={backup.name}
+              position={getRowPosition(index, rows.length)}
+              title={name}
+              detail={t(`data.kinds.${backup.kind}`)}
+              footnote={backup.isFutureDated ? t('data.futureDated') : undefined}
+              accessory={buttons}
+              hasChevron={!actions}
+              testID="backup-row"
+              onPress={() => onRestore(backup)}
+            />
+          );
+        })}
+      </View>
     </>
   );
 }

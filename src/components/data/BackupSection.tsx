@@ -1,74 +1,85 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { DestinationField } from './DestinationField';
 import type { DataSectionProps } from './useDataTasks';
-import { useFormat, useRootDispatch, useRootSelector } from '../../hooks/store';
-import { AUTOMATIC_BACKUPS_KEPT } from '../../services/backup/deviceBackups';
+import { useRootDispatch, useRootSelector } from '../../hooks/store';
+import { MAX_AUTOMATIC_BACKUPS } from '../../services/backup/automaticBackups';
+import { selectDailyBackupError } from '../../store/selectors/backups';
 import { selectDevice } from '../../store/selectors/household';
 import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
-import { backUpNow, startAutoBackups } from '../../store/thunks/backups';
-import { BACKUP_TARGETS } from '../../types/device';
+import { createManualBackup } from '../../store/thunks/backups';
+import { setDailyBackupPassphrase } from '../../store/thunks/dailyBackups';
 import { Button } from '../common/Button';
-import { Field } from '../common/Field';
-import { FigureLine } from '../common/FigureLine';
-import { Panel } from '../common/layout';
-import { Note, ErrorMessage } from '../common/Note';
+import { ListRow } from '../common/ListRow';
+import { ErrorMessage } from '../common/Note';
 import { showNotice } from '../common/notices';
-import { Segmented } from '../common/Segmented';
 import { SwitchRow } from '../common/SwitchRow';
 import { useRequirePro } from '../pro/useRequirePro';
 
 export function BackupSection({ tasks }: DataSectionProps) {
   const { t } = useTranslation();
-  const format = useFormat();
   const dispatch = useRootDispatch();
   const requirePro = useRequirePro();
-  const { lastBackupAt, backupTarget, autoBackup, proOwned } = useRootSelector(selectDevice);
-  const hasFailed = useRootSelector((state) => state.session.hasAutoBackupFailed);
+  const { backupTarget, autoBackup, proOwned } = useRootSelector(selectDevice);
+  const errorCode = useRootSelector(selectDailyBackupError);
 
-  const backUp = () =>
+  const startBackup = () =>
     tasks.runWithPassphrase(t('data.backUp'), async (passphrase) => {
-      showNotice(t(`data.outcome.${await dispatch(backUpNow(passphrase))}`));
+      const outcome = await dispatch(createManualBackup(passphrase, backupTarget));
+      showNotice(t(`data.outcome.${outcome}`));
     });
 
-  async function switchAutomatic(isOn: boolean) {
+  const changePassphrase = () =>
+    tasks.runWithPassphrase(t('data.automatic.changePassphrase'), async (passphrase) => {
+      await dispatch(setDailyBackupPassphrase(passphrase));
+      showNotice(t('data.automatic.passphraseChanged'));
+    });
+
+  async function toggleDailyBackups(isOn: boolean) {
     if (!isOn) dispatch(deviceSettingsChanged({ autoBackup: false }));
     else if (await requirePro()) {
       await tasks.runWithPassphrase(t('data.automatic.start'), (passphrase) =>
-        dispatch(startAutoBackups(passphrase)),
+        dispatch(setDailyBackupPassphrase(passphrase)),
       );
     }
   }
 
   return (
     <>
-      <Panel>
-        <FigureLine
-          label={t('data.lastBackup')}
-          value={lastBackupAt ? format.dayAndTime(lastBackupAt) : t('data.never')}
-          testID="last-backup"
-        />
-        <Note>{t('data.onlyHere')}</Note>
-      </Panel>
-      <Field label={t('data.destination')}>
-        <Segmented
-          label={t('data.destination')}
-          options={BACKUP_TARGETS.map((value) => ({ value, label: t(`data.targets.${value}`) }))}
-          value={backupTarget}
-          onChange={(value) => dispatch(deviceSettingsChanged({ backupTarget: value }))}
-        />
-      </Field>
-      {backupTarget === 'cloud' && <Note>{t('data.cloudNote')}</Note>}
-      <Button label={t('data.backUp')} icon="lock-closed" testID="data-backup" onPress={backUp} />
-      <SwitchRow
-        title={t('data.automatic.title')}
-        detail={t('data.automatic.detail', { kept: AUTOMATIC_BACKUPS_KEPT })}
-        value={proOwned ? undefined : t('pro.badge')}
-        valueTone="primary"
-        isOn={autoBackup}
-        testID="data-automatic"
-        onChange={switchAutomatic}
+      <DestinationField tasks={tasks} />
+      <Button
+        label={t('data.backUp')}
+        icon="lock-closed"
+        testID="data-backup"
+        onPress={startBackup}
       />
-      {autoBackup && hasFailed && <ErrorMessage>{t('data.automatic.failed')}</ErrorMessage>}
+      <View>
+        <SwitchRow
+          position={autoBackup ? 'first' : 'only'}
+          title={t('data.automatic.title')}
+          detail={t('data.automatic.detail', { kept: MAX_AUTOMATIC_BACKUPS })}
+          value={proOwned ? undefined : t('pro.badge')}
+          valueTone="primary"
+          isOn={autoBackup}
+          testID="data-automatic"
+          onChange={toggleDailyBackups}
+        />
+        {autoBackup && (
+          <ListRow
+            position="last"
+            title={t('data.automatic.changePassphrase')}
+            hasChevron
+            testID="data-passphrase"
+            onPress={changePassphrase}
+          />
+        )}
+      </View>
+      {errorCode && (
+        <ErrorMessage testID="daily-backup-error">
+          {`${t('data.status.failed')}: ${t(`data.errors.${errorCode}`)}`}
+        </ErrorMessage>
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { describeFailure } from './describeFailure';
+import { describeError } from './describeError';
 import { PassphraseField } from './PassphraseField';
 import type { Household } from '../../types/household';
 import { Button } from '../common/Button';
@@ -24,7 +24,7 @@ export function DecryptSheet({ unlock, onClose }: Props) {
   const submit = () =>
     handleSubmit(({ passphrase }) =>
       unlock(passphrase).then(onClose, (error: unknown) =>
-        setError('root', { message: describeFailure(t, error, t('importing.unreadable')) }),
+        setError('root', { message: describeError(t, error) }),
       ),
     )();
 

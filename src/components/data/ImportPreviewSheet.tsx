@@ -1,40 +1,55 @@
 import { useTranslation } from 'react-i18next';
 
+import { HouseholdSummaryCard } from './HouseholdSummaryCard';
+import { useTimestampFormat } from './useTimestampFormat';
+import type { RollbackSnapshot } from '../../services/storage/rollbackRepository';
+import type { Timestamp } from '../../types/calendar';
 import type { Household } from '../../types/household';
-import { ITEM_KINDS } from '../../types/item';
+import type { Settings } from '../../types/settings';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { FigureLine } from '../common/FigureLine';
-import { Column } from '../common/layout';
+import { Panel } from '../common/layout';
+import { Note } from '../common/Note';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 
-interface Props {
+/** A household that is about to replace the current one. */
+export interface Replacement {
+  source: 'file' | 'backup' | 'rollback';
   household: Household;
+  savedAt?: Timestamp;
+  /** The slot of the rollback snapshot, if that is the source. */
+  slot?: string;
+}
+
+interface Props {
+  replacement: Replacement;
+  currentSettings: Settings;
+  hasCurrentData: boolean;
+  /** The rollback snapshot that this replacement deletes. */
+  evictedSnapshot?: RollbackSnapshot;
   onClose(isConfirmed?: true): void;
 }
 
-export function ImportPreviewSheet({ household, onClose }: Props) {
+export function ImportPreviewSheet({
+  replacement: { source, household, savedAt },
+  currentSettings,
+  hasCurrentData,
+  evictedSnapshot,
+  onClose,
+}: Props) {
   const { t } = useTranslation();
-  const { people, recurringItems, categories, entries, scenarios, settlements } = household;
-  const items = ITEM_KINDS.map((kind) => ({
-    label: t(`common.kinds.${kind}`),
-    count: recurringItems.filter((item) => item.kind === kind).length,
-  }));
-  const others = [
-    { label: t('categories.title'), count: categories.length },
-    {
-      label: t('importing.editedEntries'),
-      count: entries.filter(({ kind }) => kind === 'regular').length,
-    },
-    { label: t('scenarios.title'), count: scenarios.length },
-    { label: t('split.history'), count: settlements.length },
-  ].filter(({ count }) => count > 0);
+  const formatTimestamp = useTimestampFormat();
+  const { language, currency } = household.settings;
+  const settingChanges = [
+    language !== currentSettings.language && t(`importing.languageChange.${language}`),
+    currency !== currentSettings.currency &&
+      t('importing.currencyChange', { from: currentSettings.currency, to: currency }),
+  ].filter(Boolean);
 
   const footer = (
     <>
       <Button
-        label={t('importing.confirm')}
+        label={t(`importing.sources.${source}.confirm`)}
         testID="import-confirm"
         onPress={() => onClose(true)}
       />
@@ -43,16 +58,19 @@ export function ImportPreviewSheet({ household, onClose }: Props) {
   );
 
   return (
-    <Sheet title={t('importing.preview')} footer={footer} onClose={onClose}>
-      <Card testID="import-preview">
-        <Column $gap="xs">
-          <FigureLine label={t('people.title')} value={people.map(({ name }) => name).join(', ')} />
-          {[...items, ...others].map(({ label, count }) => (
-            <FigureLine key={label} label={label} value={String(count)} />
-          ))}
-        </Column>
-      </Card>
-      <Text>{t('importing.replaces')}</Text>
+    <Sheet title={t(`importing.sources.${source}.title`)} footer={footer} onClose={onClose}>
+      {settingChanges.length > 0 && (
+        <Panel>
+          <Text variant="label" testID="import-changes">
+            {settingChanges.join(' ')}
+          </Text>
+        </Panel>
+      )}
+      <HouseholdSummaryCard household={household} savedAt={savedAt} />
+      {hasCurrentData && <Text variant="caption">{t('importing.keepsCurrentData')}</Text>}
+      {evictedSnapshot && (
+        <Note>{t('importing.evicts', { time: formatTimestamp(evictedSnapshot.replacedAt) })}</Note>
+      )}
     </Sheet>
   );
 }

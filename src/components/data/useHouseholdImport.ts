@@ -1,18 +1,18 @@
-import { useImportFlow } from './useImportFlow';
+import { type ImportFlowOptions, useImportFlow } from './useImportFlow';
+import { isEmptyHousehold } from '../../budget/emptyHousehold';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
-import { translatorFor } from '../../i18n';
 import { selectSettings } from '../../store/selectors/household';
 import { importHousehold } from '../../store/thunks/importing';
-import { askToRemind } from '../../store/thunks/reminders';
-import { showNotice } from '../common/notices';
 
-/** Imports into the running app. */
-export function useHouseholdImport() {
+/** The import flow of the running app. */
+export function useHouseholdImport({
+  openOtherFile,
+}: Pick<ImportFlowOptions, 'openOtherFile'> = {}) {
   const dispatch = useRootDispatch();
-  return useImportFlow(useRootSelector(selectSettings), async (household) => {
-    await dispatch(importHousehold(household));
-    showNotice(translatorFor(household.settings.language)('importing.done'));
-    // A new phone has no notification permission yet.
-    if (household.recurringItems.some((item) => item.remind)) void dispatch(askToRemind());
+  return useImportFlow({
+    settings: useRootSelector(selectSettings),
+    hasCurrentData: !useRootSelector(isEmptyHousehold),
+    replace: (household, restoredSlot) => dispatch(importHousehold(household, restoredSlot)),
+    openOtherFile,
   });
 }

@@ -9,6 +9,7 @@ import { useFormat } from '../../hooks/store';
 import { Column, Panel } from '../common/layout';
 import { Note } from '../common/Note';
 import { SectionTitle } from '../common/SectionTitle';
+import { BackupStatusLine } from '../data/BackupStatusLine';
 import { MonthSettlement } from '../split/MonthSettlement';
 
 /** All of Home that stands above the month's entries. */
@@ -18,6 +19,7 @@ export function MonthSummary({ booked }: { booked: BookedMonth }) {
   return (
     <Column $gap="sm">
       <AvailableCard totals={booked} />
+      <BackupStatusLine />
       <HomeEmptyState month={booked.month} />
       {booked.expenses.length > 0 && (
         <>

@@ -4,31 +4,59 @@ export const data = defineTexts({
   en: {
     title: 'Backup & data',
     lastBackup: 'Last backup',
+    lastSent: 'Last copy sent out',
     never: 'None yet',
+    futureDated: 'Dated in the future',
     onlyHere:
-      'Uninstalling Monthroom removes your data and the backups on this device, so keep a copy somewhere else. A new phone needs one too.',
+      'If you lose this phone or uninstall Monthroom, your data and the backups on this device are gone. Keep a copy somewhere else.',
     destination: 'Destination',
-    targets: {
-      device: 'This device',
-      cloud: 'Cloud drive',
+    targets: { device: 'This device', cloud: 'Cloud drive', folder: 'Folder' },
+    destinationNotes: {
+      cloud:
+        'The backup is kept on this device first. Then you choose your drive in the share sheet.',
+      folder:
+        'Daily backups go there too. Only a folder that is synced or copied elsewhere outlasts a lost phone.',
     },
-    cloudNote:
-      'The backup is kept on this device first. Then you choose your drive in the share sheet.',
+    saveToFolder: 'Save to a folder',
     backUp: 'Back up now',
     outcome: {
       onDevice: 'Backup saved on this device.',
       offered: 'Backup saved on this device. Check in your drive that its copy has arrived.',
       cloudUnavailable: 'The cloud drive is unavailable, so the backup is saved on this device.',
+      inFolder: 'Backup saved on this device and in your folder.',
+      folderUnavailable: 'Your folder is unavailable, so the backup is saved on this device.',
     },
     automatic: {
       title: 'Daily backup',
       detail: 'Automatic and encrypted. Keeps the newest {{kept}}.',
       start: 'Switch on',
-      failed:
-        'Today’s automatic backup failed. Free some storage, or switch it off and on again to set the passphrase anew.',
+      changePassphrase: 'Change the passphrase',
+      passphraseChanged: 'New backup made with your new passphrase. Earlier backups keep theirs.',
       onDevice:
         'The cloud drive is unavailable to automatic backups, so the newest is on this device.',
-      send: 'Send',
+    },
+    status: {
+      noCopy: { title: 'Back up your data', detail: 'It has no copy outside the app yet' },
+      outdatedCopy: {
+        title: 'Back up your changes',
+        detail: 'Your last copy outside the app is months old',
+      },
+      snooze: 'Not now',
+      failed: 'Daily backup failed',
+      remedies: {
+        passphraseUnavailable: 'Set its passphrase again',
+        folderUnavailable: 'It is on this device only. Choose the folder again',
+        retry: 'Tap to try again',
+      },
+      resolved: 'Today’s backup is saved.',
+    },
+    send: {
+      action: 'Send',
+      named: 'Send {{name}}',
+      title: 'Send this backup',
+      message: 'It stays encrypted, and opens only with the passphrase that it was made with.',
+      share: 'Share',
+      savedInFolder: 'Backup saved in “{{name}}”.',
     },
     transfer: 'Export and import',
     export: 'Export',
@@ -57,8 +85,35 @@ export const data = defineTexts({
       confirm: 'Delete the backup',
     },
     working: 'One moment…',
-    failed:
-      'That did not work, and your data is unchanged. Check that the phone has free storage, then try again.',
+    rollback: {
+      title: 'Earlier data',
+      about: 'What an import, a restore or a fresh start replaced. The last five are kept.',
+      needsUpdate: 'Needs a newer version of Monthroom',
+      deleteNamed: 'Delete the data from {{time}}',
+      delete: {
+        title: 'Delete this earlier data?',
+        message: 'You can no longer go back to it. Your current data stays as it is.',
+        confirm: 'Delete the earlier data',
+      },
+    },
+    errors: {
+      writeFailed:
+        'The phone could not store it, and your data is unchanged. Free some storage and try again.',
+      deleteFailed: 'It could not be deleted. Restart the app and try again.',
+      fileUnreadable: 'The file could not be read. If it is in a cloud drive, download it first.',
+      shareFailed: 'The share sheet did not open, so nothing was sent. Try again.',
+      folderUnavailable: 'Monthroom cannot write to the folder. Choose it again under Destination.',
+      passphraseUnavailable:
+        'The passphrase cannot be read from the phone’s secure storage. Set it again.',
+      passphraseNotStored:
+        'A backup was made with this passphrase, but the phone could not keep it for the next ones. Try again.',
+      snapshotUnreadable: 'The earlier data could not be read. Restart the app and try again.',
+      snapshotDamaged:
+        'This earlier data is damaged and cannot be opened. Your current data is unchanged.',
+      noRawData: 'No raw data can be read.',
+      timeout: 'The backup took too long. Restart the app and try again.',
+      unknown: 'That did not work, and your data is unchanged. Restart the app and try again.',
+    },
     notSaved: {
       slow: 'Not saved yet. Saving is taking longer than usual, so keep the app open.',
       writeFailed:
@@ -81,16 +136,20 @@ export const data = defineTexts({
   de: {
     title: 'Backup & Daten',
     lastBackup: 'Letztes Backup',
-    never: 'Noch keins',
+    lastSent: 'Letzte Kopie außerhalb',
+    never: 'Noch nie',
+    futureDated: 'Datum liegt in der Zukunft',
     onlyHere:
-      'Wenn du Monthroom deinstallierst, sind deine Daten und die Backups auf diesem Gerät weg, also bewahr eine Kopie woanders auf. Die brauchst du auch für ein neues Handy.',
+      'Wenn du dein Handy verlierst oder Monthroom deinstallierst, sind deine Daten und die Backups auf diesem Gerät weg. Bewahr eine Kopie woanders auf.',
     destination: 'Speicherort',
-    targets: {
-      device: 'Dieses Gerät',
-      cloud: 'Cloud-Speicher',
+    targets: { device: 'Gerät', cloud: 'Cloud', folder: 'Ordner' },
+    destinationNotes: {
+      cloud:
+        'Das Backup wird zuerst auf diesem Gerät abgelegt. Danach wählst du im Teilen-Menü deinen Speicher.',
+      folder:
+        'Auch tägliche Backups landen dort. Bei Verlust des Handys hilft nur ein Ordner, der synchronisiert oder kopiert wird.',
     },
-    cloudNote:
-      'Das Backup wird zuerst auf diesem Gerät abgelegt. Danach wählst du im Teilen-Menü deinen Speicher.',
+    saveToFolder: 'In einem Ordner speichern',
     backUp: 'Jetzt sichern',
     outcome: {
       onDevice: 'Backup auf diesem Gerät gespeichert.',
@@ -98,16 +157,43 @@ export const data = defineTexts({
         'Backup auf diesem Gerät gespeichert. Prüf in deinem Cloud-Speicher, ob die Kopie angekommen ist.',
       cloudUnavailable:
         'Der Cloud-Speicher ist nicht erreichbar, deshalb liegt das Backup auf diesem Gerät.',
+      inFolder: 'Backup auf diesem Gerät und in deinem Ordner gespeichert.',
+      folderUnavailable:
+        'Dein Ordner ist nicht erreichbar, deshalb liegt das Backup auf diesem Gerät.',
     },
     automatic: {
       title: 'Tägliches Backup',
       detail: 'Automatisch und verschlüsselt. Die neuesten {{kept}} bleiben.',
       start: 'Einschalten',
-      failed:
-        'Das heutige automatische Backup ist fehlgeschlagen. Schaff Speicherplatz oder schalte es aus und wieder ein, um die Passphrase neu festzulegen.',
+      changePassphrase: 'Passphrase ändern',
+      passphraseChanged:
+        'Neues Backup mit deiner neuen Passphrase erstellt. Ältere Backups behalten ihre bisherige.',
       onDevice:
         'Automatische Backups erreichen den Cloud-Speicher nicht, deshalb liegt das neueste auf diesem Gerät.',
-      send: 'Senden',
+    },
+    status: {
+      noCopy: { title: 'Sichere deine Daten', detail: 'Noch keine Kopie außerhalb der App' },
+      outdatedCopy: {
+        title: 'Sichere deine Änderungen',
+        detail: 'Deine letzte Kopie außerhalb der App ist Monate alt',
+      },
+      snooze: 'Nicht jetzt',
+      failed: 'Tägliches Backup fehlgeschlagen',
+      remedies: {
+        passphraseUnavailable: 'Leg die Passphrase neu fest',
+        folderUnavailable: 'Es liegt nur auf diesem Gerät. Wähl den Ordner neu',
+        retry: 'Tippe, um es noch einmal zu versuchen',
+      },
+      resolved: 'Das heutige Backup ist gespeichert.',
+    },
+    send: {
+      action: 'Senden',
+      named: '{{name}} senden',
+      title: 'Dieses Backup senden',
+      message:
+        'Es bleibt verschlüsselt und lässt sich nur mit der Passphrase öffnen, mit der es erstellt wurde.',
+      share: 'Teilen',
+      savedInFolder: 'Backup in „{{name}}“ gespeichert.',
     },
     transfer: 'Export und Import',
     export: 'Exportieren',
@@ -137,8 +223,43 @@ export const data = defineTexts({
       confirm: 'Backup löschen',
     },
     working: 'Einen Moment …',
-    failed:
-      'Das hat nicht geklappt, deine Daten sind unverändert. Prüf, ob auf dem Handy Speicher frei ist, und versuch es noch einmal.',
+    rollback: {
+      title: 'Frühere Stände',
+      about:
+        'Was ein Import, eine Wiederherstellung oder ein Neuanfang ersetzt hat. Die letzten fünf bleiben.',
+      needsUpdate: 'Braucht eine neuere Version von Monthroom',
+      deleteNamed: 'Stand vom {{time}} löschen',
+      delete: {
+        title: 'Diesen früheren Stand löschen?',
+        message:
+          'Du kannst dann nicht mehr zu ihm zurück. Deine aktuellen Daten bleiben, wie sie sind.',
+        confirm: 'Früheren Stand löschen',
+      },
+    },
+    errors: {
+      writeFailed:
+        'Das Handy konnte nichts speichern, deine Daten sind unverändert. Schaff Speicherplatz und versuch es noch einmal.',
+      deleteFailed:
+        'Das Löschen hat nicht geklappt. Starte die App neu und versuch es noch einmal.',
+      fileUnreadable:
+        'Die Datei ließ sich nicht lesen. Liegt sie in einem Cloud-Speicher, lade sie zuerst herunter.',
+      shareFailed:
+        'Das Teilen-Menü ließ sich nicht öffnen, deshalb wurde nichts gesendet. Versuch es noch einmal.',
+      folderUnavailable:
+        'Monthroom kann nicht in den Ordner schreiben. Wähl ihn unter „Speicherort“ neu.',
+      passphraseUnavailable:
+        'Die Passphrase lässt sich nicht aus dem sicheren Speicher des Handys lesen. Leg sie neu fest.',
+      passphraseNotStored:
+        'Ein Backup mit dieser Passphrase ist erstellt, aber das Handy konnte sie nicht für die nächsten aufbewahren. Versuch es noch einmal.',
+      snapshotUnreadable:
+        'Der frühere Stand ließ sich nicht lesen. Starte die App neu und versuch es noch einmal.',
+      snapshotDamaged:
+        'Dieser frühere Stand ist beschädigt und lässt sich nicht öffnen. Deine aktuellen Daten sind unverändert.',
+      noRawData: 'Es lassen sich keine Rohdaten lesen.',
+      timeout: 'Das Backup hat zu lange gedauert. Starte die App neu und versuch es noch einmal.',
+      unknown:
+        'Das hat nicht geklappt, deine Daten sind unverändert. Starte die App neu und versuch es noch einmal.',
+    },
     notSaved: {
       slow: 'Noch nicht gespeichert. Das Speichern dauert länger als sonst, also lass die App offen.',
       writeFailed:

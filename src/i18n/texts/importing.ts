@@ -7,33 +7,31 @@ export const importing = defineTexts({
     encrypted: 'This file is encrypted',
     enterPassphrase: 'Enter the passphrase that it was made with.',
     open: 'Open the file',
-    preview: 'Import this file?',
-    editedEntries: 'Changed or deleted entries',
-    replaces: 'It replaces all that is in Monthroom now.',
-    confirm: 'Import and replace',
-    done: 'Your data is imported.',
-    importedAt: 'Imported {{time}}',
-    undo: {
-      title: 'Undo the last import',
-      message:
-        'Your data goes back to how it was before the import. What you have now is kept aside until the next import, so you can change your mind.',
-      confirm: 'Undo the import',
+    sources: {
+      file: { title: 'Import this file?', confirm: 'Import and replace' },
+      backup: { title: 'Restore this backup?', confirm: 'Restore and replace' },
+      rollback: { title: 'Go back to this data?', confirm: 'Go back to it' },
     },
-    redo: {
-      title: 'Redo the last import',
-      message:
-        'Your data goes back to how it was before you undid the import. What you have now is kept aside until the next import.',
-      confirm: 'Redo the import',
+    savedAt: 'Saved',
+    lastChangedAt: 'Last changed',
+    languageChange: {
+      en: 'The language changes to English.',
+      de: 'The language changes to German.',
     },
-    unreadable: 'The file could not be read. If it is in a cloud drive, download it first.',
-    notStored:
-      'The data could not be stored, so nothing was changed. Free some storage and try again.',
+    currencyChange: 'The currency changes from {{from}} to {{to}}.',
+    keepsCurrentData:
+      'It replaces all that is in Monthroom now. That is kept under Earlier data, so you can go back.',
+    evicts: 'Earlier data holds five, so the oldest, from {{time}}, is deleted.',
+    done: 'Your data is restored.',
+    doneWithoutReminders:
+      'Your data is restored. For its reminders, allow notifications in your phone’s settings.',
     problem: {
       empty: 'The file is empty.',
       tooLarge: 'The file is too large. The limit is 25 MB.',
       notText: 'This is not a Monthroom backup, or it was not saved as UTF-8 text.',
       cutOff: 'The file is cut off or damaged: it is not valid JSON.',
       foreign: 'This is not a Monthroom backup.',
+      noPayload: 'The file is a Monthroom backup, but its data (“payload”) is missing.',
       newer: 'The file comes from a newer version of Monthroom. Update the app to import it.',
       tooManyIterations:
         'The file’s encryption asks for more than the limit of 5,000,000 iterations.',
@@ -53,34 +51,32 @@ export const importing = defineTexts({
     encrypted: 'Diese Datei ist verschlüsselt',
     enterPassphrase: 'Gib die Passphrase ein, mit der sie erstellt wurde.',
     open: 'Datei öffnen',
-    preview: 'Diese Datei importieren?',
-    editedEntries: 'Geänderte oder gelöschte Buchungen',
-    replaces: 'Sie ersetzt alles, was jetzt in Monthroom steht.',
-    confirm: 'Importieren und ersetzen',
-    done: 'Deine Daten sind importiert.',
-    importedAt: 'Importiert am {{time}}',
-    undo: {
-      title: 'Letzten Import rückgängig machen',
-      message:
-        'Deine Daten sind dann wieder wie vor dem Import. Der jetzige Stand wird bis zum nächsten Import aufbewahrt, falls du es dir anders überlegst.',
-      confirm: 'Import rückgängig machen',
+    sources: {
+      file: { title: 'Diese Datei importieren?', confirm: 'Importieren und ersetzen' },
+      backup: { title: 'Dieses Backup wiederherstellen?', confirm: 'Wiederherstellen' },
+      rollback: { title: 'Zu diesem Stand zurück?', confirm: 'Zu diesem Stand zurück' },
     },
-    redo: {
-      title: 'Letzten Import wiederholen',
-      message:
-        'Deine Daten sind dann wieder wie vor dem Rückgängigmachen. Der jetzige Stand wird bis zum nächsten Import aufbewahrt.',
-      confirm: 'Import wiederholen',
+    savedAt: 'Gespeichert',
+    lastChangedAt: 'Zuletzt geändert',
+    languageChange: {
+      en: 'Die Sprache wechselt zu Englisch.',
+      de: 'Die Sprache wechselt zu Deutsch.',
     },
-    unreadable:
-      'Die Datei ließ sich nicht lesen. Liegt sie in einem Cloud-Speicher, lade sie zuerst herunter.',
-    notStored:
-      'Die Daten ließen sich nicht speichern, deshalb wurde nichts geändert. Schaff Speicherplatz und versuch es noch einmal.',
+    currencyChange: 'Die Währung wechselt von {{from}} zu {{to}}.',
+    keepsCurrentData:
+      'Das ersetzt alles, was jetzt in Monthroom steht. Es bleibt unter „Frühere Stände“, du kannst also zurück.',
+    evicts:
+      'Es gibt Platz für fünf frühere Stände, deshalb wird der älteste vom {{time}} gelöscht.',
+    done: 'Deine Daten sind wiederhergestellt.',
+    doneWithoutReminders:
+      'Deine Daten sind wiederhergestellt. Erlaube für die Erinnerungen Mitteilungen in den Einstellungen deines Handys.',
     problem: {
       empty: 'Die Datei ist leer.',
       tooLarge: 'Die Datei ist zu groß. Die Grenze liegt bei 25 MB.',
       notText: 'Das ist kein Monthroom-Backup, oder es wurde nicht als UTF-8-Text gespeichert.',
       cutOff: 'Die Datei ist abgeschnitten oder beschädigt: Sie ist kein gültiges JSON.',
       foreign: 'Das ist kein Monthroom-Backup.',
+      noPayload: 'Die Datei ist ein Monthroom-Backup, aber ihre Daten („payload“) fehlen.',
       newer:
         'Die Datei stammt aus einer neueren Version von Monthroom. Aktualisiere die App, um sie zu importieren.',
       tooManyIterations:

@@ -31,17 +31,24 @@ export const recovery = defineTexts({
     fallback:
       'The save from {{savedAt}} is whole. If you go on with it, check whether your last change is there.',
     switchOnAgain:
-      'After a restore, switch the app lock and daily backups on again if you used them.',
+      'After a restore, check that the app lock and daily backups are on if you used them.',
     retry: 'Try again',
     goOn: 'Go on with that save',
     stillFails: 'It still does not work.',
     restore: 'Restore a backup file',
     saveRaw: 'Save the raw data',
-    noRawData: 'No raw data can be read.',
-    afresh: {
+    notConfirmed: 'Your phone did not confirm that it is you, so nothing was done. Try again.',
+    reset: {
       title: 'Start afresh',
-      message: 'This erases the stored data for good. Backups stay.',
-      confirm: 'Erase and start afresh',
+      keeping: {
+        message:
+          'Monthroom starts empty. What can still be opened is kept in Backup & data, under Earlier data. Backups stay.',
+        confirm: 'Keep it and start afresh',
+      },
+      erasing: {
+        message: 'What cannot be opened is erased for good. Backups stay.',
+        confirm: 'Erase and start afresh',
+      },
     },
   },
   de: {
@@ -75,17 +82,25 @@ export const recovery = defineTexts({
     fallback:
       'Der Stand vom {{savedAt}} ist vollständig. Wenn du damit weitermachst, prüf, ob deine letzte Änderung noch da ist.',
     switchOnAgain:
-      'Schalte nach dem Wiederherstellen die App-Sperre und das tägliche Backup wieder ein, falls du sie genutzt hast.',
+      'Prüf nach dem Wiederherstellen, ob die App-Sperre und das tägliche Backup an sind, falls du sie genutzt hast.',
     retry: 'Noch einmal versuchen',
     goOn: 'Mit diesem Stand weitermachen',
     stillFails: 'Es klappt immer noch nicht.',
     restore: 'Backup-Datei wiederherstellen',
     saveRaw: 'Rohdaten sichern',
-    noRawData: 'Es lassen sich keine Rohdaten lesen.',
-    afresh: {
+    notConfirmed:
+      'Dein Handy hat nicht bestätigt, dass du es bist, deshalb ist nichts passiert. Versuch es noch einmal.',
+    reset: {
       title: 'Neu anfangen',
-      message: 'Das löscht die gespeicherten Daten endgültig. Backups bleiben erhalten.',
-      confirm: 'Löschen und neu anfangen',
+      keeping: {
+        message:
+          'Monthroom startet leer. Was sich noch öffnen lässt, bleibt in Backup & Daten unter „Frühere Stände“. Backups bleiben erhalten.',
+        confirm: 'Aufbewahren und neu anfangen',
+      },
+      erasing: {
+        message: 'Was sich nicht öffnen lässt, wird endgültig gelöscht. Backups bleiben erhalten.',
+        confirm: 'Löschen und neu anfangen',
+      },
     },
   },
 });

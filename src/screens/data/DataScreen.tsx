@@ -5,16 +5,22 @@ import { StackedScreen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { BackupList } from '../../components/data/BackupList';
 import { BackupSection } from '../../components/data/BackupSection';
+import { BackupSummary } from '../../components/data/BackupSummary';
+import { RollbackList } from '../../components/data/RollbackList';
 import { TransferSection } from '../../components/data/TransferSection';
 import { useDataTasks } from '../../components/data/useDataTasks';
+import { useListActions } from '../../components/data/useListActions';
+import { useDeviceBackups, useRollbackSnapshots } from '../../components/data/useStoredLists';
 import { useRootSelector } from '../../hooks/store';
-import { selectDevice, selectLanguage } from '../../store/selectors/household';
 
 export function DataScreen() {
   const { t } = useTranslation();
   const tasks = useDataTasks();
-  const language = useRootSelector(selectLanguage);
-  const { lastBackupAt } = useRootSelector(selectDevice);
+  const actions = useListActions(tasks);
+  const dailyBackupName = useRootSelector((state) => state.session.dailyBackupName);
+  const backups = useDeviceBackups(`${tasks.settledTaskCount} ${dailyBackupName}`);
+  const snapshots = useRollbackSnapshots(`${tasks.settledTaskCount} ${tasks.replacementCount}`);
+
   return (
     <StackedScreen
       title={t('data.title')}
@@ -25,9 +31,16 @@ export function DataScreen() {
       }
     >
       <Scroll>
+        <BackupSummary backups={backups.rows} />
         <BackupSection tasks={tasks} />
         <TransferSection tasks={tasks} />
-        <BackupList key={lastBackupAt} language={language} canDelete onRestore={tasks.importFrom} />
+        <RollbackList
+          snapshots={snapshots}
+          showsItemNames
+          onRestore={tasks.restoreSnapshot}
+          onDelete={actions.deleteSnapshot}
+        />
+        <BackupList backups={backups} actions={actions} onRestore={tasks.restoreBackup} />
       </Scroll>
     </StackedScreen>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isEmptyHousehold } from '../../budget/emptyHousehold';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Note, ErrorMessage } from '../../components/common/Note';
@@ -7,71 +8,90 @@ import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { useConfirm } from '../../components/common/useChoiceDialog';
 import { BackupList } from '../../components/data/BackupList';
+import { RollbackList } from '../../components/data/RollbackList';
 import { useImportFlow } from '../../components/data/useImportFlow';
+import { useDeviceBackups, useRollbackSnapshots } from '../../components/data/useStoredLists';
+import { useTaskRunner } from '../../components/data/useTaskRunner';
+import { useTimestampFormat } from '../../components/data/useTimestampFormat';
 import type { Launcher } from '../../hooks/useLaunch';
 import { useServices } from '../../hooks/useServices';
 import { useVerifyOwner } from '../../hooks/useVerifyOwner';
-import { createDateFormat } from '../../i18n/dates';
-import { toBytes } from '../../services/cryptography';
+import { OperationError, withErrorCode } from '../../services/OperationError';
+import { createRescueFile } from '../../services/storage/rescueFile';
 import type { Snapshot } from '../../services/storage/snapshot';
 import type { OpenFailure } from '../../services/storage/snapshotRepository';
-import { restoredState } from '../../store/launch';
 import type { StoredState } from '../../types/household';
 import type { Settings } from '../../types/settings';
 
-export interface Mishap {
+export interface RecoveryContext {
   reason: OpenFailure | 'crashed';
-  /** The newest state that there is, whose device settings a restore keeps. */
-  known?: StoredState;
-  /** A whole save to go on with. */
+  /** The newest available state, whose device settings a restore keeps. */
+  knownState?: StoredState;
+  /** A valid generation that the user can continue with. */
   fallback?: Snapshot;
   retry(): unknown;
 }
 
-interface Props extends Mishap {
+interface Props extends RecoveryContext {
   settings: Settings;
   launcher: Launcher;
 }
 
-/** The way out when the data does not open or a screen crashes. It overwrites nothing unasked. */
-export function RecoveryScreen({ reason, known, fallback, retry, settings, launcher }: Props) {
+/** Shown when the data does not open or a screen crashes. It writes only on the user's request. */
+export function RecoveryScreen({ reason, knownState, fallback, retry, settings, launcher }: Props) {
   const { t } = useTranslation();
-  const { files } = useServices();
+  const services = useServices();
   const confirm = useConfirm();
   const verifyOwner = useVerifyOwner();
-  const { problem, setProblem, importFrom, importPicked } = useImportFlow(settings, (household) =>
-    launcher.restartWith(restoredState(household, known)),
-  );
+  const formatTimestamp = useTimestampFormat();
+  const backups = useDeviceBackups();
+  const snapshots = useRollbackSnapshots();
+  const hasCurrentData = knownState !== undefined && !isEmptyHousehold(knownState);
+  const { problem, setProblem, importPicked, restoreBackup, restoreSnapshot } = useImportFlow({
+    settings,
+    hasCurrentData,
+    replace: (household, restoredSlot) =>
+      launcher.restoreHousehold(household, knownState?.device, restoredSlot),
+  });
+  const { run } = useTaskRunner(setProblem);
 
-  // Only a running app knows for sure that its lock is off.
-  const isUnlocked = reason === 'crashed' && !known?.device.lockEnabled;
-  const asOwner = (task: () => Promise<void>) => async () => {
-    if (!isUnlocked && (await verifyOwner()) === 'refused') return;
-    await task().catch(() => setProblem(t('data.failed')));
-  };
+  async function runAsOwner(task: () => Promise<void>) {
+    // Only a running app is certain that its lock is off.
+    const isUnlocked = reason === 'crashed' && !knownState?.device.lockEnabled;
+    if (isUnlocked || (await verifyOwner()) !== 'refused') await task();
+    else setProblem(t('recovery.notConfirmed'));
+  }
 
-  async function tryAgain() {
+  async function retryLaunch() {
     await retry();
-    // On success this screen is gone before the message can show.
+    // On success this screen unmounts before the message can show.
     setProblem(t('recovery.stillFails'));
   }
 
-  async function saveRawData() {
-    const text = await launcher.rawData();
-    if (text) await files.share('monthroom-raw-data.json', toBytes(text));
-    else setProblem(t('recovery.noRawData'));
+  async function shareRescueFile() {
+    const bytes = await createRescueFile(services);
+    if (!bytes) throw new OperationError('noRawData');
+    await withErrorCode('shareFailed', () =>
+      services.files.share('monthroom-raw-data.json', bytes),
+    );
   }
 
-  async function startAfresh() {
-    if (await confirm(t('recovery.afresh', { returnObjects: true }))) await launcher.startAfresh();
+  async function confirmReset() {
+    const isConfirmed = await confirm({
+      title: t('recovery.reset.title'),
+      ...t(
+        hasCurrentData || reason === 'newer' ? 'recovery.reset.keeping' : 'recovery.reset.erasing',
+        {
+          returnObjects: true,
+        },
+      ),
+    });
+    if (isConfirmed) await run(() => launcher.resetHousehold(knownState?.device));
   }
 
   const message = [
     t(`recovery.${reason}.message`),
-    fallback &&
-      t('recovery.fallback', {
-        savedAt: createDateFormat(settings.language).dayAndTime(fallback.savedAt),
-      }),
+    fallback && t('recovery.fallback', { savedAt: formatTimestamp(fallback.savedAt) }),
   ];
 
   return (
@@ -86,28 +106,41 @@ export function RecoveryScreen({ reason, known, fallback, retry, settings, launc
           message={message.filter(Boolean).join(' ')}
         >
           {reason !== 'fellBack' && (
-            <Button label={t('recovery.retry')} testID="recovery-retry" onPress={tryAgain} />
+            <Button label={t('recovery.retry')} testID="recovery-retry" onPress={retryLaunch} />
           )}
           {fallback && (
             <Button
               kind={reason === 'fellBack' ? 'primary' : 'secondary'}
               label={t('recovery.goOn')}
-              onPress={asOwner(() => launcher.restartWith(fallback.state))}
+              onPress={() => runAsOwner(() => run(() => launcher.restartWith(fallback.state)))}
             />
           )}
           <Button
             kind="secondary"
             label={t('recovery.restore')}
             testID="recovery-import"
-            onPress={asOwner(importPicked)}
+            onPress={() => runAsOwner(importPicked)}
           />
-          <Button kind="secondary" label={t('recovery.saveRaw')} onPress={asOwner(saveRawData)} />
-          <Button kind="danger" label={t('recovery.afresh.title')} onPress={asOwner(startAfresh)} />
+          <Button
+            kind="secondary"
+            label={t('recovery.saveRaw')}
+            onPress={() => runAsOwner(() => run(shareRescueFile))}
+          />
+          <Button
+            kind="danger"
+            label={t('recovery.reset.title')}
+            onPress={() => runAsOwner(confirmReset)}
+          />
         </EmptyState>
-        {!known && <Note>{t('recovery.switchOnAgain')}</Note>}
+        {!knownState && <Note>{t('recovery.switchOnAgain')}</Note>}
+        <RollbackList
+          snapshots={snapshots}
+          showsItemNames={false}
+          onRestore={(snapshot) => runAsOwner(() => restoreSnapshot(snapshot))}
+        />
         <BackupList
-          language={settings.language}
-          onRestore={(source) => asOwner(() => importFrom(source))()}
+          backups={backups}
+          onRestore={(backup) => runAsOwner(() => restoreBackup(backup))}
         />
       </Scroll>
     </Screen>

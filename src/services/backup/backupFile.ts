@@ -1,45 +1,50 @@
 import { MAX_FILE_BYTES, MAX_KEY_ITERATIONS } from '../../constants/limits';
+import type { Timestamp } from '../../types/calendar';
 import type { Household } from '../../types/household';
 import type { Settings } from '../../types/settings';
 import { type Bytes, type Cryptography, toBytes } from '../cryptography';
 import type { ReadableFile } from '../files';
+import { withErrorCode } from '../OperationError';
 import { readHousehold, readVersioned } from '../schema';
 import { KEY_DERIVATION, encryptPayload, type EncryptedFile, decryptPayload } from './encryption';
 import { DataError } from '../schema/DataError';
 import { FORMAT, FORMAT_VERSION } from '../schema/migrations';
-import { flag, integer, isRecord, oneOf, record } from '../schema/readers';
-import { id as filled } from '../schema/values';
+import { flag, integer, isRecord, oneOf, optional, record } from '../schema/readers';
+import { id as nonEmptyText, timestamp } from '../schema/values';
 
-const readKind = record<{ encrypted: boolean }>({ encrypted: flag });
+const readHeader = record<{ encrypted: boolean; savedAt?: Timestamp }>({
+  encrypted: flag,
+  savedAt: optional(timestamp),
+});
 
 const readEncryptedFile = record<EncryptedFile>({
-  format: filled,
+  format: nonEmptyText,
   version: integer(1, FORMAT_VERSION),
   kdf: oneOf([KEY_DERIVATION]),
   iterations: integer(1, MAX_KEY_ITERATIONS),
-  salt: filled,
-  nonce: filled,
-  payload: filled,
+  salt: nonEmptyText,
+  nonce: nonEmptyText,
+  payload: nonEmptyText,
 });
 
-/** A backup file: encrypted when there is a passphrase, else plain. */
+/** Returns a backup file, which is encrypted if `passphrase` is given. */
 export async function encodeBackup(
   crypto: Cryptography,
   household: Household,
   passphrase?: string,
+  savedAt?: Timestamp,
 ): Promise<Bytes> {
-  const head = { format: FORMAT, version: FORMAT_VERSION, encrypted: passphrase !== undefined };
-  const file =
-    passphrase === undefined
-      ? { ...head, payload: household }
-      : await encryptPayload(crypto, head, toBytes(JSON.stringify(household)), passphrase);
-  const bytes = toBytes(`${JSON.stringify(file, null, 2)}\n`);
-  // A file that could not be imported again would be no backup.
-  if (bytes.length > MAX_FILE_BYTES) throw new DataError('tooLarge');
-  return bytes;
+  const encrypted = passphrase !== undefined;
+  const header = { format: FORMAT, version: FORMAT_VERSION, encrypted, savedAt };
+  const file = encrypted
+    ? await encryptPayload(crypto, header, toBytes(JSON.stringify(household)), passphrase)
+    : { ...header, payload: household };
+  const indented = toBytes(`${JSON.stringify(file, null, 2)}\n`);
+  // Indentation can double the size, which must not make a file too large to import.
+  return indented.length <= MAX_FILE_BYTES ? indented : toBytes(JSON.stringify(file));
 }
 
-function toText(bytes: Bytes): string {
+function decodeUtf8(bytes: Bytes): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
@@ -48,7 +53,7 @@ function toText(bytes: Bytes): string {
 }
 
 function parseJson(bytes: Bytes): unknown {
-  const text = toText(bytes).trim();
+  const text = decodeUtf8(bytes).trim();
   if (text === '') throw new DataError('empty');
   try {
     return JSON.parse(text);
@@ -57,29 +62,37 @@ function parseJson(bytes: Bytes): unknown {
   }
 }
 
-type OpenedBackup =
+/** `savedAt` is undefined if the file does not state it, as in format version 1. */
+type OpenedBackup = { savedAt?: Timestamp } & (
   | { household: Household; unlock?: never }
-  | { household?: never; unlock(passphrase: string): Promise<Household> };
+  | { household?: never; unlock(passphrase: string): Promise<Household> }
+);
 
-/** Reads and checks a backup file, as far as that goes without a passphrase. Throws a `DataError`. */
+/** Reads and validates `file`, as far as possible without a passphrase. Throws a `DataError`. */
 export async function openBackup(
   crypto: Cryptography,
   file: ReadableFile,
   settings: Settings,
 ): Promise<OpenedBackup> {
   if (file.size > MAX_FILE_BYTES) throw new DataError('tooLarge');
-  const document = parseJson(await file.read());
+  const document = parseJson(await withErrorCode('fileUnreadable', () => file.read()));
   if (!isRecord(document) || document.format !== FORMAT) throw new DataError('foreign');
-  const { version } = readVersioned(document);
+  const { version, payload } = readVersioned(document);
   if (version > FORMAT_VERSION) throw new DataError('newer', version);
-  if (!readKind(document).encrypted) return { household: readHousehold(document, settings) };
+  const { encrypted, savedAt } = readHeader(document);
+  if (payload === undefined || payload === null) throw new DataError('noPayload');
 
+  function readPayload(tables: unknown): Household {
+    if (!isRecord(tables)) throw new DataError('invalid', tables, ['payload']);
+    return readHousehold({ version, payload: tables }, settings);
+  }
+
+  if (!encrypted) return { savedAt, household: readPayload(payload) };
   if (Number(document.iterations) > MAX_KEY_ITERATIONS) throw new DataError('tooManyIterations');
   const encryptedFile = readEncryptedFile(document);
   return {
-    async unlock(passphrase) {
-      const payload = parseJson(await decryptPayload(crypto, encryptedFile, passphrase));
-      return readHousehold({ version, payload }, settings);
-    },
+    savedAt,
+    unlock: async (passphrase) =>
+      readPayload(parseJson(await decryptPayload(crypto, encryptedFile, passphrase))),
   };
 }

@@ -4,6 +4,7 @@ export type DataProblem =
   | 'notText'
   | 'cutOff'
   | 'foreign'
+  | 'noPayload'
   | 'newer'
   | 'tooManyIterations'
   | 'wrongPassphrase'

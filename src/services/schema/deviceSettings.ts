@@ -1,13 +1,19 @@
-import { flag, oneOf, optional, record } from './readers';
-import { timestamp } from './values';
-import { BACKUP_TARGETS, type DeviceSettings, type LastImport, SHELVES } from '../../types/device';
+import { flag, oneOf, optional, record, text } from './readers';
+import { day, timestamp } from './values';
+import { BACKUP_DESTINATIONS, type DeviceSettings, type FolderLocation } from '../../types/device';
 
+const anyText = text(() => true);
+
+/** Reads every format version. Version 1's `lastBackupAt` and `lastImport` are derived instead. */
 export const readDeviceSettings = record<DeviceSettings>({
   onboarded: flag,
   lockEnabled: flag,
   proOwned: flag,
   autoBackup: flag,
-  backupTarget: oneOf(BACKUP_TARGETS),
-  lastBackupAt: optional(timestamp),
-  lastImport: optional(record<LastImport>({ at: timestamp, shelf: oneOf(SHELVES), undone: flag })),
+  backupTarget: oneOf(BACKUP_DESTINATIONS),
+  backupFolder: optional(record<FolderLocation>({ uri: anyText, name: anyText })),
+  externalCopyAt: optional(timestamp),
+  uncopiedSince: optional(day),
+  lastChangedOn: optional(day),
+  backupReminderSnoozedOn: optional(day),
 });

@@ -5,12 +5,12 @@ import type { KeyValueStorage } from './interfaces';
 
 /** At most 768 KB as UTF-8. Android cannot read back a row of about 2 MB. */
 const CHUNK_LENGTH = 256 * 1024;
-const MANIFEST = /^(\d{1,4}) (\S+)$/;
+const MANIFEST_PATTERN = /^(\d{1,4}) (\S+)$/;
 
-function toChunks(text: string): string[] {
+function splitIntoChunks(text: string): string[] {
   const chunks: string[] = [];
   for (let start = 0; start < text.length;) {
-    // Half of a surrogate pair would not survive being stored as UTF-8.
+    // Half of a surrogate pair cannot be encoded as UTF-8.
     const splitsPair = (text.codePointAt(start + CHUNK_LENGTH - 1) ?? 0) > 0xffff;
     const end = start + CHUNK_LENGTH - (splitsPair ? 1 : 0);
     chunks.push(text.slice(start, end));
@@ -19,55 +19,73 @@ function toChunks(text: string): string[] {
   return chunks;
 }
 
-/** Named places for a text of any length: chunks, and a manifest with their count and checksum. */
-export function createSlots(storage: KeyValueStorage, crypto: Cryptography) {
-  const keyOf = (slot: string, part: number | 'manifest') => `monthroom/${slot}/${part}`;
+export const getSlotKey = (slot: string, part: number | 'manifest' | 'summary') =>
+  `monthroom/${slot}/${part}`;
 
-  const checksumOf = async (text: string) =>
+/** A slot stores a text of any length as chunks, with a manifest of their count and checksum. */
+export function createSlots(storage: KeyValueStorage, crypto: Cryptography) {
+  const calculateChecksum = async (text: string) =>
     fromByteArray(new Uint8Array(await crypto.subtle.digest('SHA-256', toBytes(text))));
 
-  async function readManifest(slot: string) {
-    const stored = await storage.getItem(keyOf(slot, 'manifest'));
-    const [, count = 0, checksum] = MANIFEST.exec(stored ?? '') ?? [];
-    return { exists: stored !== null, count: Number(count), checksum };
+  async function countChunks(slot: string): Promise<number> {
+    let count = 0;
+    while ((await storage.getItem(getSlotKey(slot, count))) !== null) count += 1;
+    return count;
   }
 
-  /** Whatever the slot holds, whole or not. */
-  async function readRaw(slot: string): Promise<string> {
-    const { count } = await readManifest(slot);
+  /** If the manifest is missing or corrupt, `checksum` is undefined and the chunks are counted. */
+  async function readManifest(slot: string) {
+    const manifest = await storage.getItem(getSlotKey(slot, 'manifest'));
+    const [, count, checksum] = MANIFEST_PATTERN.exec(manifest ?? '') ?? [];
+    const chunkCount = count === undefined ? await countChunks(slot) : Number(count);
+    return { exists: manifest !== null, chunkCount, checksum };
+  }
+
+  async function readChunks(slot: string, chunkCount: number): Promise<string> {
     let text = '';
-    for (let at = 0; !count || at < count; at += 1) {
-      const chunk = await storage.getItem(keyOf(slot, at));
-      if (chunk === null && !count) break;
-      text += chunk ?? '';
+    for (let index = 0; index < chunkCount; index += 1) {
+      text += (await storage.getItem(getSlotKey(slot, index))) ?? '';
     }
     return text;
   }
 
   async function clear(slot: string): Promise<void> {
-    const { exists, count } = await readManifest(slot);
-    for (let at = count - 1; at >= 0; at -= 1) await storage.removeItem(keyOf(slot, at));
-    if (exists) await storage.removeItem(keyOf(slot, 'manifest'));
+    const { exists, chunkCount } = await readManifest(slot);
+    for (let index = chunkCount - 1; index >= 0; index -= 1) {
+      await storage.removeItem(getSlotKey(slot, index));
+    }
+    if (exists) await storage.removeItem(getSlotKey(slot, 'manifest'));
   }
 
   return {
-    readRaw,
     clear,
 
-    /** The slot's text, if it is exactly as it was written. */
+    /** Returns the slot's chunks without verifying them. */
+    readRaw: async (slot: string) => readChunks(slot, (await readManifest(slot)).chunkCount),
+
+    /** Returns `undefined` if the slot is empty or its checksum does not match. */
     async read(slot: string): Promise<string | undefined> {
-      const { checksum } = await readManifest(slot);
+      const { chunkCount, checksum } = await readManifest(slot);
       if (!checksum) return undefined;
-      const text = await readRaw(slot);
-      return (await checksumOf(text)) === checksum ? text : undefined;
+      const text = await readChunks(slot, chunkCount);
+      return (await calculateChecksum(text)) === checksum ? text : undefined;
     },
 
-    /** The manifest goes first, so that the chunks of a write that was cut short can be found. */
+    /** A failed write clears the slot, so that its partial chunks use no space. */
     async write(slot: string, text: string): Promise<void> {
-      const chunks = toChunks(text);
+      const chunks = splitIntoChunks(text);
+      const manifest = `${chunks.length} ${await calculateChecksum(text)}`;
       await clear(slot);
-      await storage.setItem(keyOf(slot, 'manifest'), `${chunks.length} ${await checksumOf(text)}`);
-      for (const [at, chunk] of chunks.entries()) await storage.setItem(keyOf(slot, at), chunk);
+      try {
+        // The manifest is first, so that `clear` finds the chunks of an interrupted write.
+        await storage.setItem(getSlotKey(slot, 'manifest'), manifest);
+        for (const [index, chunk] of chunks.entries()) {
+          await storage.setItem(getSlotKey(slot, index), chunk);
+        }
+      } catch (error) {
+        await Promise.allSettled([clear(slot)]);
+        throw error;
+      }
     },
   };
 }

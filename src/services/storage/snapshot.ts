@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '../../constants/defaults';
 import type { Timestamp } from '../../types/calendar';
 import type { StoredState } from '../../types/household';
-import { readHousehold } from '../schema';
+import { readHousehold, readVersioned } from '../schema';
 import { readDeviceSettings } from '../schema/deviceSettings';
 import { checkIntegrity } from '../schema/integrity';
 import { FORMAT, FORMAT_VERSION } from '../schema/migrations';
@@ -11,12 +11,14 @@ import { timestamp } from '../schema/values';
 
 /** One save of everything. */
 export interface Snapshot {
+  /** The version of the stored text. `state` is always migrated to the current one. */
+  formatVersion: number;
   generation: number;
   savedAt: Timestamp;
   state: StoredState;
 }
 
-const readLabel = record<Omit<Snapshot, 'state'> & Pick<StoredState, 'device'>>({
+const readHeader = record<Pick<Snapshot, 'generation' | 'savedAt'> & Pick<StoredState, 'device'>>({
   generation: integer(0, Number.MAX_SAFE_INTEGER),
   savedAt: timestamp,
   device: readDeviceSettings,
@@ -32,8 +34,9 @@ export function encodeSnapshot({ generation, savedAt, state }: Snapshot, extra?:
 export function decodeSnapshot(text: string): Snapshot {
   const document: unknown = JSON.parse(text);
   const household = readHousehold(document, DEFAULT_SETTINGS);
-  const { generation, savedAt, device } = readLabel(document);
-  return { generation, savedAt, state: { ...household, device } };
+  const { generation, savedAt, device } = readHeader(document);
+  const formatVersion = readVersioned(document).version;
+  return { formatVersion, generation, savedAt, state: { ...household, device } };
 }
 
 /**

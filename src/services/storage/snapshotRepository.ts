@@ -1,76 +1,51 @@
-import type { Services } from '..';
+import { shallowEqual } from 'react-redux';
+
+import { createGenerations, GENERATION_SLOTS, getGenerationSlot } from './generations';
+import {
+  createRollbackRepository,
+  type ReplacedData,
+  type StorageServices,
+} from './rollbackRepository';
 import { createSlots } from './slots';
-import { checkStorable, decodeSnapshot, encodeSnapshot, type Snapshot } from './snapshot';
-import { type Shelf, SHELVES } from '../../types/device';
+import { checkStorable, encodeSnapshot, type Snapshot } from './snapshot';
+import { isEmptyHousehold } from '../../budget/emptyHousehold';
 import type { StoredState } from '../../types/household';
+import { withErrorCode } from '../OperationError';
 import { DataError } from '../schema/DataError';
+import { FORMAT_VERSION } from '../schema/migrations';
 
-const POINTER = 'monthroom/generation';
-
-/** The current generation, the one before it and the one being written take turns in three slots. */
-const slotOf = (generation: number) => `slot-${generation % 3}`;
-const shelfSlot = (shelf: Shelf) => `shelf-${shelf}`;
-const GENERATION_SLOTS = [0, 1, 2].map(slotOf);
-const ALL_SLOTS = [...GENERATION_SLOTS, ...SHELVES.map(shelfSlot)];
+/** Exists while the app lock is on, so that the setting outlives a corrupt generation. */
+const LOCK_KEY = 'monthroom/lock';
 
 export type OpenFailure = 'fellBack' | 'unreadable' | 'damaged' | 'vanished' | 'newer';
 
-type Opened =
+type OpenResult =
   | { outcome: 'valid'; snapshot: Snapshot }
-  // Here the snapshot is the newest that is left, for the user to fall back on.
+  // Here `snapshot` is the newest valid generation, which the user can fall back on.
   | { outcome: 'firstLaunch' | OpenFailure; snapshot?: Snapshot };
 
+const serialiseHousehold = (state: StoredState) => JSON.stringify({ ...state, device: undefined });
+
 /**
- * The stored household. A save writes a new generation beside the current one and switches one
- * pointer last, so whenever it is cut short, a whole generation remains.
+ * The stored household. A commit writes a new generation beside the current one and switches the
+ * pointer last, so a valid generation remains wherever it is interrupted.
  */
-export function createSnapshotRepository(
-  services: Pick<Services, 'storage' | 'marker' | 'crypto' | 'queue' | 'clock'>,
-) {
+export function createSnapshotRepository(services: StorageServices) {
   const { storage, marker, queue, clock } = services;
   const slots = createSlots(storage, services.crypto);
-  /** The whole generation that the next one follows. */
+  const generations = createGenerations(services);
+  const rollbacks = createRollbackRepository(services).unqueued;
+  /** The valid generation that the next one follows. */
   let latest: Snapshot | undefined;
   let hasFailedToRead = false;
 
-  const snapshotOf = (state: StoredState, generation: number): Snapshot => ({
-    generation,
-    savedAt: clock.now().toISOString(),
-    state,
-  });
-
-  async function readPointer() {
-    const text = await storage.getItem(POINTER);
-    return { exists: text !== null, generation: /^\d+$/.test(text ?? '') ? Number(text) : 0 };
-  }
-
-  /** Nothing if the slot is damaged. It rejects if it cannot be read, or is from a newer version. */
-  async function readSlot(slot: string): Promise<Snapshot | undefined> {
-    const text = await slots.read(slot);
-    try {
-      return text === undefined ? undefined : decodeSnapshot(text);
-    } catch (error) {
-      if (error instanceof DataError && error.problem !== 'newer') return undefined;
-      throw error;
-    }
-  }
-
-  async function newestWhole(): Promise<Snapshot | undefined> {
-    const found = await Promise.all(
-      GENERATION_SLOTS.map((slot) => readSlot(slot).catch(() => undefined)),
-    );
-    return found
-      .flatMap((snapshot) => snapshot ?? [])
-      .sort((a, b) => b.generation - a.generation)[0];
-  }
-
-  async function find(): Promise<Opened> {
-    const pointer = await readPointer();
-    const current = await readSlot(slotOf(pointer.generation));
+  async function readCurrentGeneration(): Promise<OpenResult> {
+    const pointer = await generations.readPointer();
+    const current = await generations.readSlot(getGenerationSlot(pointer.generation));
     if (current?.generation === pointer.generation) return { outcome: 'valid', snapshot: current };
 
-    const snapshot = await newestWhole();
-    // After a failed read, iOS answers null for what it could not read.
+    const snapshot = await generations.findNewestValid();
+    // After a failed read, iOS returns null for the rows that it could not read.
     if (hasFailedToRead) return { outcome: 'unreadable', snapshot };
     const wasEverSaved = pointer.exists || (await marker.exists());
     if (snapshot) return { outcome: wasEverSaved ? 'fellBack' : 'valid', snapshot };
@@ -78,56 +53,107 @@ export function createSnapshotRepository(
     return { outcome: pointer.exists ? 'damaged' : 'vanished' };
   }
 
-  async function open(): Promise<Opened> {
-    const opened = await find().catch(async (error: unknown): Promise<Opened> => {
+  async function open(): Promise<OpenResult> {
+    const result = await readCurrentGeneration().catch(async (error): Promise<OpenResult> => {
       if (error instanceof DataError) return { outcome: 'newer' };
       hasFailedToRead = true;
-      return { outcome: 'unreadable', snapshot: await newestWhole() };
+      return { outcome: 'unreadable', snapshot: await generations.findNewestValid() };
     });
-    // What could not be read may be whole, so the next generation must not take its slot.
-    latest = opened.outcome === 'unreadable' ? undefined : opened.snapshot;
-    return opened;
+    // An unreadable generation may be valid, so the next one must not take its slot.
+    latest = result.outcome === 'unreadable' ? undefined : result.snapshot;
+    return result;
+  }
+
+  async function writeGeneration(state: StoredState, generation: number): Promise<void> {
+    const savedAt = clock.now().toISOString();
+    const snapshot = { formatVersion: FORMAT_VERSION, generation, savedAt, state };
+    if (state.device.lockEnabled) await storage.setItem(LOCK_KEY, 'on');
+    // A generation in an older format stays current until its migrated successor has been decoded.
+    await generations.write(snapshot, { verify: latest?.formatVersion !== FORMAT_VERSION });
+    latest = snapshot;
+    // The commit has succeeded, and the next one retries whatever fails here.
+    await Promise.allSettled([
+      slots.clear(getGenerationSlot(generation + 1)),
+      marker.create(),
+      state.device.lockEnabled ? Promise.resolve() : storage.removeItem(LOCK_KEY),
+    ]);
   }
 
   async function commit(state: StoredState): Promise<void> {
-    // Read even if `latest` is set: the await moves the work below out of the tap's task.
-    const pointer = await readPointer();
+    // This await also moves the validation and encoding out of the tap's task.
+    const pointer = await generations.readPointer();
+    if (latest?.generation === pointer.generation && shallowEqual(state, latest.state)) return;
     checkStorable(state, latest?.state);
-    const next = snapshotOf(state, (latest ?? pointer).generation + 1);
-    await slots.write(slotOf(next.generation), encodeSnapshot(next));
-    await storage.setItem(POINTER, String(next.generation));
-    latest = next;
-    // The save has succeeded by now, and the next one tries again what fails here.
-    await Promise.allSettled([slots.clear(slotOf(next.generation + 1)), marker.create()]);
+    try {
+      await writeGeneration(state, (latest ?? pointer).generation + 1);
+    } catch (error) {
+      await Promise.allSettled([rollbacks.deleteIncompleteSnapshots()]);
+      throw error;
+    }
   }
 
-  async function dump(): Promise<string | undefined> {
-    const texts = await Promise.all(ALL_SLOTS.map((slot) => slots.readRaw(slot).catch(() => '')));
-    const raw = texts.filter((text) => text !== '');
-    const whole = await newestWhole();
-    if (whole) return encodeSnapshot(whole, { raw });
-    return raw.length > 0 ? JSON.stringify({ raw }) : undefined;
+  /** Returns `undefined` if storage holds nothing that `replacement` would lose. */
+  async function readReplacedData(replacement: StoredState): Promise<ReplacedData | undefined> {
+    const snapshot = latest ?? (await open()).snapshot;
+    if (snapshot) {
+      const { state } = snapshot;
+      const isUnchanged = serialiseHousehold(state) === serialiseHousehold(replacement);
+      if (isUnchanged || isEmptyHousehold(state)) return undefined;
+      return { text: encodeSnapshot(snapshot), household: state };
+    }
+    // A text with a valid checksum that this version cannot decode may open after an update.
+    const { generation } = await generations.readPointer();
+    const text = await slots.read(getGenerationSlot(generation)).catch(() => undefined);
+    return text === undefined ? undefined : { text };
   }
 
-  async function dropAllButLatest(): Promise<void> {
-    const others = ALL_SLOTS.filter((slot) => latest && slot !== slotOf(latest.generation));
-    await Promise.allSettled(others.map(slots.clear));
+  async function replace(state: StoredState, restoredSlot: string | undefined): Promise<void> {
+    const replacedData = await readReplacedData(state);
+    const pointer = await generations.readPointer();
+    const rollbackSlot = replacedData && (await rollbacks.saveSnapshot(replacedData));
+    try {
+      await writeGeneration(state, (latest ?? pointer).generation + 1);
+    } catch (error) {
+      const isPointerUnchanged =
+        (await generations.readPointer()).generation === pointer.generation;
+      if (rollbackSlot && isPointerUnchanged) await rollbacks.clearSlot(rollbackSlot);
+      throw error;
+    }
+    if (rollbackSlot) await Promise.allSettled([rollbacks.pruneSnapshots(restoredSlot)]);
+  }
+
+  async function deletePreviousGenerations(): Promise<void> {
+    if (!latest) return;
+    const currentSlot = getGenerationSlot(latest.generation);
+    await Promise.allSettled(
+      GENERATION_SLOTS.filter((slot) => slot !== currentSlot).map(slots.clear),
+    );
   }
 
   return {
     /** Reads, migrates and validates. It never writes and never rejects. */
     open: () => queue(open),
     commit: (state: StoredState) => queue(() => commit(state)),
-    /** Every stored text, unchecked, in a file that imports as the newest whole generation. */
-    dump: () => queue(dump),
-    /** After a fresh start, none of what was there may come back as a fallback. */
-    dropAllButLatest: () => queue(dropAllButLatest),
 
-    /** Keeps a household aside, for undoing an import. */
-    shelve: (shelf: Shelf, state: StoredState) =>
-      queue(() => slots.write(shelfSlot(shelf), encodeSnapshot(snapshotOf(state, 0)))),
-    readShelf: (shelf: Shelf) => queue(async () => (await readSlot(shelfSlot(shelf)))?.state),
-    clearShelf: (shelf: Shelf) => queue(() => slots.clear(shelfSlot(shelf))),
+    /**
+     * Saves the stored household as a rollback snapshot, then commits `state`. A failure leaves
+     * storage as it was. `restoredSlot` is the rollback slot that `state` came from, if any.
+     */
+    replace: (state: StoredState, restoredSlot?: string) =>
+      queue(() => {
+        checkStorable(state, latest?.state);
+        return withErrorCode('writeFailed', () => replace(state, restoredSlot));
+      }),
+
+    /** After a reset, the replaced household must not be offered as a fallback. */
+    deletePreviousGenerations: () => queue(deletePreviousGenerations),
+
+    /** Whether the app lock was on at the last commit. A read error counts as on. */
+    wasLockEnabled: () =>
+      queue(() => storage.getItem(LOCK_KEY)).then(
+        (value) => value !== null,
+        () => true,
+      ),
   };
 }
 

@@ -2,7 +2,7 @@ import { couple, THIS_MONTH } from '../../../test/builders';
 import { fakeServices } from '../../../test/fakes/services';
 import { runAppWith } from '../../../test/runningApp';
 import { selectCouple } from '../selectors/split';
-import { alignBackupSchedule, catchUpOnBackups, startAutoBackups } from '../thunks/backups';
+import { setDailyBackupPassphrase, syncBackupSchedule } from '../thunks/dailyBackups';
 import { askStore } from '../thunks/pro';
 
 const storeThat = (answer) => ({ getProStatus: answer, purchasePro: answer, restore: answer });
@@ -26,11 +26,11 @@ test('a refund hides the split and stops automatic backups, and changes no data 
     storeThat(async () => 'notOwned'),
     true,
   );
-  await app.dispatch(startAutoBackups('a long passphrase'));
+  await app.dispatch(setDailyBackupPassphrase('a long passphrase'));
   const totals = app.month(THIS_MONTH);
 
   expect(await app.dispatch(askStore('getProStatus'))).toBe('refunded');
-  await app.dispatch(alignBackupSchedule());
+  await app.dispatch(syncBackupSchedule());
   expect(selectCouple(app.state())).toBeUndefined();
   expect([app.state().device.autoBackup, await app.services.passphrase.get()]).toEqual([
     false,
@@ -54,16 +54,4 @@ test('a slow "not owned" does not undo a purchase made in the meantime', async (
   answerCheck('notOwned');
   await check;
   expect(app.state().device.proOwned).toBe(true);
-});
-
-test('a failed automatic backup shows until one succeeds, and only that counts as the last', async () => {
-  const app = await runAppWith(couple(), { proOwned: true, autoBackup: true });
-  const status = () => [app.state().session.hasAutoBackupFailed, app.state().device.lastBackupAt];
-  await app.dispatch(catchUpOnBackups());
-  expect(status()).toEqual([true, undefined]);
-
-  await app.services.passphrase.set('a long passphrase');
-  expect(await app.dispatch(catchUpOnBackups())).toMatchObject({ kind: 'automatic' });
-  expect(status()).toEqual([false, app.services.clock.now().toISOString()]);
-  expect(await app.dispatch(catchUpOnBackups())).toBeUndefined();
 });

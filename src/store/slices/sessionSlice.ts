@@ -1,12 +1,25 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { OperationErrorCode } from '../../services/OperationError';
 import type { SaveStatus } from '../../services/storage/saver';
 import type { Day } from '../../types/calendar';
 
-/** What holds only while the app runs. It is never stored. */
+/** State that lasts only while the app runs. It is never stored. */
+interface Session {
+  today: Day;
+  saveStatus: SaveStatus;
+  /** True from a stored import or restore until the user has been told of it. */
+  hasUnannouncedRestore: boolean;
+  /** The file name of the latest daily backup. Lists of backups reload when it changes. */
+  dailyBackupName?: string;
+  dailyBackupError?: OperationErrorCode;
+}
+
+const initialState: Session = { today: '', saveStatus: 'saved', hasUnannouncedRestore: false };
+
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { today: '', saveStatus: 'saved' as SaveStatus, hasAutoBackupFailed: false },
+  initialState,
   reducers: {
     dayBegan(session, { payload }: PayloadAction<Day>) {
       session.today = payload;
@@ -14,10 +27,21 @@ export const sessionSlice = createSlice({
     saveStatusChanged(session, { payload }: PayloadAction<SaveStatus>) {
       session.saveStatus = payload;
     },
-    autoBackupEnded(session, { payload }: PayloadAction<{ hasFailed: boolean }>) {
-      session.hasAutoBackupFailed = payload.hasFailed;
+    restoreCompleted(session) {
+      session.hasUnannouncedRestore = true;
+    },
+    restoreAnnounced(session) {
+      session.hasUnannouncedRestore = false;
+    },
+    dailyBackupEnded(
+      session,
+      { payload }: PayloadAction<{ name?: string; errorCode?: OperationErrorCode }>,
+    ) {
+      session.dailyBackupName = payload.name;
+      session.dailyBackupError = payload.errorCode;
     },
   },
 });
 
-export const { dayBegan, saveStatusChanged, autoBackupEnded } = sessionSlice.actions;
+export const { dayBegan, saveStatusChanged, restoreCompleted, restoreAnnounced, dailyBackupEnded } =
+  sessionSlice.actions;

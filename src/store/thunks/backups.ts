@@ -1,69 +1,90 @@
 import type { AppThunk } from '..';
+import { localDay } from '../../budget/calendar';
 import { encodeBackup } from '../../services/backup/backupFile';
-import {
-  type DeviceBackup,
-  listBackups,
-  makeDueBackup,
-  makeManualBackup,
-  offerToCloud,
-} from '../../services/backup/deviceBackups';
-import { pickHousehold, pickStored, selectToday } from '../selectors/household';
+import { createBackup, type DeviceBackup, readBackup } from '../../services/backup/deviceBackups';
+import { copyBackupToFolder } from '../../services/backup/externalFolder';
+import { withErrorCode } from '../../services/OperationError';
+import type { Timestamp } from '../../types/calendar';
+import type { BackupDestination, FolderLocation } from '../../types/device';
+import { pickHousehold, selectToday } from '../selectors/household';
 import { deviceSettingsChanged } from '../slices/deviceSlice';
-import { autoBackupEnded } from '../slices/sessionSlice';
+
+export type BackupOutcome =
+  'onDevice' | 'offered' | 'cloudUnavailable' | 'inFolder' | 'folderUnavailable';
+
+/** Records that a file created at `createdAt` has left the app, unless a newer one already has. */
+const recordExternalCopy =
+  (createdAt: Timestamp): AppThunk =>
+  (dispatch, getState, { clock }) => {
+    const { externalCopyAt = '', lastChangedOn = selectToday(getState()) } = getState().device;
+    if (externalCopyAt >= createdAt && externalCopyAt < clock.now().toISOString()) return;
+    const createdOn = localDay(new Date(createdAt));
+    const uncopiedSince =
+      createdOn < lastChangedOn && createdOn < selectToday(getState()) ? createdOn : undefined;
+    dispatch(deviceSettingsChanged({ externalCopyAt: createdAt, uncopiedSince }));
+  };
 
 export const exportHousehold =
   (passphrase?: string): AppThunk<Promise<void>> =>
-  async (_, getState, { crypto, files }) => {
+  async (dispatch, getState, { clock, crypto, files }) => {
     const state = getState();
-    const name = `monthroom-${selectToday(state)}${passphrase === undefined ? '' : '-encrypted'}.json`;
-    await files.share(name, await encodeBackup(crypto, pickHousehold(state), passphrase));
+    const createdAt = clock.now().toISOString();
+    const suffix = passphrase === undefined ? '' : '-encrypted';
+    const name = `monthroom-${selectToday(state)}${suffix}.json`;
+    const bytes = await encodeBackup(crypto, pickHousehold(state), passphrase, createdAt);
+    await withErrorCode('shareFailed', () => files.share(name, bytes));
+    dispatch(recordExternalCopy(createdAt));
   };
 
-/** The device copy comes first, since the share sheet never says whether it saved. */
-export const backUpNow =
-  (passphrase: string): AppThunk<Promise<'onDevice' | 'offered' | 'cloudUnavailable'>> =>
+export const shareBackup =
+  (backup: DeviceBackup): AppThunk<Promise<void>> =>
+  async (dispatch, _, services) => {
+    const bytes = await readBackup(services, backup);
+    await withErrorCode('shareFailed', () => services.files.share(backup.name, bytes));
+    dispatch(recordExternalCopy(backup.createdAt));
+  };
+
+export const saveBackupToFolder =
+  (backup: DeviceBackup, location: FolderLocation): AppThunk<Promise<void>> =>
+  async (dispatch, _, services) => {
+    await copyBackupToFolder(services, backup, location);
+    dispatch(recordExternalCopy(backup.createdAt));
+  };
+
+/** Copies `backup` to `destination`. It never rejects, because the device copy remains. */
+export const deliverBackup =
+  (backup: DeviceBackup, destination: BackupDestination): AppThunk<Promise<BackupOutcome>> =>
   async (dispatch, getState, services) => {
-    const backup = await makeManualBackup(services, pickHousehold(getState()), passphrase);
-    dispatch(deviceSettingsChanged({ lastBackupAt: backup.madeAt }));
-    if (getState().device.backupTarget === 'device') return 'onDevice';
-    return (await offerToCloud(services, backup.name)) ? 'offered' : 'cloudUnavailable';
-  };
-
-/**
- * Makes today's automatic backup if it is due. Returns the newest automatic one if the app has not
- * seen it before, be it this one or one from the background.
- */
-export const catchUpOnBackups =
-  (): AppThunk<Promise<DeviceBackup | undefined>> => async (dispatch, getState, services) => {
-    if (!getState().device.autoBackup) return undefined;
+    const { backupFolder } = getState().device;
     try {
-      await makeDueBackup(services, pickStored(getState()));
-      dispatch(autoBackupEnded({ hasFailed: false }));
-      const [newest] = await listBackups(services);
-      const { lastBackupAt = '' } = getState().device;
-      if (newest?.kind !== 'automatic' || newest.madeAt <= lastBackupAt) return undefined;
-      dispatch(deviceSettingsChanged({ lastBackupAt: newest.madeAt }));
-      return newest;
+      if (destination === 'cloud') {
+        await services.cloudDrive.write(backup.name, await readBackup(services, backup));
+        dispatch(recordExternalCopy(backup.createdAt));
+        return 'offered';
+      }
+      if (destination === 'folder' && backupFolder) {
+        await dispatch(saveBackupToFolder(backup, backupFolder));
+        return 'inFolder';
+      }
+      return 'onDevice';
     } catch {
-      dispatch(autoBackupEnded({ hasFailed: true }));
-      return undefined;
+      return destination === 'cloud' ? 'cloudUnavailable' : 'folderUnavailable';
     }
   };
 
-export const startAutoBackups =
-  (secret: string): AppThunk<Promise<void>> =>
-  async (dispatch, _, { passphrase }) => {
-    await passphrase.set(secret);
-    dispatch(deviceSettingsChanged({ autoBackup: true }));
+/** Writes the device copy first, because the share sheet does not report whether it saved. */
+export const createManualBackup =
+  (passphrase: string, destination: BackupDestination): AppThunk<Promise<BackupOutcome>> =>
+  async (dispatch, getState, services) => {
+    const backup = await createBackup(services, 'manual', pickHousehold(getState()), passphrase);
+    return dispatch(deliverBackup(backup, destination));
   };
 
-/** Gives the system the task and the passphrase for exactly as long as automatic backups are on. */
-export const alignBackupSchedule =
-  (): AppThunk<Promise<void>> =>
-  async (_, getState, { backupSchedule, passphrase }) => {
-    const { autoBackup } = getState().device;
-    // Each launch tries again, and makes a due backup without the scheduler.
-    await Promise.allSettled(
-      autoBackup ? [backupSchedule.start()] : [backupSchedule.stop(), passphrase.clear()],
-    );
+/** Opens the folder picker and remembers the result. Returns `undefined` if the user cancels. */
+export const pickBackupFolder =
+  (): AppThunk<Promise<FolderLocation | undefined>> =>
+  async (dispatch, _, { folders }) => {
+    const backupFolder = await withErrorCode('folderUnavailable', async () => folders?.pick());
+    if (backupFolder) dispatch(deviceSettingsChanged({ backupFolder }));
+    return backupFolder;
   };

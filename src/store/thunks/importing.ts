@@ -1,38 +1,48 @@
 import type { AppThunk } from '..';
-import type { LastImport } from '../../types/device';
-import type { Household } from '../../types/household';
+import { OperationError } from '../../services/OperationError';
+import type { Day } from '../../types/calendar';
+import type { DeviceSettings } from '../../types/device';
+import type { Household, StoredState } from '../../types/household';
 import { householdReplaced } from '../events';
-import { pickHousehold, pickStored } from '../selectors/household';
+import { pickHousehold, selectToday } from '../selectors/household';
+import { restoreCompleted } from '../slices/sessionSlice';
 
-/** Shelves the household and puts another in its place. If that cannot be stored, nothing changes. */
-const swapHousehold =
-  (household: Household, note: Omit<LastImport, 'shelf'>): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { repository, saver }) => {
-    const inUse = getState().device.lastImport?.shelf;
-    const shelf = inUse === 'a' ? 'b' : 'a';
-    await repository.shelve(shelf, pickStored(getState()));
-
-    const before = pickStored(getState());
-    const device = { ...before.device, onboarded: true, lastImport: { ...note, shelf } } as const;
-    dispatch(householdReplaced({ ...pickHousehold(household), device }));
-    if (!(await saver.flush())) {
-      dispatch(householdReplaced(before));
-      throw new Error('The household could not be stored.');
-    }
-    if (inUse) await Promise.allSettled([repository.clearShelf(inUse)]);
+/** Combines `household` with this phone's settings. No earlier external copy contains it. */
+export function createRestoredState(
+  household: Household,
+  device: DeviceSettings,
+  today: Day,
+): StoredState {
+  return {
+    ...pickHousehold(household),
+    device: {
+      ...device,
+      onboarded: true,
+      externalCopyAt: undefined,
+      uncopiedSince: today,
+      lastChangedOn: today,
+    },
   };
+}
 
+/**
+ * Replaces the household in storage and then in the store, so a rejection changes neither.
+ * `restoredSlot` is the rollback slot that `household` came from, if any.
+ */
 export const importHousehold =
-  (household: Household): AppThunk<Promise<void>> =>
-  (dispatch, _, { clock }) =>
-    dispatch(swapHousehold(household, { at: clock.now().toISOString(), undone: false }));
+  (household: Household, restoredSlot?: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { repository, saver }) => {
+    // The rollback snapshot is taken from storage, so it must hold every pending change.
+    await saver.flush();
+    if (getState().session.saveStatus === 'writeFailed') throw new OperationError('writeFailed');
 
-/** Undoes the last import, or redoes it. Either way the household that goes is kept in turn. */
-export const revertImport =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { repository }) => {
-    const { lastImport } = getState().device;
-    const shelved = lastImport && (await repository.readShelf(lastImport.shelf));
-    if (!shelved) throw new Error('The earlier household could not be read.');
-    await dispatch(swapHousehold(shelved, { at: lastImport.at, undone: !lastImport.undone }));
+    const { device } = getState();
+    const today = selectToday(getState());
+    let state = createRestoredState(household, device, today);
+    await repository.replace(state, restoredSlot);
+    // The billing service can change `device` during the write.
+    if (getState().device !== device)
+      state = createRestoredState(household, getState().device, today);
+    dispatch(householdReplaced(state));
+    dispatch(restoreCompleted());
   };

@@ -248,7 +248,7 @@ export async function tourFull(
     await app.submitPassphrase('a long passphrase');
     await app.dismissNotice();
     await lookAtEnd('data-end');
-    await inSheet('undo-import', 'data-revert');
+    await inSheet('send-backup', 'backup-send');
     await app.tap('backup-row');
     await app.type('passphrase', 'a long passphrase');
     await look('decrypt');

@@ -3,144 +3,170 @@ import * as fc from 'fast-check';
 import { anyPick, picked } from '../../../../test/arbitraries';
 import { cost, household } from '../../../../test/builders';
 import { memoryStorage } from '../../../../test/fakes/memoryStorage';
-import { fakeServices } from '../../../../test/fakes/services';
+import { createFastCrypto, fakeServices } from '../../../../test/fakes/services';
+import { joinItemNames } from '../../../../test/rollbacks';
 import { runAppWith } from '../../../../test/runningApp';
 import { launch, launchWith } from '../../../store/launch';
-import { backUpNow } from '../../../store/thunks/backups';
+import { createManualBackup } from '../../../store/thunks/backups';
 import { importHousehold } from '../../../store/thunks/importing';
 import { saveItem } from '../../../store/thunks/items';
 import { createQueue } from '../../queue';
+import { createRollbackRepository } from '../rollbackRepository';
 import { createSnapshotRepository } from '../snapshotRepository';
 
 /** In one run of ten, a long id puts the first and the last item into different chunks. */
-const anyBallast = fc
+const anyPaddingItem = fc
   .nat(9)
-  .map((lot) => cost('Ballast', 1, { id: 'x'.repeat(lot === 9 ? 270_000 : 1) }));
-const householdOf = (name, ballast) =>
-  household([cost(`${name} first`, 1), ballast, cost(`${name} last`, 1)]);
-const contentOf = (state) => state.recurringItems.map(({ name }) => name).join();
+  .map((number) => cost('Padding', 1, { id: 'x'.repeat(number === 9 ? 270_000 : 1) }));
+const createHousehold = (name, paddingItem) =>
+  household([cost(`${name} first`, 1), paddingItem, cost(`${name} last`, 1)]);
 
-const anyLife = fc.record({
-  actions: fc.array(fc.constantFrom('edit', 'edit', 'wait', 'backup', 'restore'), {
+const anySession = fc.record({
+  actions: fc.array(fc.constantFrom('edit', 'edit', 'flush', 'backup', 'import', 'rollBack'), {
     minLength: 1,
     maxLength: 5,
   }),
+  endsInRecovery: fc.boolean(),
   fault: fc.constantFrom('killBefore', 'killAfter', 'fullDisk', 'failedRead', 'lostReply', 'slow'),
-  at: fc.nat(30),
-  damage: fc.option(anyPick, { freq: 2, nil: undefined }),
+  successfulCallCount: fc.oneof(fc.nat(30), fc.nat(120)),
+  corruptedRow: fc.option(anyPick, { freq: 2, nil: undefined }),
 });
 
-/** Deriving a key takes long by design, and is not what is tested here. */
-function withQuickKeys(crypto) {
-  const calls = ['importKey', 'encrypt', 'digest'].map((name) => [
-    name,
-    (...args) => crypto.subtle[name](...args),
-  ]);
-  return {
-    getRandomValues: (bytes) => bytes,
-    subtle: { ...Object.fromEntries(calls), deriveBits: async () => new Uint8Array(32) },
-  };
-}
-
-/** Lets a fault strike from the storage's nth call on. Resolves if that kills the app. */
-function arm(storage, { fault, at }) {
-  let calls = 0;
+/** Injects `fault` after `successfulCallCount` storage calls. Resolves if it kills the process. */
+function injectFault(storage, { fault, successfulCallCount }) {
+  let callCount = 0;
   return new Promise((onKilled) => {
-    const die = () => new Promise(() => onKilled());
+    const killProcess = () => new Promise(() => onKilled());
     storage.before = async (operation) => {
-      calls += 1;
-      if (calls <= at) return;
-      if (fault === 'killBefore') await die();
+      callCount += 1;
+      if (callCount <= successfulCallCount) return;
+      if (fault === 'killBefore') await killProcess();
       if (fault === 'slow') await new Promise(setImmediate);
       if (fault === { write: 'fullDisk', read: 'failedRead' }[operation]) throw new Error(fault);
     };
     storage.after = async () => {
-      if (calls > at && fault === 'killAfter') await die();
-      if (calls === at + 1 && fault === 'lostReply') throw new Error(fault);
+      if (callCount > successfulCallCount && fault === 'killAfter') await killProcess();
+      if (callCount === successfulCallCount + 1 && fault === 'lostReply') throw new Error(fault);
     };
   });
 }
 
-/** Uses the app until it is done or killed. Returns its states from the last confirmed save on. */
-async function live({ store, saver }, storage, life, label) {
-  const states = [contentOf(store.getState())];
-  let confirmed = 0;
-  store.subscribe(() => states.push(contentOf(store.getState())));
+/**
+ * Runs `session` until it ends or is killed. Returns every household that it tried to store, the
+ * index of the last one confirmed, and its last replacement.
+ */
+async function runSession({ store, saver }, services, repository, session, sessionIndex) {
+  const contents = [joinItemNames(store.getState())];
+  let confirmedIndex = 0;
+  let lastReplacement;
 
-  async function confirm() {
-    const newest = states.length - 1;
-    if (await saver.flush()) confirmed = Math.max(confirmed, newest);
+  async function flush() {
+    const isSaved = await saver.flush();
+    if (isSaved) confirmedIndex = contents.lastIndexOf(joinItemNames(store.getState()));
   }
 
-  async function act() {
-    const racing = [];
-    for (const [at, action] of life.actions.entries()) {
-      const name = `${label}.${at}`;
-      if (action === 'edit') store.dispatch(saveItem(cost(name, 1)));
-      if (action === 'backup') racing.push(store.dispatch(backUpNow('a long passphrase')));
-      if (action === 'restore')
-        racing.push(
-          store
-            .dispatch(importHousehold(householdOf(name, store.getState().recurringItems[1])))
-            .catch(() => 'refused'),
-        );
-      if (action === 'wait') await confirm();
+  /** `replace` resolves once `replacement` is stored. */
+  async function trackReplacement(replacement, replace) {
+    const candidates = contents.slice(confirmedIndex);
+    const content = joinItemNames(replacement);
+    lastReplacement = candidates.includes(content) ? undefined : { content, candidates };
+    contents.push(content);
+    await replace();
+    confirmedIndex = contents.length - 1;
+  }
+
+  const createFile = (name) => createHousehold(name, store.getState().recurringItems[1]);
+  const actions = {
+    flush,
+    async edit(name) {
+      store.dispatch(saveItem(cost(name, 1)));
+      contents.push(joinItemNames(store.getState()));
+    },
+    backup: () => store.dispatch(createManualBackup('a long passphrase', 'device')),
+    import: (name) =>
+      trackReplacement(createFile(name), () => store.dispatch(importHousehold(createFile(name)))),
+    async rollBack() {
+      const rollbacks = createRollbackRepository(services);
+      const [snapshot] = await rollbacks.list();
+      if (!snapshot) return;
+      const { state } = await rollbacks.read(snapshot.slot);
+      await trackReplacement(state, () => store.dispatch(importHousehold(state, snapshot.slot)));
+    },
+    recover(name) {
+      const state = { ...createFile(name), device: store.getState().device };
+      const restart = () => launchWith(services, repository, state);
+      return trackReplacement(state, () => saver.transferOwnership(restart));
+    },
+  };
+
+  async function runActions() {
+    const names = [...session.actions, session.endsInRecovery ? 'recover' : 'flush'];
+    for (const [index, name] of names.entries()) {
+      await actions[name](`${sessionIndex}.${index}`).catch((error) =>
+        expect(error.code).toMatch(/writeFailed|snapshot/),
+      );
     }
-    await Promise.all(racing);
-    await confirm();
   }
 
-  await Promise.race([arm(storage, life), act()]);
-  return { all: states, sinceConfirmed: states.slice(confirmed) };
+  await Promise.race([injectFault(services.storage, session), runActions()]);
+  return { contents, confirmedIndex, lastReplacement };
 }
 
-test('1,000 runs of faults always reopen whole, and lose a confirmed save only to reported damage', async () => {
+/** Returns the key of the row that it corrupted, or '' if `pick` is undefined. */
+function corruptRow(rows, pick) {
+  if (pick === undefined) return '';
+  const key = picked([...rows.keys()].sort(), pick);
+  rows.set(key, Buffer.concat([Buffer.from('?'), rows.get(key).subarray(1)]));
+  return key;
+}
+
+test('1,000 fault runs always reopen, keep what was replaced, and lose a confirmed save only to reported corruption', async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
-  const outcomes = { running: 0, fellBack: 0 };
+  const counts = { running: 0, fellBack: 0, replaced: 0 };
 
-  await fc.assert(
-    fc.asyncProperty(
-      fc.array(anyLife, { minLength: 1, maxLength: 2 }),
-      anyBallast,
-      async (lives, ballast) => {
-        let services = fakeServices({ crypto: withQuickKeys(fakeServices().crypto) });
-        const first = await runAppWith(householdOf('Start', ballast), {}, services);
-        const everHeld = [contentOf(first.state())];
-        first.dispatch(saveItem(cost('Second generation', 1)));
-        await first.saver.flush();
-        let launched = await launch(services, createSnapshotRepository(services));
+  async function checkSessions(sessions, paddingItem) {
+    let services = fakeServices({ crypto: createFastCrypto() });
+    const app = await runAppWith(createHousehold('Initial', paddingItem), {}, services);
+    const allContents = [joinItemNames(app.state())];
+    await app.dispatch(importHousehold(createHousehold('Second', paddingItem)));
+    let repository = createSnapshotRepository(services);
+    let launched = await launch(services, repository);
 
-        for (const [label, life] of lives.entries()) {
-          const { all, sinceConfirmed } = await live(launched, services.storage, life, label);
-          everHeld.push(...all);
+    for (const [index, session] of sessions.entries()) {
+      const result = await runSession(launched, services, repository, session, index);
+      allContents.push(...result.contents);
 
-          const rows = new Map(services.storage.rows);
-          const currentSlot = `slot-${rows.get('monthroom/generation') % 3}`;
-          const damaged =
-            life.damage === undefined ? '' : picked([...rows.keys()].sort(), life.damage);
-          if (damaged)
-            rows.set(damaged, Buffer.concat([Buffer.from('?'), rows.get(damaged).subarray(1)]));
+      const rows = new Map(services.storage.rows);
+      const currentSlot = `slot-${rows.get('monthroom/generation') % 3}`;
+      const corruptedKey = corruptRow(rows, session.corruptedRow);
+      services = { ...services, storage: memoryStorage(rows), queue: createQueue() };
+      repository = createSnapshotRepository(services);
+      launched = await launch(services, repository);
+      counts[launched.outcome] += 1;
 
-          services = { ...services, storage: memoryStorage(rows), queue: createQueue() };
-          const repository = createSnapshotRepository(services);
-          launched = await launch(services, repository);
-          outcomes[launched.outcome] += 1;
+      if (corruptedKey.includes(currentSlot) || corruptedKey.endsWith('generation')) {
+        expect(launched.outcome).toBe('fellBack');
+        expect(allContents).toContain(joinItemNames(launched.snapshot.state));
+        launched = await launchWith(services, repository, launched.snapshot.state);
+        continue;
+      }
 
-          if (damaged.includes(currentSlot) || damaged.endsWith('generation')) {
-            expect(launched.outcome).toBe('fellBack');
-            expect(everHeld).toContain(contentOf(launched.snapshot.state));
-            launched = await launchWith(services, repository, launched.snapshot.state);
-          } else {
-            expect(launched.outcome).toBe('running');
-            expect(sinceConfirmed).toContain(contentOf(launched.store.getState()));
-            // Damage to the generation before heals with the next save.
-            launched.store.dispatch(saveItem(cost(`After ${label}`, 1)));
-            expect(await launched.saver.flush()).toBe(true);
-          }
-        }
-      },
-    ),
-    { numRuns: 1000 },
-  );
-  expect(Math.min(outcomes.running, outcomes.fellBack)).toBeGreaterThan(100);
+      expect(launched.outcome).toBe('running');
+      const content = joinItemNames(launched.store.getState());
+      expect(result.contents.slice(result.confirmedIndex)).toContain(content);
+      if (content === result.lastReplacement?.content && !corruptedKey.includes('shelf')) {
+        const rollbacks = createRollbackRepository(services);
+        const { state } = await rollbacks.read((await rollbacks.list())[0].slot);
+        expect(result.lastReplacement.candidates).toContain(joinItemNames(state));
+        counts.replaced += 1;
+      }
+      // This save also replaces a corrupt previous generation.
+      launched.store.dispatch(saveItem(cost(`After ${index}`, 1)));
+      expect(await launched.saver.flush()).toBe(true);
+    }
+  }
+
+  const anySessions = fc.array(anySession, { minLength: 1, maxLength: 2 });
+  await fc.assert(fc.asyncProperty(anySessions, anyPaddingItem, checkSessions), { numRuns: 1000 });
+  expect(Math.min(...Object.values(counts))).toBeGreaterThan(100);
 });

@@ -1,5 +1,6 @@
 import { sampleHousehold } from '../../../../dev/samples/household';
 import { cost, household, TODAY } from '../../../../test/builders';
+import { failOn } from '../../../../test/fakes/memoryStorage';
 import { fakeServices, fileOf } from '../../../../test/fakes/services';
 import { runApp, runAppWith } from '../../../../test/runningApp';
 import { DEFAULT_SETTINGS } from '../../../constants/defaults';
@@ -7,16 +8,14 @@ import { launch } from '../../../store/launch';
 import { dayBegan } from '../../../store/slices/sessionSlice';
 import { saveItem } from '../../../store/thunks/items';
 import { encodeBackup, openBackup } from '../../backup/backupFile';
+import { createRescueFile } from '../rescueFile';
 import { createSlots } from '../slots';
 import { createSnapshotRepository } from '../snapshotRepository';
 
-const namesIn = ({ recurringItems }) => recurringItems.map(({ name }) => name);
-const failing = (wanted) => async (operation) => {
-  if (operation === wanted) throw new Error('The disk refuses.');
-};
+const listItemNames = ({ recurringItems }) => recurringItems.map(({ name }) => name);
 
 /** Generation 1 holds the rent, and generation 2 the gym as well. */
-async function savedTwice() {
+async function saveTwoGenerations() {
   const app = await runAppWith(household([cost('Rent', 900)]));
   app.dispatch(saveItem(cost('Gym', 30)));
   await app.saver.flush();
@@ -24,7 +23,7 @@ async function savedTwice() {
 }
 
 test('a launch that changes nothing writes nothing', async () => {
-  for (const services of [fakeServices(), await savedTwice()]) {
+  for (const services of [fakeServices(), await saveTwoGenerations()]) {
     const { writes } = services.storage;
     const app = await runApp(services);
     app.dispatch(dayBegan('2027-01-08'));
@@ -43,19 +42,19 @@ test('a save needs no timer, and a failed one is shown and retried until it succ
       .then(() => jest.advanceTimersByTimeAsync(0));
   jest.useFakeTimers();
   try {
-    app.services.storage.before = failing('write');
+    app.services.storage.before = failOn('write');
     app.dispatch(saveItem(cost('Rent', 900)));
     expect(await app.saver.flush()).toBe(false);
     await wait(10_000);
     expect(app.state().session.saveStatus).toBe('writeFailed');
 
-    app.services.storage.before = failing('nothing');
+    app.services.storage.before = failOn('nothing');
     await wait(30_000);
     expect(app.state().session.saveStatus).toBe('saved');
   } finally {
     jest.useRealTimers();
   }
-  expect(namesIn((await runApp(app.services)).state())).toEqual(['Rent']);
+  expect(listItemNames((await runApp(app.services)).state())).toEqual(['Rent']);
 });
 
 test.each([
@@ -66,73 +65,118 @@ test.each([
     ({ storage }) => [1, 2].forEach((slot) => storage.rows.delete(`monthroom/slot-${slot}/0`)),
   ],
   ['vanished', ({ storage }) => storage.rows.clear()],
-  ['unreadable', ({ storage }) => (storage.before = failing('read'))],
+  ['unreadable', ({ storage }) => (storage.before = failOn('read'))],
   [
     'newer',
     ({ storage, crypto }) =>
-      createSlots(storage, crypto).write('slot-2', '{"version": 2, "payload": {}}'),
+      createSlots(storage, crypto).write('slot-2', '{"version": 99, "payload": {}}'),
   ],
-])('data that opens as %s starts no store and is left untouched', async (outcome, harm) => {
-  const services = await savedTwice();
-  await harm(services);
-  const { writes } = services.storage;
-  const launched = await launch(services, createSnapshotRepository(services));
-  expect(launched.outcome).toBe(outcome);
-  expect(launched.snapshot && namesIn(launched.snapshot.state)).toEqual(
-    outcome === 'fellBack' ? ['Rent'] : undefined,
-  );
-  expect(services.storage.writes).toBe(writes);
-});
+])(
+  'data that opens as %s starts no store and is left untouched',
+  async (outcome, corruptStorage) => {
+    const services = await saveTwoGenerations();
+    await corruptStorage(services);
+    const { writes } = services.storage;
+    const launched = await launch(services, createSnapshotRepository(services));
+    expect(launched.outcome).toBe(outcome);
+    expect(launched.snapshot && listItemNames(launched.snapshot.state)).toEqual(
+      outcome === 'fellBack' ? ['Rent'] : undefined,
+    );
+    expect(services.storage.writes).toBe(writes);
+  },
+);
 
 test('null after a failed read is not a first launch', async () => {
   const services = fakeServices();
   const repository = createSnapshotRepository(services);
-  services.storage.before = failing('read');
+  services.storage.before = failOn('read');
   await repository.open();
-  services.storage.before = failing('nothing');
+  services.storage.before = failOn('nothing');
   expect((await repository.open()).outcome).toBe('unreadable');
 });
 
-test('the raw data imports as the newest whole generation', async () => {
-  const services = await savedTwice();
-  const file = fileOf(await createSnapshotRepository(services).dump());
-  expect(namesIn((await openBackup(services.crypto, file, DEFAULT_SETTINGS)).household)).toEqual([
-    'Rent',
-    'Gym',
-  ]);
+test('the rescue file imports as the newest valid generation', async () => {
+  const services = await saveTwoGenerations();
+  const file = fileOf(await createRescueFile(services));
+  const opened = await openBackup(services.crypto, file, DEFAULT_SETTINGS);
+  expect(listItemNames(opened.household)).toEqual(['Rent', 'Gym']);
+});
+
+test('the rescue file holds the text of a corrupt generation', async () => {
+  const services = await saveTwoGenerations();
+  services.storage.rows.delete('monthroom/slot-2/manifest');
+  const { raw } = JSON.parse(Buffer.from(await createRescueFile(services)).toString());
+  expect(raw).toEqual([expect.stringContaining('Gym')]);
+});
+
+test('the rescue file of 6,500 items imports', async () => {
+  const app = await runAppWith(sampleHousehold({ itemCount: 6500, seed: 3, today: TODAY }));
+  app.dispatch(saveItem(cost('Last', 30)));
+  await app.saver.flush();
+  const file = fileOf(await createRescueFile(app.services));
+  const opened = await openBackup(app.services.crypto, file, DEFAULT_SETTINGS);
+  expect(opened.household.recurringItems).toHaveLength(6501);
+});
+
+test('waitUntilSaved stays pending until a failed write has been retried', async () => {
+  const app = await runAppWith(household());
+  const onSaved = jest.fn();
+  app.services.storage.before = failOn('write');
+  app.dispatch(saveItem(cost('Rent', 900)));
+  const saved = app.saver.waitUntilSaved().then(onSaved);
+  await app.saver.flush();
+  expect(onSaved).not.toHaveBeenCalled();
+
+  app.services.storage.before = failOn('nothing');
+  await Promise.all([app.saver.flush(), saved]);
+  expect(onSaved).toHaveBeenCalled();
+});
+
+test('a save that takes 3 seconds is reported as slow', async () => {
+  const app = await runAppWith(household());
+  jest.useFakeTimers();
+  app.services.storage.before = () => new Promise(() => undefined);
+  app.dispatch(saveItem(cost('Rent', 900)));
+  await jest.advanceTimersByTimeAsync(3000);
+  jest.useRealTimers();
+  expect(app.state().session.saveStatus).toBe('slow');
 });
 
 test('beside a generation that cannot be read, the one before is offered and neither is overwritten', async () => {
-  const services = await savedTwice();
+  const services = await saveTwoGenerations();
   const repository = createSnapshotRepository(services);
   services.storage.before = async (operation, key) => {
     if (key.endsWith(operation === 'read' ? 'slot-2/0' : '/0'))
       throw new Error('The disk refuses.');
   };
   const { outcome, snapshot } = await repository.open();
-  expect([outcome, namesIn(snapshot.state)]).toEqual(['unreadable', ['Rent']]);
+  expect([outcome, listItemNames(snapshot.state)]).toEqual(['unreadable', ['Rent']]);
   await expect(repository.commit(snapshot.state)).rejects.toThrow();
 
-  services.storage.before = failing('nothing');
-  expect(namesIn((await runApp(services)).state())).toEqual(['Rent', 'Gym']);
+  services.storage.before = failOn('nothing');
+  expect(listItemNames((await runApp(services)).state())).toEqual(['Rent', 'Gym']);
 });
 
-test.each([{ name: ' ' }, { categoryId: 'gone' }])(
+async function commitItem(services, item) {
+  const repository = createSnapshotRepository(services);
+  const { state } = (await repository.open()).snapshot;
+  await repository.commit({ ...state, recurringItems: [item] });
+}
+
+test.each([{ name: ' ' }, { categoryId: 'missing' }])(
   'an item with %j would not open again, and is not saved',
-  async (fault) => {
-    const app = await runApp(await savedTwice());
-    app.dispatch(saveItem(cost('Phone', 20, fault)));
-    expect(await app.saver.flush()).toBe(false);
-    expect(namesIn((await app.relaunch()).state())).toEqual(['Rent', 'Gym']);
+  async (fields) => {
+    const services = await saveTwoGenerations();
+    await expect(commitItem(services, cost('Phone', 20, fields))).rejects.toThrow();
+    expect(listItemNames((await runApp(services)).state())).toEqual(['Rent', 'Gym']);
   },
 );
 
 test('an invalid state leaves the existing rows of its target slot in storage', async () => {
-  const app = await runApp(await savedTwice());
-  const slots = createSlots(app.services.storage, app.services.crypto);
+  const services = await saveTwoGenerations();
+  const slots = createSlots(services.storage, services.crypto);
   await slots.write('slot-0', 'damaged generation 3');
-  app.dispatch(saveItem(cost('Phone', 20, { categoryId: 'missing' })));
-  await app.relaunch();
+  await expect(commitItem(services, cost('Phone', 20, { name: ' ' }))).rejects.toThrow();
   expect(await slots.readRaw('slot-0')).toBe('damaged generation 3');
 });
 

@@ -1,0 +1,43 @@
+import { Directory, disk, File } from '../../test/phone/memoryFileSystem';
+import { folders } from '../folders';
+
+const URI = 'content://documents/tree/primary:Backups';
+const BYTES = Uint8Array.of(1, 2, 3);
+const pickDirectory = jest.spyOn(Directory, 'pickDirectoryAsync');
+
+beforeEach(() => {
+  disk.files.clear();
+  disk.folders.add(URI);
+});
+
+test('a picked folder is named without its volume', async () => {
+  pickDirectory.mockResolvedValueOnce(new Directory(URI));
+  expect(await folders.pick()).toEqual({ uri: URI, name: 'Backups' });
+});
+
+test('a cancelled picker returns undefined', async () => {
+  expect(await folders.pick()).toBeUndefined();
+});
+
+test('a picker error is not treated as a cancellation', async () => {
+  pickDirectory.mockRejectedValueOnce(new Error('No activity found'));
+  await expect(folders.pick()).rejects.toThrow('No activity');
+});
+
+test('a backup is written, listed and removed', async () => {
+  const folder = folders.open(URI);
+  for (const name of ['a.json', 'b.json']) await folder.write(name, BYTES);
+  await folder.remove('a.json');
+  expect(await folder.list()).toEqual(['b.json']);
+});
+
+test('a file that does not read back is deleted', async () => {
+  jest.spyOn(File.prototype, 'bytes').mockResolvedValueOnce(Uint8Array.of(1));
+  await expect(folders.open(URI).write('a.json', BYTES)).rejects.toThrow('read back');
+  expect(disk.files.size).toBe(0);
+});
+
+test('a write rejects once the folder is gone', async () => {
+  disk.folders.delete(URI);
+  await expect(folders.open(URI).write('a.json', BYTES)).rejects.toThrow();
+});

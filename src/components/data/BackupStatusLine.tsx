@@ -1,0 +1,91 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTaskRunner } from './useTaskRunner';
+import type { BackupReminder } from '../../budget/backupReminder';
+import { useRootDispatch, useRootSelector, useRootStore, useToday } from '../../hooks/store';
+import type { OperationErrorCode } from '../../services/OperationError';
+import { selectBackupReminder, selectDailyBackupError } from '../../store/selectors/backups';
+import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
+import { createManualBackup, pickBackupFolder } from '../../store/thunks/backups';
+import { runDailyBackup, setDailyBackupPassphrase } from '../../store/thunks/dailyBackups';
+import { LinkButton } from '../common/Button';
+import { ListRow } from '../common/ListRow';
+import { showNotice } from '../common/notices';
+
+const SNOOZE_BUTTON_STYLE = { paddingHorizontal: 12 };
+
+function showError(errorMessage: string | undefined): void {
+  if (errorMessage) showNotice(errorMessage);
+}
+
+/** Home's line for a failing daily backup or a missing external copy. Otherwise it renders null. */
+export const BackupStatusLine = memo(function BackupStatusLine() {
+  const errorCode = useRootSelector(selectDailyBackupError);
+  const reminder = useRootSelector(selectBackupReminder);
+  if (errorCode) return <DailyBackupErrorRow errorCode={errorCode} />;
+  return reminder ? <BackupReminderRow reminder={reminder} /> : null;
+});
+
+function DailyBackupErrorRow({ errorCode }: { errorCode: OperationErrorCode }) {
+  const { t } = useTranslation();
+  const { dispatch, getState } = useRootStore();
+  const { run, runWithPassphrase } = useTaskRunner(showError);
+  const remedy =
+    errorCode === 'passphraseUnavailable' || errorCode === 'folderUnavailable'
+      ? errorCode
+      : 'retry';
+
+  async function retryBackup(passphrase?: string) {
+    if (remedy === 'folderUnavailable' && !(await dispatch(pickBackupFolder()))) return;
+    if (passphrase) await dispatch(setDailyBackupPassphrase(passphrase));
+    else await dispatch(runDailyBackup());
+    const remainingError = selectDailyBackupError(getState());
+    showNotice(remainingError ? t(`data.errors.${remainingError}`) : t('data.status.resolved'));
+  }
+
+  return (
+    <ListRow
+      plainIcon="alert-circle-outline"
+      title={t('data.status.failed')}
+      detail={t(`data.status.remedies.${remedy}`)}
+      hasChevron
+      testID="backup-failure"
+      onPress={() =>
+        remedy === 'passphraseUnavailable'
+          ? runWithPassphrase(t('data.backUp'), retryBackup)
+          : run(() => retryBackup())
+      }
+    />
+  );
+}
+
+function BackupReminderRow({ reminder }: { reminder: BackupReminder }) {
+  const { t } = useTranslation();
+  const dispatch = useRootDispatch();
+  const today = useToday();
+  const { runWithPassphrase } = useTaskRunner(showError);
+  const hasFolder = useRootSelector((state) => state.device.backupTarget === 'folder');
+
+  async function createExternalCopy(passphrase: string) {
+    const outcome = await dispatch(createManualBackup(passphrase, hasFolder ? 'folder' : 'cloud'));
+    showNotice(t(`data.outcome.${outcome}`));
+  }
+
+  return (
+    <ListRow
+      title={t(`data.status.${reminder}.title`)}
+      detail={t(`data.status.${reminder}.detail`)}
+      testID="backup-reminder"
+      accessory={
+        <LinkButton
+          label={t('data.status.snooze')}
+          style={SNOOZE_BUTTON_STYLE}
+          testID="backup-snooze"
+          onPress={() => dispatch(deviceSettingsChanged({ backupReminderSnoozedOn: today }))}
+        />
+      }
+      onPress={() => runWithPassphrase(t('data.backUp'), createExternalCopy)}
+    />
+  );
+}
