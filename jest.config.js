@@ -3,12 +3,14 @@ const ios = require('jest-expo/ios/jest-preset');
 
 /** Packages that ship only modules or untranspiled source. */
 const TRANSPILED =
-  '@?react-native|@?expo|@react-navigation|standard-navigation|@reduxjs|immer|react-redux|uuid';
+  '@?react-native|@?expo|@react-navigation|standard-navigation|@reduxjs|immer|react-redux|uuid|@exodus';
 
 const shared = {
   transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED})`, '/@react-native/babel-preset/'],
 };
-const babel = { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] };
+// Metro compiles `import()` itself, so the preset leaves it as it is.
+const plugins = [require.resolve('@babel/plugin-transform-dynamic-import')];
+const babel = { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], plugins }] };
 
 const onPhone = (preset) => ({
   ...preset,
