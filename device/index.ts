@@ -11,6 +11,7 @@ import { authenticator } from './authenticator';
 import { backupSchedule } from './backupSchedule';
 import { cryptography } from './cryptography';
 import { backupFolder, marker } from './documents';
+import { feedback } from './feedback';
 import { cloudDrive, files } from './fileExchange';
 import { folders } from './folders';
 import { readDeviceLocale } from './locale';
@@ -24,6 +25,7 @@ import { createQueue } from '../src/services/queue';
 export const deviceServices: Services = {
   appVersion: appConfig.expo.version,
   appWindow,
+  feedback,
   clock: { now: () => new Date() },
   locale: readDeviceLocale(),
   newId: () => uuid(),

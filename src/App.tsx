@@ -4,8 +4,10 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { FeedbackContext } from './components/common/useFeedback';
 import { ServicesContext } from './hooks/useServices';
 import { RecoveryGate } from './navigation/RecoveryGate';
 import { Shell } from './navigation/Shell';
@@ -19,13 +21,17 @@ export function App({ services }: { services: Services }) {
 
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <RecoveryGate>
-            <Shell />
-          </RecoveryGate>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <FeedbackContext value={services.feedback}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <RecoveryGate>
+                <Shell />
+              </RecoveryGate>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </FeedbackContext>
     </ServicesContext>
   );
 }

@@ -2,6 +2,7 @@ import { v4 as uuid } from 'uuid';
 
 import { createAuthenticator } from './authenticator';
 import { createBilling } from './billing';
+import { feedback } from './feedback';
 import { cloudDrive, createBackupFolder, createFolderAccess, files } from './files';
 import { createLocale } from './locale';
 import { createNotifier } from './notifier';
@@ -21,7 +22,9 @@ export function createStandIns(options: URLSearchParams): Services {
     appWindow: {
       hideSplash: () => void performance.mark('splash hidden'),
       setBackground: (color) => document.body.style.setProperty('background-color', color),
+      setAppearance: (_, scheme) => document.body.style.setProperty('color-scheme', scheme),
     },
+    feedback,
     clock: { now: () => new Date() },
     locale: createLocale(options.get('locale')),
     newId: () => uuid(),

@@ -58,6 +58,9 @@ const NEUTRALS = {
   },
 };
 
+/** A translucent grey, which shows on light and dark backgrounds alike. */
+export const RIPPLE_COLOR = '#80808040';
+
 const SHADOWS = {
   card: '0 1px 3px #00000014',
   raised: '0 4px 10px #00000024',

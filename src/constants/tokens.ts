@@ -1,7 +1,7 @@
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export type Space = keyof typeof space;
 
-export const radius = { field: 8, card: 12, raised: 16, pill: 999 } as const;
+export const radius = { field: 8, card: 12, raised: 16, sheet: 20, pill: 999 } as const;
 
 export const size = {
   target: 44,
@@ -15,6 +15,9 @@ export const size = {
   plot: 132,
 } as const;
 
+/** In milliseconds. */
+export const duration = { fade: 150, slide: 240 } as const;
+
 export const font = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
@@ -23,6 +26,8 @@ export const font = {
 
 /** iOS scales text up to 3.57 times, at which no amount fits on a line. WCAG asks for 2. */
 export const MAX_FONT_SCALE = 2;
+/** For titles that do not scroll. */
+export const MAX_TITLE_FONT_SCALE = 1.4;
 
 export const textStyles = {
   hero: { fontFamily: font.bold, fontSize: 34, lineHeight: 42 },

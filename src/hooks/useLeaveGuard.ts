@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 
 import { useConfirmDiscard } from '../components/common/useChoiceDialog';
 
@@ -12,6 +13,13 @@ export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (isDone.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
+
+  // After a prevented swipe back, the stack would focus the field again under the question.
+  useEffect(() => {
+    if (!hasUnsavedInput || Platform.OS !== 'ios') return undefined;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [hasUnsavedInput, navigation]);
 
   return useCallback(() => {
     if (isDone.current) return;

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
-import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { Inert } from '../components/common/Inert';
 import { Page } from '../components/common/layout';
+import { PressGuard } from '../components/common/PressGuard';
 import { useAppLock } from '../hooks/useAppLock';
 import { LockCover, LockScreen } from '../screens/lock/LockScreen';
 
 /** On iOS, `display: none` would destroy the native views and their gestures with them. */
-const HIDDEN: ViewStyle = Platform.OS === 'web' ? { display: 'none' } : { opacity: 0 };
+const HIDDEN: ViewStyle = { opacity: 0 };
 
 /**
  * Draws nothing of the app before it is first unlocked. After that the app stays mounted but hidden
@@ -21,11 +22,16 @@ export function LockGate({ children }: { children: ReactNode }) {
   return (
     <Page>
       {wasEverOpen && (
-        <Inert when={isLocked || isCovered} style={[StyleSheet.absoluteFill, isLocked && HIDDEN]}>
+        <Inert
+          when={isLocked || isCovered}
+          testID={isLocked ? 'locked-content' : undefined}
+          style={[StyleSheet.absoluteFill, isLocked && HIDDEN]}
+        >
           {children}
         </Inert>
       )}
       {isLocked ? <LockScreen onUnlock={unlock} /> : isCovered && <LockCover />}
+      <PressGuard key={String(isLocked)} />
     </Page>
   );
 }

@@ -25,6 +25,10 @@ export function Presentation({ settings, proOwned = false, children }: Props) {
 
   useEffect(() => appWindow.hideSplash(), [appWindow]);
   useEffect(() => appWindow.setBackground(theme.colors.page), [appWindow, theme]);
+  useEffect(
+    () => appWindow.setAppearance(settings.appearance, scheme),
+    [appWindow, settings.appearance, scheme],
+  );
 
   return (
     <I18nextProvider i18n={I18N[settings.language]}>

@@ -5,7 +5,6 @@ import { useTheme } from 'styled-components/native';
 import { LockGate } from './LockGate';
 import { Presentation } from './Presentation';
 import { RootNavigator } from './RootNavigator';
-import { NoticeHost } from '../components/common/notices';
 import { OverlayHost } from '../components/common/OverlayHost';
 import { UnsavedBanner } from '../components/data/UnsavedBanner';
 import { font } from '../constants/tokens';
@@ -26,7 +25,6 @@ export function Shell() {
             <Screens />
           </UnsavedBanner>
         </OverlayHost>
-        <NoticeHost />
         <LifecycleTasks />
       </LockGate>
     </Presentation>

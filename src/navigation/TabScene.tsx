@@ -1,27 +1,25 @@
-import { type ReactNode, useDeferredValue, useLayoutEffect, useState } from 'react';
-import { Provider } from 'react-redux';
-import { ThemeContext, useTheme } from 'styled-components/native';
+import { type ComponentType, createContext, createElement, type ReactNode, use } from 'react';
 
-import { Scene } from './Scene';
-import { useRootStore } from '../hooks/store';
-import { useIsFrontTab } from '../hooks/useIsFrontTab';
-import { withDelayableNews } from '../store/delayableNews';
+import { Coverable } from '../components/common/Coverable';
+import { PressGuard } from '../components/common/PressGuard';
+import { useIsActiveRoute } from '../hooks/useIsActiveRoute';
 
-/** A tab that is not in front learns of a change after the one in view has drawn it. */
+export interface TabWrapperProps {
+  isInFront: boolean;
+  children?: ReactNode;
+}
+
+/** Lets an entry point supply `freezeOnBlur` where react-native-screens does not. */
+export const TabWrapperContext = createContext<ComponentType<TabWrapperProps>>(
+  ({ children }) => children,
+);
+
 export function TabScene({ children }: { children: ReactNode }) {
-  const isInFront = useIsFrontTab();
-  const rootStore = useRootStore();
-  const [{ store, setDelayed }] = useState(() => withDelayableNews(rootStore));
-  const theme = useTheme();
-  const earlierTheme = useDeferredValue(theme);
-
-  useLayoutEffect(() => setDelayed(!isInFront), [setDelayed, isInFront]);
-
+  const isInFront = useIsActiveRoute();
   return (
-    <Provider store={store}>
-      <ThemeContext value={isInFront ? theme : earlierTheme}>
-        <Scene isInView={isInFront}>{children}</Scene>
-      </ThemeContext>
-    </Provider>
+    <Coverable isCovered={!isInFront}>
+      {createElement(use(TabWrapperContext), { isInFront }, children)}
+      {isInFront && <PressGuard />}
+    </Coverable>
   );
 }

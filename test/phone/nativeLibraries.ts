@@ -29,6 +29,17 @@ jest.mock('expo-document-picker', () =>
 );
 jest.mock('expo-splash-screen', () => mockCalls('hide', 'preventAutoHideAsync'));
 jest.mock('expo-system-ui', () => mockCalls('setBackgroundColorAsync'));
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setStyle: jest.fn() } }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics/src/Haptics.types'),
+  ...mockCalls('selectionAsync', 'impactAsync', 'performAndroidHapticsAsync'),
+}));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+// React Native's mock lacks this method. With this result, fields follow in the order of mounting.
+jest.requireActual('react-native').TextInput.prototype.compareDocumentPosition = () => 0;
 jest.mock('expo-task-manager', () => mockCalls('defineTask'));
 
 jest.mock('expo-background-task', () => ({

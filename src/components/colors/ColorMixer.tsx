@@ -31,7 +31,7 @@ export function ColorMixer({ value, onChange }: Props) {
           label={t(`colors.${channel}`)}
           value={hsl[channel]}
           max={max}
-          colorAt={(level) => hslToHex({ ...hsl, [channel]: level })}
+          getColor={(level) => hslToHex({ ...hsl, [channel]: level })}
           onChange={(level) => {
             const next = { ...hsl, [channel]: level };
             setMixed(next);

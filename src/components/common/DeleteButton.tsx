@@ -11,7 +11,6 @@ export function DeleteButton({ onPress }: { onPress(): void }) {
       label={t('common.delete')}
       tone="expense"
       testID="delete"
-      ignoresDoubleTap
       onPress={onPress}
     />
   );

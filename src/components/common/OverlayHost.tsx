@@ -3,8 +3,10 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { Inert } from './Inert';
 import { Page } from './layout';
+import { NoticeProvider } from './notices';
+import { PressGuard } from './PressGuard';
 
-/** Shows an overlay until it calls `close`, and resolves to what it closed with. */
+/** Shows an overlay until it calls `close`, and resolves to the argument of that call. */
 type Present = <Result = never>(
   render: (close: (result?: Result) => void) => ReactNode,
 ) => Promise<Result | undefined>;
@@ -13,13 +15,13 @@ const PresentContext = createContext<Present | undefined>(undefined);
 
 export function usePresent(): Present {
   const present = use(PresentContext);
-  if (!present) throw new Error('usePresent needs an OverlayHost above it.');
+  if (!present) throw new Error('usePresent requires an OverlayHost ancestor.');
   return present;
 }
 
 /**
- * Draws sheets and progress over its children. They are ordinary views rather than native modals,
- * so none can show above the app lock or stand in the way of a system picker.
+ * Draws sheets and progress over its children, and provides notices to both. Overlays are ordinary
+ * views rather than native modals, so none can show above the app lock or block a system picker.
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [overlays, setOverlays] = useState<{ key: number; content: ReactNode }[]>([]);
@@ -42,11 +44,14 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   return (
     <PresentContext value={present}>
       <Page>
-        {[{ key: 0, content: children }, ...overlays].map(({ key, content }, depth) => (
-          <Inert key={key} when={depth < overlays.length} style={StyleSheet.absoluteFill}>
-            {content}
-          </Inert>
-        ))}
+        <NoticeProvider>
+          {[{ key: 0, content: children }, ...overlays].map(({ key, content }, index) => (
+            <Inert key={key} when={index < overlays.length} style={StyleSheet.absoluteFill}>
+              {content}
+            </Inert>
+          ))}
+        </NoticeProvider>
+        <PressGuard key={overlays.at(-1)?.key} />
       </Page>
     </PresentContext>
   );

@@ -2,14 +2,19 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { createContext, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled } from 'styled-components/native';
 
+import { createThemedStyles } from './createThemedStyles';
+import { FieldSequence } from './FieldSequence';
 import { IconButton } from './IconButton';
-import { Fill, Page } from './layout';
+import { NoticeOutlet } from './NoticeOutlet';
 import { Text } from './Text';
-import { size, space } from '../../constants/tokens';
+import { estimateLongestWordWidth } from './textFit';
+import { MAX_TITLE_FONT_SCALE, size, space } from '../../constants/tokens';
+
+const BAR_PADDING = 6;
 
 /** Something for every screen to show below its title. */
 export const BannerContext = createContext<ReactNode>(null);
@@ -18,47 +23,61 @@ interface Props {
   title: ReactNode;
   left?: ReactNode;
   right?: ReactNode;
-  /** Stays at the foot, above the keyboard. */
+  /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 export function Screen({ title, left, right, footer, children }: Props) {
+  const styles = useStyles();
   const banner = use(BannerContext);
   const insets = useSafeAreaInsets();
-  // The tab bar keeps clear of the home bar itself.
-  const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  // The tab bar's height includes the bottom inset.
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
+
   return (
-    <Page style={{ paddingBottom: inTabs ? 0 : insets.bottom }}>
-      <AboveKeyboard behavior="padding">
-        <Bar style={{ marginTop: insets.top }}>
-          <Side>{left}</Side>
-          <Fill>{typeof title === 'string' ? <ScreenTitle>{title}</ScreenTitle> : title}</Fill>
-          <Side>{right}</Side>
-        </Bar>
-        {banner && <Banner>{banner}</Banner>}
-        <Fill>{children}</Fill>
-        {footer && <Footer>{footer}</Footer>}
-      </AboveKeyboard>
-    </Page>
+    <View style={[styles.page, { paddingTop: insets.top, paddingBottom }]}>
+      <View style={styles.bar}>
+        <View style={styles.barSide}>{left}</View>
+        <View style={styles.fill}>
+          {typeof title === 'string' ? <ScreenTitle>{title}</ScreenTitle> : title}
+        </View>
+        <View style={styles.barSide}>{right}</View>
+      </View>
+      {banner && <View style={styles.banner}>{banner}</View>}
+      <View style={styles.fill}>
+        <FieldSequence>{children}</FieldSequence>
+      </View>
+      <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
+        <NoticeOutlet />
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardStickyView>
+    </View>
   );
 }
 
+/** A title whose longest word does not fit is set smaller, and then truncated rather than broken. */
 export function ScreenTitle({ children }: { children: string }) {
+  const { width, fontScale } = useWindowDimensions();
+  const availableWidth =
+    (width - 2 * (size.target + BAR_PADDING)) / Math.min(fontScale, MAX_TITLE_FONT_SCALE);
+  const variant =
+    estimateLongestWordWidth(children, 'title') <= availableWidth ? 'title' : 'strong';
   return (
     <Text
-      variant="title"
+      variant={variant}
       align="center"
       role="heading"
-      numberOfLines={2}
-      maxFontSizeMultiplier={1.4}
+      numberOfLines={estimateLongestWordWidth(children, variant) <= availableWidth ? 2 : 1}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
     >
       {children}
     </Text>
   );
 }
 
-/** A screen stacked over the tabs, with its way back. */
+/** A screen stacked over the tabs, with a back or close button. */
 export function StackedScreen({ closes, ...rest }: Props & { closes?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -74,30 +93,25 @@ export function StackedScreen({ closes, ...rest }: Props & { closes?: boolean })
   return <Screen left={back} {...rest} />;
 }
 
-const AboveKeyboard = styled(KeyboardAvoidingView)`
-  flex: 1;
-`;
-
-const Bar = styled.View`
-  min-height: ${size.bar}px;
-  padding: 0 6px;
-  flex-direction: row;
-  align-items: center;
-  border-bottom-width: 1px;
-  border-bottom-color: ${({ theme }) => theme.colors.divider};
-`;
-
-const Banner = styled.View`
-  padding: ${space.sm}px ${space.md}px 0;
-`;
-
-const Side = styled.View`
-  min-width: ${size.target}px;
-`;
-
-const Footer = styled.View`
-  padding: 12px ${space.md}px;
-  gap: ${space.sm}px;
-  border-top-width: 1px;
-  border-top-color: ${({ theme }) => theme.colors.divider};
-`;
+const useStyles = createThemedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  bar: {
+    minHeight: size.bar,
+    paddingHorizontal: BAR_PADDING,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  barSide: { minWidth: size.target },
+  banner: { paddingTop: space.sm, paddingHorizontal: space.md },
+  footer: {
+    paddingVertical: 12,
+    paddingHorizontal: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.page,
+  },
+}));

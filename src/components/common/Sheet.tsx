@@ -1,86 +1,163 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type Text as NativeText,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled } from 'styled-components/native';
 
+import { createThemedStyles } from './createThemedStyles';
+import { FieldSequence } from './FieldSequence';
 import { IconButton } from './IconButton';
-import { Fill, Row } from './layout';
+import { NoticeOutlet } from './NoticeOutlet';
 import { Scroll } from './scrolling';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
-import { size, space } from '../../constants/tokens';
+import { useDragToClose } from './useDragToClose';
+import { useFeedback } from './useFeedback';
+import { duration, MAX_TITLE_FONT_SCALE, radius, size, space } from '../../constants/tokens';
 
-const RISE = Platform.OS === 'web' ? 0 : space.xxl;
+const SCRIM_ENTERING = FadeIn.duration(duration.fade);
+const SCRIM_EXITING = FadeOut.duration(duration.fade);
+const PANEL_ENTERING = SlideInDown.duration(duration.slide).easing(
+  Easing.bezier(0.05, 0.7, 0.1, 1),
+);
+const PANEL_EXITING = SlideOutDown.duration(duration.slide);
+
+/** Above this font scale a footer can be taller than the screen, so it scrolls with the content. */
+const MAX_FIXED_FOOTER_FONT_SCALE = 1.2;
 
 interface Props {
   title: string;
   children: ReactNode;
-  /** Stays at the foot, above the keyboard. */
+  /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   onClose(): void;
 }
 
-/** A panel at the foot of the screen, to show with `usePresent`. */
+/** A panel at the bottom of the screen, to show with `usePresent`. */
 export function Sheet({ title, children, footer, onClose }: Props) {
-  const { t } = useTranslation();
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(RISE));
+  const isFooterFixed = useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
   const close = () => onClose();
-
+  const { dragGesture, dragStyle } = useDragToClose(close);
   useBackButton(close);
-  useEffect(() => {
-    if (RISE)
-      Animated.timing(translateY, { toValue: 0, duration: 140, useNativeDriver: true }).start();
-  }, [translateY]);
 
   return (
-    <Scrim behavior="padding">
-      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={close} />
-      <SheetSurface
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.container}
+    >
+      <Animated.View entering={SCRIM_ENTERING} exiting={SCRIM_EXITING} style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={close} />
+      </Animated.View>
+      <View style={[styles.noticeArea, { marginTop: top }]}>
+        <NoticeOutlet isInSheet />
+      </View>
+      <Animated.View
         role="dialog"
         aria-label={title}
         aria-modal
+        entering={PANEL_ENTERING}
+        exiting={PANEL_EXITING}
+        style={[styles.surface, { paddingBottom: bottom }, dragStyle]}
         onAccessibilityEscape={close}
-        style={{ marginTop: top + size.bar, paddingBottom: bottom, transform: [{ translateY }] }}
       >
-        <Head>
-          <Fill>
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
-          </Fill>
-          <IconButton icon="close" label={t('common.close')} tone="secondary" onPress={close} />
-        </Head>
-        <Scroll contentContainerStyle={styles.content}>{children}</Scroll>
-        {footer && <Foot>{footer}</Foot>}
-      </SheetSurface>
-    </Scrim>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.header} testID="sheet-header">
+            <SheetHeaderContent title={title} onClose={close} />
+          </View>
+        </GestureDetector>
+        <Scroll contentContainerStyle={styles.content}>
+          <FieldSequence>{children}</FieldSequence>
+          {!isFooterFixed && footer}
+        </Scroll>
+        {isFooterFixed && footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 
-const Scrim = styled(KeyboardAvoidingView)`
-  flex: 1;
-  justify-content: flex-end;
-  background-color: ${({ theme }) => theme.colors.scrim};
-`;
+function SheetHeaderContent({ title, onClose }: Pick<Props, 'title' | 'onClose'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const feedback = useFeedback();
+  const titleRef = useRef<NativeText>(null);
 
-export const SheetSurface = styled(Animated.View)`
-  flex-shrink: 1;
-  border-top-left-radius: 20px;
-  border-top-right-radius: 20px;
-  background-color: ${({ theme }) => theme.colors.sheet};
-`;
+  // A screen reader cannot focus a view that is still outside the screen.
+  useEffect(() => {
+    const timeout = setTimeout(() => {
+      if (titleRef.current) feedback.moveScreenReaderFocus(titleRef.current);
+    }, duration.slide);
+    return () => clearTimeout(timeout);
+  }, [feedback]);
 
-const Head = styled(Row)`
-  padding: 10px 6px 0 ${space.md}px;
-`;
+  return (
+    <>
+      <View style={styles.dragHandle} />
+      <Text
+        ref={titleRef}
+        variant="heading"
+        role="heading"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <IconButton icon="close" label={t('common.close')} tone="secondary" onPress={onClose} />
+    </>
+  );
+}
 
-const Foot = styled.View`
-  padding: ${space.sm}px ${space.md}px ${space.md}px;
-  gap: ${space.sm}px;
-`;
+/** A sheet's background alone, for a panel that cannot be closed. */
+export function SheetSurface(props: ViewProps) {
+  return <View style={useStyles().surface} {...props} />;
+}
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  noticeArea: { minHeight: size.bar, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  surface: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.sheet,
+  },
+  header: {
+    paddingTop: 14,
+    paddingLeft: space.md,
+    paddingRight: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  dragHandle: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    width: space.xl,
+    height: 4,
+    marginLeft: -space.xl / 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
+  title: { flex: 1 },
   content: { padding: space.md, paddingTop: space.xs, gap: 12 },
-});
+  footer: { padding: space.md, paddingTop: space.sm, gap: space.sm },
+}));

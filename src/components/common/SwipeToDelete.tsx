@@ -1,11 +1,14 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { Swipeable } from 'react-native-gesture-handler';
-import { styled } from 'styled-components/native';
+import { View } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { createThemedStyles } from './createThemedStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useFeedback } from './useFeedback';
 import { radius, space } from '../../constants/tokens';
 
 interface Props {
@@ -13,41 +16,48 @@ interface Props {
   onDelete(): void;
 }
 
-/** Deletes on a swipe to the left. The row springs back, since deleting may ask first. */
+const renderDeleteAction = () => <DeleteAction />;
+
+/** Calls `onDelete` on a swipe to the left. The row returns, because `onDelete` may ask first. */
 export function SwipeToDelete({ children, onDelete }: Props) {
-  const row = useRef<Swipeable>(null);
+  const feedback = useFeedback();
+  const swipeableRef = useRef<SwipeableMethods>(null);
   return (
-    <Swipeable
-      ref={row}
+    <ReanimatedSwipeable
+      ref={swipeableRef}
       rightThreshold={80}
       overshootRight={false}
-      useNativeAnimations={Platform.OS !== 'web'}
-      renderRightActions={() => <DeleteMark />}
-      onSwipeableOpen={() => row.current?.close()}
-      onSwipeableWillOpen={onDelete}
+      renderRightActions={renderDeleteAction}
+      onSwipeableOpen={() => swipeableRef.current?.close()}
+      onSwipeableWillOpen={() => {
+        feedback.playImpactHaptic();
+        onDelete();
+      }}
     >
       {children}
-    </Swipeable>
+    </ReanimatedSwipeable>
   );
 }
 
-function DeleteMark() {
+function DeleteAction() {
   const { t } = useTranslation();
   return (
-    <Mark aria-hidden>
+    <View aria-hidden style={useStyles().action}>
       <Icon name="trash-outline" tone="expense" />
       <Text variant="tag" tone="expense">
         {t('common.delete')}
       </Text>
-    </Mark>
+    </View>
   );
 }
 
-const Mark = styled.View`
-  width: 104px;
-  margin-left: ${space.sm}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${radius.card}px;
-  background-color: ${({ theme }) => theme.colors.expenseTint};
-`;
+const useStyles = createThemedStyles(({ colors }) => ({
+  action: {
+    width: 104,
+    marginLeft: space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.expenseTint,
+  },
+}));

@@ -1,9 +1,10 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { Field, fieldBox, type FieldBoxProps } from './Field';
-import { size, textStyles } from '../../constants/tokens';
+import { useNextInput } from './FieldSequence';
+import { MAX_FONT_SCALE, size, textStyles } from '../../constants/tokens';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -15,10 +16,15 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** Its return key focuses the next field of its screen or sheet, unless it has `onSubmitEditing`. */
 export function TextField(props: TextFieldProps) {
-  const { label, hideLabel, error, leading, trailing, onBlur, ...input } = props;
+  const { label, hideLabel, error, leading, trailing, style, ref, onFocus, onBlur, ...input } =
+    props;
   const { colors, scheme } = useTheme();
   const [isFocused, setFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  const nextInput = useNextInput(inputRef);
   const edge = error ? 'expense' : isFocused ? 'primary' : 'outline';
 
   return (
@@ -30,9 +36,15 @@ export function TextField(props: TextFieldProps) {
           placeholderTextColor={colors.secondary}
           cursorColor={colors.primary}
           keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...input}
-          style={[styles.input, { color: colors.text }]}
-          onFocus={() => setFocused(true)}
+          {...getReturnKeyProps(input, nextInput)}
+          ref={inputRef}
+          style={[styles.input, { color: colors.text }, style]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);
@@ -42,6 +54,20 @@ export function TextField(props: TextFieldProps) {
       </Box>
     </Field>
   );
+}
+
+/** iOS gives a number pad a Next or Done bar only if `enterKeyHint` is set. */
+function getReturnKeyProps(
+  input: TextInputProps,
+  nextInput: TextInput | undefined,
+): TextInputProps {
+  if (input.multiline || input.enterKeyHint) return {};
+  if (input.onSubmitEditing || !nextInput) return { enterKeyHint: 'done' };
+  return {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => nextInput.focus(),
+  };
 }
 
 const Box = styled.View<FieldBoxProps>`

@@ -1,41 +1,58 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Platform,
+  Pressable,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
-const DOUBLE_TAP_TIMEOUT_MS = 400;
+import { useIsCoveredRef } from './Coverable';
+import { useFeedback } from './useFeedback';
+import { RIPPLE_COLOR } from '../../constants/themes';
 
-/** Shared by all controls, because the first tap can replace the control under the finger. */
-let doubleTapDeadline = 0;
+const RIPPLE = { color: RIPPLE_COLOR, foreground: true };
+const SELECTION_ROLES: readonly Role[] = ['checkbox', 'radio', 'switch'];
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
-  /** Drops a press that directly follows a press on any control with this prop. */
-  ignoresDoubleTap?: boolean;
 }
 
-/** The base of every control. It has the role `button` by default, and dims while pressed. */
-export function Touchable({
-  style,
-  role = 'button',
-  ignoresDoubleTap,
-  onPress,
-  ...rest
-}: TouchableProps) {
+/** The base of every control. A press shows a ripple on Android, and dims it elsewhere. */
+export function Touchable({ style, role = 'button', onPress, ...rest }: TouchableProps) {
+  const isCoveredRef = useIsCoveredRef();
+  const feedback = useFeedback();
+
+  function handlePress(event: GestureResponderEvent) {
+    // A phone picks a tap's target at once, but delivers it after the previous tap has rendered.
+    if (isCoveredRef.current) return;
+    if (SELECTION_ROLES.includes(role)) feedback.playSelectionHaptic();
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       {...rest}
       role={role}
-      style={({ pressed }) => [style, { opacity: rest.disabled ? 0.4 : pressed ? 0.6 : 1 }]}
-      onPress={(event) => {
-        if (acceptPress(ignoresDoubleTap)) onPress?.(event);
-      }}
+      android_ripple={RIPPLE}
+      style={({ pressed }) => [
+        styles.base,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+      onPress={handlePress}
     />
   );
 }
 
-function acceptPress(ignoresDoubleTap = false): boolean {
-  const now = performance.now();
-  if (ignoresDoubleTap && now < doubleTapDeadline) return false;
-  doubleTapDeadline = ignoresDoubleTap ? now + DOUBLE_TAP_TIMEOUT_MS : 0;
-  return true;
-}
+const styles = StyleSheet.create({
+  // Clips the ripple to the control's corners.
+  base: Platform.OS === 'android' ? { overflow: 'hidden' } : {},
+  pressed: Platform.OS === 'android' ? {} : { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

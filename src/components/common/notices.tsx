@@ -1,95 +1,63 @@
-import { AccessibilityInfo, Platform } from 'react-native';
+import { createContext, type ReactNode, use, useLayoutEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import FlashMessage, {
   hideMessage,
   type MessageComponentProps,
+  type MessageOptions,
   showMessage,
 } from 'react-native-flash-message';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled } from 'styled-components/native';
 
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-import { radius, size, space } from '../../constants/tokens';
-
-const SHOWN_MS = { plain: 2500, withAction: 7000, perCharacter: 50 };
+const DURATION_MS = { plain: 2500, withAction: 7000, perCharacter: 50 };
 
 interface NoticeAction {
   label: string;
   onPress(): void;
 }
 
-let noticesShown = 0;
+export interface Notice extends MessageOptions {
+  id: number;
+  action?: NoticeAction;
+}
 
-/** Shows a passing notice in place of any other. Returns a way to hide it, if it is still up. */
+let lastNoticeId = 0;
+
+/** Shows a notice in place of any other. Returns a function that hides it, if it still shows. */
 export function showNotice(message: string, action?: NoticeAction): () => void {
-  const number = (noticesShown += 1);
+  lastNoticeId += 1;
+  const baseDuration = action ? DURATION_MS.withAction : DURATION_MS.plain;
+  const duration = baseDuration + message.length * DURATION_MS.perCharacter;
+  const notice: Notice = { id: lastNoticeId, message, action, duration };
   AccessibilityInfo.announceForAccessibility(message);
-  showMessage({
-    message,
-    duration:
-      (action ? SHOWN_MS.withAction : SHOWN_MS.plain) + message.length * SHOWN_MS.perCharacter,
-    renderAfterContent: () => (action ? <ActionButton {...action} /> : null),
-  });
+  showMessage(notice);
   return () => {
-    if (number === noticesShown) hideMessage();
+    if (notice.id === lastNoticeId) hideMessage();
   };
 }
 
-/** Where notices show: above the tab bar, a form's Save and the add button, so it hides none. */
-export function NoticeHost() {
-  const bottom = useSafeAreaInsets().bottom + size.bar + size.addButton + space.xl;
+const NoticeContext = createContext<Notice | undefined>(undefined);
+const SetNoticeContext = createContext<(notice?: Notice) => void>(() => undefined);
+
+export const useCurrentNotice = () => use(NoticeContext);
+
+/**
+ * Provides the current notice to the `NoticeOutlet`s below it. FlashMessage replaces and times the
+ * notices but does not draw them, because its floating view would cover controls.
+ */
+export function NoticeProvider({ children }: { children: ReactNode }) {
+  const [notice, setNotice] = useState<Notice>();
   return (
-    <FlashMessage
-      position={{ bottom, left: space.md, right: space.md }}
-      animated={Platform.OS !== 'web'}
-      MessageComponent={Notice}
-    />
+    <SetNoticeContext value={setNotice}>
+      <FlashMessage animated={false} MessageComponent={NoticePublisher} />
+      <NoticeContext value={notice}>{children}</NoticeContext>
+    </SetNoticeContext>
   );
 }
 
-function Notice({ message: { message }, renderAfterContent }: MessageComponentProps) {
-  return (
-    <Bar testID="notice">
-      <Message accessible={false} tabIndex={-1} role="status" onPress={() => hideMessage()}>
-        <Text variant="caption" tone="page">
-          {message}
-        </Text>
-      </Message>
-      {renderAfterContent?.({ message })}
-    </Bar>
-  );
+function NoticePublisher({ message }: MessageComponentProps) {
+  const setNotice = use(SetNoticeContext);
+  useLayoutEffect(() => {
+    setNotice(message as Notice);
+    return () => setNotice(undefined);
+  }, [message, setNotice]);
+  return null;
 }
-
-function ActionButton({ label, onPress }: NoticeAction) {
-  const press = () => {
-    hideMessage();
-    onPress();
-  };
-  return (
-    <Action onPress={press}>
-      <Underlined variant="label" tone="page">
-        {label}
-      </Underlined>
-    </Action>
-  );
-}
-
-const Bar = styled.View`
-  min-height: ${size.field}px;
-  flex-direction: row;
-  border-radius: ${radius.card}px;
-  background-color: ${({ theme }) => theme.colors.text};
-`;
-
-const Action = styled(Touchable)`
-  padding: ${space.sm}px ${space.md}px;
-  justify-content: center;
-`;
-
-const Message = styled(Action)`
-  flex: 1;
-`;
-
-const Underlined = styled(Text)`
-  text-decoration-line: underline;
-`;

@@ -1,46 +1,68 @@
-import type { ComponentProps, Ref } from 'react';
-import { FlatList, type FlatListProps, ScrollView, StyleSheet, View } from 'react-native';
+import type { Ref } from 'react';
+import {
+  FlatList,
+  type FlatListProps,
+  Platform,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { space } from '../../constants/tokens';
+import { size, space } from '../../constants/tokens';
 
-type ScrollProps = ComponentProps<typeof ScrollView> & {
-  /** Fields stand further apart than cards. */
+/** The distance kept between a focused field and the keyboard, for its error and the footer. */
+const FIELD_CLEARANCE = size.field + 2 * space.xxl;
+
+const SHARED_PROPS = {
+  tabIndex: 0,
+  keyboardShouldPersistTaps: 'handled',
+  // Android's keyboard has a key that closes it.
+  keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
+} as const;
+
+interface ScrollProps extends ScrollViewProps {
+  /** Spaces its children as fields, and scrolls the focused one clear of the keyboard. */
   form?: boolean;
-  ref?: Ref<ScrollView>;
-};
+}
 
-/** A screen's content, where it is short enough to draw at once. */
+/** A screen's content, where it is short enough to render at once. */
 export function Scroll({ form, ...rest }: ScrollProps) {
-  return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { gap: form ? space.md : space.sm }]}
-      {...rest}
-    />
+  return form ? (
+    renderFormScrollView({ ...SHARED_PROPS, contentContainerStyle: styles.formContent, ...rest })
+  ) : (
+    <ScrollView {...SHARED_PROPS} contentContainerStyle={styles.cardContent} {...rest} />
   );
 }
 
 interface ListProps<Row> extends FlatListProps<Row> {
   /** Leaves no gap between rows, so that `ListRow`s join into cards. */
   grouped?: boolean;
+  /** Scrolls the focused field clear of the keyboard. */
+  form?: boolean;
+  ref?: Ref<FlatList<Row>>;
 }
 
-/** A screen's content, where it can be long. Only the rows near the viewport are drawn. */
-export function List<Row>({ grouped, ...props }: ListProps<Row>) {
+/** A screen's content, where it can be long. Only the rows near the viewport are mounted. */
+export function List<Row>({ grouped, form, ...rest }: ListProps<Row>) {
   return (
     <FlatList
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+      {...SHARED_PROPS}
       initialNumToRender={9}
       maxToRenderPerBatch={5}
       windowSize={3}
+      renderScrollComponent={form ? renderFormScrollView : undefined}
       ItemSeparatorComponent={grouped ? undefined : Gap}
       ListHeaderComponentStyle={grouped ? undefined : styles.header}
-      contentContainerStyle={styles.content}
-      {...props}
+      contentContainerStyle={styles.listContent}
+      {...rest}
     />
   );
+}
+
+function renderFormScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView bottomOffset={FIELD_CLEARANCE} {...props} />;
 }
 
 function Gap() {
@@ -48,7 +70,9 @@ function Gap() {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: space.md },
+  listContent: { padding: space.md },
+  cardContent: { padding: space.md, gap: space.sm },
+  formContent: { padding: space.md, gap: space.md },
   header: { marginBottom: space.sm },
   gap: { height: space.sm },
 });

@@ -12,10 +12,7 @@ interface Question<Answer> {
   cancelLabel?: string;
 }
 
-/**
- * Shows a question in a sheet, and resolves to undefined if it is cancelled. Cancel is the last
- * button because that position covers a form's Save, where the second tap of a double tap lands.
- */
+/** Shows a question in a sheet. Resolves to the answer, or to `undefined` if it is cancelled. */
 export function useChoiceDialog() {
   const { t } = useTranslation();
   const present = usePresent();

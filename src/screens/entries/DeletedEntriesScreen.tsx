@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type BookedEntry, toStoredEntry } from '../../budget/entries';
 import { Icon } from '../../components/common/Icon';
 import { Note } from '../../components/common/Note';
+import { PressGuard } from '../../components/common/PressGuard';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
 import { NoEntries } from '../../components/entries/NoEntries';
@@ -39,11 +40,11 @@ export function DeletedEntriesScreen({ route, navigation }: ScreenProps<'Deleted
             value={format.flow(entry.item.kind, entry.amountCents)}
             valueDetail={t('entries.bringBack')}
             trailing={<Icon name="arrow-undo" tone="primary" />}
-            ignoresDoubleTap
             onPress={() => restoreEntry(entry)}
           />
         )}
       />
+      <PressGuard key={deleted.length} />
     </StackedScreen>
   );
 }

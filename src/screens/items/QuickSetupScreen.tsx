@@ -58,6 +58,7 @@ export function QuickSetupScreen() {
   return (
     <StackedScreen closes title={t('setup.title')} footer={footer}>
       <List
+        form
         data={drafts}
         // Every field stays mounted, so that the keyboard stays up and an error can take the focus.
         windowSize={21}

@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, BackHandler } from 'react-native';
+import { BackHandler } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Button } from '../../components/common/Button';
@@ -10,6 +10,7 @@ import { Text } from '../../components/common/Text';
 import { useBackButton } from '../../components/common/useBackButton';
 import { space } from '../../constants/tokens';
 import { useRootDispatch } from '../../hooks/store';
+import { useUnlockPrompt } from '../../hooks/useUnlockPrompt';
 import { useVerifyOwner } from '../../hooks/useVerifyOwner';
 import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
 
@@ -19,21 +20,14 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
   const verifyOwner = useVerifyOwner();
   const [lacksDeviceLock, setLacksDeviceLock] = useState(false);
 
-  function attempt() {
-    void verifyOwner().then((verdict) => {
-      if (verdict === 'confirmed') onUnlock();
-      // The phone must say twice that it has no lock: for the notice, and as the user goes on.
-      else if (verdict === 'noDeviceLock' && lacksDeviceLock)
-        dispatch(deviceSettingsChanged({ lockEnabled: false }));
-      else setLacksDeviceLock(verdict === 'noDeviceLock');
-    });
-  }
-
-  // iOS also mounts the app when it starts it for the background task.
-  const attemptAtOnce = useEffectEvent(() => {
-    if (AppState.currentState !== 'background') attempt();
+  const showPrompt = useUnlockPrompt(async () => {
+    const verdict = await verifyOwner();
+    if (verdict === 'confirmed') onUnlock();
+    // The phone must say twice that it has no lock: for the notice, and as the user goes on.
+    else if (verdict === 'noDeviceLock' && lacksDeviceLock)
+      dispatch(deviceSettingsChanged({ lockEnabled: false }));
+    else setLacksDeviceLock(verdict === 'noDeviceLock');
   });
-  useEffect(() => attemptAtOnce(), []);
   useBackButton(() => BackHandler.exitApp());
 
   return (
@@ -49,7 +43,7 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
         label={t(lacksDeviceLock ? 'lock.goOnWithout' : 'lock.unlock')}
         icon="lock-open"
         testID="lock-unlock"
-        onPress={attempt}
+        onPress={showPrompt}
       />
     </Opaque>
   );

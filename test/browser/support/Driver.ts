@@ -21,16 +21,31 @@ export class Driver {
     return this.reachable(this.page.getByText(text));
   }
 
+  /** A click waits for the press guard by itself, but retries at intervals of up to 500 ms. */
+  async waitForPressGuard() {
+    await this.page.waitForFunction(() =>
+      [...document.querySelectorAll('[data-testid="press-guard"]')].every(
+        (guard) => !guard.checkVisibility(),
+      ),
+    );
+  }
+
+  private async click(locator) {
+    await locator.waitFor();
+    await this.waitForPressGuard();
+    await locator.click();
+  }
+
   tap(testId, hasText?) {
-    return this.get(testId, hasText).first().click();
+    return this.click(this.get(testId, hasText).first());
   }
 
   press(name) {
-    return this.page.getByRole('button', { name, exact: true }).click();
+    return this.click(this.page.getByRole('button', { name, exact: true }));
   }
 
   choose(name) {
-    return this.page.getByRole('radio', { name, exact: true }).click();
+    return this.click(this.page.getByRole('radio', { name, exact: true }));
   }
 
   type(testId, text) {
@@ -57,7 +72,7 @@ export class Driver {
   }
 
   async dismissNotice() {
-    await this.get('notice').getByRole('status').click();
+    await this.click(this.get('notice').getByRole('status'));
   }
 
   /** Closes and opens the app, as soon after the last tap as a person could. */

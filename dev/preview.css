@@ -1,0 +1,9 @@
+/* A browser's search and selection reach text that is merely transparent. */
+[data-testid='locked-content'] {
+  display: none !important;
+}
+
+/* A stack marks its top card visible, even inside a card that an outer stack has hidden. */
+[style*='visibility: visible'] {
+  visibility: inherit !important;
+}
