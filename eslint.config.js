@@ -120,7 +120,8 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/budget/*.ts'],
+    files: ['src/budget/**/*.ts'],
+    ignores: ['**/__tests__/**'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -1,7 +1,7 @@
-import { indexEdits } from '../src/budget/edits';
 import { INTERVAL_PRESETS } from '../src/budget/interval';
-import { blankItem } from '../src/budget/itemEdit';
 import { bookMonth } from '../src/budget/month';
+import { createItem } from '../src/budget/newItem';
+import { listPayments } from '../src/budget/payments';
 import { firstLaunchState } from '../src/store/firstLaunch';
 
 export const TODAY = '2027-01-07';
@@ -10,46 +10,43 @@ export const { quarterly, yearly } = INTERVAL_PRESETS;
 export const fortnightly = { intervalUnit: 'week', intervalCount: 2 };
 export const PARTNER = { id: 'person-2', name: 'Partner', color: '#BB8FCE', order: 2 };
 
-/** A monthly cost from 1 January 2027. Its id is its name in lower case. */
+/**
+ * A monthly cost from 1 January 2027, whose id is its name in lower case. `fields` can hold the
+ * item's fields, those of its initial schedule, and `amountCents`, `personId` and `isShared`.
+ */
 export function cost(name, amount, fields = {}) {
-  const given = {
-    id: name.toLowerCase(),
-    kind: fields.kind ?? 'expense',
-    categoryId: 'uncategorised',
-    personId: 'person-1',
-    startDate: '2027-01-01',
-  };
-  return {
-    ...blankItem(given, '2027-01-01T09:00:00.000Z'),
-    name,
-    amountCents: Math.round(amount * 100),
-    ...fields,
-  };
+  const {
+    kind = 'expense',
+    startDate = '2027-01-01',
+    anchorDate = startDate,
+    intervalUnit = 'month',
+    intervalCount = 1,
+    dayRules,
+    months,
+    weekendShift,
+    amountCents = Math.round(amount * 100),
+    personId = 'person-1',
+    isShared = false,
+    ...itemFields
+  } = fields;
+  const schedule = { intervalUnit, intervalCount, anchorDate, dayRules, months, weekendShift };
+  const item = createItem(
+    { id: name.toLowerCase(), kind, name, categoryId: 'uncategorised', end: fields.end },
+    { amountCents, schedule, personId, isShared },
+    '2027-01-01T09:00:00.000Z',
+  );
+  return { ...item, startDate, ...itemFields };
 }
+
+export const endOn = (date, isRefunded = false) => ({ end: { date, isRefunded } });
 
 export const income = (name, amount, fields = {}) =>
   cost(name, amount, { kind: 'income', ...fields });
 
-/** A stored override or tombstone. `slot` is a month, or a due date. */
-export function entryEdit(itemId, slot, fields) {
-  const month = slot.slice(0, 7);
-  const dueDate = slot === month ? `${month}-01` : slot;
-  return {
-    id: `${itemId}@${slot}`,
-    kind: 'regular',
-    itemId,
-    month,
-    dueDate,
-    amountCents: 1,
-    overridden: 'amountCents' in fields,
-    deleted: false,
-    ...fields,
-  };
-}
-
 export function household(recurringItems = [], tables = {}) {
   const { device, ...empty } = firstLaunchState({ languageCode: 'en', currencyCode: 'EUR' });
-  return { ...empty, recurringItems, ...tables };
+  const [firstMonth] = recurringItems.map(({ startDate }) => startDate.slice(0, 7)).sort();
+  return { ...empty, settings: { ...empty.settings, firstMonth }, recurringItems, ...tables };
 }
 
 /** The couple of acceptance check 9. */
@@ -57,7 +54,7 @@ export function couple(rentFields = {}) {
   const items = [
     income('Salary', 3000),
     income('Wages', 1000, { personId: PARTNER.id }),
-    cost('Rent', 1000, { shared: true, ...rentFields }),
+    cost('Rent', 1000, { isShared: true, ...rentFields }),
   ];
   return household(items, {
     people: [...household().people, PARTNER],
@@ -65,8 +62,12 @@ export function couple(rentFields = {}) {
   });
 }
 
-export const ledgerOf = (items, entries = []) => ({ items, edits: indexEdits(entries) });
+export const createLedger = (items, roundingUnit = 1) => ({ items, roundingUnit });
 
-/** An item's fixed costs in each of some months, in currency units. */
-export const booked = (item, months, entries = []) =>
-  months.map((month) => bookMonth(ledgerOf([item], entries), month).expenseCents / 100);
+/** What `item` books in each of `months`, in currency units. */
+export const listBookedAmounts = (item, months) =>
+  months.map((month) => Math.abs(bookMonth(createLedger([item]), month).availableCents) / 100);
+
+/** The payments of `item` from `from` through `to`, each as due date and currency units. */
+export const listPaymentRows = (item, from, to) =>
+  listPayments(item, { from, to }).map(({ dueDate, amountCents }) => [dueDate, amountCents / 100]);

@@ -1,41 +1,15 @@
-import { calendarMonth, firstDayOf, monthIndex, monthOf, monthsFrom, shiftMonth } from './calendar';
+import { monthsFrom, shiftMonth } from './calendar';
 import { sumBy } from './collections';
-import type { EntryEdits } from './edits';
-import { type BookedEntry, itemEntriesIn } from './entries';
+import type { Entry } from './entries';
 import { divideHalfUp, median, percentOf } from './money';
-import { type BookedMonth, incomeShares, type Ledger, type MonthTotals } from './month';
-import { nextPayment } from './payments';
-import { firstMonthOf } from './terms';
+import { type BookedMonth, incomeShares, type MonthTotals } from './month';
 import type { Month } from '../types/calendar';
-import type { RecurringItem } from '../types/item';
 
 const TYPICAL_MONTHS = 12;
 
 interface MonthTrend extends MonthTotals {
   /** Expenses less the median of the twelve months before. Absent where there are none. */
   deviationCents?: number;
-}
-
-function firstEntryMonthOf(item: RecurringItem, edits: EntryEdits): Month | undefined {
-  const start = firstMonthOf(item);
-  // Shares can come before the first payment, and an item may end without ever being paid.
-  const last = nextPayment(item, edits, firstDayOf(start))?.dueDate ?? item.endDate ?? start;
-  for (let index = monthIndex(start); index <= monthIndex(monthOf(last)); index += 1) {
-    const calendar = calendarMonth(index);
-    if (itemEntriesIn(item, calendar, edits).some((entry) => !entry.deleted)) return calendar.month;
-  }
-  return undefined;
-}
-
-/** The month of the household's first entry. */
-export function firstEntryMonth({ items, edits }: Ledger): Month | undefined {
-  let first: Month | undefined;
-  for (const item of items) {
-    if (first && firstMonthOf(item) >= first) continue;
-    const own = firstEntryMonthOf(item, edits);
-    if (own && (!first || own < first)) first = own;
-  }
-  return first;
 }
 
 export function trendOf(
@@ -74,7 +48,7 @@ export function keyFigures(months: readonly MonthTotals[]) {
 export function averageCostsBy<Owner extends { id: string }>(
   months: readonly BookedMonth[],
   owners: readonly Owner[],
-  ownerIdOf: (entry: BookedEntry) => string,
+  ownerIdOf: (entry: Entry) => string,
 ) {
   const sums = new Map<string, number>();
   for (const { expenses } of months) {

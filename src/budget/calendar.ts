@@ -36,7 +36,8 @@ export function monthIndex(dayOrMonth: Day | Month): number {
 
 function monthAt(index: number): Month {
   const number = (index % 12) + 1;
-  return `${Math.floor(index / 12)}${number < 10 ? '-0' : '-'}${number}`;
+  // The payment before a first one can precede the year 1000, and must still sort as text.
+  return `${Math.floor(index / 12)}${number < 10 ? '-0' : '-'}${number}`.padStart(7, '0');
 }
 
 export const shiftMonth = (month: Month, by: number): Month => monthAt(monthIndex(month) + by);
@@ -67,12 +68,32 @@ export function monthIndexOfDayNumber(number: number): number {
 
 export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
 
+/** 0 for Sunday through 6 for Saturday. Day number 0 is a Thursday. */
+export const getWeekday = (number: number): number => (((number + 4) % 7) + 7) % 7;
+
+export const formatDayNumber = (number: number): Day =>
+  new Date(number * MS_PER_DAY).toISOString().slice(0, 10);
+
+export const shiftDay = (day: Day, dayCount: number): Day =>
+  formatDayNumber(dayNumber(day) + dayCount);
+
+/** Every payment lookup needs a few of these. The cache is bounded by the calendar's span. */
+const calendarMonths = new Map<number, CalendarMonth>();
+
 export function calendarMonth(index: number): CalendarMonth {
-  const year = Math.floor(index / 12);
-  return {
-    month: monthAt(index),
-    index,
-    firstDay: Date.UTC(year, index % 12) / MS_PER_DAY,
-    length: getDaysInMonth(new Date(year, index % 12, 15)),
-  };
+  let calendar = calendarMonths.get(index);
+  if (!calendar) {
+    const year = Math.floor(index / 12);
+    calendar = {
+      month: monthAt(index),
+      index,
+      firstDay: Date.UTC(year, index % 12) / MS_PER_DAY,
+      length: getDaysInMonth(new Date(year, index % 12, 15)),
+    };
+    calendarMonths.set(index, calendar);
+  }
+  return calendar;
 }
+
+export const getLastDay = (month: Month): Day =>
+  `${month}-${calendarMonth(monthIndex(month)).length}`;

@@ -24,3 +24,9 @@ export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map
 export function ascending(first: string, second: string): number {
   return first < second ? -1 : first > second ? 1 : 0;
 }
+
+/** Compares days, months or payment keys. */
+export const pickEarlier = (first: string, second: string) => (first < second ? first : second);
+
+/** Compares days, months or payment keys. */
+export const pickLater = (first: string, second: string) => (first > second ? first : second);

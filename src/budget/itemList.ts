@@ -1,14 +1,14 @@
 import { monthOf } from './calendar';
 import { ascending, sumBy } from './collections';
-import type { EntryEdits } from './edits';
-import { type IntervalName, intervalName, isLongerThanAMonth, monthlyShare } from './interval';
+import { getIntervalName, type IntervalName, isLongerThanAMonth } from './interval';
 import { searchKey } from './names';
-import { pauseIn } from './pauses';
-import { nextPayment } from './payments';
-import { startsWithinACycle } from './schedule';
-import { firstMonthOf, termsIn } from './terms';
+import { countAsRunning } from './newItem';
+import { findPause } from './pauses';
+import { findNextPayment, type Payment } from './payments';
+import { calculateMonthlyCents, calculateYearlyCents } from './rates';
+import { findEndDate, getReferencePayment, getTerms, type Terms } from './terms';
 import type { Day } from '../types/calendar';
-import type { ItemKind, RecurringItem, Terms } from '../types/item';
+import type { ItemKind, RecurringItem } from '../types/item';
 
 export const ITEM_STATUSES = ['active', 'upcoming', 'paused', 'ended'] as const;
 export type ItemStatus = (typeof ITEM_STATUSES)[number];
@@ -19,10 +19,12 @@ export type ItemSort = (typeof ITEM_SORTS)[number];
 /** An item as it stands today. */
 export interface ItemSummary {
   item: RecurringItem;
+  /** The terms of the next payment, or of the last one if none is left. */
   terms: Terms;
   status: ItemStatus;
   monthlyCents: number;
-  nextDue?: Day;
+  yearlyCents: number;
+  nextPayment?: Payment;
   searchKey: string;
 }
 
@@ -36,24 +38,25 @@ export interface ItemFilter {
 }
 
 export function getItemStatus(item: RecurringItem, today: Day): ItemStatus {
-  const thisMonth = monthOf(today);
-  if (item.endDate && item.endDate < today) return 'ended';
-  if (pauseIn(item, thisMonth)) return 'paused';
-  if (firstMonthOf(item) <= thisMonth) return 'active';
-
-  // For an existing yearly or quarterly bill, users enter the next due date as `startDate`.
-  const terms = termsIn(item, thisMonth);
-  return isLongerThanAMonth(terms) && startsWithinACycle(terms, today) ? 'active' : 'upcoming';
+  const endDate = findEndDate(item);
+  if (endDate && endDate < today) return 'ended';
+  if (findPause(item, today)) return 'paused';
+  if (monthOf(item.startDate) <= monthOf(today)) return 'active';
+  // A yearly or quarterly bill that is due within one cycle already costs money each month.
+  const isWithinOneCycle = countAsRunning(item, today) !== item;
+  return isWithinOneCycle && isLongerThanAMonth(item.schedules[0].value) ? 'active' : 'upcoming';
 }
 
-export function summariseItem(item: RecurringItem, edits: EntryEdits, today: Day): ItemSummary {
-  const terms = termsIn(item, monthOf(today));
+export function summariseItem(item: RecurringItem, today: Day, roundingUnit: number): ItemSummary {
+  const nextPayment = findNextPayment(item, today);
+  const terms = getTerms(item, (nextPayment ?? getReferencePayment(item, monthOf(today))).key);
   return {
     item,
     terms,
     status: getItemStatus(item, today),
-    monthlyCents: monthlyShare(terms),
-    nextDue: nextPayment(item, edits, today)?.dueDate,
+    monthlyCents: calculateMonthlyCents(terms.amountCents, terms.schedule, roundingUnit),
+    yearlyCents: calculateYearlyCents(terms.amountCents, terms.schedule, roundingUnit),
+    nextPayment,
     searchKey: searchKey(item.name),
   };
 }
@@ -66,7 +69,7 @@ export function filterItems(summaries: readonly ItemSummary[], filter: ItemFilte
       allows(filter.kind, summary.item.kind) &&
       allows(filter.categoryId, summary.item.categoryId) &&
       allows(filter.personId, summary.terms.personId) &&
-      allows(filter.interval, intervalName(summary.terms)) &&
+      allows(filter.interval, getIntervalName(summary.terms.schedule)) &&
       allows(filter.status, summary.status) &&
       words.every((word) => summary.searchKey.includes(word)),
   );
@@ -78,7 +81,7 @@ const NEVER = 'never';
 const ORDERS: Record<ItemSort, (a: ItemSummary, b: ItemSummary) => number> = {
   amount: (a, b) => b.monthlyCents - a.monthlyCents,
   name: (a, b) => ascending(a.searchKey, b.searchKey),
-  nextDue: (a, b) => ascending(a.nextDue ?? NEVER, b.nextDue ?? NEVER),
+  nextDue: (a, b) => ascending(a.nextPayment?.dueDate ?? NEVER, b.nextPayment?.dueDate ?? NEVER),
 };
 
 export function sortItems(summaries: readonly ItemSummary[], sort: ItemSort): ItemSummary[] {

@@ -1,30 +1,35 @@
 import { ascending, groupBy, type NonEmpty, sumBy } from './collections';
-import type { BookedEntry } from './entries';
+import { type Entry, listEntryPayments } from './entries';
+import { getCycleLength } from './interval';
 import type { BookedMonth } from './month';
+import { LAST_DAY } from '../constants/limits';
+import type { Day } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
 
 /** All that one item books in one month. */
 export interface ItemMonth {
   item: RecurringItem;
-  entries: NonEmpty<BookedEntry>;
+  entries: NonEmpty<Entry>;
+  /** The first due date in the month. A share outside its due month has none. */
+  dueDate?: Day;
   cents: number;
 }
 
-export function toItemMonth(entries: NonEmpty<BookedEntry>): ItemMonth {
-  return { item: entries[0].item, entries, cents: sumBy(entries, (entry) => entry.amountCents) };
+export function toItemMonth(entries: NonEmpty<Entry>): ItemMonth {
+  return {
+    item: entries[0].item,
+    entries,
+    dueDate: listEntryPayments(entries[0])[0]?.dueDate,
+    cents: sumBy(entries, (entry) => entry.amountCents),
+  };
 }
 
-const byItem = (entries: readonly BookedEntry[]) => groupBy(entries, (entry) => entry.itemId);
-
-const isOnlyAShare = ({ entries }: ItemMonth) => entries[0].paymentDates.length === 0;
+const byItem = (entries: readonly Entry[]) => groupBy(entries, (entry) => entry.item.id);
 
 /** One row for each item, by due date. Shares of bills that fall in other months come last. */
-export function itemMonthsOf(entries: readonly BookedEntry[]): ItemMonth[] {
+export function itemMonthsOf(entries: readonly Entry[]): ItemMonth[] {
   return Array.from(byItem(entries).values(), toItemMonth).sort(
-    (a, b) =>
-      Number(isOnlyAShare(a)) - Number(isOnlyAShare(b)) ||
-      ascending(a.entries[0].dueDate, b.entries[0].dueDate) ||
-      b.cents - a.cents,
+    (a, b) => ascending(a.dueDate ?? LAST_DAY, b.dueDate ?? LAST_DAY) || b.cents - a.cents,
   );
 }
 
@@ -36,8 +41,13 @@ interface ItemChange {
 }
 
 /** The cents that a cycle's last month takes are no news. */
-function differsOnlyByRemainder(a: BookedEntry | undefined, b: BookedEntry | undefined): boolean {
-  return !!a && !!b && a.spread && a.terms === b.terms && !a.overridden && !b.overridden;
+function differsOnlyByRemainder(a: Entry | undefined, b: Entry | undefined): boolean {
+  return (
+    a?.basis === 'share' &&
+    b?.basis === 'share' &&
+    a.payment.amountCents === b.payment.amountCents &&
+    Math.abs(a.amountCents - b.amountCents) < getCycleLength(a.payment.schedule)
+  );
 }
 
 /** The items that book another amount than in the month before, largest change first. */

@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from './collections';
-import type { BookedEntry } from './entries';
+import type { Entry } from './entries';
 import type { Category } from '../types/category';
 
 const LEGEND_LENGTH = 5;
@@ -16,7 +16,7 @@ export interface Legend {
 
 /** The categories that have entries, largest first, with ties by name. */
 export function categoryTotals(
-  entries: readonly BookedEntry[],
+  entries: readonly Entry[],
   categories: readonly Category[],
 ): CategoryTotal[] {
   const groups = groupBy(entries, (entry) => entry.item.categoryId);
@@ -28,7 +28,7 @@ export function categoryTotals(
     .sort((a, b) => b.cents - a.cents || a.category.name.localeCompare(b.category.name));
 }
 
-export function legendOf(entries: readonly BookedEntry[], categories: readonly Category[]): Legend {
+export function legendOf(entries: readonly Entry[], categories: readonly Category[]): Legend {
   const totals = categoryTotals(entries, categories);
   const rest = totals.slice(LEGEND_LENGTH);
   if (rest.length === 0) return { top: totals };

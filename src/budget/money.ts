@@ -4,12 +4,22 @@ export function divideHalfUp(dividend: number, divisor: number): number {
   return (dividend - remainder) / divisor + (remainder * 2 >= divisor ? 1 : 0);
 }
 
-/** What the first `count` of `parts` even parts add up to. The last part takes the remainder. */
-export function firstParts(cents: number, parts: number, count: number): number {
-  return count >= parts ? cents : Math.floor(cents / parts) * count;
+/** `cents ÷ divisor`, rounded down to a multiple of `roundingUnit`. */
+export function divideDown(cents: number, divisor: number, roundingUnit: number): number {
+  return Math.floor(cents / (divisor * roundingUnit)) * roundingUnit;
 }
 
-/** A whole percentage, which may pass 100. There is none of nothing. */
+/** The sum of the first `count` of `partCount` equal parts. The last part takes the remainder. */
+export function sumFirstParts(
+  cents: number,
+  partCount: number,
+  count: number,
+  roundingUnit: number,
+): number {
+  return count >= partCount ? cents : divideDown(cents, partCount, roundingUnit) * count;
+}
+
+/** An integer percentage, which can exceed 100. Returns `undefined` if `whole` is 0. */
 export function percentOf(part: number, whole: number): number | undefined {
   return whole > 0 ? divideHalfUp(part * 100, whole) : undefined;
 }

@@ -1,6 +1,5 @@
 import { calendarMonth, monthIndex } from './calendar';
-import type { EntryEdits } from './edits';
-import { type BookedEntry, itemEntriesIn } from './entries';
+import { type Entry, listEntries } from './entries';
 import { percentOf } from './money';
 import type { Month } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
@@ -8,7 +7,8 @@ import type { RecurringItem } from '../types/item';
 /** All that months are generated from: the real household's, or a scenario's. */
 export interface Ledger {
   items: readonly RecurringItem[];
-  edits: EntryEdits;
+  /** Shares are multiples of this many cents: 100 for a currency without decimals. */
+  roundingUnit: number;
 }
 
 export interface MonthTotals {
@@ -19,24 +19,24 @@ export interface MonthTotals {
 }
 
 export interface BookedMonth extends MonthTotals {
-  income: BookedEntry[];
-  expenses: BookedEntry[];
+  income: Entry[];
+  expenses: Entry[];
   /** Entries that the user deleted. They count nowhere. */
-  deleted: BookedEntry[];
+  deleted: Entry[];
 }
 
 /** The month generator. */
-export function bookMonth({ items, edits }: Ledger, month: Month): BookedMonth {
+export function bookMonth({ items, roundingUnit }: Ledger, month: Month): BookedMonth {
   const calendar = calendarMonth(monthIndex(month));
-  const income: BookedEntry[] = [];
-  const expenses: BookedEntry[] = [];
-  const deleted: BookedEntry[] = [];
+  const income: Entry[] = [];
+  const expenses: Entry[] = [];
+  const deleted: Entry[] = [];
   let incomeCents = 0;
   let expenseCents = 0;
 
   for (const item of items) {
-    for (const entry of itemEntriesIn(item, calendar, edits)) {
-      if (entry.deleted) {
+    for (const entry of listEntries(item, calendar, roundingUnit)) {
+      if (entry.isDeleted) {
         deleted.push(entry);
       } else if (item.kind === 'income') {
         income.push(entry);

@@ -1,32 +1,29 @@
-import { monthsBetween, shiftMonth } from './calendar';
+import { daysBetween } from './calendar';
 import { ascending } from './collections';
-import { LAST_MONTH } from '../constants/limits';
-import type { Month } from '../types/calendar';
+import { findIndexAt } from './history';
+import { LAST_DAY } from '../constants/limits';
+import type { Day } from '../types/calendar';
 import type { Pause, RecurringItem } from '../types/item';
 
-const endOf = (pause: Pause): Month => pause.to ?? LAST_MONTH;
+export const getPauseEnd = (pause: Pause): Day => pause.to ?? LAST_DAY;
 
-const covers = (pause: Pause, month: Month) => pause.from <= month && month <= endOf(pause);
-
-export function pauseIn(item: RecurringItem, month: Month): Pause | undefined {
-  return item.pauses.find((pause) => covers(pause, month));
+export function findPause({ pauses }: RecurringItem, day: Day): Pause | undefined {
+  if (pauses.length === 0) return undefined;
+  const pause = pauses[findIndexAt(pauses, day)];
+  return pause && day <= getPauseEnd(pause) ? pause : undefined;
 }
 
-/** Sorts pauses, and joins those that touch or overlap. */
-export function joinPauses(pauses: readonly Pause[]): Pause[] {
-  const joined: Pause[] = [];
+/** Sorts `pauses`, and merges those that overlap or are adjacent. */
+export function mergePauses(pauses: readonly Pause[]): Pause[] {
+  const merged: Pause[] = [];
   for (const pause of [...pauses].sort((a, b) => ascending(a.from, b.from))) {
-    const last = joined[joined.length - 1];
-    if (!last || monthsBetween(endOf(last), pause.from) > 1) joined.push({ ...pause });
-    else if (endOf(pause) > endOf(last)) last.to = pause.to;
+    const last = merged.at(-1);
+    if (!last || daysBetween(getPauseEnd(last), pause.from) > 1) {
+      merged.push({ ...pause });
+    } else {
+      if (getPauseEnd(pause) > getPauseEnd(last)) last.to = pause.to;
+      if (pause.formerEnd) last.formerEnd ??= pause.formerEnd;
+    }
   }
-  return joined;
-}
-
-/** Lets `month` book again, and keeps the paused months before it as they were. */
-export function resumeIn(pauses: readonly Pause[], month: Month): Pause[] {
-  return pauses.flatMap((pause) => {
-    if (!covers(pause, month)) return [pause];
-    return pause.from < month ? [{ from: pause.from, to: shiftMonth(month, -1) }] : [];
-  });
+  return merged;
 }

@@ -1,59 +1,175 @@
-import { type CalendarMonth, calendarMonth, monthIndex } from './calendar';
-import type { EntryEdits } from './edits';
-import { type BookedEntry, itemEntriesIn } from './entries';
-import { pauseIn } from './pauses';
-import { nextDueMonth } from './schedule';
-import { termsIn } from './terms';
-import { LAST_MONTH } from '../constants/limits';
-import type { Day } from '../types/calendar';
-import type { RecurringItem } from '../types/item';
+import { type CalendarMonth, calendarMonth, getLastDay, monthIndex } from './calendar';
+import { ascending } from './collections';
+import { applyWeekendShift } from './dayRules';
+import { getChangeAt } from './history';
+import { isOneOff } from './interval';
+import { memoizeByIdentity } from './memoize';
+import {
+  findNextCandidateIndex,
+  getSecondKey,
+  listOccurrences,
+  type Occurrence,
+} from './occurrences';
+import { findPause, getPauseEnd } from './pauses';
+import { LAST_MONTH_INDEX } from './schedule';
+import { FIRST_DAY, LAST_DAY, LAST_MONTH } from '../constants/limits';
+import type { Day, Month } from '../types/calendar';
+import type { PaymentKey, PaymentOverride, RecurringItem } from '../types/item';
 
-/** Money that really moves on a day, however the item is booked. */
-export interface Payment {
-  entry: BookedEntry;
+/** Money that moves on one day. Entries, shares, reserves and reminders all derive from these. */
+export interface Payment extends Occurrence {
+  item: RecurringItem;
+  /** `scheduledDate` after any weekend shift or manual move. */
   dueDate: Day;
   amountCents: number;
+  /** The amount without an override. */
+  plannedCents: number;
+  personId: string;
+  isSkipped: boolean;
+  override: PaymentOverride | undefined;
 }
 
-/** An override of a share changes that month's share, and leaves the bill as it is. */
-export function paymentsOf(entry: BookedEntry): Payment[] {
-  if (entry.deleted) return [];
-  const amountCents = entry.spread ? entry.terms.amountCents : entry.amountCents;
-  return entry.paymentDates.map((dueDate) => ({ entry, dueDate, amountCents }));
+/** The index of the first month after `index` that can have a payment. */
+function findNextMonthIndex(item: RecurringItem, index: number): number {
+  const pause = item.pauses.length > 0 && findPause(item, getLastDay(calendarMonth(index).month));
+  const minIndex = Math.max(index + 1, pause ? monthIndex(getPauseEnd(pause)) : 0);
+  return findNextCandidateIndex(item.schedules, minIndex);
 }
 
-/** The index of the first month, `from` included, that is worth looking at for a payment. */
-function nextCandidate(item: RecurringItem, from: CalendarMonth): number {
-  const pause = pauseIn(item, from.month);
-  if (pause) return pause.to ? monthIndex(pause.to) + 1 : Infinity;
-  const due = nextDueMonth(termsIn(item, from.month), from);
-  const change = item.changes.find((candidate) => candidate.from > from.month);
-  return change ? Math.min(due, monthIndex(change.from)) : due;
-}
-
-/** An item's next payments, `from` included. Fewer than `count` come back when it ends. */
-export function upcomingPayments(
-  item: RecurringItem,
-  edits: EntryEdits,
-  from: Day,
-  count: number,
-): Payment[] {
-  const payments: Payment[] = [];
-  const last = monthIndex(item.endDate ?? LAST_MONTH);
-  let index = monthIndex(from);
-  while (index <= last && payments.length < count) {
-    const calendar = calendarMonth(index);
-    const candidate = nextCandidate(item, calendar);
-    if (candidate === index) {
-      for (const entry of itemEntriesIn(item, calendar, edits)) {
-        payments.push(...paymentsOf(entry).filter(({ dueDate }) => dueDate >= from));
-      }
+/** The key at which an end by `paymentCount` is reached. Paused payments do not count. */
+const getLastKey = memoizeByIdentity((item: RecurringItem): PaymentKey => {
+  let remainingCount = item.end?.paymentCount ?? 0;
+  let index = monthIndex(item.startDate);
+  for (; index <= LAST_MONTH_INDEX; index = findNextMonthIndex(item, index)) {
+    for (const { key, scheduledDate } of listOccurrences(item.schedules, calendarMonth(index))) {
+      if (scheduledDate >= item.startDate && !findPause(item, scheduledDate)) remainingCount -= 1;
+      if (remainingCount === 0) return key;
     }
-    index = Math.max(candidate, index + 1);
   }
-  return payments.slice(0, count);
+  return getSecondKey(LAST_MONTH);
+});
+
+function isAfterEnd(item: RecurringItem, { key, scheduledDate }: Occurrence): boolean {
+  if (!item.end) return false;
+  return item.end.date ? scheduledDate > item.end.date : key > getLastKey(item);
 }
 
-export function nextPayment(item: RecurringItem, edits: EntryEdits, from: Day) {
-  return upcomingPayments(item, edits, from, 1)[0];
+/**
+ * Generates the payments that are scheduled in one month. It includes those that are skipped, and
+ * those before `item.startDate`, whose shares can reach into counted months.
+ */
+export function generatePayments(item: RecurringItem, calendar: CalendarMonth): Payment[] {
+  const payments: Payment[] = [];
+  for (const occurrence of listOccurrences(item.schedules, calendar)) {
+    const { key, scheduledDate, schedule } = occurrence;
+    if (isAfterEnd(item, occurrence) || findPause(item, scheduledDate)) continue;
+    const override = item.paymentOverrides?.[key];
+    const plannedCents = getChangeAt(item.amounts, key).value;
+    const { weekendShift } = schedule;
+    payments.push({
+      item,
+      key,
+      schedule,
+      scheduledDate,
+      dueDate:
+        override?.dueDate ??
+        (weekendShift ? applyWeekendShift(scheduledDate, weekendShift) : scheduledDate),
+      amountCents: override?.amountCents ?? plannedCents,
+      plannedCents,
+      personId: getChangeAt(item.payers, key).value,
+      isSkipped: override?.isSkipped ?? false,
+      override,
+    });
+  }
+  return payments;
+}
+
+export const isCounted = ({ item, scheduledDate }: Payment) => scheduledDate >= item.startDate;
+
+const isPayable = (payment: Payment) => isCounted(payment) && !payment.isSkipped;
+
+/** Returns the payment with `key`, even if it is skipped. */
+export function findPayment(item: RecurringItem, key: PaymentKey): Payment | undefined {
+  return generatePayments(item, calendarMonth(monthIndex(key))).find(
+    (payment) => payment.key === key && isCounted(payment),
+  );
+}
+
+/** The payments that the user moved. Each can be due any distance from its scheduled month. */
+export const listMovedPayments = memoizeByIdentity((item: RecurringItem): Payment[] =>
+  Object.entries(item.paymentOverrides ?? {}).flatMap(
+    ([key, { dueDate }]) => (dueDate && findPayment(item, key)) || [],
+  ),
+);
+
+/** The index of the last month that can have a payment. */
+function getLastIndex(item: RecurringItem): number {
+  return item.end ? monthIndex(item.end.date ?? getLastKey(item)) : LAST_MONTH_INDEX;
+}
+
+interface PaymentQuery {
+  /** The inclusive range of due dates. */
+  from?: Day;
+  to?: Day;
+  limit?: number;
+  includesSkipped?: boolean;
+}
+
+/** Lists the payments of `item`, ascending by due date. Pass `to` or `limit` if it has no end. */
+export function listPayments(item: RecurringItem, query: PaymentQuery): Payment[] {
+  const { from = FIRST_DAY, to = LAST_DAY, limit = Infinity, includesSkipped = false } = query;
+  const matches = ({ dueDate, isSkipped }: Payment) =>
+    dueDate >= from && dueDate <= to && (includesSkipped || !isSkipped);
+
+  // A weekend shift can move a payment into an adjacent month.
+  const margin = item.schedules.some(({ value }) => value.weekendShift) ? 1 : 0;
+  const lastIndex = Math.min(monthIndex(to) + margin, getLastIndex(item));
+  const payments: Payment[] = [];
+  let index = Math.max(monthIndex(from) - margin, monthIndex(item.startDate));
+  while (index <= lastIndex) {
+    for (const payment of generatePayments(item, calendarMonth(index))) {
+      if (!payment.override?.dueDate && isCounted(payment) && matches(payment))
+        payments.push(payment);
+    }
+    if (index === lastIndex || payments.length >= limit) break;
+    index = findNextMonthIndex(item, index);
+  }
+
+  if (item.paymentOverrides) {
+    for (const payment of listMovedPayments(item)) if (matches(payment)) payments.push(payment);
+  }
+  if (payments.length <= 1) return payments;
+  return payments.sort((a, b) => ascending(a.dueDate, b.dueDate)).slice(0, limit);
+}
+
+/** Returns the first payment that is due on or after `from` and is not skipped. */
+export function findNextPayment(item: RecurringItem, from: Day): Payment | undefined {
+  return listPayments(item, { from, limit: 1 })[0];
+}
+
+/** Returns the first payment that is scheduled in or after `month` and is not skipped. */
+export function findScheduledPayment(item: RecurringItem, month: Month): Payment | undefined {
+  let index = Math.max(monthIndex(month), monthIndex(item.startDate));
+  for (; index <= getLastIndex(item); index = findNextMonthIndex(item, index)) {
+    const payment = generatePayments(item, calendarMonth(index)).find(isPayable);
+    if (payment) return payment;
+  }
+  return undefined;
+}
+
+/** Returns the last payment that is not skipped. Undefined if payments continue indefinitely. */
+export function findLastPayment(item: RecurringItem): Payment | undefined {
+  const { value: lastSchedule } = getChangeAt(item.schedules, LAST_DAY);
+  const openPause = findPause(item, LAST_DAY);
+  const lastIndex = Math.min(
+    item.end ? getLastIndex(item) : Infinity,
+    openPause ? monthIndex(openPause.from) : Infinity,
+    isOneOff(lastSchedule) ? monthIndex(lastSchedule.anchorDate) : Infinity,
+  );
+  if (lastIndex === Infinity) return undefined;
+  for (let index = lastIndex; index >= monthIndex(item.startDate); index -= 1) {
+    const payment = generatePayments(item, calendarMonth(index)).filter(isPayable).at(-1);
+    if (payment) return payment;
+  }
+  return undefined;
 }

@@ -1,16 +1,30 @@
-import { indexEdits } from './edits';
+import { createHistory, getChangeAt } from './history';
 import type { Ledger } from './month';
-import { termsIn } from './terms';
 import type { Month } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
 import type { Scenario, ScenarioAdjustment } from '../types/scenario';
+
+/** A scenario's override replaces every payment, also those that the user changed one by one. */
+const omitAmounts = <Override>(overrides: Record<string, Override> = {}) =>
+  Object.fromEntries(
+    Object.entries(overrides).map(([key, override]) => [
+      key,
+      { ...override, amountCents: undefined },
+    ]),
+  );
 
 function adjusted(item: RecurringItem, adjustment?: ScenarioAdjustment): RecurringItem[] {
   if (adjustment?.enabled === false) return [];
   const amountCents = adjustment?.overrideAmountCents;
   if (amountCents === undefined) return [item];
-  const changes = item.changes.map((change) => ({ ...change, amountCents }));
-  return [{ ...item, amountCents, changes }];
+  return [
+    {
+      ...item,
+      amounts: createHistory(amountCents),
+      paymentOverrides: omitAmounts(item.paymentOverrides),
+      shareOverrides: omitAmounts(item.shareOverrides),
+    },
+  ];
 }
 
 /** Whether `item` already has `amountCents` in `thisMonth` and in every later step. */
@@ -19,9 +33,9 @@ export function isRedundantOverride(
   amountCents: number,
   thisMonth: Month,
 ): boolean {
-  const laterSteps = item.changes.filter(({ from }) => from > thisMonth);
-  return [termsIn(item, thisMonth), ...laterSteps].every(
-    (terms) => terms.amountCents === amountCents,
+  const laterChanges = item.amounts.filter(({ from }) => from > thisMonth);
+  return [getChangeAt(item.amounts, thisMonth), ...laterChanges].every(
+    ({ value }) => value === amountCents,
   );
 }
 
@@ -35,15 +49,8 @@ export function scenarioLedger(
   const byItem = new Map(adjustments.map((adjustment) => [adjustment.itemId, adjustment]));
   const base = scenario.includesRealItems ? real.items : [];
 
-  // An override replaces every payment, also those that the user changed one by one.
-  const edits = indexEdits(
-    real.edits.all.filter(
-      ({ itemId, deleted }) => deleted || byItem.get(itemId)?.overrideAmountCents === undefined,
-    ),
-  );
-
   return {
-    edits,
+    ...real,
     items: [
       ...base.flatMap((item) => adjusted(item, byItem.get(item.id))),
       ...adjustments.flatMap((own) => (own.ownItem ? adjusted(own.ownItem, own) : [])),

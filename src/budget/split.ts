@@ -1,5 +1,5 @@
 import { sumBy } from './collections';
-import type { BookedEntry } from './entries';
+import { type Entry, getCentsPaidBy, isEntryShared } from './entries';
 import { percentOf, proportionOf } from './money';
 import type { BookedMonth } from './month';
 import type { Month } from '../types/calendar';
@@ -29,10 +29,8 @@ export interface MonthSplit {
   transfer?: Transfer;
 }
 
-const centsOf = (entries: readonly BookedEntry[], person?: Person) =>
-  sumBy(entries, (entry) =>
-    !person || entry.terms.personId === person.id ? entry.amountCents : 0,
-  );
+const centsOf = (entries: readonly Entry[], person?: Person) =>
+  sumBy(entries, (entry) => (person ? getCentsPaidBy(entry, person.id) : entry.amountCents));
 
 function firstPersonRatio(booked: BookedMonth, first: Person, settings: SplitSettings) {
   if (settings.mode === 'custom') return { part: settings.customPercentPerson1, whole: 100 };
@@ -46,7 +44,7 @@ export function splitMonth(
   settings: SplitSettings,
 ): MonthSplit {
   const [first, second] = couple;
-  const shared = booked.expenses.filter((entry) => entry.terms.shared);
+  const shared = booked.expenses.filter(isEntryShared);
   const sharedCents = centsOf(shared);
   const { part, whole } = firstPersonRatio(booked, first, settings);
 

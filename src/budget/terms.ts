@@ -1,46 +1,49 @@
-import { getLaterMonth, monthOf } from './calendar';
-import { isMonthly } from './interval';
-import type { Month } from '../types/calendar';
-import type { RecurringItem, Terms } from '../types/item';
+import { monthOf } from './calendar';
+import { getChangeAt } from './history';
+import { findOccurrence, type Occurrence } from './occurrences';
+import { findLastPayment, findScheduledPayment } from './payments';
+import type { Day, Month } from '../types/calendar';
+import type { PaymentKey, RecurringItem } from '../types/item';
+import type { Schedule } from '../types/schedule';
 
-/** The terms by which a month books. */
-export function termsIn(item: RecurringItem, month: Month): Terms {
-  for (let at = item.changes.length - 1; at >= 0; at -= 1) {
-    const change = item.changes[at];
-    if (change && change.from <= month) return change;
-  }
-  return item;
+/** The values of an item's four histories at one payment. */
+export interface Terms {
+  amountCents: number;
+  schedule: Schedule;
+  personId: string;
+  isShared: boolean;
 }
 
-/** The terms alone, without the other fields of the item or change that holds them. */
-export function pickTerms(source: Terms): Terms {
-  const { amountCents, startDate, spreadFrom, intervalUnit, intervalCount, personId, shared } =
-    source;
-  return { amountCents, startDate, spreadFrom, intervalUnit, intervalCount, personId, shared };
+/** `key` is a payment key or a month. */
+export function getTerms(item: RecurringItem, key: PaymentKey): Terms {
+  return {
+    amountCents: getChangeAt(item.amounts, key).value,
+    schedule: getChangeAt(item.schedules, key).value,
+    personId: getChangeAt(item.payers, key).value,
+    isShared: getChangeAt(item.shared, key).value,
+  };
 }
 
-/** A monthly item has nothing to spread, whatever its mode says. */
-export function isSpread(item: RecurringItem, terms: Terms): boolean {
-  return item.yearlyMode === 'spread' && !isMonthly(terms);
+/** The first occurrence from the item's start, whether or not it is paused or after the end. */
+export function getFirstOccurrence({ schedules, startDate }: RecurringItem): Occurrence {
+  const month = monthOf(startDate);
+  const first = findOccurrence(schedules, month, ({ scheduledDate }) => scheduledDate >= startDate);
+  // An imported item can start after its only date, or too late to have one by `LAST_DAY`.
+  return first ?? { key: month, scheduledDate: startDate, schedule: schedules[0].value };
 }
 
-/** The first month that these terms would book if they had always been in force. */
-export function firstMonthUnder(item: RecurringItem, terms: Terms): Month {
-  const dueMonth = monthOf(terms.startDate);
-  const { spreadFrom = dueMonth } = terms;
-  return isSpread(item, terms) && spreadFrom < dueMonth ? spreadFrom : dueMonth;
+/** The end date, or the date of the last instalment or of a one-off. Undefined if open-ended. */
+export function findEndDate(item: RecurringItem): Day | undefined {
+  if (item.end?.date) return item.end.date;
+  const isFinite = item.end || item.schedules.at(-1)?.value.intervalUnit === 'once';
+  const isSuspended = item.pauses.some(({ to }) => !to);
+  return isFinite && !isSuspended ? findLastPayment(item)?.dueDate : undefined;
 }
 
-/** The month in which an item begins. */
-export function firstMonthOf(item: RecurringItem): Month {
-  let first = firstMonthUnder(item, item);
-  for (const change of item.changes) {
-    if (first < change.from) break;
-    first = getLaterMonth(firstMonthUnder(item, change), change.from);
-  }
-  return first;
-}
-
-export function endsBeforeMonth({ endDate }: RecurringItem, month: Month): boolean {
-  return endDate !== undefined && monthOf(endDate) < month;
+/**
+ * The payment that the editor shows and that a change starts from by default: the first one scheduled
+ * in or after `month`. Falls back to the last payment, and then to the first occurrence.
+ */
+export function getReferencePayment(item: RecurringItem, month: Month): Occurrence {
+  return findScheduledPayment(item, month) ?? findLastPayment(item) ?? getFirstOccurrence(item);
 }

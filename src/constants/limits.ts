@@ -4,6 +4,8 @@ export const MAX_CATEGORY_NAME_LENGTH = 40;
 export const MAX_PERSON_NAME_LENGTH = 40;
 export const MAX_SCENARIO_NAME_LENGTH = 60;
 export const MAX_INTERVAL_COUNT = 999;
+export const MAX_PAYMENT_COUNT = 999;
+export const MAX_NOTE_LENGTH = 500;
 export const MAX_REMINDER_DAYS = 30;
 
 /** How far Home goes either side of the current month. */
@@ -12,6 +14,8 @@ export const MONTH_REACH = 120;
 /** The span of the calendar. Four-digit years keep days and months sortable as text. */
 export const FIRST_MONTH = '1900-01';
 export const LAST_MONTH = '9999-12';
+export const FIRST_DAY = '1900-01-01';
+export const LAST_DAY = '9999-12-31';
 
 export const MIN_PASSPHRASE_LENGTH = 8;
 export const MAX_FILE_BYTES = 25_000_000;

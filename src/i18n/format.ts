@@ -5,10 +5,11 @@ import { createDateFormat } from './dates';
 import type { ParsedAmount } from './parseAmount';
 import { UNKNOWN_LOCALE } from './region';
 import { daysBetween } from '../budget/calendar';
-import { intervalName } from '../budget/interval';
+import { getIntervalName } from '../budget/interval';
 import { MAX_AMOUNT_CENTS } from '../constants/limits';
 import type { Day } from '../types/calendar';
-import type { Interval, ItemKind } from '../types/item';
+import type { ItemKind } from '../types/item';
+import type { Interval } from '../types/schedule';
 import type { Language } from '../types/settings';
 
 const SOON_DAYS = 7;
@@ -45,7 +46,8 @@ export function createFormat(language: Language, currency: string, locale = UNKN
 
     /** Quarterly, Every 2 weeks */
     interval(interval: Interval): string {
-      const name = intervalName(interval);
+      if (interval.intervalUnit === 'once') return t('common.interval.once');
+      const name = getIntervalName(interval);
       return name === 'custom'
         ? t(`common.every.${interval.intervalUnit}`, { count: interval.intervalCount })
         : t(`common.interval.${name}`);

@@ -12,10 +12,8 @@ import type { Settlement } from '../types/split';
 /** A restore, an import or an undo puts every table in place at once. */
 export const householdReplaced = createAction<Household | StoredState>('household/replaced');
 
-/** Adds or replaces items. `droppedEntryIds` are the overrides and tombstones to go with it. */
-export const itemsSaved = createAction<{ items: RecurringItem[]; droppedEntryIds?: string[] }>(
-  'items/saved',
-);
+/** Adds or replaces items. */
+export const itemsSaved = createAction<{ items: RecurringItem[] }>('items/saved');
 
 export const itemsDeleted = createAction<{ itemIds: string[] }>('items/deleted');
 

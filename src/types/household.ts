@@ -1,6 +1,6 @@
 import type { Category } from './category';
 import type { DeviceSettings } from './device';
-import type { Entry } from './entry';
+import type { SettlementEntry } from './entry';
 import type { RecurringItem } from './item';
 import type { Scenario, ScenarioAdjustment } from './scenario';
 import type { Settings } from './settings';
@@ -19,7 +19,7 @@ export interface Household {
   people: Person[];
   categories: Category[];
   recurringItems: RecurringItem[];
-  entries: Entry[];
+  entries: SettlementEntry[];
   scenarios: Scenario[];
   scenarioAdjustments: ScenarioAdjustment[];
   splitSettings: SplitSettings;

@@ -1,3 +1,5 @@
+import type { Month } from './calendar';
+
 export const LANGUAGES = ['en', 'de'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -11,4 +13,6 @@ export interface Settings {
   /** An ISO 4217 code. It labels amounts and converts nothing. */
   currency: string;
   reminderHour: number;
+  /** The household's first complete month. It is set when the first item is entered. */
+  firstMonth?: Month;
 }

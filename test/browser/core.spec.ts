@@ -164,7 +164,7 @@ test('opening an item and saving it changes nothing, and a rename changes the na
 }) => {
   const items = [
     cost('Twelve', 487, { intervalCount: 12, startDate: '2027-03-31' }),
-    cost('Ahead', 90, { ...yearly, startDate: '2027-05-01', spreadFrom: '2026-09' }),
+    cost('Ahead', 90, { ...yearly, startDate: '2026-09-01', anchorDate: '2027-05-01' }),
   ];
   await app.startWith(household(items));
   await app.editItem('Twelve', {});

@@ -6,7 +6,7 @@ const PASSPHRASE = 'passphrase A';
 const fileWith = (fields) =>
   JSON.stringify({
     format: 'fixedcosts-backup',
-    version: 1,
+    version: 2,
     encrypted: false,
     payload: couple(),
     ...fields,

@@ -25,7 +25,7 @@ test('Analytics shows averages, the forecast, a tapped month and its deviation',
   const bill = cost('Insurance', 1200, {
     ...yearly,
     startDate: '2027-03-15',
-    yearlyMode: 'due',
+    bookingMode: 'due',
     categoryId: 'insurance',
   });
   await app.startWith(household([...mine.recurringItems, bill]), '?pro=1');

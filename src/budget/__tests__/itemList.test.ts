@@ -1,15 +1,14 @@
-import { cost, fortnightly, income, TODAY, yearly } from '../../../test/builders';
-import { NO_EDITS } from '../edits';
+import { cost, endOn, fortnightly, income, TODAY, yearly } from '../../../test/builders';
 import { filterItems, monthlyTotal, sortItems, summariseItem } from '../itemList';
 import { cleanName, nameLength, sameName } from '../names';
 
 const summaries = [
   cost('Straßenbahn', 600, { ...yearly, startDate: '2027-03-01', categoryId: 'transport' }),
   cost('Café', 30, { ...fortnightly, personId: 'person-2' }),
-  cost('Ärzte', 55, { pauses: [{ from: '2026-12' }] }),
-  cost('Zoo', 10, { startDate: '2026-01-01', endDate: '2027-01-06' }),
+  cost('Ärzte', 55, { pauses: [{ from: '2026-12-01' }] }),
+  cost('Zoo', 10, { startDate: '2026-01-01', ...endOn('2027-01-06') }),
   income('Pay', 20),
-].map((item) => summariseItem(item, NO_EDITS, TODAY));
+].map((item) => summariseItem(item, TODAY, 1));
 
 const namesOf = (rows) => rows.map(({ item }) => item.name).join(' ');
 
@@ -43,7 +42,7 @@ test.each([
   ['a yearly bill that is first due in two years', { ...yearly, startDate: '2029-03-01' }, 0],
   ['a yearly bill that is next due in March', { ...yearly, startDate: '2027-03-01' }, 5000],
 ])('the monthly total of %s', (_, fields, expectedCents) => {
-  const summary = summariseItem(cost('Flat', 600, fields), NO_EDITS, TODAY);
+  const summary = summariseItem(cost('Flat', 600, fields), TODAY, 1);
   expect(monthlyTotal([summary], 'expense')).toBe(expectedCents);
 });
 

@@ -1,13 +1,14 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { cost, entryEdit, income, ledgerOf, TODAY, yearly } from '../../../test/builders';
-import { planReminders, reminderThreshold } from '../reminders';
+import { cost, endOn, income, createLedger, TODAY, yearly } from '../../../test/builders';
+import { summariseItem } from '../itemList';
+import { calculateReminderThreshold, planReminders } from '../reminders';
 
 const reminded = (name, fields) =>
   cost(name, 100, { remind: true, remindDaysBefore: 3, ...fields });
 
-const planFor = (items, entries = []) =>
-  planReminders(ledgerOf(items, entries), new Date(`${TODAY}T18:00`), 9).map(({ at }) =>
+const planFor = (items) =>
+  planReminders(createLedger(items), new Date(`${TODAY}T18:00`), 9).map(({ at }) =>
     lightFormat(at, 'yyyy-MM-dd HH:mm'),
   );
 
@@ -20,13 +21,11 @@ test('a spread bill is announced before its real due date, at the hour on the wa
 test('past times, pauses, deleted entries and the end date get none', () => {
   const gym = reminded('Gym', {
     startDate: '2027-01-10',
-    endDate: '2027-06-09',
-    pauses: [{ from: '2027-03', to: '2027-03' }],
+    ...endOn('2027-06-09'),
+    paymentOverrides: { '2027-04': { isSkipped: true } },
+    pauses: [{ from: '2027-03-01', to: '2027-03-31' }],
   });
-  expect(planFor([gym], [entryEdit('gym', '2027-04', { deleted: true })])).toEqual([
-    '2027-02-07 09:00',
-    '2027-05-07 09:00',
-  ]);
+  expect(planFor([gym])).toEqual(['2027-02-07 09:00', '2027-05-07 09:00']);
 });
 
 test('the nearest 60 are planned, also where a later bill is announced early', () => {
@@ -41,8 +40,7 @@ test('the nearest 60 are planned, also where a later bill is announced early', (
 });
 
 test('reminders are offered from 1.5 times the median expense', () => {
-  expect(
-    reminderThreshold([cost('A', 10), cost('B', 40), cost('C', 900), income('Pay', 3000)], TODAY),
-  ).toBe(6000);
-  expect(reminderThreshold([], TODAY)).toBe(Infinity);
+  const items = [cost('A', 10), cost('B', 40), cost('C', 900), income('Pay', 3000)];
+  expect(calculateReminderThreshold(items.map((item) => summariseItem(item, TODAY, 1)))).toBe(6000);
+  expect(calculateReminderThreshold([])).toBe(Infinity);
 });

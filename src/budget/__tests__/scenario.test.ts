@@ -1,5 +1,5 @@
 import { cost, THIS_MONTH } from '../../../test/builders';
-import { setAmountFrom } from '../revise';
+import { changeAmount } from '../edits/values';
 import { isRedundantOverride } from '../scenario';
 
 const rent = cost('Rent', 900);
@@ -9,6 +9,6 @@ test('an override equal to the only amount is redundant', () => {
 });
 
 test('an override equal to the current amount is kept if a price change is planned', () => {
-  const rentWithRise = setAmountFrom(rent, '2027-04', 95_000);
+  const rentWithRise = changeAmount(rent, '2027-04', 95_000);
   expect(isRedundantOverride(rentWithRise, 90_000, THIS_MONTH)).toBe(false);
 });

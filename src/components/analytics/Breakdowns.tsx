@@ -22,7 +22,7 @@ export function Breakdowns({ months, caption }: Props) {
   const people = useRootSelector(selectPeople);
   const breakdowns = [
     { by: 'category', parts: averageCostsBy(months, categories, (entry) => entry.item.categoryId) },
-    { by: 'person', parts: averageCostsBy(months, people, (entry) => entry.terms.personId) },
+    { by: 'person', parts: averageCostsBy(months, people, (entry) => entry.payment.personId) },
   ] as const;
 
   return breakdowns.map(

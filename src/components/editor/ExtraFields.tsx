@@ -26,7 +26,7 @@ export function ExtraFields({
   const [isOpen, setOpen] = useState(
     values.endDate !== null || people.length > 1 || !!values.remind,
   );
-  const reminder = offersReminder && (isOpen || form.edit.whole.remind) && (
+  const reminder = offersReminder && (isOpen || form.edited.remind) && (
     <ReminderFields form={form} onToggle={() => setOpen(true)} />
   );
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ItemFormProps } from './useItemForm';
 import { INTERVAL_NAMES } from '../../budget/interval';
-import { INTERVAL_UNITS } from '../../types/item';
+import { INTERVAL_UNITS } from '../../types/schedule';
 import { ChipChoice } from '../common/Chip';
 import { Field } from '../common/Field';
 import { Column } from '../common/layout';

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { BookingModeField } from './BookingModeField';
 import { IntervalFields } from './IntervalFields';
-import { PastMonthsNote } from './PastMonthsNote';
 import { PresetSuggestions } from './PresetSuggestions';
 import { SchedulePreview } from './SchedulePreview';
 import { StartDateField } from './StartDateField';
 import type { ItemFormProps } from './useItemForm';
-import { isMonthly } from '../../budget/interval';
-import { defaultCategory, defaultMode } from '../../budget/itemEdit';
+import { canSpread } from '../../budget/interval';
+import { getDefaultCategoryKey, getDefaultMode } from '../../budget/newItem';
 import { useRootStore } from '../../hooks/store';
 import { selectStarterCategory } from '../../store/selectors/categories';
 import { ITEM_KINDS, type ItemKind } from '../../types/item';
@@ -31,10 +30,10 @@ export function ItemForm({ form, isNew }: Props) {
   function changeKind(kind: ItemKind) {
     if (!isNew || kind === values.kind) return set({ kind });
     const defaultId = (of: ItemKind) =>
-      selectStarterCategory(store.getState(), defaultCategory(of)).id;
+      selectStarterCategory(store.getState(), getDefaultCategoryKey(of)).id;
     const categoryId =
       values.categoryId === defaultId(values.kind) ? defaultId(kind) : values.categoryId;
-    set({ kind, categoryId, yearlyMode: defaultMode(kind) });
+    set({ kind, categoryId, yearlyMode: getDefaultMode(kind, form.schedule) });
   }
 
   return (
@@ -49,7 +48,6 @@ export function ItemForm({ form, isNew }: Props) {
         value={values.kind}
         onChange={changeKind}
       />
-      {!isNew && <PastMonthsNote item={form.item} field="kind" value={values.kind} />}
       <Column>
         <FormText control={control} name="name" label={t('forms.name')} testID="item-name" />
         {isNew && <PresetSuggestions form={form} />}
@@ -68,8 +66,7 @@ export function ItemForm({ form, isNew }: Props) {
         </Half>
       </Wrap>
       <IntervalFields form={form} />
-      {!isMonthly(form.edit.terms) && <BookingModeField form={form} />}
-      {!isNew && <PastMonthsNote item={form.item} field="yearlyMode" value={values.yearlyMode} />}
+      {canSpread(form.schedule) && <BookingModeField form={form} />}
       <SchedulePreview form={form} />
       <CategoryField value={values.categoryId} onChange={(categoryId) => set({ categoryId })} />
     </>

@@ -16,7 +16,7 @@ export function ReminderFields({ form, onToggle }: ItemFormProps & { onToggle():
   const { notifier } = useServices();
   const dispatch = useRootDispatch();
   const { permission, refresh } = useNotificationPermission();
-  const isOn = form.edit.whole.remind;
+  const isOn = form.edited.remind;
   // A default reminder has `values.remind === null`, and requests the permission on save.
   const needsRequest = permission === 'askable' && form.values.remind === true;
 

@@ -1,25 +1,20 @@
 import { monthOf } from '../../budget/calendar';
+import { setDueDate } from '../../budget/edits/anchors';
+import { applyTermsEdit } from '../../budget/edits/termsEdit';
 import {
+  getIntervalName,
   INTERVAL_PRESETS,
   type IntervalName,
-  intervalName,
-  isMonthly,
-  sameInterval,
+  isSameInterval,
 } from '../../budget/interval';
-import type { ItemEdit } from '../../budget/itemEdit';
 import { cleanName } from '../../budget/names';
-import { startsWithinACycle } from '../../budget/schedule';
-import { isSpread, termsIn } from '../../budget/terms';
+import { resolveStart, setInitialTerms } from '../../budget/newItem';
+import { getReferencePayment, getTerms } from '../../budget/terms';
 import { MAX_INTERVAL_COUNT, MAX_REMINDER_DAYS } from '../../constants/limits';
 import type { Format } from '../../i18n/format';
-import type { Day, Month } from '../../types/calendar';
-import type {
-  BookingMode,
-  IntervalUnit,
-  ItemKind,
-  RecurringItem,
-  Schedule,
-} from '../../types/item';
+import type { Day } from '../../types/calendar';
+import type { BookingMode, ItemKind, RecurringItem } from '../../types/item';
+import type { IntervalUnit, Schedule } from '../../types/schedule';
 import { parseWholeNumber } from '../forms/rules';
 
 /** An item as its form holds it. */
@@ -32,8 +27,6 @@ export interface ItemValues {
   customCount: string;
   customUnit: IntervalUnit;
   yearlyMode: BookingMode;
-  /** Whether to spread a bill ahead of its first due date, where that is possible. */
-  spreadsEarly: boolean;
   categoryId: string;
   personId: string;
   shared: boolean;
@@ -45,89 +38,79 @@ export interface ItemValues {
 
 export interface ItemContext {
   item: RecurringItem;
+  isNew: boolean;
   today: Day;
   format: Format;
   reminderThreshold: number;
 }
 
 export function toValues({ item, today, format }: ItemContext): ItemValues {
-  const terms = termsIn(item, monthOf(today));
+  const { key, scheduledDate, schedule } = getReferencePayment(item, monthOf(today));
+  const terms = getTerms(item, key);
   const isBlank = terms.amountCents === 0;
-  const waitsForDueMonth =
-    isSpread(item, terms) && !terms.spreadFrom && startsWithinACycle(terms, today);
   return {
     kind: item.kind,
     name: item.name,
     amount: isBlank ? '' : format.amountInput(terms.amountCents),
-    startDate: terms.startDate,
-    interval: intervalName(terms),
-    customCount: String(terms.intervalCount),
-    customUnit: terms.intervalUnit,
-    yearlyMode: item.yearlyMode,
-    spreadsEarly: !waitsForDueMonth,
+    startDate: scheduledDate,
+    interval: getIntervalName(schedule),
+    customCount: String(schedule.intervalCount),
+    customUnit: schedule.intervalUnit === 'once' ? 'month' : schedule.intervalUnit,
+    yearlyMode: item.bookingMode,
     categoryId: item.categoryId,
     personId: terms.personId,
-    shared: terms.shared,
-    endDate: item.endDate ?? null,
+    shared: terms.isShared,
+    endDate: item.end?.date ?? null,
     remind: isBlank ? null : item.remind,
     remindDays: String(item.remindDaysBefore),
   };
 }
 
-function scheduleOf(values: ItemValues, before: Schedule): Schedule {
+export function toSchedule(values: ItemValues, { item, today }: ItemContext): Schedule {
+  const { schedule } = getReferencePayment(item, monthOf(today));
   const intervalCount = parseWholeNumber(values.customCount, 1, MAX_INTERVAL_COUNT) ?? 1;
-  const typed =
+  const interval =
     values.interval === 'custom'
       ? { intervalUnit: values.customUnit, intervalCount }
       : INTERVAL_PRESETS[values.interval];
-  // Twelve months stay twelve months, though the form shows them as yearly.
-  const interval = sameInterval(typed, before) ? before : typed;
-  return {
-    startDate: values.startDate,
-    intervalUnit: interval.intervalUnit,
-    intervalCount: interval.intervalCount,
-  };
+  return isSameInterval(interval, schedule)
+    ? setDueDate(schedule, values.startDate)
+    : { ...interval, anchorDate: values.startDate };
 }
 
-/** The month from which the bill can be spread ahead of its first due date, if there is one. */
-export function earlySpreadMonth(
-  values: ItemValues,
-  { item, today }: ItemContext,
-): Month | undefined {
-  const before = termsIn(item, monthOf(today));
-  const schedule = scheduleOf(values, before);
-  if (values.yearlyMode === 'due' || isMonthly(schedule)) return undefined;
-  if (before.spreadFrom && before.spreadFrom < monthOf(schedule.startDate))
-    return before.spreadFrom;
-  return startsWithinACycle(schedule, today) ? monthOf(today) : undefined;
-}
-
-/** What the form says. A field that is not valid yet counts as empty or unchanged. */
-export function toEdit(values: ItemValues, context: ItemContext): ItemEdit {
-  const { item, today, format, reminderThreshold } = context;
-  const { kind, categoryId, personId, shared, yearlyMode } = values;
-  const before = termsIn(item, monthOf(today));
+/** Returns the item as the form would save it. An invalid field counts as empty or unchanged. */
+export function toItem(values: ItemValues, context: ItemContext): RecurringItem {
+  const { item, isNew, today, format, reminderThreshold } = context;
+  const { kind, categoryId, personId, shared: isShared, endDate } = values;
+  const stored = toValues(context);
   const amountCents = format.centsOf(values.amount);
-  const earlyMonth = earlySpreadMonth(values, context);
-  const chosenMonth = values.spreadsEarly ? earlyMonth : undefined;
-
-  return {
-    whole: {
-      kind,
-      name: cleanName(values.name),
-      categoryId,
-      yearlyMode,
-      endDate: values.endDate ?? undefined,
-      remind: values.remind ?? (kind === 'expense' && amountCents >= reminderThreshold),
-      remindDaysBefore:
-        parseWholeNumber(values.remindDays, 0, MAX_REMINDER_DAYS) ?? item.remindDaysBefore,
-    },
-    terms: {
-      ...scheduleOf(values, before),
-      spreadFrom: earlyMonth ? chosenMonth : before.spreadFrom,
-      amountCents,
-      personId,
-      shared,
-    },
+  const schedule = toSchedule(values, context);
+  const typedEnd = endDate ? { date: endDate, isRefunded: false } : undefined;
+  const updated = {
+    ...item,
+    kind,
+    name: cleanName(values.name),
+    categoryId,
+    bookingMode: values.yearlyMode,
+    end: endDate === stored.endDate ? item.end : typedEnd,
+    remind: values.remind ?? (kind === 'expense' && amountCents >= reminderThreshold),
+    remindDaysBefore:
+      parseWholeNumber(values.remindDays, 0, MAX_REMINDER_DAYS) ?? item.remindDaysBefore,
   };
+  if (isNew)
+    return resolveStart(
+      setInitialTerms(updated, { amountCents, schedule, personId, isShared }),
+      today,
+    );
+
+  const shown = getReferencePayment(item, monthOf(today));
+  const keepsSchedule =
+    values.startDate === stored.startDate && isSameInterval(schedule, shown.schedule);
+  return applyTermsEdit(updated, {
+    shown,
+    amountCents: amountCents === format.centsOf(stored.amount) ? undefined : amountCents,
+    schedule: keepsSchedule ? undefined : schedule,
+    personId: personId === stored.personId ? undefined : personId,
+    isShared: isShared === stored.shared ? undefined : isShared,
+  });
 }

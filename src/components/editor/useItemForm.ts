@@ -4,24 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { itemRules } from './itemRules';
-import {
-  earlySpreadMonth,
-  type ItemContext,
-  type ItemValues,
-  toEdit,
-  toValues,
-} from './itemValues';
-import type { ItemEdit } from '../../budget/itemEdit';
+import { toSchedule, type ItemContext, type ItemValues, toItem, toValues } from './itemValues';
 import { useFormat, useRootSelector, useToday } from '../../hooks/store';
 import { selectCategoriesById, selectCategory } from '../../store/selectors/categories';
 import { selectReminderThreshold } from '../../store/selectors/items';
 import type { RecurringItem } from '../../types/item';
 
 /** The state of an item's form. Fields that the user has not touched follow the stored item. */
-export function useItemForm(item: RecurringItem) {
+export function useItemForm(item: RecurringItem, isNew: boolean) {
   const { t } = useTranslation();
   const context: ItemContext = {
     item,
+    isNew,
     today: useToday(),
     format: useFormat(),
     reminderThreshold: useRootSelector(selectReminderThreshold),
@@ -49,8 +43,8 @@ export function useItemForm(item: RecurringItem) {
     control,
     values,
     errors,
-    edit: toEdit(values, context),
-    earlyMonth: earlySpreadMonth(values, context),
+    edited: toItem(values, context),
+    schedule: toSchedule(values, context),
     isDirty: !shallowEqual(values, stored),
 
     set(changes: Partial<ItemValues>) {
@@ -60,8 +54,8 @@ export function useItemForm(item: RecurringItem) {
       if (isSubmitted) void trigger();
     },
 
-    submitTo: (onValid: (edit: ItemEdit) => unknown) => () =>
-      handleSubmit((valid) => onValid(toEdit({ ...valid, categoryId }, context)))(),
+    submitTo: (onValid: (edited: RecurringItem) => unknown) => () =>
+      handleSubmit((valid) => onValid(toItem({ ...valid, categoryId }, context)))(),
   };
 }
 

@@ -1,11 +1,11 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat, useRootDispatch } from '../../hooks/store';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useUndoable } from '../../hooks/useUndoable';
-import { entryEdited } from '../../store/slices/entriesSlice';
-import type { Entry } from '../../types/entry';
+import type { AppThunk } from '../../store';
 import { Button, LinkButton } from '../common/Button';
 import { StackedScreen } from '../common/Screen';
 import { Scroll } from '../common/scrolling';
@@ -13,7 +13,9 @@ import { FormAmount } from '../forms/FormFields';
 import { useAmountForm } from '../forms/useAmountForm';
 
 interface Props {
-  entry: Entry;
+  amountCents: number;
+  createAmountAction(cents: number): UnknownAction | AppThunk;
+  deleteAction: UnknownAction | AppThunk;
   /** The amount without an override. */
   plannedCents: number;
   texts: { title: string; amount: string; delete: string; deleted: string };
@@ -22,21 +24,28 @@ interface Props {
 }
 
 /** Changes, resets or deletes one entry, be it an item's or a settlement's. */
-export function EntryAmountScreen({ entry, plannedCents, texts, children }: Props) {
+export function EntryAmountScreen({
+  amountCents,
+  createAmountAction,
+  deleteAction,
+  plannedCents,
+  texts,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useRootDispatch();
   const undoable = useUndoable();
-  const { control, isDirty, submitTo } = useAmountForm(entry.amountCents);
+  const { control, isDirty, submitTo } = useAmountForm(amountCents);
   const leave = useLeaveGuard(isDirty);
 
-  function setAmount(amountCents: number) {
-    dispatch(entryEdited({ ...entry, amountCents, overridden: amountCents !== plannedCents }));
+  function setAmount(cents: number) {
+    dispatch(createAmountAction(cents));
     leave();
   }
 
   function remove() {
-    undoable(entryEdited({ ...entry, deleted: true }), texts.deleted);
+    undoable(deleteAction, texts.deleted);
     leave();
   }
 
@@ -55,7 +64,7 @@ export function EntryAmountScreen({ entry, plannedCents, texts, children }: Prop
           testID="entry-amount"
           onSubmitEditing={save}
         />
-        {entry.overridden && (
+        {amountCents !== plannedCents && (
           <LinkButton
             icon="refresh"
             label={t('entries.reset', { amount: format.money(plannedCents) })}

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useBillDueDate } from './useBillDueDate';
-import type { BookedEntry } from '../../budget/entries';
+import { type Entry, findBillDueDate } from '../../budget/entries';
 import { useFormat } from '../../hooks/store';
 import { LinkButton } from '../common/Button';
 import { Column } from '../common/layout';
@@ -10,22 +9,26 @@ import { Note } from '../common/Note';
 import { ItemCardRow } from '../items/ItemCardRow';
 
 /** The item behind an entry, and how the entry comes from it. */
-export function EntryFacts({ entry }: { entry: BookedEntry }) {
-  const { item, terms } = entry;
+export function EntryFacts({ entry }: { entry: Entry }) {
+  const { item, payment } = entry;
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const dueDate = useBillDueDate(entry);
-  const amount = format.money(terms.amountCents);
+  const dueDate = findBillDueDate(entry);
+  const amount = format.money(payment.amountCents);
   const sentences = [
-    entry.spread && t('entries.isShare', { amount }),
+    entry.sources && t('entries.isShare', { amount }),
     dueDate && t('entries.isDue', { day: format.longDay(dueDate) }),
-    entry.spread && entry.paymentDates.length > 0 && t('entries.holdsPayment'),
   ];
 
   return (
     <Column $gap="sm">
-      <ItemCardRow item={item} namesCategory value={amount} valueDetail={format.interval(terms)} />
+      <ItemCardRow
+        item={item}
+        namesCategory
+        value={amount}
+        valueDetail={format.interval(payment.schedule)}
+      />
       <Column>
         <Note>{sentences.filter(Boolean).join(' ')}</Note>
         <LinkButton

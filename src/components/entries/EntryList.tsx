@@ -1,14 +1,14 @@
 import { type ReactElement } from 'react';
 
 import { EntryRow } from './EntryRow';
-import type { BookedEntry } from '../../budget/entries';
+import type { Entry } from '../../budget/entries';
 import { type ItemMonth, itemMonthsOf } from '../../budget/itemMonths';
 import { List } from '../common/scrolling';
 
 interface EntryGroup {
   key: string;
   heading: ReactElement;
-  entries: readonly BookedEntry[];
+  entries: readonly Entry[];
 }
 
 interface Props {

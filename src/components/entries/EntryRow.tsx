@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBillDueDate } from './useBillDueDate';
+import { findBillDueDate } from '../../budget/entries';
 import { isLongerThanAMonth } from '../../budget/interval';
 import type { ItemMonth } from '../../budget/itemMonths';
 import { useFormat, useToday } from '../../hooks/store';
@@ -12,29 +12,29 @@ import { ItemCardRow } from '../items/ItemCardRow';
 export const EntryRow = memo(function EntryRow({ row }: { row: ItemMonth }) {
   const { item, entries, cents } = row;
   const [entry] = entries;
-  const { month, terms } = entry;
+  const { month, payment } = entry;
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const navigation = useNavigation();
-  const billDueDate = useBillDueDate(entry);
+  const billDueDate = findBillDueDate(entry);
 
   function describe() {
-    const amount = format.money(terms.amountCents);
+    const amount = format.money(payment.plannedCents);
     if (entries.length > 1) {
       return {
         detail: t('entries.payments', { count: entries.length }),
         note: t('entries.each', { amount }),
       };
     }
-    if (!entry.spread) {
+    if (entry.basis === 'payment') {
       return {
-        detail: format.shortDay(entry.dueDate, month),
-        note: format.soon(entry.dueDate, today),
+        detail: format.shortDay(payment.dueDate, month),
+        note: format.soon(payment.dueDate, today),
       };
     }
-    if (!isLongerThanAMonth(terms))
-      return { detail: format.interval(terms), note: t('entries.each', { amount }) };
+    if (!isLongerThanAMonth(payment.schedule))
+      return { detail: format.interval(payment.schedule), note: t('entries.each', { amount }) };
     return {
       detail: billDueDate && t('entries.due', { day: format.shortDay(billDueDate, month) }),
       note: t('entries.shareOf', { amount }),
@@ -53,7 +53,7 @@ export const EntryRow = memo(function EntryRow({ row }: { row: ItemMonth }) {
       namesCategory
       detail={detail}
       value={format.flow(item.kind, cents)}
-      valueDetail={entries.some(({ overridden }) => overridden) ? t('entries.changed') : note}
+      valueDetail={entries.some(({ isOverridden }) => isOverridden) ? t('entries.changed') : note}
       testID="entry-row"
       onPress={open}
     />

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { ItemCardRow } from './ItemCardRow';
-import { isMonthly, yearlyCost } from '../../budget/interval';
 import type { ItemSummary } from '../../budget/itemList';
 import { useFormat, useToday } from '../../hooks/store';
 import type { CardRowProps } from '../common/CardRow';
@@ -12,19 +11,19 @@ interface Props extends Omit<CardRowProps, 'title'> {
 
 /** An item's amount, when it is next due, and what it costs a month and a year. */
 export function ItemRow({ summary, ...rest }: Props) {
-  const { item, terms, status, nextDue, monthlyCents } = summary;
+  const { item, terms, status, nextPayment, monthlyCents, yearlyCents } = summary;
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
 
   const standing = [
-    format.interval(terms),
+    format.interval(terms.schedule),
     status !== 'active' && t(`items.status.${status}`),
-    nextDue && t('items.next', { day: format.shortDay(nextDue, today) }),
+    nextPayment && t('items.next', { day: format.shortDay(nextPayment.dueDate, today) }),
   ];
-  const yearlyCents = yearlyCost(terms);
   const costs = [
-    !isMonthly(terms) && t('common.aMonth', { amount: format.money(monthlyCents) }),
+    monthlyCents !== terms.amountCents &&
+      t('common.aMonth', { amount: format.money(monthlyCents) }),
     yearlyCents !== terms.amountCents && t('common.aYear', { amount: format.money(yearlyCents) }),
   ].filter((cost) => cost !== false);
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { firstDayOf, monthOf } from '../../budget/calendar';
-import { hasPast } from '../../budget/itemEdit';
+import { monthOf } from '../../budget/calendar';
+import { endItem, suggestEndDate } from '../../budget/edits/lifecycle';
 import { getItemStatus } from '../../budget/itemList';
-import { firstMonthOf } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
 import { itemsDeleted } from '../../store/events';
@@ -25,11 +24,14 @@ export function useDeleteItem(item: RecurringItem) {
   async function end(): Promise<boolean> {
     const endDate = await pickDay(
       t('editor.endDate'),
-      item.endDate ?? today,
-      firstDayOf(firstMonthOf(item)),
+      item.end?.date ?? suggestEndDate(item, today),
+      item.startDate,
     );
     if (endDate)
-      undoable(saveItem({ ...item, endDate }), t('items.ends', { name, day: format.day(endDate) }));
+      undoable(
+        saveItem(endItem(item, { date: endDate, isRefunded: false })),
+        t('items.ends', { name, day: format.day(endDate) }),
+      );
     return !!endDate;
   }
 
@@ -49,7 +51,7 @@ export function useDeleteItem(item: RecurringItem) {
   }
 
   return async (): Promise<boolean> => {
-    const answer = hasPast(item, monthOf(today)) ? await askAboutPast() : 'delete';
+    const answer = monthOf(item.startDate) < monthOf(today) ? await askAboutPast() : 'delete';
     if (answer === 'delete')
       undoable(itemsDeleted({ itemIds: [item.id] }), t('common.deleted', { name }));
     return answer === 'end' ? end() : !!answer;

@@ -5,7 +5,7 @@ import { styled } from 'styled-components/native';
 
 import { type OverrideResult, OverrideSheet } from './OverrideSheet';
 import { isRedundantOverride } from '../../budget/scenario';
-import { termsIn } from '../../budget/terms';
+import { getTerms } from '../../budget/terms';
 import { size } from '../../constants/tokens';
 import { useFormat, useRootDispatch, useThisMonth } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
@@ -32,7 +32,7 @@ export const AdjustmentRow = memo(function AdjustmentRow({ scenarioId, item, adj
   const dispatch = useRootDispatch();
   const present = usePresent();
   const thisMonth = useThisMonth();
-  const terms = termsIn(item, thisMonth);
+  const terms = getTerms(item, thisMonth);
   const { enabled = true, overrideAmountCents: override, ownItem } = adjustment ?? {};
 
   function adjust(change: Partial<ScenarioAdjustment>) {
@@ -70,7 +70,7 @@ export const AdjustmentRow = memo(function AdjustmentRow({ scenarioId, item, adj
   return (
     <ItemCardRow
       item={item}
-      detail={format.interval(terms) + (ownItem ? ` · ${t('scenarios.onlyHere')}` : '')}
+      detail={format.interval(terms.schedule) + (ownItem ? ` · ${t('scenarios.onlyHere')}` : '')}
       value={format.flow(item.kind, override ?? terms.amountCents)}
       {...(!enabled && { valueTone: 'secondary' })}
       valueDetail={enabled ? inReality : t('scenarios.off')}

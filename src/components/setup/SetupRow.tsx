@@ -5,7 +5,7 @@ import { styled } from 'styled-components/native';
 
 import type { SetupValues } from './useSetupForm';
 import { shiftMonth } from '../../budget/calendar';
-import { cycleLength, isMonthly } from '../../budget/interval';
+import { canSpread, getCycleLength } from '../../budget/interval';
 import { space } from '../../constants/tokens';
 import { useFormat, useThisMonth } from '../../hooks/store';
 import { useCategory } from '../../hooks/useCategory';
@@ -29,6 +29,7 @@ export const SetupRow = memo(function SetupRow({ control, draft, at }: Props) {
   const format = useFormat();
   const thisMonth = useThisMonth();
   const { color, icon } = useCategory(draft.categoryId);
+  const { value: schedule } = draft.schedules[0];
   const isTicked = useWatch({ control, name: `rows.${at}.amount` }).trim() !== '';
   const { field: dueMonth, fieldState } = useController({ control, name: `rows.${at}.dueMonth` });
 
@@ -40,7 +41,7 @@ export const SetupRow = memo(function SetupRow({ control, draft, at }: Props) {
           <Fill>
             <Text variant="strong">{draft.name}</Text>
             <Text variant="small" tone="secondary">
-              {format.interval(draft)}
+              {format.interval(schedule)}
             </Text>
           </Fill>
         </Name>
@@ -48,13 +49,13 @@ export const SetupRow = memo(function SetupRow({ control, draft, at }: Props) {
           <FormAmount control={control} name={`rows.${at}.amount`} label={draft.name} hideLabel />
         </Amount>
       </Wrap>
-      {isTicked && !isMonthly(draft) && (
+      {isTicked && canSpread(schedule) && (
         <MonthField
           label={t('setup.nextDue')}
           value={dueMonth.value || thisMonth}
           blank={dueMonth.value ? undefined : t('forms.chooseMonth')}
           min={thisMonth}
-          max={shiftMonth(thisMonth, Math.min(cycleLength(draft), 11))}
+          max={shiftMonth(thisMonth, Math.min(getCycleLength(schedule), 11))}
           error={fieldState.error?.message}
           onChange={dueMonth.onChange}
         />

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { array, object, string } from 'yup';
 
 import { firstDayOf } from '../../budget/calendar';
-import { isMonthly } from '../../budget/interval';
+import { canSpread } from '../../budget/interval';
+import { countAsRunning, setInitialTerms } from '../../budget/newItem';
+import { getTerms } from '../../budget/terms';
 import { useFormat, useRootDispatch, useThisMonth } from '../../hooks/store';
 import { draftPresets } from '../../store/thunks/items';
 import type { RecurringItem } from '../../types/item';
@@ -35,7 +37,10 @@ export function useSetupForm() {
   });
   const { control, formState, handleSubmit } = useForm<SetupValues>({
     defaultValues: {
-      rows: drafts.map((draft) => ({ amount: '', dueMonth: isMonthly(draft) ? thisMonth : '' })),
+      rows: drafts.map((draft) => ({
+        amount: '',
+        dueMonth: canSpread(draft.schedules[0].value) ? '' : thisMonth,
+      })),
     },
     resolver: yupResolver(object({ rows: array(row).defined() })),
   });
@@ -44,9 +49,15 @@ export function useSetupForm() {
   const items = drafts.flatMap((draft, at): RecurringItem[] => {
     const amountCents = format.centsOf(rows[at]?.amount ?? '');
     const dueMonth = rows[at]?.dueMonth || thisMonth;
-    const spreadFrom = dueMonth > thisMonth ? thisMonth : undefined;
+    const terms = getTerms(draft, thisMonth);
+    const schedule = { ...terms.schedule, anchorDate: firstDayOf(dueMonth) };
     return amountCents > 0
-      ? [{ ...draft, amountCents, startDate: firstDayOf(dueMonth), spreadFrom }]
+      ? [
+          countAsRunning(
+            setInitialTerms(draft, { ...terms, amountCents, schedule }),
+            firstDayOf(thisMonth),
+          ),
+        ]
       : [];
   });
   const faulty = drafts.filter((_, at) => formState.errors.rows?.[at]);

@@ -33,6 +33,7 @@ export const common = defineTexts({
       quarterly: 'Quarterly',
       halfYearly: 'Half-yearly',
       yearly: 'Yearly',
+      once: 'Once',
       custom: 'Custom',
     },
     every: {
@@ -78,6 +79,7 @@ export const common = defineTexts({
       quarterly: 'Vierteljährlich',
       halfYearly: 'Halbjährlich',
       yearly: 'Jährlich',
+      once: 'Einmalig',
       custom: 'Individuell',
     },
     every: {

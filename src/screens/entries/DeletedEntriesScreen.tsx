@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { type BookedEntry, toStoredEntry } from '../../budget/entries';
+import { restoreEntry } from '../../budget/edits/overrides';
+import type { Entry } from '../../budget/entries';
 import { Icon } from '../../components/common/Icon';
 import { Note } from '../../components/common/Note';
 import { PressGuard } from '../../components/common/PressGuard';
@@ -10,7 +11,7 @@ import { NoEntries } from '../../components/entries/NoEntries';
 import { ItemCardRow } from '../../components/items/ItemCardRow';
 import { useFormat, useRootDispatch } from '../../hooks/store';
 import { useMonth } from '../../hooks/useMonth';
-import { entryEdited } from '../../store/slices/entriesSlice';
+import { saveItem } from '../../store/thunks/items';
 import type { ScreenProps } from '../../types/routes';
 
 export function DeletedEntriesScreen({ route, navigation }: ScreenProps<'DeletedEntries'>) {
@@ -20,8 +21,8 @@ export function DeletedEntriesScreen({ route, navigation }: ScreenProps<'Deleted
   const dispatch = useRootDispatch();
   const { deleted } = useMonth(month);
 
-  function restoreEntry(entry: BookedEntry) {
-    dispatch(entryEdited({ ...toStoredEntry(entry), deleted: false }));
+  function saveRestoredEntry(entry: Entry) {
+    dispatch(saveItem(restoreEntry(entry)));
     if (deleted.length === 1) navigation.goBack();
   }
 
@@ -36,11 +37,11 @@ export function DeletedEntriesScreen({ route, navigation }: ScreenProps<'Deleted
         renderItem={({ item: entry }) => (
           <ItemCardRow
             item={entry.item}
-            detail={entry.spread ? format.month(month) : format.day(entry.dueDate)}
+            detail={entry.sources ? format.month(month) : format.day(entry.payment.dueDate)}
             value={format.flow(entry.item.kind, entry.amountCents)}
             valueDetail={t('entries.bringBack')}
             trailing={<Icon name="arrow-undo" tone="primary" />}
-            onPress={() => restoreEntry(entry)}
+            onPress={() => saveRestoredEntry(entry)}
           />
         )}
       />

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { goesByDate, toStoredEntry } from '../../budget/entries';
+import { deleteEntry, setEntryAmount } from '../../budget/edits/overrides';
 import { StackedScreen } from '../../components/common/Screen';
 import { EntryAmountScreen } from '../../components/entries/EntryAmountScreen';
 import { EntryFacts } from '../../components/entries/EntryFacts';
 import { NoEntries } from '../../components/entries/NoEntries';
 import { useFormat } from '../../hooks/store';
 import { useMonth } from '../../hooks/useMonth';
+import { saveItem } from '../../store/thunks/items';
 import type { ScreenProps } from '../../types/routes';
 
 export function EntryDetailScreen({ route }: ScreenProps<'EntryDetail'>) {
@@ -27,14 +28,18 @@ export function EntryDetailScreen({ route }: ScreenProps<'EntryDetail'>) {
 
   const texts = {
     title,
-    amount: t(
-      goesByDate(entry.item, entry.terms) ? 'entries.paymentAmount' : 'entries.monthAmount',
-    ),
+    amount: t(entry.basis === 'payment' ? 'entries.paymentAmount' : 'entries.monthAmount'),
     delete: t('entries.delete'),
     deleted: t('entries.deleted'),
   };
   return (
-    <EntryAmountScreen entry={toStoredEntry(entry)} plannedCents={entry.plannedCents} texts={texts}>
+    <EntryAmountScreen
+      amountCents={entry.amountCents}
+      createAmountAction={(cents) => saveItem(setEntryAmount(entry, cents))}
+      deleteAction={saveItem(deleteEntry(entry))}
+      plannedCents={entry.plannedCents}
+      texts={texts}
+    >
       <EntryFacts entry={entry} />
     </EntryAmountScreen>
   );

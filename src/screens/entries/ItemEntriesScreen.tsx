@@ -17,7 +17,7 @@ export function ItemEntriesScreen({ route }: ScreenProps<'ItemEntries'>) {
   const { t } = useTranslation();
   const format = useFormat();
   const { income, expenses } = useMonth(month);
-  const entries = [...income, ...expenses].filter((entry) => entry.itemId === itemId);
+  const entries = [...income, ...expenses].filter((entry) => entry.item.id === itemId);
   const total = format.money(sumBy(entries, ({ amountCents }) => amountCents));
 
   return (

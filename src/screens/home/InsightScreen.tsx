@@ -31,14 +31,14 @@ export function InsightScreen({ route, navigation }: ScreenProps<'Insight'>) {
 
   const linesOf: Record<typeof topic, () => Line[]> = {
     due: () =>
-      payments.map(({ entry, dueDate, amountCents }) => ({
-        item: entry.item,
+      payments.map(({ item, dueDate, amountCents }) => ({
+        item,
         detail: shortDay(dueDate, month),
         cents: amountCents,
       })),
     setAside: () =>
       reserves.map(({ bill, cents }) => ({
-        item: bill.entry.item,
+        item: bill.item,
         detail: t('entries.due', { day: shortDay(bill.dueDate, month) }),
         cents,
         valueDetail: t('entries.shareOf', { amount: money(bill.amountCents) }),

@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { firstDayOf } from '../../budget/calendar';
-import { applyEdit, type ItemEdit } from '../../budget/itemEdit';
-import { ALL_MONTHS } from '../../budget/revise';
 import { Button } from '../../components/common/Button';
 import { DeferredContent } from '../../components/common/DeferredContent';
 import { DeleteButton } from '../../components/common/DeleteButton';
@@ -13,16 +11,15 @@ import { Scroll } from '../../components/common/scrolling';
 import { ExtraFields } from '../../components/editor/ExtraFields';
 import { ItemForm } from '../../components/editor/ItemForm';
 import { ItemFormFooter } from '../../components/editor/ItemFormFooter';
-import { Pauses } from '../../components/editor/Pauses';
-import { PriceHistory } from '../../components/editor/PriceHistory';
 import { useItemForm } from '../../components/editor/useItemForm';
-import { useReviseItem } from '../../components/editor/useReviseItem';
 import { useDeleteItem } from '../../components/items/useDeleteItem';
 import { useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useUndoable } from '../../hooks/useUndoable';
 import { selectItem } from '../../store/selectors/household';
 import { draftCopy, draftItem, saveItem } from '../../store/thunks/items';
 import { askToRemind } from '../../store/thunks/reminders';
+import type { RecurringItem } from '../../types/item';
 import type { ScreenProps } from '../../types/routes';
 
 export function ItemEditorScreen({ route, navigation }: ScreenProps<'ItemEditor'>) {
@@ -36,23 +33,28 @@ export function ItemEditorScreen({ route, navigation }: ScreenProps<'ItemEditor'
     if (original) return dispatch(draftCopy(original));
     return (
       stored ??
-      dispatch(draftItem(kind, month && month !== thisMonth ? firstDayOf(month) : undefined))
+      dispatch(
+        draftItem(
+          kind,
+          month && month !== thisMonth ? { anchorDate: firstDayOf(month) } : undefined,
+        ),
+      )
     );
   });
 
   const item = stored ?? opened;
   const isNew = itemId === undefined;
-  const form = useItemForm(item);
+  const form = useItemForm(item, isNew);
   const leave = useLeaveGuard(form.isDirty);
-  const revise = useReviseItem(item);
+  const dispatchWithUndo = useUndoable();
   const remove = useDeleteItem(item);
 
-  async function save(edit: ItemEdit) {
-    if (isNew) dispatch(saveItem(applyEdit(item, edit, thisMonth, ALL_MONTHS)));
-    else if (!(await revise(edit))) return;
+  async function save(edited: RecurringItem) {
+    if (isNew) dispatch(saveItem(edited));
+    else dispatchWithUndo(saveItem(edited), t('history.saved'));
     leave();
     // The toggle asks for permission itself. A reminder that was on by default has not asked yet.
-    const isDefaultReminder = edit.whole.remind && form.values.remind === null;
+    const isDefaultReminder = edited.remind && form.values.remind === null;
     if (isDefaultReminder && !(await dispatch(askToRemind()))) showNotice(t('reminders.denied'));
   }
 
@@ -70,8 +72,6 @@ export function ItemEditorScreen({ route, navigation }: ScreenProps<'ItemEditor'
         <ExtraFields form={form} offersReminder />
         {!isNew && (
           <DeferredContent>
-            <PriceHistory item={item} />
-            <Pauses item={item} />
             <Button
               kind="secondary"
               icon="copy-outline"

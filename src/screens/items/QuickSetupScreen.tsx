@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { NO_EDITS } from '../../budget/edits';
 import { bookMonth } from '../../budget/month';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -13,10 +12,11 @@ import { List } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { SetupRow } from '../../components/setup/SetupRow';
 import { useSetupForm } from '../../components/setup/useSetupForm';
-import { useFormat, useRootDispatch, useThisMonth } from '../../hooks/store';
+import { useFormat, useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMonth } from '../../hooks/useMonth';
 import { itemsSaved } from '../../store/events';
+import { selectRoundingUnit } from '../../store/selectors/household';
 
 export function QuickSetupScreen() {
   const { t } = useTranslation();
@@ -25,9 +25,10 @@ export function QuickSetupScreen() {
   const thisMonth = useThisMonth();
   const { control, drafts, items, faulty, isDirty, handleSubmit } = useSetupForm();
   const leave = useLeaveGuard(isDirty);
+  const roundingUnit = useRootSelector(selectRoundingUnit);
   const availableCents =
     useMonth(thisMonth).availableCents +
-    bookMonth({ items, edits: NO_EDITS }, thisMonth).availableCents;
+    bookMonth({ items, roundingUnit }, thisMonth).availableCents;
 
   function save() {
     dispatch(itemsSaved({ items }));

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { applyEdit, type ItemEdit } from '../../budget/itemEdit';
-import { ALL_MONTHS } from '../../budget/revise';
 import { DeleteButton } from '../../components/common/DeleteButton';
 import { StackedScreen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
@@ -10,12 +8,13 @@ import { ExtraFields } from '../../components/editor/ExtraFields';
 import { ItemForm } from '../../components/editor/ItemForm';
 import { ItemFormFooter } from '../../components/editor/ItemFormFooter';
 import { useItemForm } from '../../components/editor/useItemForm';
-import { useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
+import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useUndoable } from '../../hooks/useUndoable';
 import { selectAdjustments } from '../../store/selectors/scenarios';
 import { adjustmentDeleted, adjustmentSaved } from '../../store/slices/adjustmentsSlice';
 import { draftItem } from '../../store/thunks/items';
+import type { RecurringItem } from '../../types/item';
 import type { ScreenProps } from '../../types/routes';
 
 export function ScenarioItemEditorScreen({ route }: ScreenProps<'ScenarioItemEditor'>) {
@@ -23,16 +22,14 @@ export function ScenarioItemEditorScreen({ route }: ScreenProps<'ScenarioItemEdi
   const { t } = useTranslation();
   const dispatch = useRootDispatch();
   const undoable = useUndoable();
-  const thisMonth = useThisMonth();
   const stored = useRootSelector(selectAdjustments).find(({ id }) => id === adjustmentId);
   const [draft] = useState(() => stored?.ownItem ?? dispatch(draftItem('expense')));
   const item = stored?.ownItem ?? draft;
-  const form = useItemForm(item);
+  const form = useItemForm(item, !adjustmentId);
   const leave = useLeaveGuard(form.isDirty);
   const id = adjustmentId ?? item.id;
 
-  function save(edit: ItemEdit) {
-    const ownItem = applyEdit(item, edit, thisMonth, ALL_MONTHS);
+  function save(ownItem: RecurringItem) {
     dispatch(adjustmentSaved({ id, scenarioId, enabled: stored?.enabled ?? true, ownItem }));
     leave();
   }

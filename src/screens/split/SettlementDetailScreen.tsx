@@ -5,6 +5,7 @@ import { EntryAmountScreen } from '../../components/entries/EntryAmountScreen';
 import { TransferRow } from '../../components/split/SettlementRow';
 import { useRootSelector } from '../../hooks/store';
 import { selectBookedSettlements } from '../../store/selectors/split';
+import { entryEdited } from '../../store/slices/entriesSlice';
 import type { ScreenProps } from '../../types/routes';
 
 export function SettlementDetailScreen({ route }: ScreenProps<'SettlementDetail'>) {
@@ -17,7 +18,15 @@ export function SettlementDetailScreen({ route }: ScreenProps<'SettlementDetail'
 
   return (
     <EntryAmountScreen
-      entry={booked.entry}
+      amountCents={booked.entry.amountCents}
+      createAmountAction={(amountCents) =>
+        entryEdited({
+          ...booked.entry,
+          amountCents,
+          overridden: amountCents !== booked.settlement.amountCents,
+        })
+      }
+      deleteAction={entryEdited({ ...booked.entry, deleted: true })}
       plannedCents={booked.settlement.amountCents}
       texts={t('split.detail', { returnObjects: true })}
     >

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { setSharedFrom } from '../../budget/revise';
+import { changeShared } from '../../budget/edits/values';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Note } from '../../components/common/Note';
@@ -42,10 +42,10 @@ export function SharedItemsScreen() {
               name: nameOf(terms.personId),
             })}
             value={format.money(terms.amountCents)}
-            valueDetail={format.interval(terms)}
-            isOn={terms.shared}
+            valueDetail={format.interval(terms.schedule)}
+            isOn={terms.isShared}
             testID="shared-row"
-            onChange={(shared) => dispatch(saveItem(setSharedFrom(item, thisMonth, shared)))}
+            onChange={(shared) => dispatch(saveItem(changeShared(item, thisMonth, shared)))}
           />
         )}
       />

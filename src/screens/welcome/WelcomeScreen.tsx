@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isMonthly } from '../../budget/interval';
-import { applyEdit } from '../../budget/itemEdit';
-import { ALL_MONTHS } from '../../budget/revise';
+import { canSpread } from '../../budget/interval';
+import { countAsRunning } from '../../budget/newItem';
 import { Button, LinkButton } from '../../components/common/Button';
 import { Between, Fill, Row } from '../../components/common/layout';
 import { Logo } from '../../components/common/Logo';
@@ -20,7 +19,7 @@ import { useItemForm } from '../../components/editor/useItemForm';
 import { FormAmount, FormText } from '../../components/forms/FormFields';
 import { useNameForm } from '../../components/forms/useNameForm';
 import { MAX_PERSON_NAME_LENGTH } from '../../constants/limits';
-import { useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
+import { useRootDispatch, useRootSelector, useToday } from '../../hooks/store';
 import { selectFirstPerson } from '../../store/selectors/household';
 import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
 import { personSaved } from '../../store/slices/peopleSlice';
@@ -29,17 +28,17 @@ import { draftItem, saveItem } from '../../store/thunks/items';
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const dispatch = useRootDispatch();
-  const thisMonth = useThisMonth();
+  const today = useToday();
   const person = useRootSelector(selectFirstPerson);
   const [income] = useState(() => ({
     ...dispatch(draftItem('income')),
     name: t('welcome.salary'),
   }));
   const personForm = useNameForm(person.name, MAX_PERSON_NAME_LENGTH);
-  const incomeForm = useItemForm(income);
+  const incomeForm = useItemForm(income, true);
   const { importPicked, problem } = useHouseholdImport();
-  const { terms } = incomeForm.edit;
-  const showsSchedule = !isMonthly(terms) || terms.startDate !== income.startDate;
+  const { schedule } = incomeForm;
+  const showsSchedule = canSpread(schedule) || schedule.anchorDate !== income.startDate;
 
   function finishOnboarding(name: string) {
     if (name !== person.name) dispatch(personSaved({ ...person, name }));
@@ -48,7 +47,7 @@ export function WelcomeScreen() {
 
   const submitForms = personForm.submitTo((name) =>
     incomeForm.submitTo((edit) => {
-      dispatch(saveItem(applyEdit(income, edit, thisMonth, ALL_MONTHS)));
+      dispatch(saveItem(countAsRunning(edit, today)));
       finishOnboarding(name);
     })(),
   );
@@ -99,7 +98,7 @@ export function WelcomeScreen() {
         {showsSchedule && (
           <>
             <StartDateField form={incomeForm} />
-            {!isMonthly(terms) && <BookingModeField form={incomeForm} />}
+            {canSpread(schedule) && <BookingModeField form={incomeForm} />}
             <SchedulePreview form={incomeForm} />
           </>
         )}

@@ -1,9 +1,10 @@
 import { DataError } from './DataError';
+import { migrateVersion1 } from './version1';
 
 type Migration = (tables: unknown) => unknown;
 
 /** The first turns version 1 into version 2, and so on. A released one never changes. */
-const MIGRATIONS: readonly Migration[] = [];
+const MIGRATIONS: readonly Migration[] = [migrateVersion1];
 
 export const FORMAT = 'fixedcosts-backup';
 export const FORMAT_VERSION = MIGRATIONS.length + 1;

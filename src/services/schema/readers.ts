@@ -72,3 +72,13 @@ export function record<Row>(fields: Fields<Row>): Reader<Row> {
     return row as Row;
   };
 }
+
+/** Reads an object whose keys are data. */
+export const dictionary =
+  <Value>(readKey: Reader<string>, read: Reader<Value>): Reader<Record<string, Value>> =>
+  (raw) =>
+    isRecord(raw)
+      ? Object.fromEntries(
+          Object.entries(raw).map(([key, value]) => [readKey(key), readAt(key, read, value)]),
+        )
+      : refuse(raw);

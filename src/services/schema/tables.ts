@@ -1,13 +1,12 @@
+import { readItem } from './item';
 import {
   type Fields,
   flag,
   integer,
-  isRecord,
   list,
   oneOf,
   optional,
   optionalList,
-  type Reader,
   record,
   text,
   withDefault,
@@ -16,24 +15,12 @@ import { amount, calculatedAmount, color, day, id, month, name, timestamp } from
 import { DEFAULT_SPLIT } from '../../constants/defaults';
 import {
   MAX_CATEGORY_NAME_LENGTH,
-  MAX_INTERVAL_COUNT,
-  MAX_ITEM_NAME_LENGTH,
   MAX_PERSON_NAME_LENGTH,
-  MAX_REMINDER_DAYS,
   MAX_SCENARIO_NAME_LENGTH,
 } from '../../constants/limits';
 import { type Category, CATEGORY_ICONS, STARTER_KEYS } from '../../types/category';
-import type { Entry, RegularEntry, SettlementEntry } from '../../types/entry';
+import type { SettlementEntry } from '../../types/entry';
 import type { Household, Person } from '../../types/household';
-import {
-  BOOKING_MODES,
-  INTERVAL_UNITS,
-  ITEM_KINDS,
-  type Pause,
-  type RecurringItem,
-  type Terms,
-  type TermsChange,
-} from '../../types/item';
 import { type Scenario, SCENARIO_BASES, type ScenarioAdjustment } from '../../types/scenario';
 import { APPEARANCES, LANGUAGES, type Settings } from '../../types/settings';
 import { type Settlement, SPLIT_MODES, type SplitSettings } from '../../types/split';
@@ -54,44 +41,15 @@ const category = record<Category>({
   nameKey: optional(oneOf(STARTER_KEYS)),
 });
 
-const terms: Fields<Terms> = {
-  amountCents: amount,
-  startDate: day,
-  spreadFrom: optional(month),
-  intervalUnit: oneOf(INTERVAL_UNITS),
-  intervalCount: integer(1, MAX_INTERVAL_COUNT),
-  personId: id,
-  shared: flag,
-};
-
-const item = record<RecurringItem>({
+export const readSettlementEntry = record<SettlementEntry>({
   id,
-  kind: oneOf(ITEM_KINDS),
-  name: name(MAX_ITEM_NAME_LENGTH),
-  categoryId: id,
-  ...terms,
-  endDate: optional(day),
-  yearlyMode: oneOf(BOOKING_MODES),
-  remind: flag,
-  remindDaysBefore: integer(0, MAX_REMINDER_DAYS),
-  changes: optionalList(record<TermsChange>({ from: month, ...terms })),
-  pauses: optionalList(record<Pause>({ from: month, to: optional(month) })),
-  createdAt: timestamp,
-  updatedAt: timestamp,
-});
-
-const entryFields = {
-  id,
+  kind: oneOf(['settlement']),
   month,
   dueDate: day,
   amountCents: calculatedAmount,
   overridden: flag,
   deleted: flag,
-};
-const regularEntry = record<RegularEntry>({ ...entryFields, kind: oneOf(['regular']), itemId: id });
-const settlementEntry = record<SettlementEntry>({ ...entryFields, kind: oneOf(['settlement']) });
-const entry: Reader<Entry> = (raw) =>
-  isRecord(raw) && raw.kind === 'settlement' ? settlementEntry(raw) : regularEntry(raw);
+});
 
 /** A file need not say whether a scenario builds on the real items. */
 export type ScenarioRow = Omit<Scenario, 'includesRealItems'> & { includesRealItems?: boolean };
@@ -105,14 +63,14 @@ const scenario = record<ScenarioRow>({
   createdAt: timestamp,
 });
 
-const adjustment = record<ScenarioAdjustment>({
+export const ADJUSTMENT_FIELDS: Fields<ScenarioAdjustment> = {
   id,
   scenarioId: id,
   itemId: optional(id),
   enabled: flag,
   overrideAmountCents: optional(amount),
-  ownItem: optional(item),
-});
+  ownItem: optional(readItem),
+};
 
 const splitSettings = record<SplitSettings>({
   mode: oneOf(SPLIT_MODES),
@@ -135,6 +93,7 @@ const settings = record<Partial<Settings>>({
   language: optional(oneOf(LANGUAGES)),
   currency: optional(text((value) => /^[A-Z]{3}$/.test(value))),
   reminderHour: optional(integer(0, 23)),
+  firstMonth: optional(month),
 });
 
 /** The tables with each value checked, before what they leave out is filled in. */
@@ -143,14 +102,16 @@ export type Tables = Omit<Household, 'scenarios' | 'settings'> & {
   settings: Partial<Settings>;
 };
 
-export const readTables = record<Tables>({
+export const TABLE_FIELDS: Fields<Tables> = {
   people: list(person),
   categories: list(category),
-  recurringItems: list(item),
-  entries: list(entry),
+  recurringItems: list(readItem),
+  entries: optionalList(readSettlementEntry),
   scenarios: optionalList(scenario),
-  scenarioAdjustments: optionalList(adjustment),
+  scenarioAdjustments: optionalList(record(ADJUSTMENT_FIELDS)),
   splitSettings: withDefault(splitSettings, DEFAULT_SPLIT),
   settlements: optionalList(settlement),
   settings: withDefault(settings, {}),
-});
+};
+
+export const readTables = record(TABLE_FIELDS);

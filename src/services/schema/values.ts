@@ -7,6 +7,8 @@ const MONTH = /^\d{4}-(?:0[1-9]|1[0-2])$/;
 const DAY = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[1-3]\d)$/;
 const SHORTEST_MONTH = 28;
 
+const isMonth = (value: string) => MONTH.test(value) && value >= FIRST_MONTH;
+
 function isDay(value: string): boolean {
   if (!DAY.test(value) || value < FIRST_MONTH) return false;
   const number = dayOfMonth(value);
@@ -15,7 +17,12 @@ function isDay(value: string): boolean {
 
 export const id = text((value) => value !== '');
 export const day = text(isDay, 'date');
-export const month = text((value) => MONTH.test(value) && value >= FIRST_MONTH, 'date');
+export const month = text(isMonth, 'date');
+export const paymentKey = text(
+  (value) =>
+    isMonth(value) || isDay(value) || (value.endsWith('/2') && isMonth(value.slice(0, -2))),
+  'date',
+);
 export const timestamp = text(
   (value) => isDay(value.slice(0, 10)) && !isNaN(Date.parse(value)),
   'date',

@@ -57,7 +57,10 @@ test('starter categories follow the language until they are renamed', async () =
 
 test('a deleted starter hands on all of its items, stays deleted, and presets do without it', async () => {
   const first = await runAppWith(
-    household([{ ...rent, name: 'Old flat', endDate: '2026-06-30' }], withScenario),
+    household(
+      [{ ...rent, name: 'Old flat', end: { date: '2026-06-30', isRefunded: false } }],
+      withScenario,
+    ),
   );
   first.dispatch(categoryDeleted({ categoryId: 'housing', heirId: 'uncategorised' }));
   const app = await first.relaunch();

@@ -130,7 +130,7 @@ test('a file never grants Pro, and changes no other device setting', async () =>
   const device = { proOwned: true, lockEnabled: false, autoBackup: true, backupTarget: 'cloud' };
   const payload = { ...couple(), device, settings: { ...device, language: 'de' } };
   const file = fileOf(
-    JSON.stringify({ format: 'fixedcosts-backup', version: 1, encrypted: false, device, payload }),
+    JSON.stringify({ format: 'fixedcosts-backup', version: 2, encrypted: false, device, payload }),
   );
   await app.dispatch(
     importHousehold((await openBackup(app.services.crypto, file, mine.settings)).household),
@@ -142,5 +142,5 @@ test('a file never grants Pro, and changes no other device setting', async () =>
     autoBackup: false,
     backupTarget: 'device',
   });
-  expect(app.state().settings).toEqual({ ...mine.settings, language: 'de' });
+  expect(app.state().settings).toEqual({ ...household().settings, language: 'de' });
 });

@@ -8,7 +8,7 @@ import { askToRemind, syncReminders } from '../thunks/reminders';
 const insurance = cost('Insurance', 1200, {
   ...yearly,
   startDate: '2027-03-15',
-  endDate: '2027-12-31',
+  end: { date: '2027-12-31', isRefunded: false },
   remind: true,
 });
 

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { anyAmount, anyItems, anyPick, picked } from '../../../test/arbitraries';
-import { cost, entryEdit, household, income } from '../../../test/builders';
+import { cost, household, income } from '../../../test/builders';
 import { runAppWith } from '../../../test/runningApp';
+import { changeAmount } from '../../budget/edits/values';
 import { bookMonth } from '../../budget/month';
-import { setAmountFrom } from '../../budget/revise';
 import { itemsDeleted, scenarioDeleted } from '../events';
 import { selectScenario, selectScenarioLedger } from '../selectors/scenarios';
 import { adjustmentSaved } from '../slices/adjustmentsSlice';
@@ -23,15 +23,9 @@ const adjust = (scenarioId, change) =>
   });
 
 async function withScenario() {
-  const entries = [
-    entryEdit('rent', '2027-02', { amountCents: 5 }),
-    entryEdit('rent', '2027-03', { deleted: true }),
-  ];
-  const app = await runAppWith(
-    household([income('Pay', 3000), setAmountFrom(cost('Rent', 1000), '2027-04', 110_000)], {
-      entries,
-    }),
-  );
+  const paymentOverrides = { '2027-02': { amountCents: 5 }, '2027-03': { isSkipped: true } };
+  const rent = changeAmount(cost('Rent', 1000, { paymentOverrides }), '2027-04', 110_000);
+  const app = await runAppWith(household([income('Pay', 3000), rent]));
   return [app, app.dispatch(createScenario('Move', 'real'))];
 }
 

@@ -1,6 +1,7 @@
 import { couple, PARTNER } from '../../../test/builders';
 import { fileOf } from '../../../test/fakes/services';
 import { runAppWith } from '../../../test/runningApp';
+import { changeAmount } from '../../budget/edits/values';
 import { encodeBackup, openBackup } from '../../services/backup/backupFile';
 import { personRemoved } from '../events';
 import { selectBookedSettlements } from '../selectors/split';
@@ -41,7 +42,7 @@ test('four months without opening the app book four settlements, once, which the
   let app = await splittingSinceJanuary();
   for (const day of ['2027-05-20', '2027-05-20', '2027-02-01', '2027-05-21']) {
     openOn(app, day);
-    app.dispatch(saveItem({ ...app.state().recurringItems[2], amountCents: 5 }));
+    app.dispatch(saveItem(changeAmount(app.state().recurringItems[2], '2027-01', 5)));
     app = await app.relaunch();
   }
   expect(bookings(app)).toEqual(['05', '04', '03', '02'].map((month) => `2027-${month}-01 25000`));

@@ -1,6 +1,9 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
 import { monthOf } from '../../budget/calendar';
+import { pickEarlier } from '../../budget/collections';
+import { getRoundingUnit } from '../../constants/currencies';
+import { LAST_MONTH } from '../../constants/limits';
 import { createFormat } from '../../i18n/format';
 import type { Household, Person, StoredState } from '../../types/household';
 import type { RootState } from '../rootReducer';
@@ -13,6 +16,12 @@ export const selectLanguage = (state: RootState) => state.settings.language;
 export const selectProOwned = (state: RootState) => state.device.proOwned;
 export const selectToday = (state: RootState) => state.session.today;
 export const selectThisMonth = (state: RootState) => monthOf(state.session.today);
+
+export const selectRoundingUnit = (state: RootState) => getRoundingUnit(state.settings.currency);
+
+/** The household's first complete month. It is never after this month, whatever the clock said. */
+export const selectFirstMonth = (state: RootState) =>
+  pickEarlier(state.settings.firstMonth ?? LAST_MONTH, selectThisMonth(state));
 
 export const selectItem = (state: RootState, itemId: string | undefined) =>
   state.recurringItems.find(({ id }) => id === itemId);

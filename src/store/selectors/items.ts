@@ -1,12 +1,12 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { createSelector } from './createSelector';
-import { selectItems, selectThisMonth, selectToday } from './household';
+import { selectThisMonth, selectToday } from './household';
 import { selectLedger } from './months';
 import { groupBy } from '../../budget/collections';
 import { sortItems, summariseItem } from '../../budget/itemList';
-import { reminderThreshold } from '../../budget/reminders';
-import { endsBeforeMonth } from '../../budget/terms';
+import { calculateReminderThreshold } from '../../budget/reminders';
+import { findEndDate } from '../../budget/terms';
 
 /** Memoised, so that saving one item redraws only its row. */
 const summaryOf = weakMapMemoize(summariseItem);
@@ -14,7 +14,7 @@ const summaryOf = weakMapMemoize(summariseItem);
 /** Every item as it stands today, largest first. */
 export const selectItemSummaries = createSelector([selectLedger, selectToday], (ledger, today) =>
   sortItems(
-    ledger.items.map((item) => summaryOf(item, ledger.edits, today)),
+    ledger.items.map((item) => summaryOf(item, today, ledger.roundingUnit)),
     'amount',
   ),
 );
@@ -22,7 +22,8 @@ export const selectItemSummaries = createSelector([selectLedger, selectToday], (
 /** The items that can still book something, this month or later. */
 export const selectCurrentSummaries = createSelector(
   [selectItemSummaries, selectThisMonth],
-  (summaries, thisMonth) => summaries.filter(({ item }) => !endsBeforeMonth(item, thisMonth)),
+  (summaries, thisMonth) =>
+    summaries.filter(({ item }) => (findEndDate(item) ?? thisMonth) >= thisMonth),
 );
 
 export const selectSummariesByCategory = createSelector([selectItemSummaries], (summaries) =>
@@ -30,6 +31,6 @@ export const selectSummariesByCategory = createSelector([selectItemSummaries], (
 );
 
 export const selectReminderThreshold = createSelector(
-  [selectItems, selectToday],
-  reminderThreshold,
+  [selectItemSummaries],
+  calculateReminderThreshold,
 );

@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import { assignTo } from '../../budget/revise';
+import { assignAllPayments } from '../../budget/edits/values';
 import type { ScenarioAdjustment } from '../../types/scenario';
 import {
   categoryDeleted,
@@ -43,7 +43,7 @@ export const adjustmentsSlice = createSlice({
       )
       .addCase(personRemoved, (rows, { payload }) =>
         mapRows(rows, (row) =>
-          row.ownItem ? { ...row, ownItem: assignTo(row.ownItem, payload.heirId) } : row,
+          row.ownItem ? { ...row, ownItem: assignAllPayments(row.ownItem, payload.heirId) } : row,
         ),
       )
       .addMatcher(isAnyOf(itemsDeleted, personRemoved), (rows, { payload }) =>

@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import { assignTo } from '../../budget/revise';
+import { assignAllPayments } from '../../budget/edits/values';
 import type { RecurringItem } from '../../types/item';
 import { categoryDeleted, itemsDeleted, itemsSaved, personRemoved } from '../events';
 import { mapRows, putRows, withoutRows } from '../rows';
@@ -25,7 +25,7 @@ export const itemsSlice = createSlice({
         ),
       )
       .addCase(personRemoved, (items, { payload }) =>
-        mapRows(items, (item) => assignTo(item, payload.heirId)),
+        mapRows(items, (item) => assignAllPayments(item, payload.heirId)),
       )
       .addMatcher(isAnyOf(itemsDeleted, personRemoved), (items, { payload }) =>
         withoutRows(items, 'id', payload.itemIds),

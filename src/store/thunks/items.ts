@@ -1,60 +1,49 @@
 import type { AppThunk } from '..';
-import { firstDayOf } from '../../budget/calendar';
-import { NO_EDITS } from '../../budget/edits';
 import { INTERVAL_PRESETS } from '../../budget/interval';
-import { blankItem, defaultCategory } from '../../budget/itemEdit';
 import { searchKey } from '../../budget/names';
-import { nextPayment } from '../../budget/payments';
-import { startsWithinACycle } from '../../budget/schedule';
-import { pickTerms, termsIn } from '../../budget/terms';
+import { createItem, getDefaultCategoryKey, setInitialTerms } from '../../budget/newItem';
+import { moveAnchor } from '../../budget/schedule';
+import { getReferencePayment, getTerms } from '../../budget/terms';
 import { ITEM_PRESETS } from '../../constants/presets';
-import type { Day } from '../../types/calendar';
 import type { ItemKind, RecurringItem } from '../../types/item';
+import type { Schedule } from '../../types/schedule';
 import { itemsSaved } from '../events';
 import { selectStarterCategory } from '../selectors/categories';
 import { selectFirstPerson, selectThisMonth, selectToday } from '../selectors/household';
 import { selectItemSummaries } from '../selectors/items';
 
-/** A new item for a form to fill in. Nothing is stored yet. */
+/** Returns an unsaved item without a name or amount. Its schedule defaults to monthly from today. */
 export const draftItem =
-  (kind: ItemKind, startDate?: Day): AppThunk<RecurringItem> =>
+  (kind: ItemKind, schedule?: Partial<Schedule>): AppThunk<RecurringItem> =>
   (_, getState, { newId, clock }) => {
     const state = getState();
-    const given = {
-      id: newId(),
-      kind,
-      categoryId: selectStarterCategory(state, defaultCategory(kind)).id,
+    const categoryId = selectStarterCategory(state, getDefaultCategoryKey(kind)).id;
+    const terms = {
+      amountCents: 0,
+      schedule: { ...INTERVAL_PRESETS.monthly, anchorDate: selectToday(state), ...schedule },
       personId: selectFirstPerson(state).id,
-      startDate: startDate ?? selectToday(state),
+      isShared: false,
     };
-    return blankItem(given, clock.now().toISOString());
+    return createItem(
+      { id: newId(), kind, name: '', categoryId },
+      terms,
+      clock.now().toISOString(),
+    );
   };
 
-/** A new item like another as it stands today. It begins this month, and has no past. */
+/** Returns an unsaved item with the current terms of `original`, and none of its history. */
 export const draftCopy =
   (original: RecurringItem): AppThunk<RecurringItem> =>
   (dispatch, getState) => {
-    const thisMonth = selectThisMonth(getState());
-    const { kind, name, categoryId, yearlyMode, remind, remindDaysBefore } = original;
-    const next = nextPayment(
-      { ...original, endDate: undefined, pauses: [] },
-      NO_EDITS,
-      firstDayOf(thisMonth),
-    );
-    const draft = dispatch(draftItem(kind, next?.dueDate));
-    const { startDate } = draft;
-    const terms = { ...pickTerms(termsIn(original, thisMonth)), startDate };
-    const spreadFrom = startsWithinACycle(terms, selectToday(getState())) ? thisMonth : undefined;
-    return {
-      ...draft,
-      ...terms,
-      spreadFrom,
-      name,
-      categoryId,
-      yearlyMode,
-      remind,
-      remindDaysBefore,
-    };
+    const { kind, name, categoryId, bookingMode, remind, remindDaysBefore } = original;
+    const uninterrupted = { ...original, end: undefined, pauses: [], paymentOverrides: undefined };
+    const next = getReferencePayment(uninterrupted, selectThisMonth(getState()));
+    const schedule = moveAnchor(next.schedule, next.scheduledDate);
+    const draft = setInitialTerms(dispatch(draftItem(kind)), {
+      ...getTerms(original, next.key),
+      schedule,
+    });
+    return { ...draft, name, categoryId, bookingMode, remind, remindDaysBefore };
   };
 
 /** The common items that the household does not have yet, each still without its amount. */
@@ -64,17 +53,14 @@ export const draftPresets = (): AppThunk<RecurringItem[]> => (dispatch, getState
   return ITEM_PRESETS[state.settings.language]
     .filter(({ name }) => !taken.has(searchKey(name)))
     .map(({ kind, name, category, interval }) => ({
-      ...dispatch(draftItem(kind)),
-      ...INTERVAL_PRESETS[interval],
+      ...dispatch(draftItem(kind, INTERVAL_PRESETS[interval])),
       name,
       categoryId: selectStarterCategory(state, category).id,
     }));
 };
 
 export const saveItem =
-  (item: RecurringItem, droppedEntryIds?: string[]): AppThunk =>
+  (item: RecurringItem): AppThunk =>
   (dispatch, _, { clock }) => {
-    dispatch(
-      itemsSaved({ items: [{ ...item, updatedAt: clock.now().toISOString() }], droppedEntryIds }),
-    );
+    dispatch(itemsSaved({ items: [{ ...item, updatedAt: clock.now().toISOString() }] }));
   };

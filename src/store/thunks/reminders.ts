@@ -1,6 +1,5 @@
 import type { AppThunk } from '..';
 import { localDay } from '../../budget/calendar';
-import { entryId } from '../../budget/entries';
 import { planReminders } from '../../budget/reminders';
 import { translatorFor } from '../../i18n';
 import { reconcileReminders, type Reminder } from '../../services/notifier';
@@ -15,10 +14,10 @@ function remindersFor(state: RootState, now: Date): Reminder[] {
   const format = selectFormat(state);
   return planReminders(selectLedger(state), now, state.settings.reminderHour).map(
     ({ payment, at }) => {
-      const { item } = payment.entry;
+      const { item } = payment;
       const soon = format.soon(payment.dueDate, localDay(at));
       return {
-        id: entryId(item.id, payment.dueDate),
+        id: `${item.id}@${payment.key}`,
         at: at.toISOString(),
         title: state.device.lockEnabled ? t('reminders.namelessTitle') : item.name,
         body: soon

@@ -65,7 +65,7 @@ export class Driver {
   /** A fresh install into which a household is imported. */
   async startWith(household, query = '') {
     await this.open(query);
-    const file = { format: 'fixedcosts-backup', version: 1, encrypted: false, payload: household };
+    const file = { format: 'fixedcosts-backup', version: 2, encrypted: false, payload: household };
     await this.pickFile('onboarding-import', JSON.stringify(file));
     await this.tap('import-confirm');
     await this.dismissNotice();

@@ -2,7 +2,7 @@ import type { Driver } from './Driver';
 import {
   cost,
   couple,
-  entryEdit,
+  endOn,
   fortnightly,
   household,
   income,
@@ -21,7 +21,7 @@ function tourHousehold(isExtreme) {
   const rent = cost('Rent', amount(1100), {
     ...since('01-01', 'housing'),
     name: name('Rent'),
-    shared: true,
+    isShared: true,
   });
   const { people, categories } = couple();
 
@@ -31,18 +31,24 @@ function tourHousehold(isExtreme) {
       income('Wages', amount(1800), { ...since('01-28', 'work'), personId: PARTNER.id }),
       {
         ...rent,
-        amountCents: 104_000,
-        changes: [{ ...rent, from: '2027-01' }],
-        pauses: [{ from: '2026-08', to: '2026-08' }],
+        amounts: [
+          { ...rent.amounts[0], value: 104_000 },
+          { ...rent.amounts[0], from: '2027-01' },
+        ],
+        paymentOverrides: { '2027-02': { amountCents: 90_000 } },
+        pauses: [{ from: '2026-08-01', to: '2026-08-31' }],
         remind: true,
       },
       cost('Car insurance', amount(1200), { ...since('03-15', 'insurance'), ...yearly }),
-      cost('Electricity', 92, { ...since('01-10', 'utilities'), shared: true }),
+      cost('Electricity', 92, { ...since('01-10', 'utilities'), isShared: true }),
       cost('Travel pass', 63, since('01-15', 'transport')),
       cost('Internet', 39.99, since('01-20', 'communication')),
       cost('Streaming', 13.99, since('01-22', 'subscriptions')),
-      cost('Gym', 29, since('01-03', 'health')),
-      cost('Magazine', 8, { ...since('01-05', 'subscriptions'), endDate: '2026-06-30' }),
+      cost('Gym', 29, {
+        ...since('01-03', 'health'),
+        paymentOverrides: { '2027-01': { isSkipped: true } },
+      }),
+      cost('Magazine', 8, { ...since('01-05', 'subscriptions'), ...endOn('2026-06-30') }),
     ],
     {
       people: [people[0], { ...PARTNER, name: name('Partner', 40) }],
@@ -51,10 +57,6 @@ function tourHousehold(isExtreme) {
           ? { ...category, name: name('', 40), nameKey: undefined, color: '#FFFFFF' }
           : category,
       ),
-      entries: [
-        entryEdit('gym', '2027-01', { deleted: true }),
-        entryEdit('rent', '2027-02', { amountCents: 90_000 }),
-      ],
       scenarios: [
         { id: 'move', name: name('A smaller flat'), baseType: 'real', createdAt: rent.createdAt },
       ],

@@ -1,17 +1,18 @@
 import { createDecipheriv, pbkdf2Sync, webcrypto } from 'node:crypto';
 
-import { cost, entryEdit, fortnightly, household, PARTNER } from '../../../../test/builders';
+import { cost, fortnightly, household, PARTNER } from '../../../../test/builders';
 import { fileOf } from '../../../../test/fakes/services';
 import { DEFAULT_SETTINGS } from '../../../constants/defaults';
 import { encodeBackup, openBackup } from '../backupFile';
 
 const data = household(
-  [cost('Rent', 900), cost('Käse 🧀', 5, { ...fortnightly, id: 'cheese', yearlyMode: 'due' })],
-  {
-    entries: [entryEdit('rent', '2027-06', { deleted: true })],
-  },
+  [
+    cost('Rent', 900, { paymentOverrides: { '2027-06': { isSkipped: true } } }),
+    cost('Käse 🧀', 5, { ...fortnightly, id: 'cheese', bookingMode: 'due' }),
+  ],
+  {},
 );
-const plain = { format: 'fixedcosts-backup', version: 1, encrypted: false, payload: data };
+const plain = { format: 'fixedcosts-backup', version: 2, encrypted: false, payload: data };
 const text = JSON.stringify(plain, null, 2);
 
 const open = (content) => openBackup(webcrypto, fileOf(content), DEFAULT_SETTINGS);
@@ -38,9 +39,7 @@ describe('a plain file', () => {
     ['tabs and another key order', JSON.stringify(plain, reversed, '\t')],
     [
       'null for absent values',
-      changed((tables) =>
-        Object.assign(tables.recurringItems[0], { endDate: null, changes: null }),
-      ),
+      changed((tables) => Object.assign(tables.recurringItems[0], { end: null, pauses: null })),
     ],
     [
       'device settings and unknown fields',
@@ -60,28 +59,28 @@ describe('a plain file', () => {
     ['foreign', 'null'],
     ['notText', Buffer.from(text, 'latin1')],
     ['tooLarge', Buffer.alloc(25_000_001)],
-    ['newer', changed((_, file) => Object.assign(file, { version: 2, payload: 'anything' }))],
+    ['newer', changed((_, file) => Object.assign(file, { version: 3, payload: 'anything' }))],
   ])('is refused as %s', async (problem, content) => {
     await expect(open(content)).rejects.toMatchObject({ problem });
   });
 
   test.each([
     ['date', 'recurringItems[0].startDate', '2027-02-29'],
-    ['date', 'recurringItems[0].endDate', '07.01.2027'],
-    ['date', 'entries[0].month', '2027-13'],
-    ['amount', 'recurringItems[1].amountCents', 12.5],
-    ['amount', 'recurringItems[1].amountCents', -5],
+    ['date', 'recurringItems[0].schedules[0].value.anchorDate', '07.01.2027'],
+    ['date', 'recurringItems[0].paymentOverrides', { '2027-13': {} }],
+    ['amount', 'recurringItems[1].amounts[0].value', 12.5],
+    ['amount', 'recurringItems[1].amounts[0].value', -5],
     ['missing', 'recurringItems[0].name', null],
-    ['missing', 'entries', undefined],
-    ['invalid', 'recurringItems[0].intervalCount', 0],
+    ['missing', 'recurringItems', undefined],
+    ['invalid', 'recurringItems[0].schedules[0].value.intervalCount', 0],
     ['invalid', 'recurringItems[0].name', 'x'.repeat(61)],
     ['invalid', 'categories[0].color', 'red; width: 0'],
     ['invalid', 'settings.currency', '€'],
     ['dangling', 'recurringItems[0].categoryId', 'gone'],
-    ['dangling', 'recurringItems[0].personId', PARTNER.id],
-    ['dangling', 'entries[0].itemId', 'gone'],
+    ['dangling', 'recurringItems[1].payers[0].value', PARTNER.id],
     ['duplicate', 'recurringItems[1]', data.recurringItems[0]],
-    ['duplicate', 'entries[1]', { ...data.entries[0], id: 'the same entry again' }],
+    ['invalid', 'recurringItems[0].amounts[0].from', '2027-01'],
+    ['invalid', 'recurringItems[0].schedules[0].value.months', [3, 1]],
   ])('is refused as %s at %s', async (problem, place, value) => {
     const keys = place.match(/\w+/g);
     const content = changed(
@@ -90,19 +89,14 @@ describe('a plain file', () => {
     await expect(open(content)).rejects.toMatchObject({ problem, place });
   });
 
-  test('needs none of the fields that have a default, and may name its entries freely', async () => {
+  test('needs none of the fields that have a default', async () => {
     const { household: read } = await open(
       changed((tables) => {
-        tables.recurringItems = tables.recurringItems.map(({ changes, pauses, ...item }) => item);
+        tables.recurringItems = tables.recurringItems.map(({ pauses, ...item }) => item);
         tables.categories = [
           { id: 'uncategorised', name: 'Odds and ends', color: '#ADB5BD', isSystem: false },
         ];
         tables.settings = { language: 'de' };
-        tables.entries = [
-          entryEdit('rent', '2027-06', { id: 'e1', deleted: true }),
-          entryEdit('rent', '2027-07', { id: 'e2' }),
-          entryEdit('cheese', '2027-01-15', { id: 'e3', amountCents: 700 }),
-        ];
         tables.scenarios = [
           { id: 'a', baseType: 'blank' },
           { id: 'b', baseType: 'copy', sourceScenarioId: 'a' },
@@ -113,7 +107,6 @@ describe('a plain file', () => {
     expect(read.recurringItems).toEqual(data.recurringItems);
     expect(read.categories.map(({ isSystem }) => isSystem)).toEqual([false, true]);
     expect(read.settings).toEqual({ ...DEFAULT_SETTINGS, language: 'de' });
-    expect(read.entries.map(({ id }) => id)).toEqual(['rent@2027-06', 'cheese@2027-01-15']);
     expect(read.scenarios.map(({ includesRealItems }) => includesRealItems)).toEqual([
       false,
       false,

@@ -11,15 +11,40 @@ import { migrate } from '../migrations';
 describe('version 1', () => {
   const fixture = (name) => readFileSync(`test/fixtures/v1/${name}.json`, 'utf8');
   const open = (name) => openBackup(fakeServices().crypto, fileOf(fixture(name)), DEFAULT_SETTINGS);
-  const whole = JSON.parse(fixture('plain')).payload;
+  const { payload } = JSON.parse(fixture('plain'));
+  const expected = migrate(payload, 1);
 
   test('a plain file opens whole', async () => {
-    expect(Object.values(whole).filter((table) => table.length === 0)).toEqual([]);
-    expect((await open('plain')).household).toEqual(whole);
+    expect(Object.values(payload).filter((table) => table.length === 0)).toEqual([]);
+    expect((await open('plain')).household).toEqual(expected);
+  });
+
+  test.each(['people', 'categories', 'scenarios', 'settlements', 'splitSettings', 'settings'])(
+    'the migration keeps %s',
+    (table) => {
+      expect(expected[table]).toMatchObject(payload[table]);
+    },
+  );
+
+  test('the migration keeps every scenario adjustment', () => {
+    expect(expected.scenarioAdjustments).toMatchObject(
+      payload.scenarioAdjustments.map(({ ownItem, ...adjustment }) =>
+        ownItem
+          ? {
+              ...adjustment,
+              ownItem: { name: ownItem.name, amounts: [{ value: ownItem.amountCents }] },
+            }
+          : adjustment,
+      ),
+    );
+  });
+
+  test('the first month is that of the earliest createdAt', () => {
+    expect(expected.settings.firstMonth).toBe('2027-01');
   });
 
   test('an encrypted file opens whole', async () => {
-    expect(await (await open('encrypted')).unlock('fixture passphrase')).toEqual(whole);
+    expect(await (await open('encrypted')).unlock('fixture passphrase')).toEqual(expected);
   });
 
   test('stored data opens whole, with the same figures', async () => {
@@ -28,7 +53,7 @@ describe('version 1', () => {
       Buffer.from(value),
     ]);
     const app = await runApp(fakeServices({ storage: memoryStorage(new Map(rows)) }));
-    expect(app.household()).toEqual(whole);
+    expect(app.household()).toEqual(expected);
     expect(app.state().device).toMatchObject({
       lockEnabled: true,
       proOwned: true,

@@ -1,0 +1,96 @@
+// Relates a typed due date to the payments that an item already has.
+import type { Day } from '../../types/calendar';
+import type { RecurringItem } from '../../types/item';
+import type { DayRule, Schedule } from '../../types/schedule';
+import {
+  calendarMonth,
+  dayOfMonth,
+  daysBetween,
+  firstDayOf,
+  monthIndex,
+  monthOf,
+  shiftDay,
+  shiftMonth,
+} from '../calendar';
+import { getDayRules, resolveDayRule } from '../dayRules';
+import { mapHistory } from '../history';
+import { getCycleLength, isDayBased, isOneOff } from '../interval';
+import { listOccurrences, type Occurrence } from '../occurrences';
+import { findScheduledDate, includesMonth, moveAnchor } from '../schedule';
+
+/**
+ * Returns the occurrence that a due date typed in place of `shown` replaces: the nearest one in the
+ * month of `date`, or else the last one before it. For an earlier month, it is the nearest of all.
+ */
+export function findReplacedOccurrence(
+  item: RecurringItem,
+  shown: Occurrence,
+  date: Day,
+): Occurrence {
+  // A month that the schedule leaves out can be typed to add it.
+  const schedules = mapHistory(item.schedules, (schedule) => ({ ...schedule, months: undefined }));
+  const isEarlier = monthOf(date) < monthOf(shown.key);
+  const firstIndex = monthIndex(isEarlier ? item.startDate : shown.key);
+  const lastIndex = monthIndex(isEarlier ? shown.key : date);
+  const candidates: Occurrence[] = [];
+  for (let index = firstIndex; index <= lastIndex; index += 1) {
+    const occurrences = listOccurrences(schedules, calendarMonth(index));
+    candidates.push(...occurrences.filter(({ scheduledDate }) => scheduledDate >= item.startDate));
+  }
+
+  const inMonth = candidates.filter(({ key }) => monthOf(key) === monthOf(date));
+  if (inMonth.length === 0 && !isEarlier) return candidates.at(-1) ?? shown;
+  const getDistance = ({ scheduledDate }: Occurrence) => Math.abs(daysBetween(scheduledDate, date));
+  const [nearest = shown] = (inMonth.length > 0 ? inMonth : candidates).sort(
+    (a, b) => getDistance(a) - getDistance(b),
+  );
+  return nearest;
+}
+
+/** Moves the anchor of `schedule` by the distance from `origin` to `target`, keeping its day rule. */
+export function rebaseSchedule(
+  schedule: Schedule,
+  origin: Occurrence,
+  target: Occurrence,
+): Schedule {
+  const { anchorDate } = schedule;
+  if (isDayBased(schedule)) {
+    const cycleLength = getCycleLength(schedule);
+    const cycleCount = Math.round(
+      daysBetween(origin.scheduledDate, target.scheduledDate) / cycleLength,
+    );
+    const minDate = shiftDay(anchorDate, cycleCount * cycleLength);
+    return moveAnchor(schedule, findScheduledDate(schedule, minDate) ?? anchorDate);
+  }
+  const monthCount = monthIndex(target.key) - monthIndex(origin.key);
+  const minDate = firstDayOf(shiftMonth(monthOf(anchorDate), monthCount));
+  const shifted: Schedule = {
+    ...schedule,
+    intervalUnit: isOneOff(schedule) ? 'month' : schedule.intervalUnit,
+    anchorDate: minDate,
+    dayRules: getDayRules(schedule),
+  };
+  return moveAnchor(schedule, findScheduledDate(shifted, minDate) ?? anchorDate);
+}
+
+/**
+ * Anchors `schedule` on a typed date. Its day rules stay if they select that date. Otherwise the
+ * date's day replaces the nearest rule. The date's month is added to any chosen months.
+ */
+export function setDueDate(schedule: Schedule, anchorDate: Day): Schedule {
+  const calendar = calendarMonth(monthIndex(anchorDate));
+  const months = includesMonth(schedule, calendar.index)
+    ? schedule.months
+    : [...(schedule.months ?? []), (calendar.index % 12) + 1].sort((a, b) => a - b);
+  if (isDayBased(schedule) || isOneOff(schedule)) return { ...schedule, months, anchorDate };
+
+  const day = dayOfMonth(anchorDate);
+  const getDistance = (rule: DayRule) => Math.abs(resolveDayRule(rule, calendar) - day);
+  const [nearest, other] = [...getDayRules(schedule)].sort(
+    (a, b) => getDistance(a) - getDistance(b),
+  );
+  if (nearest && getDistance(nearest) === 0) return moveAnchor({ ...schedule, months }, anchorDate);
+  const typedRule: DayRule = { type: 'dayOfMonth', day };
+  const dayRules = other && schedule.dayRules?.map((rule) => (rule === other ? rule : typedRule));
+  return { ...schedule, months, anchorDate, dayRules };
+}

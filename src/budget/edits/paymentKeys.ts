@@ -1,0 +1,53 @@
+import type { Day } from '../../types/calendar';
+import type { History, PaymentKey, RecurringItem } from '../../types/item';
+import { daysBetween, monthOf, monthsBetween, shiftDay, shiftMonth } from '../calendar';
+import { buildHistory } from '../history';
+import { isDayBased } from '../interval';
+import { findOccurrence, getSecondKey, type Occurrence } from '../occurrences';
+import { overridePayment } from './overrides';
+
+/**
+ * Moving the payment `first` to `date` moves every payment from it up to `endKey`, which can change
+ * their keys. This updates the references to them, so that each keeps its price, payer and override.
+ */
+export function shiftPaymentKeys(
+  item: RecurringItem,
+  first: Occurrence,
+  date: Day,
+  endKey: PaymentKey | undefined,
+): RecurringItem {
+  if (date === first.scheduledDate) return item;
+  const dayCount = daysBetween(first.scheduledDate, date);
+  const monthCount = monthsBetween(monthOf(first.key), monthOf(date));
+  const isMoved = (key: PaymentKey) => key >= first.key && (!endKey || key < endKey);
+
+  function shiftKey(key: PaymentKey): PaymentKey {
+    if (!isMoved(key)) return key;
+    if (isDayBased(first.schedule)) {
+      const target = findOccurrence(item.schedules, monthOf(key), (other) => other.key >= key);
+      return target && isMoved(target.key) ? shiftDay(target.scheduledDate, dayCount) : key;
+    }
+    if (monthCount === 0) return key;
+    const month = shiftMonth(monthOf(key), monthCount);
+    return key === getSecondKey(monthOf(key)) ? getSecondKey(month) : month;
+  }
+
+  const shiftHistory = <Value>([initial, ...later]: History<Value>) =>
+    buildHistory(
+      initial,
+      later.map(({ from, value }) => ({ from: shiftKey(from), value })),
+    );
+
+  // The typed date supersedes a manual move of the same payment.
+  const { paymentOverrides } = overridePayment(item, first.key, { dueDate: undefined });
+  return {
+    ...item,
+    amounts: shiftHistory(item.amounts),
+    payers: shiftHistory(item.payers),
+    paymentOverrides:
+      paymentOverrides &&
+      Object.fromEntries(
+        Object.entries(paymentOverrides).map(([key, override]) => [shiftKey(key), override]),
+      ),
+  };
+}

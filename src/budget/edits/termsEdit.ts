@@ -1,0 +1,122 @@
+// Applies the editor's form as named operations.
+import { findReplacedOccurrence, rebaseSchedule } from './anchors';
+import { filterOverrides, overridePayment } from './overrides';
+import { changeSchedule, createScheduleChange, findFrequencyEnd } from './schedules';
+import { changeAmount, changePayer, changeShared } from './values';
+import type { History, PaymentKey, RecurringItem } from '../../types/item';
+import type { Schedule } from '../../types/schedule';
+import { firstDayOf, monthOf } from '../calendar';
+import { pickEarlier, pickLater } from '../collections';
+import { buildHistory, getChangeAt } from '../history';
+import { isSameFrequency } from '../interval';
+import { findOccurrence, type Occurrence } from '../occurrences';
+import { findScheduledDate, moveAnchor } from '../schedule';
+import { getFirstOccurrence, type Terms } from '../terms';
+
+/** The fields that the user changed while the form showed the payment `shown`. */
+export interface TermsEdit extends Partial<Terms> {
+  shown: Occurrence;
+}
+
+/** The first payment that an edit applies to, or all payments that have the shown values. */
+export type EditScope = Occurrence | 'correction';
+
+/** The shown payment, or the one that an edited due date replaces. */
+export function getDefaultScope(item: RecurringItem, { shown, schedule }: TermsEdit): Occurrence {
+  return schedule ? findReplacedOccurrence(item, shown, schedule.anchorDate) : shown;
+}
+
+/** The first counted occurrence of the schedule that `shown` belongs to. */
+function findScheduleStart(item: RecurringItem, shown: Occurrence): Occurrence {
+  const { from } = getChangeAt(item.schedules, shown.key);
+  const first = findOccurrence(
+    item.schedules,
+    monthOf(pickLater(from, item.startDate)),
+    ({ key, scheduledDate }) => key >= from && scheduledDate >= item.startDate,
+  );
+  return first ?? shown;
+}
+
+/**
+ * Switches to another frequency at another price. The later prices and overrides of the old
+ * frequency are dropped, because a monthly amount must not become a yearly one.
+ */
+function changePlan(item: RecurringItem, replaced: Occurrence, schedule: Schedule, cents: number) {
+  const { from } = createScheduleChange(replaced.key, schedule);
+  const endKey = findFrequencyEnd(item, replaced.key);
+  const isKept = (key: PaymentKey) => key < from || (!!endKey && key >= endKey);
+  const [initial, ...later] = item.amounts;
+  const laterPlanPrice = endKey ? [{ ...getChangeAt(item.amounts, endKey), from: endKey }] : [];
+
+  let changed: RecurringItem = {
+    ...item,
+    amounts: [initial, ...later.filter((change) => isKept(change.from))],
+    shareOverrides: filterOverrides(item.shareOverrides, isKept),
+  };
+  for (const key of Object.keys(item.paymentOverrides ?? {})) {
+    if (isKept(key)) continue;
+    changed = overridePayment(changed, key, {
+      amountCents: undefined,
+      dueDate: undefined,
+      isSkipped: false,
+    });
+  }
+  changed = changeAmount(changeSchedule(changed, replaced, schedule), from, cents);
+  const keepsLaterPlan = !!findFrequencyEnd(changed, from);
+  return keepsLaterPlan
+    ? {
+        ...changed,
+        amounts: buildHistory(changed.amounts[0], [...changed.amounts, ...laterPlanPrice]),
+      }
+    : changed;
+}
+
+/** Anchors the edited `schedule` so that it begins in place of the payment `start`. */
+function anchorAtStart(
+  item: RecurringItem,
+  edit: TermsEdit,
+  schedule: Schedule,
+  scope: EditScope,
+  start: Occurrence,
+) {
+  if (scope !== 'correction' || isSameFrequency(start.schedule, schedule)) {
+    return rebaseSchedule(schedule, getDefaultScope(item, edit), start);
+  }
+  // A corrected frequency keeps the typed date, and extends back from it.
+  const isFirst = start.key === getFirstOccurrence(item).key;
+  const minDate = isFirst ? firstDayOf(monthOf(item.startDate)) : start.scheduledDate;
+  const firstDate = findScheduledDate(schedule, pickEarlier(minDate, schedule.anchorDate));
+  return moveAnchor(schedule, firstDate ?? schedule.anchorDate);
+}
+
+/** Returns `item` with `edit` applied. The preview and the save both use this result. */
+export function applyTermsEdit(
+  item: RecurringItem,
+  edit: TermsEdit,
+  scope: EditScope = getDefaultScope(item, edit),
+): RecurringItem {
+  const { shown, schedule, amountCents, personId, isShared } = edit;
+  // From an earlier payment, the typed value holds at least through the one that showed it.
+  const through = scope === 'correction' ? shown.key : pickLater(scope.key, shown.key);
+  const getFrom = (history: History<unknown>) =>
+    scope === 'correction' ? getChangeAt(history, shown.key).from : scope.key;
+
+  let edited = item;
+  if (personId !== undefined) edited = changePayer(edited, getFrom(item.payers), personId, through);
+  if (isShared !== undefined) {
+    edited = changeShared(edited, monthOf(getFrom(item.shared)), isShared, monthOf(through));
+  }
+
+  const start = scope === 'correction' ? findScheduleStart(item, shown) : scope;
+  const anchored = schedule && anchorAtStart(item, edit, schedule, scope, start);
+  const cents = amountCents ?? getChangeAt(item.amounts, shown.key).value;
+  const changesPrice =
+    amountCents !== undefined ||
+    (scope !== 'correction' && !isSameFrequency(start.schedule, shown.schedule));
+  if (anchored && changesPrice && !isSameFrequency(start.schedule, anchored)) {
+    return changePlan(edited, start, anchored, cents);
+  }
+  if (amountCents !== undefined)
+    edited = changeAmount(edited, getFrom(item.amounts), cents, through);
+  return anchored ? changeSchedule(edited, start, anchored) : edited;
+}

@@ -1,0 +1,64 @@
+// The keyed dates of a schedule history, without the item's start, end and pauses.
+import { type CalendarMonth, calendarMonth, monthIndex } from './calendar';
+import { findIndexAt } from './history';
+import { isDayBased } from './interval';
+import { findNextDueIndex, LAST_MONTH_INDEX, listScheduledDates } from './schedule';
+import type { Day, Month } from '../types/calendar';
+import type { History, PaymentKey } from '../types/item';
+import type { Schedule } from '../types/schedule';
+
+export interface Occurrence {
+  key: PaymentKey;
+  /** The date before any weekend shift or manual move. It is in the month of `key`. */
+  scheduledDate: Day;
+  schedule: Schedule;
+}
+
+/** Sorts after every other key of `month`. */
+export const getSecondKey = (month: Month): PaymentKey => `${month}/2`;
+
+/** Lists the occurrences in one month, ascending by key. */
+export function listOccurrences(schedules: History<Schedule>, calendar: CalendarMonth) {
+  const { month } = calendar;
+  const occurrences: Occurrence[] = [];
+  let index = schedules.length === 1 ? 0 : Math.max(findIndexAt(schedules, month), 0);
+
+  for (let change = schedules[index]; change; change = schedules[(index += 1)]) {
+    const { from, value: schedule } = change;
+    const nextFrom = schedules[index + 1]?.from;
+    const dates = listScheduledDates(schedule, [calendar]);
+    let position = 0;
+    for (let scheduledDate = dates[0]; scheduledDate; scheduledDate = dates[(position += 1)]) {
+      let key = isDayBased(schedule) ? scheduledDate : position === 0 ? month : getSecondKey(month);
+      if (index > 0 && scheduledDate < schedule.anchorDate) continue;
+      // A monthly schedule can take over from a weekly one in the middle of a month.
+      if (index > 0 && key < from) key = from;
+      if (!nextFrom || key < nextFrom) occurrences.push({ key, scheduledDate, schedule });
+    }
+    if (!nextFrom || nextFrom > getSecondKey(month)) break;
+  }
+  return occurrences;
+}
+
+/** The index of the first month from `minIndex` on that can have an occurrence. */
+export function findNextCandidateIndex(schedules: History<Schedule>, minIndex: number): number {
+  if (minIndex > LAST_MONTH_INDEX) return Infinity;
+  const index = findIndexAt(schedules, calendarMonth(minIndex).month);
+  const dueIndex = findNextDueIndex((schedules[index] ?? schedules[0]).value, minIndex);
+  const next = schedules[index + 1];
+  return next ? Math.min(dueIndex, monthIndex(next.from)) : dueIndex;
+}
+
+/** Returns the first occurrence that matches, searching from the month of `minMonth`. */
+export function findOccurrence(
+  schedules: History<Schedule>,
+  minMonth: Month,
+  matches: (occurrence: Occurrence) => boolean,
+): Occurrence | undefined {
+  let index = findNextCandidateIndex(schedules, monthIndex(minMonth));
+  for (; index <= LAST_MONTH_INDEX; index = findNextCandidateIndex(schedules, index + 1)) {
+    const occurrence = listOccurrences(schedules, calendarMonth(index)).find(matches);
+    if (occurrence) return occurrence;
+  }
+  return undefined;
+}
