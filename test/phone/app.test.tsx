@@ -32,11 +32,11 @@ async function launchOnStoredData() {
   render(<Root />);
 }
 
-async function importFixture() {
+async function importFixture(buttonID = 'onboarding-import') {
   disk.files.set('cache/picked', new Uint8Array(readFixture('plain')));
   getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'cache/picked' }] });
   render(<Root />);
-  for (const testID of ['onboarding-import', 'import-confirm']) await tap(testID);
+  for (const testID of [buttonID, 'import-confirm']) await tap(testID);
   await findElement('notice');
 }
 
@@ -138,6 +138,12 @@ describe('before the notification permission is granted', () => {
 
   test('importing items with reminders requests it', async () => {
     await importFixture();
+    expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('restoring items with reminders in recovery requests it', async () => {
+    disk.files.set('documents/has-data', new Uint8Array());
+    await importFixture('recovery-import');
     expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
   });
 

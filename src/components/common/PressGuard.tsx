@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 /** Longer than the 300 ms within which both systems count two taps as a double tap. */
-const PRESS_GUARD_MS = 350;
+export const PRESS_GUARD_MS = 350;
 
 /**
  * A transparent view that covers its parent for a moment after it mounts, so that the second tap

@@ -1,5 +1,6 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useTaskRunner } from './useTaskRunner';
 import type { BackupReminder } from '../../budget/backupReminder';
@@ -10,10 +11,10 @@ import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
 import { createManualBackup, pickBackupFolder } from '../../store/thunks/backups';
 import { runDailyBackup, setDailyBackupPassphrase } from '../../store/thunks/dailyBackups';
 import { LinkButton } from '../common/Button';
+import { Inert } from '../common/Inert';
 import { ListRow } from '../common/ListRow';
 import { showNotice } from '../common/notices';
-
-const SNOOZE_BUTTON_STYLE = { paddingHorizontal: 12 };
+import { PRESS_GUARD_MS } from '../common/PressGuard';
 
 function showError(errorMessage: string | undefined): void {
   if (errorMessage) showNotice(errorMessage);
@@ -23,8 +24,25 @@ function showError(errorMessage: string | undefined): void {
 export const BackupStatusLine = memo(function BackupStatusLine() {
   const errorCode = useRootSelector(selectDailyBackupError);
   const reminder = useRootSelector(selectBackupReminder);
+  const dispatch = useRootDispatch();
+  const today = useToday();
+  const [snoozedReminder, setSnoozedReminder] = useState<BackupReminder>();
+
+  // The hidden row keeps its space briefly, so that a second tap cannot reach the row below.
+  function snoozeReminder() {
+    dispatch(deviceSettingsChanged({ backupReminderSnoozedOn: today }));
+    setSnoozedReminder(reminder);
+    setTimeout(() => setSnoozedReminder(undefined), PRESS_GUARD_MS);
+  }
+
+  const renderedReminder = reminder ?? snoozedReminder;
   if (errorCode) return <DailyBackupErrorRow errorCode={errorCode} />;
-  return reminder ? <BackupReminderRow reminder={reminder} /> : null;
+  if (!renderedReminder) return null;
+  return (
+    <Inert when={!reminder} style={!reminder && styles.hidden}>
+      <BackupReminderRow reminder={renderedReminder} onSnooze={snoozeReminder} />
+    </Inert>
+  );
 });
 
 function DailyBackupErrorRow({ errorCode }: { errorCode: OperationErrorCode }) {
@@ -60,10 +78,9 @@ function DailyBackupErrorRow({ errorCode }: { errorCode: OperationErrorCode }) {
   );
 }
 
-function BackupReminderRow({ reminder }: { reminder: BackupReminder }) {
+function BackupReminderRow({ reminder, onSnooze }: { reminder: BackupReminder; onSnooze(): void }) {
   const { t } = useTranslation();
   const dispatch = useRootDispatch();
-  const today = useToday();
   const { runWithPassphrase } = useTaskRunner(showError);
   const hasFolder = useRootSelector((state) => state.device.backupTarget === 'folder');
 
@@ -80,12 +97,17 @@ function BackupReminderRow({ reminder }: { reminder: BackupReminder }) {
       accessory={
         <LinkButton
           label={t('data.status.snooze')}
-          style={SNOOZE_BUTTON_STYLE}
+          style={styles.snoozeButton}
           testID="backup-snooze"
-          onPress={() => dispatch(deviceSettingsChanged({ backupReminderSnoozedOn: today }))}
+          onPress={onSnooze}
         />
       }
       onPress={() => runWithPassphrase(t('data.backUp'), createExternalCopy)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
+  snoozeButton: { paddingHorizontal: 12 },
+});

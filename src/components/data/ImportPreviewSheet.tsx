@@ -7,7 +7,6 @@ import type { Timestamp } from '../../types/calendar';
 import type { Household } from '../../types/household';
 import type { Settings } from '../../types/settings';
 import { Button } from '../common/Button';
-import { Panel } from '../common/layout';
 import { Note } from '../common/Note';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
@@ -60,11 +59,9 @@ export function ImportPreviewSheet({
   return (
     <Sheet title={t(`importing.sources.${source}.title`)} footer={footer} onClose={onClose}>
       {settingChanges.length > 0 && (
-        <Panel>
-          <Text variant="label" testID="import-changes">
-            {settingChanges.join(' ')}
-          </Text>
-        </Panel>
+        <Text variant="label" testID="import-changes">
+          {settingChanges.join(' ')}
+        </Text>
       )}
       <HouseholdSummaryCard household={household} savedAt={savedAt} />
       {hasCurrentData && <Text variant="caption">{t('importing.keepsCurrentData')}</Text>}

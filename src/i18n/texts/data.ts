@@ -87,7 +87,8 @@ export const data = defineTexts({
     working: 'One moment…',
     rollback: {
       title: 'Earlier data',
-      about: 'What an import, a restore or a fresh start replaced. The last five are kept.',
+      about:
+        'What an import, a restore or a fresh start replaced. Tap one to go back to it. The last five are kept.',
       needsUpdate: 'Needs a newer version of Monthroom',
       deleteNamed: 'Delete the data from {{time}}',
       delete: {
@@ -136,7 +137,7 @@ export const data = defineTexts({
   de: {
     title: 'Backup & Daten',
     lastBackup: 'Letztes Backup',
-    lastSent: 'Letzte Kopie außerhalb',
+    lastSent: 'Externe Kopie',
     never: 'Noch nie',
     futureDated: 'Datum liegt in der Zukunft',
     onlyHere:
@@ -226,7 +227,7 @@ export const data = defineTexts({
     rollback: {
       title: 'Frühere Stände',
       about:
-        'Was ein Import, eine Wiederherstellung oder ein Neuanfang ersetzt hat. Die letzten fünf bleiben.',
+        'Was ein Import, eine Wiederherstellung oder ein Neuanfang ersetzt hat. Tippe auf einen Stand, um zu ihm zurückzukehren. Die letzten fünf bleiben.',
       needsUpdate: 'Braucht eine neuere Version von Monthroom',
       deleteNamed: 'Stand vom {{time}} löschen',
       delete: {
