@@ -1,3 +1,4 @@
+import type { CategoryTopic } from './categoryKeywords';
 import { PALETTE, UNCATEGORISED_COLOR } from './palette';
 import type { CategoryIcon, StarterKey } from '../types/category';
 
@@ -15,3 +16,12 @@ export const STARTER_CATEGORIES: Record<StarterKey, { color: string; icon: Categ
   work: { color: PALETTE.green, icon: 'briefcase' },
   uncategorised: { color: UNCATEGORISED_COLOR, icon: 'pricetag' },
 };
+
+const TOPIC_STYLES: Record<CategoryTopic, { icon: CategoryIcon }> = {
+  ...STARTER_CATEGORIES,
+  pets: { icon: 'paw' },
+  giving: { icon: 'heart' },
+  food: { icon: 'restaurant' },
+};
+
+export const getTopicIcon = (topic: CategoryTopic): CategoryIcon => TOPIC_STYLES[topic].icon;

@@ -1,7 +1,7 @@
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 
-import { type Region, resolveRegion, UNKNOWN_LOCALE } from './region';
+import { type Region, resolveRegion } from './region';
 import { dayOfMonth, localDay, yearOf } from '../budget/calendar';
 import type { Day, Month, Timestamp } from '../types/calendar';
 import type { DeviceLocale } from '../types/locale';
@@ -71,7 +71,7 @@ function formatTime(region: Region, hour: number, minute?: number): string {
 }
 
 /** Dates are joined from name tables, since a pattern formatter is too slow for every list row. */
-export function createDateFormat(language: Language, locale: DeviceLocale = UNKNOWN_LOCALE) {
+export function createDateFormat(language: Language, locale: DeviceLocale) {
   const region = resolveRegion(locale);
   const { joinDayAndMonth, afterWeekday, beforeYear } = selectLayout(language, region);
   const monthName = createMonthLookup(language, 'wide', 'standalone');

@@ -12,6 +12,7 @@ import { size, space } from '../../constants/tokens';
 import { useFormat, useToday } from '../../hooks/store';
 import type { Day, Month } from '../../types/calendar';
 import { LinkButton } from '../common/Button';
+import { PressGuard } from '../common/PressGuard';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
 
@@ -117,6 +118,7 @@ export function DayGrid({
           />
         </View>
       )}
+      <PressGuard />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { monthsBetween, monthsFrom, yearOf } from '../../budget/calendar';
 import { FIRST_MONTH, LAST_MONTH } from '../../constants/limits';
 import { useFormat, useThisMonth } from '../../hooks/store';
 import type { Month } from '../../types/calendar';
+import { PressGuard } from '../common/PressGuard';
 import { Stepper } from '../common/Stepper';
 
 /** Both bounds are inclusive. */
@@ -75,6 +76,7 @@ export function MonthGrid({ value, min = FIRST_MONTH, max = LAST_MONTH, onPick }
           />
         ))}
       </CalendarGrid>
+      <PressGuard />
     </>
   );
 }

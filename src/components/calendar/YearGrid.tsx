@@ -5,6 +5,7 @@ import { CalendarCell, CalendarGrid } from './CalendarCell';
 import { listPageYears, YEARS_PER_PAGE } from './calendarLayout';
 import { yearOf } from '../../budget/calendar';
 import { useThisMonth } from '../../hooks/store';
+import { PressGuard } from '../common/PressGuard';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
 
@@ -49,6 +50,7 @@ export function YearGrid({ value, min, max, onPick }: Props) {
           />
         ))}
       </CalendarGrid>
+      <PressGuard />
     </>
   );
 }

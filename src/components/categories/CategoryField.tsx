@@ -7,6 +7,7 @@ import { NewCategorySheet } from './NewCategorySheet';
 import { useRootSelector } from '../../hooks/store';
 import { useCategory } from '../../hooks/useCategory';
 import { selectCategories } from '../../store/selectors/categories';
+import type { Category } from '../../types/category';
 import { Button } from '../common/Button';
 import { PickerField } from '../common/Field';
 import { Disc } from '../common/Icon';
@@ -27,11 +28,11 @@ export function CategoryField({ value, onChange }: Props) {
   const navigation = useNavigation();
   const present = usePresent();
   const categories = useRootSelector(selectCategories);
-  const { name, color } = useCategory(value);
+  const selected = useCategory(value);
 
   async function create() {
-    const categoryId = await present<string>((close) => <NewCategorySheet onClose={close} />);
-    if (categoryId) onChange(categoryId);
+    const category = await present<Category>((close) => <NewCategorySheet onClose={close} />);
+    if (category) onChange(category.id);
   }
 
   async function pick() {
@@ -55,7 +56,7 @@ export function CategoryField({ value, onChange }: Props) {
               <Fill>
                 <OptionRow
                   {...colouredOption(category)}
-                  isOn={category.id === value}
+                  isOn={category.id === selected.id}
                   onPress={() => close(() => onChange(category.id))}
                 />
               </Fill>
@@ -82,8 +83,8 @@ export function CategoryField({ value, onChange }: Props) {
   return (
     <PickerField
       label={t('categories.one')}
-      value={name}
-      leading={<Disc color={color} size={16} />}
+      value={selected.name}
+      leading={<Disc color={selected.color} icon={selected.icon} size={28} />}
       testID="item-category"
       onPress={pick}
     />

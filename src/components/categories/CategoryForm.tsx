@@ -1,78 +1,74 @@
-import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CategoryColorFields } from './CategoryColorFields';
 import { CategoryRow } from './CategoryRow';
 import { IconChoice } from './IconChoice';
-import type { useCategoryForm } from './useCategoryForm';
+import type { CategoryFormApi } from './useCategoryForm';
 import type { Category } from '../../types/category';
-import { ColorMixer } from '../colors/ColorMixer';
-import { PaletteChoice } from '../colors/PaletteChoice';
 import { LinkButton } from '../common/Button';
-import { Disc } from '../common/Icon';
-import { Column, Panel } from '../common/layout';
-import { FormText } from '../forms/FormFields';
+import { Column } from '../common/layout';
+import { TextField } from '../common/TextField';
 
 interface Props {
-  form: ReturnType<typeof useCategoryForm>;
+  form: CategoryFormApi;
   isNew?: boolean;
-  /** The user takes up the offer to join the category that already has the typed name. */
-  onJoin(namesake: Category): void;
+  /** The text of the button that is offered if another category has the typed name. */
+  takenNameLabel: 'useExisting' | 'mergeWith' | 'moveItemsTo';
+  onTakenNamePress(existing: Category): void;
 }
 
-export function CategoryForm({
-  form: { control, edited, namesake, setColor },
-  isNew,
-  onJoin,
-}: Props) {
-  const { t } = useTranslation();
-  const [isMixing, setMixing] = useState(false);
-
+export function CategoryForm(props: Props) {
+  const { form } = props;
   return (
     <>
-      <Panel>
-        <CategoryRow
-          category={{ ...edited, name: edited.name || t('categories.one') }}
-          testID="category-preview"
-        />
-      </Panel>
-      <Column>
-        <FormText control={control} name="name" label={t('forms.name')} testID="category-name" />
-        {namesake && (
-          <LinkButton
-            icon="git-merge-outline"
-            label={t(isNew ? 'categories.useExisting' : 'categories.mergeWith', {
-              name: namesake.name,
-            })}
-            onPress={() => onJoin(namesake)}
-          />
-        )}
-      </Column>
-      <Column>
-        <PaletteChoice value={edited.color} onChange={setColor} />
-        {!isMixing && (
-          <LinkButton
-            icon="color-palette-outline"
-            label={t('colors.any')}
-            testID="any-colour"
-            onPress={() => setMixing(true)}
-          />
-        )}
-      </Column>
-      {isMixing && (
-        <Column>
-          <ColorMixer value={edited.color} onChange={setColor} />
-          <FormText
-            control={control}
-            name="color"
-            label={t('colors.hex')}
-            leading={<Disc color={edited.color} size={20} />}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            testID="category-hex"
-          />
-        </Column>
-      )}
-      <IconChoice control={control} />
+      <CategoryPreview form={form} />
+      <CategoryNameField {...props} />
+      <CategoryColorFields control={form.control} />
+      <IconChoice control={form.control} />
     </>
+  );
+}
+
+function CategoryPreview({ form: { control, applyValues } }: Pick<Props, 'form'>) {
+  const { t } = useTranslation();
+  const [name, color, icon] = useWatch({ control, name: ['name', 'color', 'icon'] });
+  const category = applyValues({ name: name.trim() || t('categories.one'), color, icon });
+  return <CategoryRow category={category} testID="category-preview" />;
+}
+
+function CategoryNameField({ form, isNew, takenNameLabel, onTakenNamePress }: Props) {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control: form.control, name: 'name' });
+  const existing = error && form.findCategoryByName(value);
+
+  function changeName(name: string) {
+    if (isNew) form.suggestIcon(name);
+    onChange(name);
+  }
+
+  return (
+    <Column>
+      <TextField
+        ref={ref}
+        label={t('forms.name')}
+        value={value}
+        error={error?.message}
+        autoFocus={isNew}
+        selectTextOnFocus
+        testID="category-name"
+        onChangeText={changeName}
+      />
+      {existing && (
+        <LinkButton
+          icon="git-merge-outline"
+          label={t(`categories.${takenNameLabel}`, { name: existing.name })}
+          onPress={() => onTakenNamePress(existing)}
+        />
+      )}
+    </Column>
   );
 }

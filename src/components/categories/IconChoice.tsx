@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
+import { View } from 'react-native';
 
 import type { CategoryValues } from './useCategoryForm';
 import { radius, size } from '../../constants/tokens';
 import { CATEGORY_ICONS } from '../../types/category';
 import { ChoiceGrid } from '../common/ChoiceGrid';
+import { createThemedStyles } from '../common/createThemedStyles';
 import { Icon } from '../common/Icon';
 
 export const IconChoice = memo(function IconChoice({
@@ -15,7 +16,8 @@ export const IconChoice = memo(function IconChoice({
   control: Control<CategoryValues>;
 }) {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'icon' }).field;
+  const styles = useStyles();
+  const { value, onChange, onBlur: markTouched } = useController({ control, name: 'icon' }).field;
   return (
     <ChoiceGrid
       label={t('categories.icon')}
@@ -24,22 +26,27 @@ export const IconChoice = memo(function IconChoice({
         label: t(`categories.icons.${icon}`),
       }))}
       value={value}
-      onChange={onChange}
+      onChange={(icon) => {
+        onChange(icon);
+        markTouched();
+      }}
       renderOption={(icon, isOn) => (
-        <Square $isOn={isOn}>
+        <View style={[styles.square, isOn && styles.selected]}>
           <Icon name={icon} tone={isOn ? 'primary' : 'text'} />
-        </Square>
+        </View>
       )}
     />
   );
 });
 
-const Square = styled.View<{ $isOn: boolean }>`
-  width: ${size.target}px;
-  height: ${size.target}px;
-  align-items: center;
-  justify-content: center;
-  border: 2px solid ${({ theme, $isOn }) => theme.colors[$isOn ? 'primary' : 'panel']};
-  border-radius: ${radius.card}px;
-  background-color: ${({ theme }) => theme.colors.panel};
-`;
+const useStyles = createThemedStyles(({ colors }) => ({
+  square: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.panel,
+  },
+  selected: { borderWidth: 2, borderColor: colors.primary },
+}));

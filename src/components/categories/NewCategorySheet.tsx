@@ -11,8 +11,8 @@ import { categorySaved } from '../../store/slices/categoriesSlice';
 import type { Category } from '../../types/category';
 import { FormSheet } from '../forms/FormSheet';
 
-/** Closes with the id of the new category, or of an existing one that the user takes instead. */
-export function NewCategorySheet({ onClose }: { onClose(categoryId?: string): void }) {
+/** Closes with the new category, or with an existing one that the user takes instead. */
+export function NewCategorySheet({ onClose }: { onClose(category?: Category): void }) {
   const { t } = useTranslation();
   const { newId } = useServices();
   const dispatch = useRootDispatch();
@@ -26,9 +26,9 @@ export function NewCategorySheet({ onClose }: { onClose(categoryId?: string): vo
   }));
   const form = useCategoryForm(blank);
 
-  function save() {
-    dispatch(categorySaved(form.edited));
-    onClose(blank.id);
+  function saveCategory(category: Category) {
+    dispatch(categorySaved(category));
+    onClose(category);
   }
 
   return (
@@ -36,10 +36,10 @@ export function NewCategorySheet({ onClose }: { onClose(categoryId?: string): vo
       title={t('categories.new')}
       isDirty={form.isDirty}
       submitID="category-save"
-      onSubmit={form.submitTo(save)}
+      onSubmit={form.submitTo(saveCategory)}
       onClose={onClose}
     >
-      <CategoryForm form={form} isNew onJoin={({ id }) => onClose(id)} />
+      <CategoryForm form={form} isNew takenNameLabel="useExisting" onTakenNamePress={onClose} />
     </FormSheet>
   );
 }

@@ -1,57 +1,61 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
+import { findCategoryTopic } from '../../budget/categoryTopics';
 import { cleanName, sameName } from '../../budget/names';
 import { parseHex } from '../../constants/colorMath';
 import { MAX_CATEGORY_NAME_LENGTH } from '../../constants/limits';
+import { getTopicIcon } from '../../constants/starterCategories';
 import { useRootSelector } from '../../hooks/store';
 import { selectCategories } from '../../store/selectors/categories';
 import { type Category, CATEGORY_ICONS } from '../../types/category';
 import { nameRule, textRule } from '../forms/rules';
 
 export type CategoryValues = Pick<Category, 'name' | 'color' | 'icon'>;
+export type CategoryFormApi = ReturnType<typeof useCategoryForm>;
 
+/** Watches no field, so that a keystroke renders only the parts that watch it themselves. */
 export function useCategoryForm(category: Category) {
   const { t } = useTranslation();
-  const others = useRootSelector(selectCategories).filter(({ id }) => id !== category.id);
-  // A change of language can give two categories one name, which must not bar a recolour.
-  const rivals = others.filter(({ name }) => !sameName(name, category.name));
+  // An imported file can hold two categories with one name, which must not block a recolour.
+  const otherCategories = useRootSelector(selectCategories).filter(
+    ({ id, name }) => id !== category.id && !sameName(name, category.name),
+  );
+  const takenNames = otherCategories.map(({ name }) => name);
 
-  const { control, formState, handleSubmit, setValue } = useForm<CategoryValues>({
+  const { control, formState, getFieldState, handleSubmit, setValue } = useForm<CategoryValues>({
     defaultValues: { name: category.name, color: category.color, icon: category.icon },
     resolver: yupResolver(
       object({
-        name: nameRule(
-          t,
-          MAX_CATEGORY_NAME_LENGTH,
-          rivals.map(({ name }) => name),
-        ),
+        name: nameRule(t, MAX_CATEGORY_NAME_LENGTH, takenNames),
         color: textRule((text) => (parseHex(text) ? undefined : t('colors.hexProblem'))),
         icon: string().defined().oneOf(CATEGORY_ICONS),
       }),
     ),
   });
-  const [typedName, typedColor, icon] = useWatch({ control, name: ['name', 'color', 'icon'] });
-  const name = cleanName(typedName);
-  const nameKey = name === category.name ? category.nameKey : undefined;
-  const edited: Category = {
-    ...category,
-    name,
-    nameKey,
-    icon,
-    color: parseHex(typedColor) ?? category.color,
-  };
+
+  function applyValues(values: CategoryValues): Category {
+    const name = cleanName(values.name);
+    const nameKey = name === category.name ? category.nameKey : undefined;
+    const color = parseHex(values.color) ?? category.color;
+    return { ...category, name, nameKey, color, icon: values.icon };
+  }
 
   return {
     control,
-    edited,
     isDirty: formState.isDirty,
-    /** The category whose name the user has just tried to take. */
-    namesake: formState.errors.name && rivals.find((rival) => sameName(rival.name, name)),
-    setColor: (color: string) =>
-      setValue('color', color, { shouldDirty: true, shouldValidate: true }),
-    submitTo: (onValid: () => void) => () => handleSubmit(onValid)(),
+    applyValues,
+    findCategoryByName: (typedName: string) =>
+      otherCategories.find(({ name }) => sameName(name, typedName)),
+    /** Sets the icon that suits `typedName`, unless the user has chosen one. */
+    suggestIcon(typedName: string) {
+      if (getFieldState('icon').isTouched) return;
+      const topic = findCategoryTopic(typedName, 'expense');
+      setValue('icon', topic ? getTopicIcon(topic) : category.icon);
+    },
+    submitTo: (onValid: (edited: Category) => void) => () =>
+      handleSubmit((values) => onValid(applyValues(values)))(),
   };
 }

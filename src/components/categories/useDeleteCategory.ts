@@ -8,41 +8,46 @@ import { selectCategoryUses, selectUncategorised } from '../../store/selectors/c
 import type { Category } from '../../types/category';
 import { useChoiceDialog } from '../common/useChoiceDialog';
 
-export function useDeleteCategory({ id, name }: Category) {
+/** The ways to delete or merge a category. `onDone` is called unless the user cancels. */
+export function useDeleteCategory({ id, name, isSystem }: Category, onDone: () => void) {
   const { t } = useTranslation();
   const store = useRootStore();
   const showChoiceDialog = useChoiceDialog();
   const undoable = useUndoable();
-  const chooseOther = useChooseOtherCategory(id);
+  const chooseOtherCategory = useChooseOtherCategory(id);
+  const countItems = () => selectCategoryUses(store.getState(), id);
+  const chooseMergeTarget = () => chooseOtherCategory(t('categories.mergeTitle', { name }));
 
-  function mergeInto(heir: Category) {
-    const message = heir.isSystem
-      ? t('common.deleted', { name })
-      : t('categories.merged', { name, heir: heir.name });
-    undoable(categoryDeleted({ categoryId: id, heirId: heir.id }), message);
+  function describeMerge(target: Category): string {
+    if (isSystem) return t('categories.moved', { count: countItems(), name: target.name });
+    if (target.isSystem) return t('common.deleted', { name });
+    return t('categories.merged', { name, target: target.name });
   }
 
-  async function askForHeir(): Promise<Category | undefined> {
+  function mergeCategory(target: Category | undefined) {
+    if (!target) return;
+    undoable(categoryDeleted({ categoryId: id, heirId: target.id }), describeMerge(target));
+    onDone();
+  }
+
+  async function confirmDeletionTarget(): Promise<Category | undefined> {
     const uncategorised = selectUncategorised(store.getState());
-    const count = selectCategoryUses(store.getState(), id);
+    const count = countItems();
     if (count === 0) return uncategorised;
     const answer = await showChoiceDialog({
       title: t('common.deleteTitle', { name }),
-      message: t('categories.deleteMessage', { count, heir: uncategorised.name }),
+      message: t('categories.deleteMessage', { count, target: uncategorised.name }),
       answers: [
         { value: 'delete', label: t('common.delete'), kind: 'danger' },
         { value: 'merge', label: t('categories.mergeInstead'), kind: 'secondary' },
       ],
     });
-    return answer === 'merge' ? chooseOther() : answer && uncategorised;
+    return answer === 'merge' ? chooseMergeTarget() : answer && uncategorised;
   }
 
-  /** Resolves to whether the user went through with it. */
-  async function remove(): Promise<boolean> {
-    const heir = await askForHeir();
-    if (heir) mergeInto(heir);
-    return !!heir;
-  }
-
-  return { remove, mergeInto };
+  return {
+    mergeCategory,
+    startMerge: async () => mergeCategory(await chooseMergeTarget()),
+    startDeletion: async () => mergeCategory(await confirmDeletionTarget()),
+  };
 }

@@ -37,10 +37,10 @@ test('dates and intervals follow the language', () => {
   );
 });
 
-test.each(['<b>&', '$t(common.save)', '{{heir}}', '$& $1'])(
+test.each(['<b>&', '$t(common.save)', '{{target}}', '$& $1'])(
   'the name %s stays as it was typed',
   (name) => {
-    expect(translatorFor('en')('categories.merged', { name, heir: 'Home' })).toBe(
+    expect(translatorFor('en')('categories.merged', { name, target: 'Home' })).toBe(
       `“${name}” merged into “Home”`,
     );
   },

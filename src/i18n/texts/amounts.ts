@@ -13,7 +13,7 @@ export const amounts = defineTexts({
       otherCurrency: 'This amount is in {{typed}}, but your household counts in {{household}}.',
     },
     searchCurrencies: 'Search by name or code',
-    noConversion: 'Your amounts keep their numbers. Nothing is converted.',
+    noConversion: 'Changing the currency converts no amounts.',
     noCurrency: { title: 'No currency found', message: 'Try its three-letter code, such as USD.' },
   },
   de: {
@@ -29,7 +29,7 @@ export const amounts = defineTexts({
       otherCurrency: 'Dieser Betrag ist in {{typed}}, dein Haushalt rechnet aber in {{household}}.',
     },
     searchCurrencies: 'Name oder Kürzel suchen',
-    noConversion: 'Deine Beträge bleiben gleich. Es wird nichts umgerechnet.',
+    noConversion: 'Ein Wechsel rechnet keine Beträge um.',
     noCurrency: {
       title: 'Keine Währung gefunden',
       message: 'Versuch es mit dem Kürzel, etwa USD.',

@@ -24,7 +24,7 @@ export function CategoriesScreen() {
         <AddButton
           label={t('categories.new')}
           testID="add-category"
-          onPress={() => present<string>((close) => <NewCategorySheet onClose={close} />)}
+          onPress={() => present<Category>((close) => <NewCategorySheet onClose={close} />)}
         />
       }
     >

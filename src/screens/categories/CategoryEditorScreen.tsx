@@ -6,45 +6,50 @@ import { useCategoryForm } from '../../components/categories/useCategoryForm';
 import { useDeleteCategory } from '../../components/categories/useDeleteCategory';
 import { Button } from '../../components/common/Button';
 import { DeleteButton } from '../../components/common/DeleteButton';
+import { ListRow } from '../../components/common/ListRow';
 import { StackedScreen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
-import { useRootDispatch } from '../../hooks/store';
 import { useCategory } from '../../hooks/useCategory';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useUndoable } from '../../hooks/useUndoable';
 import { categorySaved } from '../../store/slices/categoriesSlice';
-import type { Category } from '../../types/category';
 import type { ScreenProps } from '../../types/routes';
 
 export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
   const { t } = useTranslation();
-  const dispatch = useRootDispatch();
+  const undoable = useUndoable();
   const [category] = useState(useCategory(route.params.categoryId));
   const form = useCategoryForm(category);
   const leave = useLeaveGuard(form.isDirty);
-  const { remove, mergeInto } = useDeleteCategory(category);
+  const { mergeCategory, startMerge, startDeletion } = useDeleteCategory(category, leave);
 
-  function save() {
-    if (form.isDirty) dispatch(categorySaved(form.edited));
+  const saveCategory = form.submitTo((edited) => {
+    if (form.isDirty) undoable(categorySaved(edited), t('categories.saved', { name: edited.name }));
     leave();
-  }
-
-  function merge(namesake: Category) {
-    mergeInto(namesake);
-    leave();
-  }
+  });
 
   return (
     <StackedScreen
       title={t('categories.edit')}
-      right={
-        !category.isSystem && <DeleteButton onPress={async () => (await remove()) && leave()} />
-      }
-      footer={
-        <Button label={t('common.save')} testID="category-save" onPress={form.submitTo(save)} />
-      }
+      right={!category.isSystem && <DeleteButton onPress={startDeletion} />}
+      footer={<Button label={t('common.save')} testID="category-save" onPress={saveCategory} />}
     >
       <Scroll form>
-        <CategoryForm form={form} onJoin={merge} />
+        <CategoryForm
+          form={form}
+          takenNameLabel={category.isSystem ? 'moveItemsTo' : 'mergeWith'}
+          onTakenNamePress={mergeCategory}
+        />
+        {!category.isSystem && (
+          <ListRow
+            plainIcon="git-merge-outline"
+            title={t('categories.merge')}
+            detail={t('categories.mergeDetail')}
+            hasChevron
+            testID="category-merge"
+            onPress={startMerge}
+          />
+        )}
       </Scroll>
     </StackedScreen>
   );

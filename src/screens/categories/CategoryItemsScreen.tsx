@@ -32,7 +32,7 @@ export function CategoryItemsScreen({ route, navigation }: ScreenProps<'Category
   const areAllTicked = count === allIds.length;
 
   async function move() {
-    const target = await chooseOther();
+    const target = await chooseOther(t('categories.moveTo'));
     if (target)
       undoable(
         itemsMoved({ itemIds, categoryId: target.id }),
