@@ -4,12 +4,11 @@ import { getCurrencyName } from './currencies';
 import { createDateFormat } from './dates';
 import type { ParsedAmount } from './parseAmount';
 import { UNKNOWN_LOCALE } from './region';
+import { createScheduleFormat } from './schedules';
 import { daysBetween } from '../budget/calendar';
-import { getIntervalName } from '../budget/interval';
 import { MAX_AMOUNT_CENTS } from '../constants/limits';
 import type { Day } from '../types/calendar';
 import type { ItemKind } from '../types/item';
-import type { Interval } from '../types/schedule';
 import type { Language } from '../types/settings';
 
 const SOON_DAYS = 7;
@@ -18,11 +17,13 @@ const SOON_DAYS = 7;
 export function createFormat(language: Language, currency: string, locale = UNKNOWN_LOCALE) {
   const t = translatorFor(language);
   const amounts = createAmountFormat(language, currency, locale);
+  const dates = createDateFormat(language, locale);
   const describeCurrency = (code: string) => `${code} (${getCurrencyName(code, language)})`;
   return {
     language,
     ...amounts,
-    ...createDateFormat(language, locale),
+    ...dates,
+    ...createScheduleFormat(t, dates),
 
     /** The message for a result of `parseAmount`, or `undefined` if the amount is valid. */
     amountProblem(parsed: ParsedAmount): string | undefined {
@@ -43,15 +44,6 @@ export function createFormat(language: Language, currency: string, locale = UNKN
     /** Income has a plus sign, so that colour is not all that sets it apart. */
     flow: (kind: ItemKind, cents: number) =>
       kind === 'income' ? amounts.signedMoney(cents) : amounts.money(cents),
-
-    /** Quarterly, Every 2 weeks */
-    interval(interval: Interval): string {
-      if (interval.intervalUnit === 'once') return t('common.interval.once');
-      const name = getIntervalName(interval);
-      return name === 'custom'
-        ? t(`common.every.${interval.intervalUnit}`, { count: interval.intervalCount })
-        : t(`common.interval.${name}`);
-    },
 
     /** today, tomorrow, in 3 days; nothing for a day that is past or over a week away. */
     soon(day: Day, today: Day): string | undefined {

@@ -16,12 +16,13 @@ export interface OptionContent {
 
 interface Props extends OptionContent {
   isOn: boolean;
+  testID?: string;
   onPress(): void;
 }
 
-export function OptionRow({ label, detail, leading, isOn, onPress }: Props) {
+export function OptionRow({ label, detail, leading, isOn, testID, onPress }: Props) {
   return (
-    <Frame role="radio" aria-checked={isOn} onPress={onPress}>
+    <Frame role="radio" aria-checked={isOn} testID={testID} onPress={onPress}>
       {leading}
       <Fill>
         <Text variant={isOn ? 'strong' : 'body'} tone={isOn ? 'primary' : 'text'}>

@@ -21,6 +21,7 @@ import { pro } from './pro';
 import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { scenarios } from './scenarios';
+import { schedule } from './schedule';
 import { setup } from './setup';
 import { split } from './split';
 import { starters } from './starters';
@@ -50,6 +51,7 @@ export const TEXTS = {
   recovery,
   reminders,
   scenarios,
+  schedule,
   setup,
   split,
   starters,

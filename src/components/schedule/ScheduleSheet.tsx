@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { isSameSchedule } from '../../budget/schedule';
+import { listScheduleChoices } from '../../budget/scheduleChoices';
+import { useFormat } from '../../hooks/store';
+import type { Schedule } from '../../types/schedule';
+import { OptionRow } from '../common/OptionRow';
+import { Sheet } from '../common/Sheet';
+
+interface Props {
+  current: Schedule;
+  onClose(choice?: Schedule | 'custom'): void;
+}
+
+export function ScheduleSheet({ current, onClose }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const choices = listScheduleChoices(current.anchorDate);
+  const selected = choices.find((choice) => isSameSchedule(choice, current));
+
+  return (
+    <Sheet title={t('schedule.repeats')} onClose={onClose}>
+      <View role="radiogroup" aria-label={t('schedule.repeats')}>
+        {choices.map((choice, index) => (
+          <OptionRow
+            key={index}
+            label={format.schedule(choice)}
+            isOn={choice === selected}
+            testID="repeat-option"
+            onPress={() => onClose(choice === selected ? current : choice)}
+          />
+        ))}
+        <OptionRow
+          label={t('schedule.custom.option')}
+          detail={selected ? undefined : format.schedule(current)}
+          isOn={!selected}
+          testID="repeat-option"
+          onPress={() => onClose('custom')}
+        />
+      </View>
+    </Sheet>
+  );
+}
