@@ -14,7 +14,7 @@ export function resolveCategoryId(state: State, categoryId: string): string {
   let resolvedId = categoryId;
   for (const replacement of state.categoryReplacements) {
     if (replacement.categoryId === resolvedId && !exists(resolvedId)) {
-      resolvedId = replacement.heirId;
+      resolvedId = replacement.replacementId;
     }
   }
   if (exists(resolvedId)) return resolvedId;

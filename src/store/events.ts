@@ -17,8 +17,8 @@ export const itemsSaved = createAction<{ items: RecurringItem[] }>('items/saved'
 
 export const itemsDeleted = createAction<{ itemIds: string[] }>('items/deleted');
 
-/** Everything in the category, scenario-only items included, moves to its heir. */
-export const categoryDeleted = createAction<{ categoryId: string; heirId: string }>(
+/** Its items, also scenario-only ones, move to `replacementId`. Uncategorised is only emptied. */
+export const categoryDeleted = createAction<{ categoryId: string; replacementId: string }>(
   'categories/deleted',
 );
 

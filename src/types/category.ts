@@ -47,6 +47,9 @@ export const CATEGORY_ICONS = [
 ] as const;
 export type CategoryIcon = (typeof CATEGORY_ICONS)[number];
 
+export const CATEGORY_SORTS = ['name', 'total'] as const;
+export type CategorySort = (typeof CATEGORY_SORTS)[number];
+
 export interface Category {
   id: string;
   name: string;

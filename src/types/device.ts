@@ -1,4 +1,5 @@
 import type { Day, Timestamp } from './calendar';
+import type { CategorySort } from './category';
 
 export const BACKUP_DESTINATIONS = ['device', 'cloud', 'folder'] as const;
 export type BackupDestination = (typeof BACKUP_DESTINATIONS)[number];
@@ -23,4 +24,5 @@ export interface DeviceSettings {
   uncopiedSince?: Day;
   lastChangedOn?: Day;
   backupReminderSnoozedOn?: Day;
+  categorySort?: CategorySort;
 }

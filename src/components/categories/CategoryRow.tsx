@@ -1,38 +1,68 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
-import { monthlyTotal } from '../../budget/itemList';
+import { type CategoryTotals, EMPTY_CATEGORY_TOTALS } from '../../budget/categoryList';
+import { radius } from '../../constants/tokens';
 import { useFormat, useRootSelector } from '../../hooks/store';
-import { selectSummariesByCategory } from '../../store/selectors/items';
+import { selectCategoryTotals } from '../../store/selectors/categoryList';
 import type { Category } from '../../types/category';
-import { CardRow, type CardRowProps } from '../common/CardRow';
+import { createThemedStyles } from '../common/createThemedStyles';
+import { ListRow, type ListRowProps } from '../common/ListRow';
 
-interface Props extends Omit<CardRowProps, 'title'> {
+const BAR_HEIGHT = 6;
+
+interface Props extends Omit<ListRowProps, 'title'> {
   category: Category;
 }
 
-/** A category with its number of items and monthly total. Income is never netted against costs. */
+/** A category with its item counts, its monthly total and its share of the fixed costs. */
 export function CategoryRow({ category: { id, name, color, icon }, ...rest }: Props) {
   const { t } = useTranslation();
-  const { flow } = useFormat();
-  const summaries = useRootSelector(selectSummariesByCategory).get(id) ?? [];
-  const [income, expense] = [monthlyTotal(summaries, 'income'), monthlyTotal(summaries, 'expense')];
-  const isIncome = income > 0 && expense === 0;
+  const { flow, percent } = useFormat();
+  const totals = useRootSelector(
+    (state) => selectCategoryTotals(state).get(id) ?? EMPTY_CATEGORY_TOTALS,
+    shallowEqual,
+  );
+  const { expenseCents, incomeCents, expenseShare } = totals;
+  const row = { icon, color, title: name, detail: describeItemCounts(t, totals), ...rest };
+  const income = incomeCents > 0 ? flow('income', incomeCents) : undefined;
+  if (expenseCents === 0) return <ListRow {...row} value={income} valueTone="income" />;
 
+  const roundedPercent = Math.round(expenseShare * 100);
   return (
-    <CardRow
-      icon={icon}
-      color={color}
-      title={name}
-      detail={t('common.itemCount', { count: summaries.length })}
-      value={isIncome ? flow('income', income) : flow('expense', expense)}
-      valueTone={isIncome ? 'income' : 'text'}
-      valueDetail={t('categories.aMonth')}
-      valueFootnote={
-        income > 0 && !isIncome
-          ? t('categories.andIncome', { amount: flow('income', income) })
-          : undefined
-      }
-      {...rest}
+    <ListRow
+      {...row}
+      value={flow('expense', expenseCents)}
+      valueDetail={roundedPercent === 0 ? `<\u00A0${percent(1)}` : percent(roundedPercent)}
+      footnote={income && t('categories.income', { amount: income })}
+      footer={<ShareBar share={expenseShare} color={color} />}
     />
   );
 }
+
+function describeItemCounts(t: TFunction, { itemCount, endedCount }: CategoryTotals): string {
+  const counts = [
+    itemCount > 0 && t('common.itemCount', { count: itemCount }),
+    endedCount > 0 && t('categories.endedCount', { count: endedCount }),
+  ];
+  return counts.filter(Boolean).join(' · ') || t('categories.noItems');
+}
+
+function ShareBar({ share, color }: { share: number; color: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.track}>
+      <View
+        testID="category-bar"
+        style={[styles.bar, { width: `${share * 100}%`, backgroundColor: color }]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { borderRadius: radius.pill, backgroundColor: colors.divider },
+  bar: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: radius.pill },
+}));

@@ -26,7 +26,7 @@ export function useDeleteCategory({ id, name, isSystem }: Category, onDone: () =
 
   function mergeCategory(target: Category | undefined) {
     if (!target) return;
-    undoable(categoryDeleted({ categoryId: id, heirId: target.id }), describeMerge(target));
+    undoable(categoryDeleted({ categoryId: id, replacementId: target.id }), describeMerge(target));
     onDone();
   }
 

@@ -40,6 +40,8 @@ export interface ListRowProps extends RowTextProps, TouchableProps {
   trailing?: ReactNode;
   /** A control of its own at the right. */
   accessory?: ReactNode;
+  /** A line below the texts and amounts of a row with an `icon`, such as a bar. */
+  footer?: ReactNode;
 }
 
 /**
@@ -65,6 +67,7 @@ export function ListRow({
   checkbox,
   trailing = isChecked !== undefined && <CheckboxIndicator isChecked={isChecked} />,
   accessory = checkbox && <Checkbox {...checkbox} />,
+  footer,
   ...touchableProps
 }: ListRowProps) {
   const styles = useStyles();
@@ -93,9 +96,13 @@ export function ListRow({
       />
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={CHEVRON_SIZE} tone="secondary" />}
+      {footer && (
+        <View style={[styles.footer, !!accessory && styles.footerBeforeAccessory]}>{footer}</View>
+      )}
     </>
   );
-  const contentStyle = accessory ? styles.contentBeforeAccessory : styles.content;
+  const lineStyle = accessory ? styles.contentBeforeAccessory : styles.content;
+  const contentStyle = footer ? [lineStyle, styles.contentWithFooter] : lineStyle;
 
   return (
     <View style={styles[position]}>
@@ -157,6 +164,14 @@ const useStyles = createThemedStyles(({ colors }) => {
     last: { ...middle, ...bottom },
     content,
     contentBeforeAccessory: { ...content, paddingRight: 0 },
+    contentWithFooter: { paddingBottom: space.lg },
+    footer: {
+      position: 'absolute',
+      left: PADDING + size.rowDisc + GAP,
+      right: PADDING,
+      bottom: PADDING,
+    },
+    footerBeforeAccessory: { right: 0 },
     divider: {
       position: 'absolute',
       top: 0,

@@ -1,5 +1,6 @@
 import { flag, oneOf, optional, record, text } from './readers';
 import { day, timestamp } from './values';
+import { CATEGORY_SORTS } from '../../types/category';
 import { BACKUP_DESTINATIONS, type DeviceSettings, type FolderLocation } from '../../types/device';
 
 const anyText = text(() => true);
@@ -16,4 +17,5 @@ export const readDeviceSettings = record<DeviceSettings>({
   uncopiedSince: optional(day),
   lastChangedOn: optional(day),
   backupReminderSnoozedOn: optional(day),
+  categorySort: optional(oneOf(CATEGORY_SORTS)),
 });

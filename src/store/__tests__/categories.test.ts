@@ -62,7 +62,7 @@ test('a deleted starter hands on all of its items, stays deleted, and presets do
       withScenario,
     ),
   );
-  first.dispatch(categoryDeleted({ categoryId: 'housing', heirId: 'uncategorised' }));
+  first.dispatch(categoryDeleted({ categoryId: 'housing', replacementId: 'uncategorised' }));
   const app = await first.relaunch();
   const presetCategory = () =>
     app.dispatch(draftPresets()).find(({ name }) => name === 'Rent').categoryId;
@@ -105,10 +105,10 @@ test('no change to categories leaves an item without one, or moves a total', asy
             picked(before.categories, first),
             picked(before.categories, second),
           ];
-          const remove = (heirId) =>
+          const remove = (replacementId) =>
             !category.isSystem &&
-            category.id !== heirId &&
-            categoryDeleted({ categoryId: category.id, heirId });
+            category.id !== replacementId &&
+            categoryDeleted({ categoryId: category.id, replacementId });
           const action = {
             add: categorySaved({
               ...category,

@@ -6,7 +6,7 @@ import { categorySaved } from '../slices/categoriesSlice';
 import { settingsChanged } from '../slices/settingsSlice';
 import { runUndoable, undo } from '../thunks/undo';
 
-const mergeCategory = (categoryId, heirId) => categoryDeleted({ categoryId, heirId });
+const mergeCategory = (categoryId, replacementId) => categoryDeleted({ categoryId, replacementId });
 const createRent = (categoryId) => cost('Rent', 900, { categoryId });
 const listItemCategoryIds = (app) => app.state().recurringItems.map((item) => item.categoryId);
 const ownCategory = { id: 'own', name: 'Wohnen', color: '#123456', icon: 'home', isSystem: false };

@@ -65,6 +65,6 @@ test('an own category is suggested for the topic of its name', async () => {
 
 test('a deleted starter is not suggested', async () => {
   const app = await runAppWith(household());
-  app.dispatch(categoryDeleted({ categoryId: 'housing', heirId: 'uncategorised' }));
+  app.dispatch(categoryDeleted({ categoryId: 'housing', replacementId: 'uncategorised' }));
   expect(suggestCategory(app, 'Rent')).toBeUndefined();
 });

@@ -34,10 +34,10 @@ export const adjustmentsSlice = createSlice({
       .addCase(scenarioDeleted, (rows, { payload }) =>
         withoutRows(rows, 'scenarioId', [payload.scenarioId]),
       )
-      .addCase(categoryDeleted, (rows, { payload: { categoryId, heirId } }) =>
+      .addCase(categoryDeleted, (rows, { payload: { categoryId, replacementId } }) =>
         mapRows(rows, (row) =>
           row.ownItem?.categoryId === categoryId
-            ? { ...row, ownItem: { ...row.ownItem, categoryId: heirId } }
+            ? { ...row, ownItem: { ...row.ownItem, categoryId: replacementId } }
             : row,
         ),
       )

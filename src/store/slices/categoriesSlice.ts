@@ -16,8 +16,8 @@ export const categoriesSlice = createSlice({
       putRows(categories, { ...payload, isSystem: isSystemCategory(categories, payload.id) }),
   },
   extraReducers: (builder) =>
-    builder.addCase(categoryDeleted, (categories, { payload: { categoryId, heirId } }) =>
-      categoryId === heirId || isSystemCategory(categories, categoryId)
+    builder.addCase(categoryDeleted, (categories, { payload: { categoryId, replacementId } }) =>
+      categoryId === replacementId || isSystemCategory(categories, categoryId)
         ? categories
         : withoutRows(categories, 'id', [categoryId]),
     ),

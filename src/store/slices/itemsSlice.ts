@@ -19,9 +19,9 @@ export const itemsSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(itemsSaved, (items, { payload }) => putRows(items, ...payload.items))
-      .addCase(categoryDeleted, (items, { payload: { categoryId, heirId } }) =>
+      .addCase(categoryDeleted, (items, { payload: { categoryId, replacementId } }) =>
         mapRows(items, (item) =>
-          item.categoryId === categoryId ? { ...item, categoryId: heirId } : item,
+          item.categoryId === categoryId ? { ...item, categoryId: replacementId } : item,
         ),
       )
       .addCase(personRemoved, (items, { payload }) =>
