@@ -1,4 +1,4 @@
-import { type CalendarMonth, calendarMonth, getLastDay, monthIndex } from './calendar';
+import { type CalendarMonth, calendarMonth, firstDayOf, getLastDay, monthIndex } from './calendar';
 import { ascending } from './collections';
 import { applyWeekendShift } from './dayRules';
 import { getChangeAt } from './history';
@@ -34,6 +34,12 @@ function findNextMonthIndex(item: RecurringItem, index: number): number {
   const pause = item.pauses.length > 0 && findPause(item, getLastDay(calendarMonth(index).month));
   const minIndex = Math.max(index + 1, pause ? monthIndex(getPauseEnd(pause)) : 0);
   return findNextCandidateIndex(item.schedules, minIndex);
+}
+
+/** The index of the month before `index`, or of the month in which a pause that covers it begins. */
+function findPreviousMonthIndex(item: RecurringItem, index: number): number {
+  const pause = findPause(item, firstDayOf(calendarMonth(index).month));
+  return Math.min(index - 1, pause ? monthIndex(pause.from) : Infinity);
 }
 
 /** The key at which an end by `paymentCount` is reached. Paused payments do not count. */
@@ -167,7 +173,8 @@ export function findLastPayment(item: RecurringItem): Payment | undefined {
     isOneOff(lastSchedule) ? monthIndex(lastSchedule.anchorDate) : Infinity,
   );
   if (lastIndex === Infinity) return undefined;
-  for (let index = lastIndex; index >= monthIndex(item.startDate); index -= 1) {
+  const firstIndex = monthIndex(item.startDate);
+  for (let index = lastIndex; index >= firstIndex; index = findPreviousMonthIndex(item, index)) {
     const payment = generatePayments(item, calendarMonth(index)).filter(isPayable).at(-1);
     if (payment) return payment;
   }

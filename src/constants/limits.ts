@@ -17,6 +17,24 @@ export const LAST_MONTH = '9999-12';
 export const FIRST_DAY = '1900-01-01';
 export const LAST_DAY = '9999-12-31';
 
+/** Checked for imported files and for each change in the app, but never for stored data. */
+export const HOUSEHOLD_LIMITS = {
+  /** Includes the scenarios' own items. */
+  itemCount: 15_000,
+  categoryCount: 1000,
+  scenarioCount: 500,
+  /** The changes of one item's four histories, plus its pauses. */
+  itemChangeCount: 1000,
+  /** Allows 4,000 daily items. */
+  monthlyPaymentCount: 125_000,
+  /** Keeps the sum over all months within `MONTH_REACH` below `Number.MAX_SAFE_INTEGER`. */
+  yearlyCents: 100_000_000_000_000,
+  /** As compact JSON. Base64 adds a third, which keeps an encrypted file within `MAX_FILE_BYTES`. */
+  byteCount: 18_000_000,
+} as const;
+
+export type LimitName = keyof typeof HOUSEHOLD_LIMITS;
+
 export const MIN_PASSPHRASE_LENGTH = 8;
 export const MAX_FILE_BYTES = 25_000_000;
 export const MAX_KEY_ITERATIONS = 5_000_000;

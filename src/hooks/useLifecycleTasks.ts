@@ -2,6 +2,7 @@ import { useReducer } from 'react';
 
 import { useAutomaticBackups } from './useAutomaticBackups';
 import { useDayChange } from './useDayChange';
+import { useLimitNotice } from './useLimitNotice';
 import { useOnResume } from './useOnResume';
 import { useProStatusCheck } from './useProStatusCheck';
 import { useReminderSync } from './useReminderSync';
@@ -16,6 +17,7 @@ export function useLifecycleTasks(): void {
   useSettlementBooking();
   useReminderSync(resumeCount);
   useRestoreNotice();
+  useLimitNotice();
   useProStatusCheck(resumeCount);
   useAutomaticBackups(resumeCount);
 }

@@ -8,7 +8,8 @@ import { waitUntilSaved } from '../store/thunks/saving';
 export function useSavedNotice() {
   const dispatch = useRootDispatch();
   return useCallback(
-    (message: string) => void dispatch(waitUntilSaved()).then(() => showNotice(message)),
+    (message: string) =>
+      void dispatch(waitUntilSaved()).then((isSaved) => isSaved && showNotice(message)),
     [dispatch],
   );
 }

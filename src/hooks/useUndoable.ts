@@ -21,8 +21,8 @@ export function useUndoable() {
       const undoable = store.dispatch(runUndoable(action));
       const isLatestChange = () => canUndo(store.getState(), undoable);
 
-      void store.dispatch(waitUntilSaved()).then(() => {
-        if (!isLatestChange()) return;
+      void store.dispatch(waitUntilSaved()).then((isSaved) => {
+        if (!isSaved || !isLatestChange()) return;
         const hideNotice = showNotice(message, {
           label: t('common.undo'),
           onPress: () => store.dispatch(undo(undoable)),

@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 
 import { withChangeTracking } from './changeTracking';
+import { withLimitEnforcement } from './limitEnforcement';
 import { rootReducer } from './rootReducer';
 import type { Saver } from '../services/storage/saver';
 import type { StoredState } from '../types/household';
@@ -26,7 +27,7 @@ export function persistedReducer(stored: StoredState, saver: Saver) {
       removeItem: () => Promise.reject(new Error('The household is never purged.')),
     },
   };
-  return persistReducer(config, withChangeTracking(rootReducer));
+  return persistReducer(config, withChangeTracking(withLimitEnforcement(rootReducer)));
 }
 
 export async function startPersisting(store: Store): Promise<void> {

@@ -1,5 +1,7 @@
 import { current, type Draft, isDraft } from '@reduxjs/toolkit';
 
+import { indexById } from '../budget/collections';
+
 // Reducers change tables through these. They work on the plain rows, since walking thousands of
 // Immer drafts is slow, and they keep a table's identity when nothing in it changes.
 
@@ -9,12 +11,7 @@ const plain = <Row>(table: Row[]): Row[] =>
 /** Replaces the rows with the same ids, and adds the others at the end. */
 export function putRows<Row extends { id: string }>(table: Row[], ...rows: NoInfer<Row>[]): Row[] {
   if (rows.length === 0) return table;
-  const next = [...plain(table)];
-  for (const row of rows) {
-    const at = next.findIndex(({ id }) => id === row.id);
-    next[at < 0 ? next.length : at] = row;
-  }
-  return next;
+  return [...indexById([...plain(table), ...rows]).values()];
 }
 
 export function mapRows<Row>(table: Row[], change: (row: Row) => Row): Row[] {

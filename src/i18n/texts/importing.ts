@@ -38,7 +38,7 @@ export const importing = defineTexts({
       wrongPassphrase: 'Wrong passphrase or damaged file',
       missing: 'A value is missing from the file: {{place}}.',
       invalid: 'The file has an invalid value at {{place}}: {{value}}.',
-      date: 'The file has an impossible date at {{place}}: {{value}}. A day is written like 2027-01-31, and a month like 2027-01.',
+      date: 'The file has an impossible date at {{place}}: {{value}}. A day is written like 2027-01-31, and a month like 2027-01, in the years 1900 to 9999.',
       amount:
         'The file has an invalid amount at {{place}}: {{value}}. Amounts are whole cents, above zero and within the limit.',
       duplicate: 'The file has a duplicate id at {{place}}: {{value}}.',
@@ -84,7 +84,7 @@ export const importing = defineTexts({
       wrongPassphrase: 'Falsche Passphrase oder beschädigte Datei',
       missing: 'In der Datei fehlt ein Wert: {{place}}.',
       invalid: 'Die Datei enthält bei {{place}} einen ungültigen Wert: {{value}}.',
-      date: 'Die Datei enthält bei {{place}} ein unmögliches Datum: {{value}}. Ein Tag wird wie 2027-01-31 geschrieben, ein Monat wie 2027-01.',
+      date: 'Die Datei enthält bei {{place}} ein unmögliches Datum: {{value}}. Ein Tag wird wie 2027-01-31 geschrieben, ein Monat wie 2027-01, in den Jahren 1900 bis 9999.',
       amount:
         'Die Datei enthält bei {{place}} einen ungültigen Betrag: {{value}}. Beträge sind ganze Cent, größer als null und innerhalb der Grenze.',
       duplicate: 'Die Datei enthält bei {{place}} eine doppelte ID: {{value}}.',

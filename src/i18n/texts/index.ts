@@ -13,6 +13,7 @@ import { home } from './home';
 import { importing } from './importing';
 import { insights } from './insights';
 import { items } from './items';
+import { limits } from './limits';
 import { lock } from './lock';
 import { more } from './more';
 import { pauses } from './pauses';
@@ -43,6 +44,7 @@ export const TEXTS = {
   importing,
   insights,
   items,
+  limits,
   lock,
   more,
   pauses,

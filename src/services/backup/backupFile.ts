@@ -8,6 +8,7 @@ import { withErrorCode } from '../OperationError';
 import { readHousehold, readVersioned } from '../schema';
 import { KEY_DERIVATION, encryptPayload, type EncryptedFile, decryptPayload } from './encryption';
 import { DataError } from '../schema/DataError';
+import { assertTableLengths, assertWithinLimits } from '../schema/fileLimits';
 import { FORMAT, FORMAT_VERSION } from '../schema/migrations';
 import { flag, integer, isRecord, oneOf, optional, record } from '../schema/readers';
 import { id as nonEmptyText, timestamp } from '../schema/values';
@@ -68,7 +69,10 @@ type OpenedBackup = { savedAt?: Timestamp } & (
   | { household?: never; unlock(passphrase: string): Promise<Household> }
 );
 
-/** Reads and validates `file`, as far as possible without a passphrase. Throws a `DataError`. */
+/**
+ * Reads and validates `file`, as far as possible without a passphrase. It throws a `DataError` for
+ * invalid content, and a `LimitError` for a household that exceeds a limit.
+ */
 export async function openBackup(
   crypto: Cryptography,
   file: ReadableFile,
@@ -84,7 +88,10 @@ export async function openBackup(
 
   function readPayload(tables: unknown): Household {
     if (!isRecord(tables)) throw new DataError('invalid', tables, ['payload']);
-    return readHousehold({ version, payload: tables }, settings);
+    assertTableLengths(tables);
+    const household = readHousehold({ version, payload: tables }, settings);
+    assertWithinLimits(household);
+    return household;
   }
 
   if (!encrypted) return { savedAt, household: readPayload(payload) };

@@ -1,4 +1,5 @@
 import type { ScenarioRow, Tables } from './tables';
+import { indexById } from '../../budget/collections';
 import { STARTER_CATEGORIES } from '../../constants/starterCategories';
 import { translatorFor } from '../../i18n';
 import type { Category } from '../../types/category';
@@ -13,8 +14,9 @@ const uncategorisedIn = (language: Settings['language']) =>
 function completeCategories(categories: Category[]): Category[] {
   const nameKey = 'uncategorised';
   if (!categories.some(({ isSystem }) => isSystem)) {
+    const categoriesById = indexById(categories);
     let id = nameKey;
-    while (categories.some((category) => category.id === id)) id += '+';
+    while (categoriesById.has(id)) id += '+';
     const name = uncategorisedIn('en');
     return [...categories, { id, name, nameKey, isSystem: true, ...STARTER_CATEGORIES[nameKey] }];
   }
@@ -25,18 +27,29 @@ function completeCategories(categories: Category[]): Category[] {
   );
 }
 
-/** A copy builds on the real items unless the line of its sources ends in a blank scenario. */
+/** A copy builds on the real items unless its chain of sources ends in a blank scenario. */
 function completeScenarios(rows: ScenarioRow[]): Scenario[] {
-  const includesRealItems = (row: ScenarioRow, others: ScenarioRow[]): boolean => {
-    if (row.includesRealItems !== undefined) return row.includesRealItems;
-    const source = others.find(({ id }) => row.baseType === 'copy' && id === row.sourceScenarioId);
-    if (!source) return row.baseType !== 'blank';
-    return includesRealItems(
-      source,
-      others.filter((other) => other !== source),
-    );
-  };
-  return rows.map((row) => ({ ...row, includesRealItems: includesRealItems(row, rows) }));
+  const rowsById = indexById(rows);
+  const resolved = new Map(rows.map((row) => [row, row.includesRealItems]));
+  const findSource = ({ baseType, sourceScenarioId = '' }: ScenarioRow) =>
+    baseType === 'copy' ? rowsById.get(sourceScenarioId) : undefined;
+
+  // Every row of a chain is resolved with it, so each row is visited once.
+  function resolveChain(row: ScenarioRow): boolean {
+    const chain = new Set([row]);
+    let root = row;
+    while (resolved.get(root) === undefined) {
+      const source = findSource(root);
+      if (!source || chain.has(source)) break;
+      chain.add(source);
+      root = source;
+    }
+    const includesRealItems = resolved.get(root) ?? root.baseType !== 'blank';
+    for (const link of chain) resolved.set(link, includesRealItems);
+    return includesRealItems;
+  }
+
+  return rows.map((row) => ({ ...row, includesRealItems: resolveChain(row) }));
 }
 
 /** Fills in what a file may leave out. */

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { LimitName } from '../../constants/limits';
 import type { OperationErrorCode } from '../../services/OperationError';
 import type { SaveStatus } from '../../services/storage/saver';
 import type { Day } from '../../types/calendar';
@@ -10,6 +11,8 @@ interface Session {
   saveStatus: SaveStatus;
   /** True from a stored import or restore until the user has been told of it. */
   hasUnannouncedRestore: boolean;
+  /** The limit for which a change was discarded, until the user has been told of it. */
+  exceededLimit?: LimitName;
   /** The file name of the latest daily backup. Lists of backups reload when it changes. */
   dailyBackupName?: string;
   dailyBackupError?: OperationErrorCode;
@@ -33,6 +36,9 @@ export const sessionSlice = createSlice({
     restoreAnnounced(session) {
       session.hasUnannouncedRestore = false;
     },
+    exceededLimitAnnounced(session) {
+      session.exceededLimit = undefined;
+    },
     dailyBackupEnded(
       session,
       { payload }: PayloadAction<{ name?: string; errorCode?: OperationErrorCode }>,
@@ -43,5 +49,11 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { dayBegan, saveStatusChanged, restoreCompleted, restoreAnnounced, dailyBackupEnded } =
-  sessionSlice.actions;
+export const {
+  dayBegan,
+  saveStatusChanged,
+  restoreCompleted,
+  restoreAnnounced,
+  exceededLimitAnnounced,
+  dailyBackupEnded,
+} = sessionSlice.actions;

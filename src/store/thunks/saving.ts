@@ -1,7 +1,13 @@
 import type { AppThunk } from '..';
 
-/** Resolves once every change dispatched so far is stored. It stays pending while saves fail. */
+/**
+ * Resolves to true once every change dispatched so far is stored, and stays pending while saves
+ * fail. Resolves to false if the store has just discarded a change because of a limit.
+ */
 export const waitUntilSaved =
-  (): AppThunk<Promise<void>> =>
-  (_dispatch, _getState, { saver }) =>
-    saver.waitUntilSaved();
+  (): AppThunk<Promise<boolean>> =>
+  async (_, getState, { saver }) => {
+    if (getState().session.exceededLimit) return false;
+    await saver.waitUntilSaved();
+    return true;
+  };

@@ -1,7 +1,11 @@
+import { clamp } from 'date-fns/clamp';
+
 import { migrateItem } from './migrateItem';
 import { type EntryV1, type ItemV1, readEntryV1, readItemV1 } from './readers';
-import { localDay, monthOf } from '../../../budget/calendar';
+import { localDate, localDay, monthOf } from '../../../budget/calendar';
 import { groupBy } from '../../../budget/collections';
+import { FIRST_DAY, LAST_DAY } from '../../../constants/limits';
+import type { Month, Timestamp } from '../../../types/calendar';
 import type { SettlementEntry } from '../../../types/entry';
 import type { ScenarioAdjustment } from '../../../types/scenario';
 import { assertUniqueKeys } from '../assertions';
@@ -44,6 +48,12 @@ function checkReferences({ people, recurringItems, entries }: TablesV1): void {
   });
 }
 
+/** The time zone can move a timestamp at either end of the calendar outside it, so it is clamped. */
+function getLocalMonth(timestamp: Timestamp): Month {
+  const calendarSpan = { start: localDate(FIRST_DAY), end: localDate(LAST_DAY) };
+  return monthOf(localDay(clamp(new Date(timestamp), calendarSpan)));
+}
+
 /** Converts the tables of format version 1 to version 2. Throws a `DataError`. */
 export function migrateVersion1(raw: unknown): Tables {
   const tables = readTablesV1(raw);
@@ -66,7 +76,7 @@ export function migrateVersion1(raw: unknown): Tables {
     })),
     settings: {
       ...tables.settings,
-      firstMonth: firstCreatedAt && monthOf(localDay(new Date(firstCreatedAt))),
+      firstMonth: firstCreatedAt && getLocalMonth(firstCreatedAt),
     },
   };
 }

@@ -1,0 +1,71 @@
+import { indexById, sumBy } from './collections';
+import { countPaymentsPerCycle, getCycleLength, isDayBased } from './interval';
+import { memoizeByIdentity } from './memoize';
+import { HOUSEHOLD_LIMITS, type LimitName } from '../constants/limits';
+import type { Household } from '../types/household';
+import type { RecurringItem } from '../types/item';
+import type { Schedule } from '../types/schedule';
+
+const LIMIT_NAMES = Object.keys(HOUSEHOLD_LIMITS) as LimitName[];
+const MAX_MONTH_LENGTH = 31;
+
+const maxBy = <Row>(rows: readonly Row[], getValue: (row: Row) => number) =>
+  rows.reduce((max, row) => Math.max(max, getValue(row)), 0);
+
+const countPeakMonthlyPayments = (schedule: Schedule) =>
+  isDayBased(schedule)
+    ? Math.ceil(MAX_MONTH_LENGTH / getCycleLength(schedule))
+    : countPaymentsPerCycle(schedule);
+
+/** Returns upper bounds: the item's highest amount on its most frequent schedule, in every month. */
+const measureItem = memoizeByIdentity((item: RecurringItem) => {
+  const { schedules, amounts, payers, shared, pauses, paymentOverrides, shareOverrides } = item;
+  const monthlyPaymentCount = maxBy(schedules, ({ value }) => countPeakMonthlyPayments(value));
+  const overrides = [
+    ...Object.values(paymentOverrides ?? {}),
+    ...Object.values(shareOverrides ?? {}),
+  ];
+  return {
+    monthlyPaymentCount,
+    changeCount:
+      pauses.length + sumBy([schedules, amounts, payers, shared], (history) => history.length - 1),
+    yearlyCents:
+      maxBy(amounts, ({ value }) => value) * monthlyPaymentCount * 12 +
+      sumBy(overrides, ({ amountCents = 0 }) => amountCents),
+  };
+});
+
+/** The UTF-8 length of `row` as JSON, with its separating comma. */
+const measureRow = memoizeByIdentity((row: object) => ({
+  byteCount: new TextEncoder().encode(JSON.stringify(row)).length + 1,
+}));
+
+function sumScenarioOverrides({ recurringItems, scenarioAdjustments }: Household): number {
+  const itemsById = indexById(recurringItems);
+  return sumBy(scenarioAdjustments, ({ itemId = '', overrideAmountCents = 0 }) => {
+    const item = itemsById.get(itemId);
+    return item ? overrideAmountCents * measureItem(item).monthlyPaymentCount * 12 : 0;
+  });
+}
+
+function measureHousehold(household: Household): Record<LimitName, number> {
+  const { recurringItems, categories, scenarios, scenarioAdjustments } = household;
+  const scenarioItems = scenarioAdjustments.flatMap(({ ownItem }) => ownItem ?? []);
+  const items = [...recurringItems, ...scenarioItems].map((item) => measureItem(item));
+  const rows = Object.values<object | object[]>({ ...household }).flat();
+  return {
+    itemCount: items.length,
+    categoryCount: categories.length,
+    scenarioCount: scenarios.length,
+    itemChangeCount: maxBy(items, ({ changeCount }) => changeCount),
+    monthlyPaymentCount: sumBy(items, ({ monthlyPaymentCount }) => monthlyPaymentCount),
+    yearlyCents: sumBy(items, ({ yearlyCents }) => yearlyCents) + sumScenarioOverrides(household),
+    byteCount: sumBy(rows, (row) => measureRow(row).byteCount),
+  };
+}
+
+/** Lists the `HOUSEHOLD_LIMITS` that `household` exceeds. Unchanged rows are measured only once. */
+export function listExceededLimits(household: Household): LimitName[] {
+  const usage = measureHousehold(household);
+  return LIMIT_NAMES.filter((name) => usage[name] > HOUSEHOLD_LIMITS[name]);
+}
