@@ -31,7 +31,7 @@ export const files: FileExchange = {
       file.write(bytes);
     });
     await shareAsync(file.uri, {
-      mimeType: 'application/json',
+      mimeType: name.endsWith('.csv') ? 'text/csv' : 'application/json',
     });
   },
 

@@ -21,6 +21,7 @@ import { ScenarioEditorScreen } from '../screens/scenarios/ScenarioEditorScreen'
 import { ScenarioItemEditorScreen } from '../screens/scenarios/ScenarioItemEditorScreen';
 import { SettlementDetailScreen } from '../screens/split/SettlementDetailScreen';
 import { SharedItemsScreen } from '../screens/split/SharedItemsScreen';
+import { SpreadsheetScreen } from '../screens/spreadsheet/SpreadsheetScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { StackRoutes } from '../types/routes';
 
@@ -61,6 +62,7 @@ export function RootNavigator() {
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
       )}
+      <Stack.Screen name="Spreadsheet" component={SpreadsheetScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,8 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import type { Month } from '../types/calendar';
+import type { Category } from '../types/category';
 import type { SettlementEntry } from '../types/entry';
-import type { Household, StoredState } from '../types/household';
+import type { Household, Person, StoredState } from '../types/household';
 import type { RecurringItem } from '../types/item';
 import type { Scenario, ScenarioAdjustment } from '../types/scenario';
 import type { Settlement } from '../types/split';
@@ -14,6 +15,13 @@ export const householdReplaced = createAction<Household | StoredState>('househol
 
 /** Adds or replaces items. */
 export const itemsSaved = createAction<{ items: RecurringItem[] }>('items/saved');
+
+/** Adds items together with the new categories and people that they refer to. */
+export const spreadsheetImported = createAction<{
+  items: RecurringItem[];
+  categories: Category[];
+  people: Person[];
+}>('spreadsheet/imported');
 
 export const itemsDeleted = createAction<{ itemIds: string[] }>('items/deleted');
 

@@ -3,6 +3,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { Month } from './calendar';
 import type { ItemKind } from './item';
+import type { Table } from './spreadsheet';
 
 export type TabRoutes = {
   Home: undefined;
@@ -28,6 +29,7 @@ export type StackRoutes = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   QuickSetup: undefined;
+  Spreadsheet: { tables: [Table, ...Table[]]; isPasted?: boolean };
   ItemEditor: { itemId?: string; copyOf?: string; kind?: ItemKind; month?: Month };
   EntryDetail: { month: Month; entryId: string };
   ItemEntries: { month: Month; itemId: string };

@@ -5,10 +5,10 @@ import { useTaskRunner } from './useTaskRunner';
 
 /** What the sections of Backup & data share: the task runner, the import flow and one error. */
 export function useDataTasks() {
-  const { setProblem, ...importFlow } = useHouseholdImport();
+  const importFlow = useHouseholdImport();
   const [settledTaskCount, setSettledTaskCount] = useState(0);
   const taskRunner = useTaskRunner((errorMessage) => {
-    setProblem(errorMessage);
+    importFlow.setProblem(errorMessage);
     setSettledTaskCount((count) => count + 1);
   });
   return { ...importFlow, ...taskRunner, settledTaskCount };

@@ -1,13 +1,13 @@
-import { type ImportFlowOptions, useImportFlow } from './useImportFlow';
+import { useImportFlow } from './useImportFlow';
 import { isEmptyHousehold } from '../../budget/emptyHousehold';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { selectSettings } from '../../store/selectors/household';
 import { importHousehold } from '../../store/thunks/importing';
+import { useSpreadsheetImport } from '../spreadsheet/useSpreadsheetImport';
 
-/** The import flow of the running app. */
-export function useHouseholdImport({
-  openOtherFile,
-}: Pick<ImportFlowOptions, 'openOtherFile'> = {}) {
+/** The import flow of the running app. A picked spreadsheet opens its preview instead. */
+export function useHouseholdImport() {
+  const { openOtherFile } = useSpreadsheetImport();
   const dispatch = useRootDispatch();
   return useImportFlow({
     settings: useRootSelector(selectSettings),

@@ -7,6 +7,7 @@ import type { Month } from '../../types/calendar';
 import { Button } from '../common/Button';
 import { MenuRow } from '../common/CardRow';
 import { EmptyState } from '../common/EmptyState';
+import { SpreadsheetButton } from '../spreadsheet/SpreadsheetButton';
 
 /** The next step for a household that still lacks its income, its fixed costs or both. */
 export function HomeEmptyState({ month }: { month: Month }) {
@@ -21,6 +22,7 @@ export function HomeEmptyState({ month }: { month: Month }) {
       <EmptyState icon="wallet" title={t('home.empty.title')} message={t('home.empty.message')}>
         <Button label={t('home.addIncome')} onPress={addIncome} />
         <Button label={t('setup.title')} kind="secondary" testID="quick-setup" onPress={setUp} />
+        <SpreadsheetButton />
       </EmptyState>
     );
   }

@@ -25,6 +25,8 @@ import { scenarios } from './scenarios';
 import { schedule } from './schedule';
 import { setup } from './setup';
 import { split } from './split';
+import { spreadsheet } from './spreadsheet';
+import { spreadsheetFile } from './spreadsheetFile';
 import { starters } from './starters';
 import { welcome } from './welcome';
 
@@ -56,6 +58,8 @@ export const TEXTS = {
   schedule,
   setup,
   split,
+  spreadsheet,
+  spreadsheetFile,
   starters,
   welcome,
 };

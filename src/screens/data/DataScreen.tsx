@@ -11,6 +11,7 @@ import { TransferSection } from '../../components/data/TransferSection';
 import { useDataTasks } from '../../components/data/useDataTasks';
 import { useListActions } from '../../components/data/useListActions';
 import { useDeviceBackups, useRollbackSnapshots } from '../../components/data/useStoredLists';
+import { SpreadsheetSection } from '../../components/spreadsheet/SpreadsheetSection';
 import { useRootSelector } from '../../hooks/store';
 
 export function DataScreen() {
@@ -34,6 +35,7 @@ export function DataScreen() {
         <BackupSummary backups={backups.rows} />
         <BackupSection tasks={tasks} />
         <TransferSection tasks={tasks} />
+        <SpreadsheetSection tasks={tasks} />
         <RollbackList
           snapshots={snapshots}
           showsItemNames

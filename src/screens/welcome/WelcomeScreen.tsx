@@ -18,6 +18,7 @@ import { StartDateField } from '../../components/editor/StartDateField';
 import { useItemForm } from '../../components/editor/useItemForm';
 import { FormAmount, FormText } from '../../components/forms/FormFields';
 import { useNameForm } from '../../components/forms/useNameForm';
+import { SpreadsheetButton } from '../../components/spreadsheet/SpreadsheetButton';
 import { MAX_PERSON_NAME_LENGTH } from '../../constants/limits';
 import { useRootDispatch, useRootSelector, useToday } from '../../hooks/store';
 import { selectFirstPerson } from '../../store/selectors/household';
@@ -102,6 +103,7 @@ export function WelcomeScreen() {
             <SchedulePreview form={incomeForm} />
           </>
         )}
+        <SpreadsheetButton />
       </Scroll>
     </Screen>
   );

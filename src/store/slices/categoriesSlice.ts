@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Category } from '../../types/category';
-import { categoryDeleted } from '../events';
+import { categoryDeleted, spreadsheetImported } from '../events';
 import { putRows, withoutRows } from '../rows';
 
 const isSystemCategory = (categories: readonly Category[], categoryId: string) =>
@@ -16,11 +16,15 @@ export const categoriesSlice = createSlice({
       putRows(categories, { ...payload, isSystem: isSystemCategory(categories, payload.id) }),
   },
   extraReducers: (builder) =>
-    builder.addCase(categoryDeleted, (categories, { payload: { categoryId, replacementId } }) =>
-      categoryId === replacementId || isSystemCategory(categories, categoryId)
-        ? categories
-        : withoutRows(categories, 'id', [categoryId]),
-    ),
+    builder
+      .addCase(spreadsheetImported, (categories, { payload }) =>
+        putRows(categories, ...payload.categories),
+      )
+      .addCase(categoryDeleted, (categories, { payload: { categoryId, replacementId } }) =>
+        categoryId === replacementId || isSystemCategory(categories, categoryId)
+          ? categories
+          : withoutRows(categories, 'id', [categoryId]),
+      ),
 });
 
 export const { categorySaved } = categoriesSlice.actions;

@@ -2,7 +2,13 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import { assignAllPayments } from '../../budget/edits/values';
 import type { RecurringItem } from '../../types/item';
-import { categoryDeleted, itemsDeleted, itemsSaved, personRemoved } from '../events';
+import {
+  categoryDeleted,
+  itemsDeleted,
+  itemsSaved,
+  personRemoved,
+  spreadsheetImported,
+} from '../events';
 import { mapRows, putRows, withoutRows } from '../rows';
 
 export const itemsSlice = createSlice({
@@ -19,6 +25,7 @@ export const itemsSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(itemsSaved, (items, { payload }) => putRows(items, ...payload.items))
+      .addCase(spreadsheetImported, (items, { payload }) => putRows(items, ...payload.items))
       .addCase(categoryDeleted, (items, { payload: { categoryId, replacementId } }) =>
         mapRows(items, (item) =>
           item.categoryId === categoryId ? { ...item, categoryId: replacementId } : item,

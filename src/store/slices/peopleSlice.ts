@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Person } from '../../types/household';
-import { personRemoved } from '../events';
+import { personRemoved, spreadsheetImported } from '../events';
 import { putRows, withoutRows } from '../rows';
 
 export const peopleSlice = createSlice({
@@ -11,9 +11,11 @@ export const peopleSlice = createSlice({
     personSaved: (people, { payload }: PayloadAction<Person>) => putRows(people, payload),
   },
   extraReducers: (builder) =>
-    builder.addCase(personRemoved, (people, { payload }) =>
-      withoutRows(people, 'id', [payload.personId]),
-    ),
+    builder
+      .addCase(spreadsheetImported, (people, { payload }) => putRows(people, ...payload.people))
+      .addCase(personRemoved, (people, { payload }) =>
+        withoutRows(people, 'id', [payload.personId]),
+      ),
 });
 
 export const { personSaved } = peopleSlice.actions;

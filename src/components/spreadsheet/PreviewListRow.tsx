@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeReason, describeTiming, shortenCell } from './describeRow';
+import type { ImportTarget, PreviewRow } from '../../services/spreadsheet/preview';
+import { ListRow, type RowPosition } from '../common/ListRow';
+
+interface Props {
+  row: PreviewRow;
+  target: ImportTarget;
+  position: RowPosition;
+  isSelected: boolean;
+  onTick(index: number, isTicked: boolean): void;
+  onEdit(row: PreviewRow): void;
+}
+
+export const PreviewListRow = memo(function PreviewListRow(props: Props) {
+  const { row, target, position, isSelected, onTick, onEdit } = props;
+  const { item, draft, source, category, person, incomeEvidence } = row;
+  const { t } = useTranslation();
+
+  const title = item?.name ?? shortenCell(draft.name || source.cells.filter(Boolean).join(' · '));
+  const value = item && target.format.flow(item.kind, item.amounts[0].value);
+  const checkbox = item && {
+    label: t('spreadsheet.include', { name: title }),
+    isChecked: isSelected,
+    testID: 'spreadsheet-tick',
+    onChange: (isTicked: boolean) => onTick(row.index, isTicked),
+  };
+  const common = { position, title, checkbox, onPress: () => onEdit(row) };
+
+  if (!item || row.exclusion) {
+    return (
+      <ListRow
+        {...common}
+        detail={describeReason(t, row, target.format.currency)}
+        {...(isSelected && { value, footnote: t('spreadsheet.addedAnyway') })}
+        hasChevron={!item}
+        testID="spreadsheet-left-out"
+      />
+    );
+  }
+
+  const footnotes = [
+    person.id !== target.people[0].id && person.name,
+    incomeEvidence && t(`spreadsheet.incomeEvidence.${incomeEvidence}`),
+  ];
+  return (
+    <ListRow
+      {...common}
+      icon={category.icon}
+      color={category.color}
+      detail={describeTiming(t, item, draft, target)}
+      footnote={footnotes.filter(Boolean).join(' · ')}
+      value={value}
+      valueTone={item.kind === 'income' ? 'income' : undefined}
+      isMuted={!isSelected}
+      testID="spreadsheet-row"
+    />
+  );
+});

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+
+import { joinNames, shortenCell } from './describeRow';
+import type { PreviewProps } from './usePreview';
+import { groupBy } from '../../budget/collections';
+import { searchKey } from '../../budget/names';
+import { namesBothPeople } from '../../services/spreadsheet/matchPeople';
+import { Panel } from '../common/layout';
+import { Note } from '../common/Note';
+import { Text } from '../common/Text';
+
+const MAX_NAME_COUNT = 4;
+
+export function PreviewSummary({ preview }: PreviewProps) {
+  const { rows, selectedRows, additions, target } = preview;
+  const { t } = useTranslation();
+  const [firstPerson] = target.people;
+  const categoryNames = additions.categories.map(({ name }) => name);
+
+  return (
+    <Panel testID="spreadsheet-summary">
+      <Text variant="strong" role="status">
+        {t('spreadsheet.summary', { selected: selectedRows.length, count: rows.length })}
+      </Text>
+      <Note>
+        {t(target.items.length > 0 ? 'spreadsheet.keepsItems' : 'spreadsheet.tapToCorrect')}
+      </Note>
+      {categoryNames.length > 0 && (
+        <Note>
+          {t('spreadsheet.newCategories', {
+            count: categoryNames.length,
+            names: joinNames(t, categoryNames, MAX_NAME_COUNT),
+          })}
+        </Note>
+      )}
+      {additions.people.map(({ id, name }) => (
+        <Note key={id}>
+          {id === firstPerson.id
+            ? t('spreadsheet.renamedPerson', { name, current: firstPerson.name })
+            : t('spreadsheet.newPerson', { name })}
+        </Note>
+      ))}
+      <ReassignmentNote preview={preview} />
+    </Panel>
+  );
+}
+
+/** Names the people in the list whose items go to the household's first person. */
+function ReassignmentNote({ preview: { selectedRows, target } }: PreviewProps) {
+  const { t } = useTranslation();
+  const [firstPerson] = target.people;
+  const spellings = new Set(
+    selectedRows
+      .filter(({ person }) => person === firstPerson)
+      .map(({ draft }) => draft.personName),
+  );
+  const namesByKey = groupBy(
+    [...spellings].filter((name) => name && !namesBothPeople(name)),
+    searchKey,
+  );
+  const otherNames = [...namesByKey]
+    .filter(([key]) => key !== searchKey(firstPerson.name))
+    .map(([, [name]]) => shortenCell(name));
+  if (otherNames.length === 0) return null;
+
+  const names = joinNames(t, otherNames, MAX_NAME_COUNT);
+  const sentences: string[] = [t('spreadsheet.reassigned', { names, person: firstPerson.name })];
+  if (namesByKey.size > 1 && !target.canAddPerson)
+    sentences.push(t('spreadsheet.reassignedWithoutPro'));
+  return <Note>{sentences.join(' ')}</Note>;
+}

@@ -1,0 +1,107 @@
+// The decisions that need more than one row: headings, sums, and which rows are income.
+
+import { isIncomeName, isSumLabel, parseKind } from './cells/words';
+import type { DraftRow } from './draft';
+import { readRow, type RowReading } from './readRow';
+import type { TableLayout } from './tableLayout';
+import type { Format } from '../../i18n/format';
+import type { ItemKind } from '../../types/item';
+import type { Table } from '../../types/spreadsheet';
+
+interface ClassifiedRow extends RowReading {
+  /** Undefined for a row that describes an item. */
+  structure?: 'aboveHeader' | 'heading' | 'sum';
+}
+
+const getLabel = ({ fields, source }: RowReading) =>
+  fields.name || (source.cells.find(Boolean) ?? '');
+
+const lacksAmount = ({ problems }: RowReading) => problems.some(({ type }) => type === 'noAmount');
+
+/** A section's title such as "Income", or a repetition of the header. */
+function isHeading(row: RowReading, layout: TableLayout): boolean {
+  const repeatsHeader = layout.amountColumns.some(
+    ({ index, title }) => title !== '' && row.source.cells[index] === title,
+  );
+  return repeatsHeader || (lacksAmount(row) && parseKind(getLabel(row)) !== undefined);
+}
+
+function isSum(row: RowReading, section: { rowCount: number; totalCents: number }): boolean {
+  const { name, amountCents, due } = row.fields;
+  // A row with its own due date is an item, such as "Total Fitness".
+  if (isSumLabel(getLabel(row))) return !due.date && !due.dayRules;
+  return name === '' && section.rowCount > 1 && amountCents === Math.abs(section.totalCents);
+}
+
+function classifyRows(rows: RowReading[], layout: TableLayout): ClassifiedRow[] {
+  let section = { rowCount: 0, totalCents: 0 };
+  return rows.map((row) => {
+    if (row.source.number < (layout.header?.number ?? 0))
+      return { ...row, structure: 'aboveHeader' };
+    const structure = isHeading(row, layout) ? 'heading' : isSum(row, section) ? 'sum' : undefined;
+    if (structure) {
+      section = { rowCount: 0, totalCents: 0 };
+    } else {
+      section.rowCount += 1;
+      section.totalCents += (row.fields.amountCents ?? 0) * (row.isNegative ? -1 : 1);
+    }
+    return { ...row, structure };
+  });
+}
+
+/** The kind that the nearest heading above each row names. */
+function listSectionKinds(rows: ClassifiedRow[], layout: TableLayout): (ItemKind | undefined)[] {
+  const hasExpenseHeading = rows.some(
+    (row) => row.structure === 'heading' && parseKind(getLabel(row)) === 'expense',
+  );
+  const titleKind = parseKind(layout.columnsByRole.get('name')?.[0].title ?? '');
+  let sectionKind = titleKind;
+  return rows.map((row) => {
+    if (row.structure === 'aboveHeader') {
+      sectionKind = titleKind ?? (lacksAmount(row) ? parseKind(getLabel(row)) : undefined);
+      return undefined;
+    }
+    if (row.structure === 'heading') sectionKind = parseKind(getLabel(row));
+    // Without an "Expenses" heading, a lone label such as "Housing" ends the income section.
+    const isLoneLabel = row.source.cells.filter(Boolean).length === 1 && !row.structure;
+    if (row.structure === 'sum' || (isLoneLabel && !hasExpenseHeading)) sectionKind = undefined;
+    return sectionKind;
+  });
+}
+
+function resolveKind(
+  row: RowReading,
+  sectionKind: ItemKind | undefined,
+  hasMixedSigns: boolean,
+): { kind: ItemKind; incomeEvidence?: DraftRow['incomeEvidence'] } {
+  const kind = row.statedKind ?? row.columnKind ?? parseKind(row.fields.categoryName);
+  if (kind) return { kind };
+  if (row.isNegative) return { kind: 'expense' };
+  if (sectionKind === 'income') return { kind: 'income' };
+  if (hasMixedSigns) return { kind: 'income', incomeEvidence: 'sign' };
+  // A list titled "Fixed costs" often has the salary in it too.
+  if (isIncomeName(row.fields.name)) return { kind: 'income', incomeEvidence: 'name' };
+  return { kind: 'expense' };
+}
+
+/** Returns one draft for each row of `table`. */
+export function readDrafts(table: Table, layout: TableLayout, format: Format): DraftRow[] {
+  const rows = classifyRows(
+    table.rows.map((row) => readRow(row, layout, format)),
+    layout,
+  );
+  const sectionKinds = listSectionKinds(rows, layout);
+  const pricedRows = rows.filter(({ structure, fields }) => !structure && fields.amountCents);
+  const hasMixedSigns = new Set(pricedRows.map(({ isNegative }) => isNegative)).size > 1;
+
+  return rows.map((row, index) => {
+    const { kind, incomeEvidence } = resolveKind(row, sectionKinds[index], hasMixedSigns);
+    return {
+      source: row.source,
+      draft: { ...row.fields, kind },
+      problems: row.problems,
+      exclusion: row.structure ?? (row.isInactive ? 'inactive' : undefined),
+      incomeEvidence,
+    };
+  });
+}

@@ -1,0 +1,66 @@
+import { findTable } from './findTable';
+import { MAX_SPREADSHEET_BYTES } from './limits';
+import { SpreadsheetError } from './SpreadsheetError';
+import type { NonEmpty } from '../../budget/collections';
+import type { Table, Worksheet } from '../../types/spreadsheet';
+import type { Bytes } from '../cryptography';
+import type { ReadableFile } from '../files';
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+/** The container of .xls files and of workbooks with a password. */
+const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+const JSON_START = /^\s*(\{|\[\s*[[{"\d\]])/;
+const NOT_PLAIN_TEXT = /^\s*(%PDF|<[?!a-z])|[\u0001-\u0008]/i;
+
+/** A line of a note, such as "Rent: 795.00 monthly": a name, an amount and an optional interval. */
+const TYPED_LINE =
+  /^(?:[-•*] )?([^\t;,|"]{1,80}?):? +(?:[-–=] )?([-+]?[$€£]? ?\d[\d.,']*(?: ?[$€£])?)(?: +([^\d\t;,|"]+))? *$/;
+
+const hasSignature = (bytes: Bytes, signature: number[]) =>
+  signature.every((byte, index) => bytes[index] === byte);
+
+/** Returns the tables with the most recognised columns first. */
+function findTables(sheets: Worksheet[]): NonEmpty<Table> {
+  const countRoles = ({ roles }: Table) => new Set([...roles, 'ignored']).size;
+  const [best, ...others] = sheets
+    .flatMap((sheet) => findTable(sheet) ?? [])
+    .sort((first, second) => countRoles(second) - countRoles(first));
+  if (!best) throw new SpreadsheetError('noTable');
+  return [best, ...others];
+}
+
+async function readTextTables(text: string): Promise<NonEmpty<Table>> {
+  const start = text.slice(0, 1000);
+  if (text.trim() === '') throw new SpreadsheetError('empty');
+  if (JSON_START.test(start)) throw new SpreadsheetError('json');
+  if (NOT_PLAIN_TEXT.test(start)) throw new SpreadsheetError('unsupported');
+  const { parseCsv } = await import('./csv');
+  return findTables([{ rows: parseCsv(text) }]);
+}
+
+/** Reads a CSV, TSV or .xlsx file, by its content. Rejects with a `SpreadsheetError`. */
+export async function readFileTables(file: ReadableFile): Promise<NonEmpty<Table>> {
+  if (file.size > MAX_SPREADSHEET_BYTES) throw new SpreadsheetError('tooLarge');
+  const bytes = await file.read();
+  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) throw new SpreadsheetError('legacyWorkbook');
+  if (hasSignature(bytes, ZIP_SIGNATURE)) {
+    const { readWorkbook } = await import('./workbook');
+    return findTables(await readWorkbook(bytes));
+  }
+  const { decodeText } = await import('./csv');
+  return readTextTables(decodeText(bytes));
+}
+
+/** Reads copied cells or the lines of a note. Rejects with a `SpreadsheetError`. */
+export async function readPastedTables(text: string): Promise<NonEmpty<Table>> {
+  if (text.length > MAX_SPREADSHEET_BYTES) throw new SpreadsheetError('tooLarge');
+  const lines = text.split(/\r?\n/);
+  const sample = lines.slice(0, 50).filter((line) => /\d/.test(line));
+  const isNote = sample.filter((line) => TYPED_LINE.test(line)).length > sample.length / 2;
+  if (!isNote) return readTextTables(text);
+  const rows = lines.map((line) => {
+    const [, name = line, amount = '', interval = ''] = TYPED_LINE.exec(line) ?? [];
+    return [name, amount, interval];
+  });
+  return findTables([{ rows }]);
+}
