@@ -6,6 +6,7 @@ import { colors } from './colors';
 import { common } from './common';
 import { data } from './data';
 import { editor } from './editor';
+import { editPreview } from './editPreview';
 import { entries } from './entries';
 import { forms } from './forms';
 import { history } from './history';
@@ -39,6 +40,7 @@ export const TEXTS = {
   common,
   data,
   editor,
+  editPreview,
   entries,
   forms,
   history,

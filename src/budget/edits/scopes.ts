@@ -1,0 +1,100 @@
+// The ways in which an edit of an item's terms can be applied.
+import { setDueDate } from './anchors';
+import { summarizeEdit } from './previewSummary';
+import { changeSchedule } from './schedules';
+import { applyTermsEdit, getDefaultScope, type TermsEdit } from './termsEdit';
+import { MONTH_REACH } from '../../constants/limits';
+import type { Day, Month } from '../../types/calendar';
+import type { History, RecurringItem } from '../../types/item';
+import { calendarMonth, monthIndex, monthOf } from '../calendar';
+import { pickEarlier, pickLater } from '../collections';
+import { getChangeAt } from '../history';
+import { isSameFrequency } from '../interval';
+import type { Occurrence } from '../occurrences';
+import { generatePayments, isCounted, type Payment } from '../payments';
+import { LAST_MONTH_INDEX } from '../schedule';
+import { getFirstOccurrence } from '../terms';
+
+/**
+ * Lists the payments within `MONTH_REACH` of `shown` from which a change can start. They have its
+ * frequency, so that a monthly price never applies to a yearly bill.
+ */
+export function listStartPayments(item: RecurringItem, shown: Occurrence): Payment[] {
+  const shownIndex = monthIndex(shown.key);
+  const firstIndex = Math.max(shownIndex - MONTH_REACH, monthIndex(item.startDate));
+  const lastIndex = Math.min(shownIndex + MONTH_REACH, LAST_MONTH_INDEX);
+  const payments: Payment[] = [];
+  for (let index = firstIndex; index <= lastIndex; index += 1) {
+    payments.push(...generatePayments(item, calendarMonth(index)));
+  }
+  return payments.filter(
+    (payment) => isCounted(payment) && isSameFrequency(payment.schedule, shown.schedule),
+  );
+}
+
+/** The first month that a correction reaches: the earliest start of the edited values. */
+export function getCorrectionStart(item: RecurringItem, edit: TermsEdit): Month {
+  const { shown, amountCents, schedule, personId, isShared } = edit;
+  const getStart = (history: History<unknown>, editedValue: unknown) =>
+    editedValue === undefined ? shown.key : getChangeAt(history, shown.key).from;
+  const from = [
+    getStart(item.amounts, amountCents),
+    getStart(item.schedules, schedule),
+    getStart(item.payers, personId),
+    getStart(item.shared, isShared),
+  ].reduce(pickEarlier);
+  return monthOf(pickLater(from, item.startDate));
+}
+
+/** Applies `edit` with its due date as the first payment, if it shows that one and skips it. */
+function postponeStart(item: RecurringItem, edit: TermsEdit): RecurringItem | undefined {
+  const first = getFirstOccurrence(item);
+  const skipsFirst = edit.shown.key === first.key && getDefaultScope(item, edit).key > first.key;
+  if (!edit.schedule || !skipsFirst) return undefined;
+
+  const startDate = edit.schedule.anchorDate;
+  const moved = {
+    ...changeSchedule(item, first, setDueDate(first.schedule, startDate)),
+    startDate,
+  };
+  return applyTermsEdit(moved, { ...edit, shown: getFirstOccurrence(moved) });
+}
+
+export interface ScopeOptions {
+  /** The item with the edit applied from its default payment. */
+  default: RecurringItem;
+  /** Absent if it has the same figures as `default`. */
+  correction?: RecurringItem;
+  /** Present if the typed date can be the item's new start. */
+  postponed?: RecurringItem;
+  hasOtherPayments: boolean;
+  preselected: 'default' | 'postponed';
+}
+
+/** Returns `undefined` if `edit` leaves nothing to choose. */
+export function findScopeOptions(
+  item: RecurringItem,
+  edit: TermsEdit,
+  today: Day,
+): ScopeOptions | undefined {
+  function hasSameFigures(first: RecurringItem, second: RecurringItem): boolean {
+    if (first === second) return true;
+    const { payments, months } = summarizeEdit(first, second, today, 1);
+    const hasSameSharing = JSON.stringify(first.shared) === JSON.stringify(second.shared);
+    return payments.length === 0 && months.length === 0 && hasSameSharing;
+  }
+
+  const edited = applyTermsEdit(item, edit);
+  const postponed = postponeStart(item, edit);
+  if (hasSameFigures(item, edited)) {
+    const hasBegun = getFirstOccurrence(item).scheduledDate <= today;
+    const preselected = hasBegun ? 'default' : 'postponed';
+    return postponed && { default: edited, postponed, hasOtherPayments: false, preselected };
+  }
+
+  const corrected = applyTermsEdit(item, edit, 'correction');
+  const correction = hasSameFigures(edited, corrected) ? undefined : corrected;
+  const hasOtherPayments = listStartPayments(item, edit.shown).length > 1;
+  if (!correction && !postponed && !hasOtherPayments) return undefined;
+  return { default: edited, correction, postponed, hasOtherPayments, preselected: 'default' };
+}
