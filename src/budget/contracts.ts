@@ -1,11 +1,12 @@
 // The last days on which an item's contract or trial can be cancelled.
 import { addMonths } from 'date-fns/addMonths';
 
-import { localDate, localDay, monthIndex, shiftDay } from './calendar';
+import { localDate, localDay, monthIndex, shiftDay, yearOf } from './calendar';
 import { ascending, pickEarlier } from './collections';
-import { endItem } from './edits/lifecycle';
+import { endItem, suggestEndDate } from './edits/lifecycle';
+import { isLongerThanAMonth } from './interval';
 import { LAST_MONTH_INDEX } from './schedule';
-import { findEndDate, getFirstOccurrence } from './terms';
+import { findEndDate, getFirstOccurrence, getTerms } from './terms';
 import { LAST_DAY } from '../constants/limits';
 import type { Day } from '../types/calendar';
 import type { Contract, RecurringItem } from '../types/item';
@@ -37,7 +38,7 @@ function getTerm({ termEndDate, noticeCount, noticeUnit }: Contract, monthCount:
 }
 
 /** Lists up to `limit` terms whose last day to cancel is in `from` through `to`. */
-export function listTerms(contract: Contract, from: Day, to: Day, limit = Infinity): Term[] {
+function listTerms(contract: Contract, from: Day, to: Day, limit: number): Term[] {
   const { termEndDate, renewalMonths } = contract;
   const firstIndex = monthIndex(termEndDate);
   const elapsedMonths = Math.max(monthIndex(from) - firstIndex - 1, 0);
@@ -92,4 +93,11 @@ export function findCancelDeadline(item: RecurringItem, today: Day): CancelDeadl
 /** Ends the item with the term of `deadline`. */
 export function cancelContract({ item, termEndDate }: CancelDeadline): RecurringItem {
   return endItem(item, { date: termEndDate, isRefunded: false });
+}
+
+/** The day before the next payment if the cycle exceeds a month, otherwise the end of this year. */
+export function suggestTermEndDate(item: RecurringItem, today: Day): Day {
+  return isLongerThanAMonth(getTerms(item, today).schedule)
+    ? suggestEndDate(item, today)
+    : `${yearOf(today)}-12-31`;
 }

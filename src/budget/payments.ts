@@ -57,7 +57,9 @@ const getLastKey = memoizeByIdentity((item: RecurringItem): PaymentKey => {
 
 function isAfterEnd(item: RecurringItem, { key, scheduledDate }: Occurrence): boolean {
   if (!item.end) return false;
-  return item.end.date ? scheduledDate > item.end.date : key > getLastKey(item);
+  if (!item.end.date) return key > getLastKey(item);
+  // An item that ends before its start, such as a cancelled trial, has no payment at all.
+  return scheduledDate > item.end.date || item.startDate > item.end.date;
 }
 
 /**

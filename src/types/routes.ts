@@ -2,8 +2,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { Month } from './calendar';
+<<<<<<< ours
 import type { ItemKind } from './item';
 import type { Table } from './spreadsheet';
+=======
+import type { ItemKind, PaymentKey } from './item';
+>>>>>>> theirs
 
 export type TabRoutes = {
   Home: undefined;
@@ -29,9 +33,23 @@ export type StackRoutes = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   QuickSetup: undefined;
+<<<<<<< ours
   Spreadsheet: { tables: [Table, ...Table[]]; isPasted?: boolean };
   ItemEditor: { itemId?: string; copyOf?: string; kind?: ItemKind; month?: Month };
   EntryDetail: { month: Month; entryId: string };
+=======
+  ItemEditor: {
+    itemId?: string;
+    copyOf?: string;
+    kind?: ItemKind;
+    month?: Month;
+    paymentKey?: PaymentKey;
+  };
+  EntryDetail: { month: Month; entryId: string; paymentKey?: PaymentKey };
+  ItemHistory: { itemId: string };
+  ItemContract: { itemId: string };
+  ItemLifecycle: { itemId: string };
+>>>>>>> theirs
   ItemEntries: { month: Month; itemId: string };
   CategoryEntries: { month: Month; categoryIds: string[] };
   DeletedEntries: { month: Month };

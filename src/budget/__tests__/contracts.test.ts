@@ -88,6 +88,7 @@ describe('a trial', () => {
   test.each([
     ['monthly', {}],
     ['yearly', yearly],
+    ['weekly', { intervalUnit: 'week' }],
     ['first due on its last day', { trialEndDate: '2027-01-21' }],
   ])('books nothing once it is cancelled, if %s', (_, fields) => {
     const item = cancelContract(findCancelDeadline(createStreaming(fields), TODAY));

@@ -41,7 +41,7 @@ function findScheduleStart(item: RecurringItem, shown: Occurrence): Occurrence {
  * Switches to another frequency at another price. The later prices and overrides of the old
  * frequency are dropped, because a monthly amount must not become a yearly one.
  */
-function changePlan(item: RecurringItem, replaced: Occurrence, schedule: Schedule, cents: number) {
+export function changePlan(item: RecurringItem, replaced: Occurrence, schedule: Schedule, cents: number) {
   const { from } = createScheduleChange(replaced.key, schedule);
   const endKey = findFrequencyEnd(item, replaced.key);
   const isKept = (key: PaymentKey) => key < from || (!!endKey && key >= endKey);
