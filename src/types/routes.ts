@@ -2,12 +2,9 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { Month } from './calendar';
-<<<<<<< ours
 import type { ItemKind } from './item';
 import type { Table } from './spreadsheet';
-=======
 import type { ItemKind, PaymentKey } from './item';
->>>>>>> theirs
 
 export type TabRoutes = {
   Home: undefined;
@@ -33,11 +30,7 @@ export type StackRoutes = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   QuickSetup: undefined;
-<<<<<<< ours
   Spreadsheet: { tables: [Table, ...Table[]]; isPasted?: boolean };
-  ItemEditor: { itemId?: string; copyOf?: string; kind?: ItemKind; month?: Month };
-  EntryDetail: { month: Month; entryId: string };
-=======
   ItemEditor: {
     itemId?: string;
     copyOf?: string;
@@ -49,7 +42,6 @@ export type StackRoutes = {
   ItemHistory: { itemId: string };
   ItemContract: { itemId: string };
   ItemLifecycle: { itemId: string };
->>>>>>> theirs
   ItemEntries: { month: Month; itemId: string };
   CategoryEntries: { month: Month; categoryIds: string[] };
   DeletedEntries: { month: Month };
