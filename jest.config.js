@@ -6,6 +6,7 @@ const TRANSPILED =
   '@?react-native|@?expo|@react-navigation|standard-navigation|@reduxjs|immer|react-redux|uuid|@exodus';
 
 const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED})`, '/@react-native/babel-preset/'],
 };
 // Metro compiles `import()` itself, so the preset leaves it as it is.

@@ -7,3 +7,8 @@
 [style*='visibility: visible'] {
   visibility: inherit !important;
 }
+
+/* A phone detaches the tabs that are not in front. A browser only stacks them behind it. */
+[aria-hidden='true'][style*='z-index: -1'] {
+  visibility: hidden;
+}

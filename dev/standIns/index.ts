@@ -5,6 +5,7 @@ import { createBilling } from './billing';
 import { feedback } from './feedback';
 import { cloudDrive, createBackupFolder, createFolderAccess, files } from './files';
 import { createLocale } from './locale';
+import { createMarker } from './marker';
 import { createNotifier } from './notifier';
 import { createStorage } from './storage';
 import appConfig from '../../app.json';
@@ -30,10 +31,7 @@ export function createStandIns(options: URLSearchParams): Services {
     newId: () => uuid(),
     queue: createQueue(),
     storage: createStorage(area),
-    marker: {
-      exists: async () => (await system.getItem('marker')) !== null,
-      create: () => system.setItem('marker', 'yes'),
-    },
+    marker: createMarker(system),
     crypto,
     files,
     backupQueue: createQueue(),

@@ -45,7 +45,6 @@ export function TabNavigator() {
         screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         screenOptions={({ route: { name } }) => ({
           headerShown: false,
-          freezeOnBlur: true,
           title: t(`common.tabs.${name}`),
           tabBarButtonTestID: `tab-${name.toLowerCase()}`,
           tabBarIcon: ({ focused }) => (

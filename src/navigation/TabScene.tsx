@@ -1,25 +1,44 @@
-import { type ComponentType, createContext, createElement, type ReactNode, use } from 'react';
+import { Activity, type ReactNode, useEffect, useState } from 'react';
 
 import { Coverable } from '../components/common/Coverable';
 import { PressGuard } from '../components/common/PressGuard';
+import { useRootDispatch } from '../hooks/store';
 import { useIsActiveRoute } from '../hooks/useIsActiveRoute';
 
-export interface TabWrapperProps {
-  isInFront: boolean;
-  children?: ReactNode;
-}
+/** Lets the next tab paint, and a nested stack pop to its first screen, before a tab is paused. */
+const PAUSE_DELAY_MS = 300;
 
-/** Lets an entry point supply `freezeOnBlur` where react-native-screens does not. */
-export const TabWrapperContext = createContext<ComponentType<TabWrapperProps>>(
-  ({ children }) => children,
-);
-
+/**
+ * Pauses a tab that is not in front: it keeps its state, but runs no selector and does not render.
+ * The navigator's `freezeOnBlur` is no alternative. With three frozen tabs, React 19.2 retries
+ * their suspended renders in an endless loop.
+ */
 export function TabScene({ children }: { children: ReactNode }) {
   const isInFront = useIsActiveRoute();
+  const [isPaused, setPaused] = useState(false);
+  if (isInFront && isPaused) setPaused(false);
+
+  useEffect(() => {
+    if (isInFront) return undefined;
+    const timeout = setTimeout(() => setPaused(true), PAUSE_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [isInFront]);
+
   return (
-    <Coverable isCovered={!isInFront}>
-      {createElement(use(TabWrapperContext), { isInFront }, children)}
+    <Activity mode={isPaused ? 'hidden' : 'visible'}>
+      <Coverable isCovered={!isInFront}>{children}</Coverable>
       {isInFront && <PressGuard />}
-    </Coverable>
+      <SelectorRefresh />
+    </Activity>
   );
+}
+
+/**
+ * React subscribes a resumed tab's selectors again, but does not check all of them for the changes
+ * that they missed. Any action triggers that check. It must come after them in the tree.
+ */
+function SelectorRefresh() {
+  const dispatch = useRootDispatch();
+  useEffect(() => void dispatch({ type: 'tabs/resumed' }), [dispatch]);
+  return null;
 }

@@ -1,4 +1,4 @@
-// Generates both native projects, which needs no SDK, and checks what a release is allowed to do.
+// Generates both native projects, which needs no SDK, and checks their permissions and settings.
 
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
@@ -53,6 +53,21 @@ assert.deepEqual(generated('ios/Monthroom/Info.plist').match(/NS\w+UsageDescript
   'NSFaceIDUsageDescription',
 ]);
 assert.match(generated('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=/m);
+
+const infoPlist = generated('ios/Monthroom/Info.plist');
+assert.match(
+  infoPlist,
+  /UIApplicationSceneManifest[^]*UISceneDelegateClassName/,
+  'Info.plist has no scene manifest, without which the iOS 27 SDK crashes the app at launch.',
+);
+
+const { version, ios, android } = JSON.parse(generated('app.json')).expo;
+assert.equal(version, JSON.parse(generated('package.json')).version);
+assert.equal(/CFBundleVersion<\/key>\s*<string>(\d+)/.exec(infoPlist)[1], ios.buildNumber);
+assert.equal(
+  Number(/versionCode (\d+)/.exec(generated('android/app/build.gradle'))[1]),
+  android.versionCode,
+);
 
 console.log(
   `A release has no network, push or Android cloud backup. It asks for: ${[...granted].join(', ')}`,

@@ -1,0 +1,27 @@
+import { chooseRowLayout } from '../textFit';
+
+/** The width left for the texts of a row with a disc, on screens of 320 and 390 points. */
+const NARROW = 206;
+const WIDE = 276;
+const value = 'CHF 1’234.00';
+
+test('an amount gets a column of its own where there is room', () => {
+  expect(chooseRowLayout({ title: 'Miete', value }, WIDE, 1).valuePosition).toBe('ownColumn');
+});
+
+test('on a narrow screen the amount shares the first line, which frees the second', () => {
+  expect(chooseRowLayout({ title: 'Miete', value }, NARROW, 1).valuePosition).toBe('besideTitle');
+});
+
+test('a long word moves the amount below the title', () => {
+  expect(chooseRowLayout({ title: 'Haftpflichtversicherung', value }, NARROW, 1)).toEqual({
+    valuePosition: 'belowTitle',
+    titleLineCount: 2,
+  });
+});
+
+test('a word that is wider than the row at double text size is truncated', () => {
+  expect(chooseRowLayout({ title: 'Haftpflichtversicherung', value }, WIDE, 2).titleLineCount).toBe(
+    1,
+  );
+});
