@@ -3,7 +3,7 @@ export const PALETTE = {
   red: '#C9304E',
   orange: '#FF6B35',
   yellow: '#F9BE3F',
-  lime: '#B4E66E',
+  lime: '#AADC5F',
   green: '#3DA85F',
   turquoise: '#35CDC0',
   sky: '#9CD2FF',

@@ -59,6 +59,14 @@ test.describe('the day picker', () => {
     });
   }
 
+  test('picks no day on a double tap on a month', async ({ app, page }) => {
+    await openDayPicker(app, 'en-US');
+    await app.tap('picker-month');
+    await app.waitForPressGuard();
+    await page.getByRole('radio', { name: 'August 2027' }).dblclick();
+    await expect(app.get('picker-month')).toHaveText('August 2027');
+  });
+
   test('reaches a date 30 years ahead in six taps', async ({ app }) => {
     await openDayPicker(app, 'en-US');
     await app.tap('picker-month');

@@ -58,7 +58,6 @@ function CategoryNameField({ form, isNew, takenNameLabel, onTakenNamePress }: Pr
         value={value}
         error={error?.message}
         autoFocus={isNew}
-        selectTextOnFocus
         testID="category-name"
         onChangeText={changeName}
       />

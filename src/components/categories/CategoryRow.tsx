@@ -10,8 +10,11 @@ import { selectCategoryTotals } from '../../store/selectors/categoryList';
 import type { Category } from '../../types/category';
 import { createThemedStyles } from '../common/createThemedStyles';
 import { ListRow, type ListRowProps } from '../common/ListRow';
+import { Text } from '../common/Text';
 
 const BAR_HEIGHT = 6;
+/** Fits "100 %", so that the tracks of all rows have the same length. */
+const PERCENT_WIDTH = 44;
 
 interface Props extends Omit<ListRowProps, 'title'> {
   category: Category;
@@ -20,7 +23,7 @@ interface Props extends Omit<ListRowProps, 'title'> {
 /** A category with its item counts, its monthly total and its share of the fixed costs. */
 export function CategoryRow({ category: { id, name, color, icon }, ...rest }: Props) {
   const { t } = useTranslation();
-  const { flow, percent } = useFormat();
+  const { flow } = useFormat();
   const totals = useRootSelector(
     (state) => selectCategoryTotals(state).get(id) ?? EMPTY_CATEGORY_TOTALS,
     shallowEqual,
@@ -30,12 +33,10 @@ export function CategoryRow({ category: { id, name, color, icon }, ...rest }: Pr
   const income = incomeCents > 0 ? flow('income', incomeCents) : undefined;
   if (expenseCents === 0) return <ListRow {...row} value={income} valueTone="income" />;
 
-  const roundedPercent = Math.round(expenseShare * 100);
   return (
     <ListRow
       {...row}
       value={flow('expense', expenseCents)}
-      valueDetail={roundedPercent === 0 ? `<\u00A0${percent(1)}` : percent(roundedPercent)}
       footnote={income && t('categories.income', { amount: income })}
       footer={<ShareBar share={expenseShare} color={color} />}
     />
@@ -52,17 +53,29 @@ function describeItemCounts(t: TFunction, { itemCount, endedCount }: CategoryTot
 
 function ShareBar({ share, color }: { share: number; color: string }) {
   const styles = useStyles();
+  const { percent } = useFormat();
+  const roundedPercent = Math.round(share * 100);
   return (
-    <View style={styles.track}>
-      <View
-        testID="category-bar"
-        style={[styles.bar, { width: `${share * 100}%`, backgroundColor: color }]}
-      />
+    <View style={styles.line}>
+      <View style={styles.track}>
+        <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor: color }]} />
+      </View>
+      <Text
+        variant="small"
+        tone="secondary"
+        align="right"
+        maxFontSizeMultiplier={1.2}
+        style={styles.percent}
+      >
+        {roundedPercent === 0 ? `<${percent(1)}` : percent(roundedPercent)}
+      </Text>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { borderRadius: radius.pill, backgroundColor: colors.divider },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  percent: { minWidth: PERCENT_WIDTH },
+  track: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.divider },
   bar: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: radius.pill },
 }));

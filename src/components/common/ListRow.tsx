@@ -13,6 +13,7 @@ const GAP = 10;
 /** The screen's margins, and the card's borders and padding. */
 const FRAME_WIDTH = 2 * (space.md + 1 + PADDING);
 const CHEVRON_SIZE = 18;
+const FOOTER_HEIGHT = 22;
 
 export type RowPosition = 'only' | 'first' | 'middle' | 'last';
 
@@ -164,12 +165,14 @@ const useStyles = createThemedStyles(({ colors }) => {
     last: { ...middle, ...bottom },
     content,
     contentBeforeAccessory: { ...content, paddingRight: 0 },
-    contentWithFooter: { paddingBottom: space.lg },
+    contentWithFooter: { paddingBottom: FOOTER_HEIGHT + space.xs },
     footer: {
       position: 'absolute',
       left: PADDING + size.rowDisc + GAP,
       right: PADDING,
-      bottom: PADDING,
+      bottom: space.xs,
+      height: FOOTER_HEIGHT,
+      justifyContent: 'center',
     },
     footerBeforeAccessory: { right: 0 },
     divider: {

@@ -1,10 +1,10 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { Field, fieldBox, type FieldBoxProps } from './Field';
 import { useNextInput } from './FieldSequence';
-import { MAX_FONT_SCALE, size, textStyles } from '../../constants/tokens';
+import { duration, MAX_FONT_SCALE, size, textStyles } from '../../constants/tokens';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -17,7 +17,7 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 /** Its return key focuses the next field of its screen or sheet, unless it has `onSubmitEditing`. */
-export function TextField(props: TextFieldProps) {
+export function TextField({ autoFocus, ...props }: TextFieldProps) {
   const { label, hideLabel, error, leading, trailing, style, ref, onFocus, onBlur, ...input } =
     props;
   const { colors, scheme } = useTheme();
@@ -26,6 +26,13 @@ export function TextField(props: TextFieldProps) {
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
   const nextInput = useNextInput(inputRef);
   const edge = error ? 'expense' : isFocused ? 'primary' : 'outline';
+
+  // Waits until the field's sheet has slid in, so that the keyboard does not interrupt the slide.
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    const timeout = setTimeout(() => inputRef.current?.focus(), duration.slide);
+    return () => clearTimeout(timeout);
+  }, [autoFocus]);
 
   return (
     <Field label={hideLabel ? undefined : label} error={error}>

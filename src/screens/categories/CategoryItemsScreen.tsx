@@ -5,7 +5,6 @@ import type { ItemSummary } from '../../budget/itemList';
 import { useChooseOtherCategory } from '../../components/categories/useChooseOtherCategory';
 import { Button, LinkButton } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { IconButton } from '../../components/common/IconButton';
 import { Column } from '../../components/common/layout';
 import { Note } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
@@ -48,16 +47,8 @@ export function CategoryItemsScreen({ route, navigation }: ScreenProps<'Category
     return (
       <ItemRow
         summary={summary}
-        accessory={
-          <IconButton
-            role="checkbox"
-            aria-checked={isTicked}
-            icon={isTicked ? 'checkbox' : 'square-outline'}
-            label={name}
-            onPress={toggle}
-          />
-        }
-        onPress={() => navigation.navigate('ItemEditor', { itemId: id })}
+        checkbox={{ label: name, isChecked: isTicked, onChange: toggle }}
+        onPress={count > 0 ? toggle : () => navigation.navigate('ItemEditor', { itemId: id })}
       />
     );
   }
