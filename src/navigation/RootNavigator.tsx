@@ -12,7 +12,10 @@ import { DeletedEntriesScreen } from '../screens/entries/DeletedEntriesScreen';
 import { EntryDetailScreen } from '../screens/entries/EntryDetailScreen';
 import { ItemEntriesScreen } from '../screens/entries/ItemEntriesScreen';
 import { InsightScreen } from '../screens/home/InsightScreen';
+import { ItemContractScreen } from '../screens/items/ItemContractScreen';
 import { ItemEditorScreen } from '../screens/items/ItemEditorScreen';
+import { ItemHistoryScreen } from '../screens/items/ItemHistoryScreen';
+import { ItemLifecycleScreen } from '../screens/items/ItemLifecycleScreen';
 import { QuickSetupScreen } from '../screens/items/QuickSetupScreen';
 import { CurrencyScreen } from '../screens/more/CurrencyScreen';
 import { LicenceScreen } from '../screens/more/LicenceScreen';
@@ -39,6 +42,9 @@ export function RootNavigator() {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="QuickSetup" component={QuickSetupScreen} />
           <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+          <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
+          <Stack.Screen name="ItemContract" component={ItemContractScreen} />
+          <Stack.Screen name="ItemLifecycle" component={ItemLifecycleScreen} />
           <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
           <Stack.Screen name="ItemEntries" component={ItemEntriesScreen} />
           <Stack.Screen name="CategoryEntries" component={CategoryEntriesScreen} />

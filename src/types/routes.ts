@@ -2,9 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { Month } from './calendar';
-import type { ItemKind } from './item';
-import type { Table } from './spreadsheet';
 import type { ItemKind, PaymentKey } from './item';
+import type { Table } from './spreadsheet';
 
 export type TabRoutes = {
   Home: undefined;

@@ -1,42 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { type Entry, findBillDueDate } from '../../budget/entries';
+import type { Payment } from '../../budget/payments';
 import { useFormat } from '../../hooks/store';
-import { LinkButton } from '../common/Button';
-import { Column } from '../common/layout';
-import { Note } from '../common/Note';
+import type { Month } from '../../types/calendar';
+import type { PaymentKey } from '../../types/item';
+import { ListRow } from '../common/ListRow';
 import { ItemCardRow } from '../items/ItemCardRow';
 
-/** The item behind an entry, and how the entry comes from it. */
-export function EntryFacts({ entry }: { entry: Entry }) {
-  const { item, payment } = entry;
+interface Props {
+  /** The payment whose amount and schedule are shown. */
+  payment: Payment;
+  month: Month;
+  /** The payment that the editor starts from. Without it, the first one from `month` on. */
+  paymentKey?: PaymentKey;
+}
+
+/** The item behind an entry, and the link to its editor. */
+export function EntryFacts({ payment, month, paymentKey }: Props) {
+  const { item, plannedCents, schedule } = payment;
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const dueDate = findBillDueDate(entry);
-  const amount = format.money(payment.amountCents);
-  const sentences = [
-    entry.sources && t('entries.isShare', { amount }),
-    dueDate && t('entries.isDue', { day: format.longDay(dueDate) }),
-  ];
 
   return (
-    <Column $gap="sm">
+    <View>
       <ItemCardRow
+        position="first"
         item={item}
-        namesCategory
-        value={amount}
-        valueDetail={format.interval(payment.schedule)}
+        detail={format.schedule(schedule)}
+        value={format.flow(item.kind, plannedCents)}
       />
-      <Column>
-        <Note>{sentences.filter(Boolean).join(' ')}</Note>
-        <LinkButton
-          icon="create-outline"
-          label={t('entries.editItem')}
-          onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
-        />
-      </Column>
-    </Column>
+      <ListRow
+        position="last"
+        icon="create-outline"
+        title={t('entries.editItem')}
+        detail={t('entries.editItemDetail')}
+        hasChevron
+        testID="entry-edit-item"
+        onPress={() => navigation.navigate('ItemEditor', { itemId: item.id, month, paymentKey })}
+      />
+    </View>
   );
 }

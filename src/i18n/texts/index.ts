@@ -4,6 +4,7 @@ import { calendar } from './calendar';
 import { categories } from './categories';
 import { colors } from './colors';
 import { common } from './common';
+import { contracts } from './contracts';
 import { data } from './data';
 import { editor } from './editor';
 import { editPreview } from './editPreview';
@@ -14,10 +15,10 @@ import { home } from './home';
 import { importing } from './importing';
 import { insights } from './insights';
 import { items } from './items';
+import { lifecycle } from './lifecycle';
 import { limits } from './limits';
 import { lock } from './lock';
 import { more } from './more';
-import { pauses } from './pauses';
 import { people } from './people';
 import { pro } from './pro';
 import { recovery } from './recovery';
@@ -38,6 +39,7 @@ export const TEXTS = {
   categories,
   colors,
   common,
+  contracts,
   data,
   editor,
   editPreview,
@@ -48,10 +50,10 @@ export const TEXTS = {
   importing,
   insights,
   items,
+  lifecycle,
   limits,
   lock,
   more,
-  pauses,
   people,
   pro,
   recovery,

@@ -1,46 +1,47 @@
-import { useTranslation } from 'react-i18next';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 
-import { deleteEntry, setEntryAmount } from '../../budget/edits/overrides';
+import { listEntryPayments } from '../../budget/entries';
 import { StackedScreen } from '../../components/common/Screen';
-import { EntryAmountScreen } from '../../components/entries/EntryAmountScreen';
-import { EntryFacts } from '../../components/entries/EntryFacts';
+import { AverageEntry } from '../../components/entries/AverageEntry';
 import { NoEntries } from '../../components/entries/NoEntries';
+import { PaymentEntry } from '../../components/entries/PaymentEntry';
+import { ShareEntry } from '../../components/entries/ShareEntry';
 import { useFormat } from '../../hooks/store';
 import { useMonth } from '../../hooks/useMonth';
-import { saveItem } from '../../store/thunks/items';
+import type { Month } from '../../types/calendar';
 import type { ScreenProps } from '../../types/routes';
 
-export function EntryDetailScreen({ route }: ScreenProps<'EntryDetail'>) {
-  const { month, entryId } = route.params;
-  const { t } = useTranslation();
-  const title = useFormat().month(month);
+/** Keeps its last result while the screen is unfocused, so that a closing screen does not change. */
+function useEntry(month: Month, entryId: string) {
   const { income, expenses, deleted } = useMonth(month);
-  const entry = [...income, ...expenses, ...deleted].find(({ id }) => id === entryId);
+  const isFocused = useIsFocused();
+  const stored = [...income, ...expenses, ...deleted].find(({ id }) => id === entryId);
+  const [entry, setEntry] = useState(stored);
+  if (isFocused && entry !== stored) setEntry(stored);
+  return entry;
+}
 
-  // Editing the item from here can take its entry away.
+export function EntryDetailScreen({ route }: ScreenProps<'EntryDetail'>) {
+  const { month, entryId, paymentKey } = route.params;
+  const format = useFormat();
+  const entry = useEntry(month, entryId);
+
+  // Editing the item from here can remove its entry.
   if (!entry) {
     return (
-      <StackedScreen title={title}>
+      <StackedScreen title={format.month(month)}>
         <NoEntries />
       </StackedScreen>
     );
   }
+  if (entry.basis === 'payment') return <PaymentEntry payment={entry.payment} month={month} />;
+  if (entry.basis === 'share') return <ShareEntry entry={entry} paymentKey={paymentKey} />;
 
-  const texts = {
-    title,
-    amount: t(entry.basis === 'payment' ? 'entries.paymentAmount' : 'entries.monthAmount'),
-    delete: t('entries.delete'),
-    deleted: t('entries.deleted'),
-  };
-  return (
-    <EntryAmountScreen
-      amountCents={entry.amountCents}
-      createAmountAction={(cents) => saveItem(setEntryAmount(entry, cents))}
-      deleteAction={saveItem(deleteEntry(entry))}
-      plannedCents={entry.plannedCents}
-      texts={texts}
-    >
-      <EntryFacts entry={entry} />
-    </EntryAmountScreen>
+  const payment = listEntryPayments(entry).find(({ key }) => key === paymentKey);
+  return payment ? (
+    <PaymentEntry payment={payment} month={month} />
+  ) : (
+    <AverageEntry entry={entry} />
   );
 }

@@ -1,0 +1,53 @@
+// Applies the entry screen's form as overrides.
+import { deleteEntry, overridePayment, restoreEntry } from './overrides';
+import type { Day } from '../../types/calendar';
+import type { RecurringItem } from '../../types/item';
+import { calendarMonth, monthIndex } from '../calendar';
+import { applyWeekendShift } from '../dayRules';
+import { type Entry, listEntries, listEntryPayments } from '../entries';
+import { findScheduledPayment, isCounted, type Payment } from '../payments';
+
+/** The due date without a manual move. */
+export function getPlannedDueDate({ scheduledDate, schedule: { weekendShift } }: Payment): Day {
+  return weekendShift ? applyWeekendShift(scheduledDate, weekendShift) : scheduledDate;
+}
+
+/** Sets the values of `payment` alone. A value that equals the planned one removes its override. */
+export function changePayment(
+  payment: Payment,
+  { amountCents, dueDate, isPaid }: { amountCents: number; dueDate: Day; isPaid: boolean },
+): RecurringItem {
+  return overridePayment(payment.item, payment.key, {
+    amountCents: amountCents === payment.plannedCents ? undefined : amountCents,
+    dueDate: dueDate === getPlannedDueDate(payment) ? undefined : dueDate,
+    isPaid,
+  });
+}
+
+/** Skips every payment of an average's month. Deletes the average if the month has no payment. */
+export function skipEntryPayments(entry: Entry): RecurringItem {
+  const payments = listEntryPayments(entry);
+  if (payments.length === 0) return deleteEntry(entry);
+  return payments.reduce(
+    (item, { key }) => overridePayment(item, key, { isSkipped: true }),
+    entry.item,
+  );
+}
+
+/** What a deleted `entry` books once it is restored. While its payments are skipped, it holds 0. */
+export function calculateRestoredCents(entry: Entry, roundingUnit: number): number {
+  const entries = listEntries(
+    restoreEntry(entry),
+    calendarMonth(monthIndex(entry.month)),
+    roundingUnit,
+  );
+  return (entries.find(({ id }) => id === entry.id) ?? entry).amountCents;
+}
+
+/** The bills that a share's entry offers: those due in its month, or else its source and the next. */
+export function listRelatedBills(entry: Entry): Payment[] {
+  const dueBills = listEntryPayments(entry);
+  if (dueBills.length > 0) return dueBills;
+  const next = findScheduledPayment(entry.item, entry.month);
+  return [entry.payment, ...(next ? [next] : [])].filter(isCounted);
+}

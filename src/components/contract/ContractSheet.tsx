@@ -1,0 +1,68 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import {
+  type ContractFields,
+  createContractSchema,
+  getContractChoices,
+  getContractTexts,
+  parseContract,
+} from './contractValues';
+import { TermFields } from './TermFields';
+import type { RecurringItem } from '../../types/item';
+import { FormText } from '../forms/FormFields';
+import { FormSheet } from '../forms/FormSheet';
+
+interface Props {
+  item: RecurringItem;
+  submitLabel?: string;
+  onClose(fields?: ContractFields): void;
+}
+
+export function ContractSheet({ item, submitLabel, onClose }: Props) {
+  const { t } = useTranslation();
+  const initialChoices = getContractChoices(item);
+  const [choices, setChoices] = useState(initialChoices);
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: getContractTexts(item),
+    resolver: yupResolver(createContractSchema(t, choices)),
+  });
+  const isDirty = formState.isDirty || !shallowEqual(choices, initialChoices);
+
+  const submitFields = handleSubmit((texts) => {
+    const fields = {
+      contract: parseContract(choices, texts),
+      note: texts.note.trim() || undefined,
+    };
+    onClose(isDirty ? fields : undefined);
+  });
+
+  return (
+    <FormSheet
+      title={t('contracts.title')}
+      isDirty={isDirty}
+      submitLabel={submitLabel}
+      onSubmit={submitFields}
+      onClose={onClose}
+    >
+      <TermFields item={item} control={control} choices={choices} onChange={setChoices} />
+      <FormText
+        control={control}
+        name="note"
+        label={t('contracts.note')}
+        placeholder={t('contracts.noteHint')}
+        multiline
+        style={styles.note}
+        testID="contract-note"
+      />
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { minHeight: 88, maxHeight: 176, paddingVertical: 12, textAlignVertical: 'top' },
+});

@@ -1,0 +1,83 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { EntryFormScreen, type EntryScreenProps } from './EntryFormScreen';
+import { RestoreForm } from './RestoreForm';
+import { deleteEntry, restoreEntry, setEntryAmount } from '../../budget/edits/overrides';
+import { skipEntryPayments } from '../../budget/edits/singlePayments';
+import { type Entry, listEntryPayments } from '../../budget/entries';
+import { useFormat } from '../../hooks/store';
+import { LinkButton } from '../common/Button';
+import { Column } from '../common/layout';
+import { Note } from '../common/Note';
+import { FormAmount } from '../forms/FormFields';
+import { amountRule } from '../forms/rules';
+
+/** Changes or deletes what one month books for a spread item. */
+export function ShareForm({ entry, ...screenProps }: EntryScreenProps & { entry: Entry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { control, formState, handleSubmit, setValue } = useForm({
+    values: { amount: format.amountInput(entry.amountCents) },
+    resolver: yupResolver(object({ amount: amountRule(format, { allowZero: true }) })),
+  });
+
+  if (entry.isDeleted) {
+    const note = t('entries.deletedShareNote', { month: format.month(entry.month) });
+    return <RestoreForm {...screenProps} note={note} restored={restoreEntry(entry)} />;
+  }
+
+  function createRemoval() {
+    const count = listEntryPayments(entry).filter(({ isSkipped }) => !isSkipped).length;
+    if (entry.basis === 'average' && count > 0) {
+      return {
+        label: t('entries.skipAll', { count }),
+        savedMessage: t('entries.skippedCount', { count }),
+        item: skipEntryPayments(entry),
+      };
+    }
+    return {
+      label: t('entries.deleteShare'),
+      savedMessage: t('entries.shareDeleted'),
+      item: deleteEntry(entry),
+    };
+  }
+
+  function resetAmount() {
+    const options = { shouldDirty: true, shouldValidate: true };
+    setValue('amount', format.amountInput(entry.plannedCents), options);
+  }
+
+  return (
+    <EntryFormScreen
+      {...screenProps}
+      isDirty={formState.isDirty}
+      savedMessage={t('entries.shareSaved', { month: format.month(entry.month) })}
+      removal={createRemoval()}
+      onSubmit={(onValid) =>
+        handleSubmit(({ amount }) => onValid(setEntryAmount(entry, format.centsOf(amount))))()
+      }
+    >
+      <Column $gap="xs">
+        <FormAmount
+          control={control}
+          name="amount"
+          label={t('entries.monthAmount', { month: format.monthName(entry.month) })}
+          selectTextOnFocus
+          testID="entry-amount"
+        />
+        <Note>{t('entries.monthAmountNote')}</Note>
+        {entry.isOverridden && (
+          <LinkButton
+            icon="refresh"
+            label={t('entries.reset', { amount: format.money(entry.plannedCents) })}
+            testID="entry-reset"
+            onPress={resetAmount}
+          />
+        )}
+      </Column>
+    </EntryFormScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { monthOf } from '../../budget/calendar';
+import { pickLater } from '../../budget/collections';
+import { moveStart } from '../../budget/edits/lifecycle';
+import { useFormat } from '../../hooks/store';
+import { MonthField } from '../calendar/CalendarFields';
+import { ItemEditSheet, type ItemSheetProps } from '../items/ItemEditSheet';
+
+export function StartSheet({ item, onClose }: ItemSheetProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const startMonth = monthOf(item.startDate);
+  const [month, setMonth] = useState(startMonth);
+  const isDirty = month !== startMonth;
+
+  return (
+    <ItemEditSheet
+      title={t('history.moveStart')}
+      item={item}
+      edited={isDirty ? moveStart(item, month) : item}
+      savedMessage={t('history.countsFrom', { month: format.month(month) })}
+      isDirty={isDirty}
+      onClose={onClose}
+    >
+      <MonthField
+        label={t('history.startMonth')}
+        value={month}
+        max={item.end?.date && pickLater(monthOf(item.end.date), startMonth)}
+        testID="start-month"
+        onChange={setMonth}
+      />
+    </ItemEditSheet>
+  );
+}

@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EndRow } from './EndRow';
+import { PauseSheet } from './PauseSheet';
+import { ResumeSheet } from './ResumeSheet';
+import { useLifecycleTexts } from './useLifecycleTexts';
+import { firstDayOf } from '../../budget/calendar';
+import { canResumeItem, suggestPauseMonth } from '../../budget/edits/interruptions';
+import { unpauseItem } from '../../budget/edits/lifecycle';
+import { findPause, getPauseEnd } from '../../budget/pauses';
+import { useFormat, useToday } from '../../hooks/store';
+import { useSaveItem } from '../../hooks/useSaveItem';
+import type { Pause, RecurringItem } from '../../types/item';
+import { getRowPosition, ListRow, type ListRowProps } from '../common/ListRow';
+import { usePresent } from '../common/OverlayHost';
+import { PressGuard } from '../common/PressGuard';
+import { Scroll } from '../common/scrolling';
+import { SectionTitle } from '../common/SectionTitle';
+
+interface Props {
+  item: RecurringItem;
+}
+
+export function LifecycleOverview({ item }: Props) {
+  return (
+    <>
+      <Scroll>
+        <PauseSection item={item} />
+        <EndSection item={item} />
+      </Scroll>
+      <PressGuard key={item.updatedAt} />
+    </>
+  );
+}
+
+function PauseSection({ item }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const present = usePresent();
+  const saveItem = useSaveItem();
+  const { describePause } = useLifecycleTexts();
+  const showPauseSheet = (pause?: Pause) =>
+    present<boolean>((close) => <PauseSheet item={item} pause={pause} onClose={close} />);
+
+  const rows = item.pauses.map((pause): ListRowProps => ({
+    plainIcon: 'pause-circle-outline',
+    title: describePause(pause),
+    detail: pause.to ? undefined : t('lifecycle.untilResumed'),
+    isMuted: getPauseEnd(pause) < today,
+    hasChevron: true,
+    testID: 'pause-row',
+    onPress: () => showPauseSheet(pause),
+  }));
+
+  const resumeMonth = suggestPauseMonth(item, today);
+  if (findPause(item, today) && findPause(item, firstDayOf(resumeMonth))) {
+    const when = format.month(resumeMonth);
+    rows.push({
+      plainIcon: 'play-circle-outline',
+      title: t('lifecycle.resumeFrom', { when }),
+      testID: 'pause-resume',
+      onPress: () =>
+        saveItem(unpauseItem(item, resumeMonth), t('lifecycle.resumed', { name: item.name, when })),
+    });
+  }
+  rows.push({
+    plainIcon: 'add-circle-outline',
+    title: t('lifecycle.addPause'),
+    detail: t('lifecycle.addPauseDetail'),
+    hasChevron: true,
+    testID: 'pause-add',
+    onPress: () => showPauseSheet(),
+  });
+
+  return (
+    <>
+      <SectionTitle title={t('lifecycle.pauses')} />
+      <View>
+        {rows.map((row, index) => (
+          <ListRow key={index} position={getRowPosition(index, rows.length)} {...row} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function EndSection({ item }: Props) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const present = usePresent();
+  const canResume = canResumeItem(item, today);
+
+  return (
+    <>
+      <SectionTitle title={t('lifecycle.end')} />
+      <View>
+        <EndRow item={item} position={canResume ? 'first' : 'only'} />
+        {canResume && (
+          <ListRow
+            position="last"
+            plainIcon="play-circle-outline"
+            title={t('lifecycle.resume')}
+            detail={t('lifecycle.resumeDetail')}
+            hasChevron
+            testID="end-resume"
+            onPress={() => present<boolean>((close) => <ResumeSheet item={item} onClose={close} />)}
+          />
+        )}
+      </View>
+    </>
+  );
+}

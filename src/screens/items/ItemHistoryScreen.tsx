@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { HistoryList } from '../../components/history/HistoryList';
+import { ItemScreen } from '../../components/items/ItemScreen';
+import type { ScreenProps } from '../../types/routes';
+
+export function ItemHistoryScreen({ route }: ScreenProps<'ItemHistory'>) {
+  const { t } = useTranslation();
+  return (
+    <ItemScreen
+      itemId={route.params.itemId}
+      title={t('history.title')}
+      renderContent={(item) => <HistoryList item={item} />}
+    />
+  );
+}

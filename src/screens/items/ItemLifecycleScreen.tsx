@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { ItemScreen } from '../../components/items/ItemScreen';
+import { LifecycleOverview } from '../../components/lifecycle/LifecycleOverview';
+import type { ScreenProps } from '../../types/routes';
+
+export function ItemLifecycleScreen({ route }: ScreenProps<'ItemLifecycle'>) {
+  const { t } = useTranslation();
+  return (
+    <ItemScreen
+      itemId={route.params.itemId}
+      title={t('lifecycle.title')}
+      renderContent={(item) => <LifecycleOverview item={item} />}
+    />
+  );
+}
