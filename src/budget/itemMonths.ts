@@ -1,8 +1,6 @@
 import { ascending, groupBy, type NonEmpty, sumBy } from './collections';
 import { type Entry, listEntryPayments } from './entries';
-import { getCycleLength } from './interval';
-import type { BookedMonth } from './month';
-import { LAST_DAY } from '../constants/limits';
+import type { Payment } from './payments';
 import type { Day } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
 
@@ -10,59 +8,52 @@ import type { RecurringItem } from '../types/item';
 export interface ItemMonth {
   item: RecurringItem;
   entries: NonEmpty<Entry>;
-  /** The first due date in the month. A share outside its due month has none. */
-  dueDate?: Day;
+  /** Ascending by due date, without skipped ones. A share outside its due month has none. */
+  payments: Payment[];
   cents: number;
 }
 
-export function toItemMonth(entries: NonEmpty<Entry>): ItemMonth {
-  return {
-    item: entries[0].item,
-    entries,
-    dueDate: listEntryPayments(entries[0])[0]?.dueDate,
-    cents: sumBy(entries, (entry) => entry.amountCents),
+const SECTION_NAMES = ['pending', 'past', 'shares'] as const;
+export type SectionName = (typeof SECTION_NAMES)[number];
+
+interface Section {
+  name: SectionName;
+  itemMonths: ItemMonth[];
+}
+
+export function createItemMonth(entries: NonEmpty<Entry>): ItemMonth {
+  const payments = entries.flatMap(listEntryPayments).filter(({ isSkipped }) => !isSkipped);
+  if (payments.length > 1) payments.sort((a, b) => ascending(a.dueDate, b.dueDate));
+  const cents = sumBy(entries, ({ amountCents }) => amountCents);
+  return { item: entries[0].item, entries, payments, cents };
+}
+
+/**
+ * Groups one month's `entries` by item, and the items into those with a pending payment, those with
+ * only past ones, and shares without a payment. Each is ascending by date, then descending by amount.
+ */
+export function listSections(
+  entries: readonly Entry[],
+  isPending: (payment: Payment) => boolean,
+): Section[] {
+  const rowsBySection: Record<SectionName, { itemMonth: ItemMonth; date: Day }[]> = {
+    pending: [],
+    past: [],
+    shares: [],
   };
-}
-
-const byItem = (entries: readonly Entry[]) => groupBy(entries, (entry) => entry.item.id);
-
-/** One row for each item, by due date. Shares of bills that fall in other months come last. */
-export function itemMonthsOf(entries: readonly Entry[]): ItemMonth[] {
-  return Array.from(byItem(entries).values(), toItemMonth).sort(
-    (a, b) => ascending(a.dueDate ?? LAST_DAY, b.dueDate ?? LAST_DAY) || b.cents - a.cents,
-  );
-}
-
-interface ItemChange {
-  item: RecurringItem;
-  beforeCents: number;
-  afterCents: number;
-  cents: number;
-}
-
-/** The cents that a cycle's last month takes are no news. */
-function differsOnlyByRemainder(a: Entry | undefined, b: Entry | undefined): boolean {
-  return (
-    a?.basis === 'share' &&
-    b?.basis === 'share' &&
-    a.payment.amountCents === b.payment.amountCents &&
-    Math.abs(a.amountCents - b.amountCents) < getCycleLength(a.payment.schedule)
-  );
-}
-
-/** The items that book another amount than in the month before, largest change first. */
-export function changesBetween(before: BookedMonth, after: BookedMonth): ItemChange[] {
-  const earlier = byItem([...before.income, ...before.expenses]);
-  const later = byItem([...after.income, ...after.expenses]);
-  if (earlier.size === 0) return [];
-
-  const changes: ItemChange[] = [];
-  for (const [id, [{ item }]] of new Map([...earlier, ...later])) {
-    const [was = [], is = []] = [earlier.get(id), later.get(id)];
-    const beforeCents = sumBy(was, (entry) => entry.amountCents);
-    const afterCents = sumBy(is, (entry) => entry.amountCents);
-    if (beforeCents === afterCents || differsOnlyByRemainder(was[0], is[0])) continue;
-    changes.push({ item, beforeCents, afterCents, cents: afterCents - beforeCents });
+  for (const itemEntries of groupBy(entries, ({ item }) => item.id).values()) {
+    const itemMonth = createItemMonth(itemEntries);
+    const pending = itemMonth.payments.find(isPending);
+    const last = itemMonth.payments.at(-1);
+    if (pending) rowsBySection.pending.push({ itemMonth, date: pending.dueDate });
+    else if (last) rowsBySection.past.push({ itemMonth, date: last.dueDate });
+    else rowsBySection.shares.push({ itemMonth, date: '' });
   }
-  return changes.sort((a, b) => Math.abs(b.cents) - Math.abs(a.cents));
+
+  return SECTION_NAMES.map((name) => ({
+    name,
+    itemMonths: rowsBySection[name]
+      .sort((a, b) => ascending(a.date, b.date) || b.itemMonth.cents - a.itemMonth.cents)
+      .map(({ itemMonth }) => itemMonth),
+  })).filter(({ itemMonths }) => itemMonths.length > 0);
 }

@@ -15,7 +15,7 @@ export interface Legend {
 }
 
 /** The categories that have entries, largest first, with ties by name. */
-export function categoryTotals(
+export function sumByCategory(
   entries: readonly Entry[],
   categories: readonly Category[],
 ): CategoryTotal[] {
@@ -28,15 +28,15 @@ export function categoryTotals(
     .sort((a, b) => b.cents - a.cents || a.category.name.localeCompare(b.category.name));
 }
 
-export function legendOf(entries: readonly Entry[], categories: readonly Category[]): Legend {
-  const totals = categoryTotals(entries, categories);
-  const rest = totals.slice(LEGEND_LENGTH);
-  if (rest.length === 0) return { top: totals };
+export function buildLegend(entries: readonly Entry[], categories: readonly Category[]): Legend {
+  const totals = sumByCategory(entries, categories);
+  const remaining = totals.slice(LEGEND_LENGTH);
+  if (remaining.length === 0) return { top: totals };
   return {
     top: totals.slice(0, LEGEND_LENGTH),
     other: {
-      categoryIds: rest.map(({ category }) => category.id),
-      cents: sumBy(rest, ({ cents }) => cents),
+      categoryIds: remaining.map(({ category }) => category.id),
+      cents: sumBy(remaining, ({ cents }) => cents),
     },
   };
 }

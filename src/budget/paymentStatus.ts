@@ -1,5 +1,7 @@
-import type { Payment } from './payments';
+import { shiftDay } from './calendar';
+import { listPayments, type Payment } from './payments';
 import type { Day } from '../types/calendar';
+import type { RecurringItem } from '../types/item';
 
 export type PaymentStatus = 'made' | 'open' | 'overdue';
 
@@ -15,4 +17,20 @@ export function getPaymentStatus(payment: Payment, today: Day): PaymentStatus {
   if (!isPaidManually(payment)) return isPastDue ? 'made' : 'open';
   if (payment.override?.isPaid) return 'made';
   return isPastDue ? 'overdue' : 'open';
+}
+
+/** Unique within the household. */
+export const getPaymentId = ({ item, key }: Payment): string => `${item.id}@${key}`;
+
+/** Lists the payments from `item.paidManuallyFrom` up to `today`, exclusive: overdue or ticked. */
+export function listPastManualPayments(item: RecurringItem, today: Day): Payment[] {
+  if (item.kind === 'income' || !item.paidManuallyFrom) return [];
+  return listPayments(item, { from: item.paidManuallyFrom, to: shiftDay(today, -1) });
+}
+
+/** Keeps the expenses that are open or overdue. */
+export function filterUnpaidBills(payments: readonly Payment[], today: Day): Payment[] {
+  return payments.filter(
+    (payment) => payment.item.kind === 'expense' && getPaymentStatus(payment, today) !== 'made',
+  );
 }

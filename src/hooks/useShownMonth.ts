@@ -5,19 +5,16 @@ import { shiftMonth } from '../budget/calendar';
 import { MONTH_REACH } from '../constants/limits';
 import type { Month } from '../types/calendar';
 
-/** A month that the user can move within reach. On this month, it moves on with the calendar. */
+/** The month that Home shows. It resets to the current month whenever that changes. */
 export function useShownMonth() {
   const thisMonth = useThisMonth();
-  const [chosen, setChosen] = useState<Month>();
-  const min = shiftMonth(thisMonth, -MONTH_REACH);
-  const max = shiftMonth(thisMonth, MONTH_REACH);
-  const wanted = chosen ?? thisMonth;
+  const [selection, setSelection] = useState({ month: thisMonth, selectedIn: thisMonth });
   return {
-    month: wanted < min ? min : wanted > max ? max : wanted,
+    month: selection.selectedIn === thisMonth ? selection.month : thisMonth,
     thisMonth,
-    min,
-    max,
-    show: (month: Month) => setChosen(month === thisMonth ? undefined : month),
+    min: shiftMonth(thisMonth, -MONTH_REACH),
+    max: shiftMonth(thisMonth, MONTH_REACH),
+    showMonth: (month: Month) => setSelection({ month, selectedIn: thisMonth }),
   };
 }
 

@@ -12,6 +12,7 @@ import { DeletedEntriesScreen } from '../screens/entries/DeletedEntriesScreen';
 import { EntryDetailScreen } from '../screens/entries/EntryDetailScreen';
 import { ItemEntriesScreen } from '../screens/entries/ItemEntriesScreen';
 import { InsightScreen } from '../screens/home/InsightScreen';
+import { UpcomingScreen } from '../screens/home/UpcomingScreen';
 import { ItemContractScreen } from '../screens/items/ItemContractScreen';
 import { ItemEditorScreen } from '../screens/items/ItemEditorScreen';
 import { ItemHistoryScreen } from '../screens/items/ItemHistoryScreen';
@@ -50,6 +51,7 @@ export function RootNavigator() {
           <Stack.Screen name="CategoryEntries" component={CategoryEntriesScreen} />
           <Stack.Screen name="DeletedEntries" component={DeletedEntriesScreen} />
           <Stack.Screen name="Insight" component={InsightScreen} />
+          <Stack.Screen name="Upcoming" component={UpcomingScreen} />
           <Stack.Screen
             name="CategoryEditor"
             component={CategoryEditorScreen}

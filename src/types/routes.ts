@@ -42,9 +42,10 @@ export type StackRoutes = {
   ItemContract: { itemId: string };
   ItemLifecycle: { itemId: string };
   ItemEntries: { month: Month; itemId: string };
-  CategoryEntries: { month: Month; categoryIds: string[] };
+  CategoryEntries: { month: Month; categoryIds: string[]; isOther?: boolean };
   DeletedEntries: { month: Month };
-  Insight: { month: Month; topic: 'due' | 'setAside' | 'changes' };
+  Insight: { month: Month; topic: 'due' | 'reserve' | 'changes' };
+  Upcoming: undefined;
   CategoryEditor: { categoryId: string };
   CategoryItems: { categoryId: string };
   Currency: undefined;

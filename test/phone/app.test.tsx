@@ -181,7 +181,7 @@ test("Android's back button closes a sheet, and the lock hides one", async () =>
 
 test('a render crash offers the way out, and trying again finds the data whole', async () => {
   errors.mockImplementation(() => undefined);
-  const broken = jest.spyOn(legend, 'legendOf').mockImplementation(() => {
+  const broken = jest.spyOn(legend, 'buildLegend').mockImplementation(() => {
     throw new Error('A fault in a screen');
   });
   await launchOnStoredData();

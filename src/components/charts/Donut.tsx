@@ -1,73 +1,81 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { styled, useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 
 import { sumBy } from '../../budget/collections';
 import { needsOutline } from '../../constants/colorMath';
-import { Layer } from '../common/layout';
 
-const SIZE = 152;
-const OUTER = SIZE / 2 - 1;
-const INNER = 49;
-/** Keeps neighbouring slices apart, even when they have one colour. */
-const GAP = 2.5;
+export const DONUT_SIZE = 120;
+const CENTER = DONUT_SIZE / 2;
+const OUTER_RADIUS = CENTER - 1;
+const INNER_RADIUS = 40;
+/** Separates adjacent slices, which can have the same colour. */
+const SLICE_GAP = 2;
 
 interface Props {
-  slices: readonly { key: string; color: string; value: number }[];
-  /** The chart as a screen reader says it. */
+  slices: readonly { color: string; value: number }[];
+  /** For screen readers. */
   label: string;
-  /** Shown in the hole. */
+  /** Rendered in the centre. */
   children: ReactNode;
 }
 
-/** A piece of the ring between two fractions of a full turn, clockwise from the top. */
-function slicePath(from: number, to: number, gap: number): string {
-  const arc = (radius: number) => {
-    const inset = Math.min(gap / 2 / (2 * Math.PI * radius), (to - from) / 4);
-    const point = (turn: number) =>
-      `${SIZE / 2 + radius * Math.sin(turn * 2 * Math.PI)} ${SIZE / 2 - radius * Math.cos(turn * 2 * Math.PI)}`;
-    return {
-      start: point(from + inset),
-      middle: point((from + to) / 2),
-      end: point(to - inset),
-      bend: `A${radius} ${radius} 0 0`,
-    };
-  };
-  const [outer, inner] = [arc(OUTER), arc(INNER)];
-  return [
-    `M${outer.start} ${outer.bend} 1 ${outer.middle} ${outer.bend} 1 ${outer.end}`,
-    `${gap ? 'L' : 'ZM'}${inner.end} ${inner.bend} 0 ${inner.middle} ${inner.bend} 0 ${inner.start}Z`,
-  ].join(' ');
+/** `turns` is an angle as a fraction of the circle, clockwise from the top. */
+function formatPoint(radius: number, turns: number): string {
+  const angle = turns * 2 * Math.PI;
+  const x = CENTER + radius * Math.sin(angle);
+  const y = CENTER - radius * Math.cos(angle);
+  return `${x.toFixed(2)} ${y.toFixed(2)}`;
+}
+
+/** A start point and two SVG arcs, since a single one cannot draw a full circle. */
+function formatArc(radius: number, from: number, to: number, gap: number): string {
+  const direction = Math.sign(to - from);
+  const inset = direction * Math.min(gap / (4 * Math.PI * radius), Math.abs(to - from) / 4);
+  const command = ` A${radius} ${radius} 0 0 ${direction > 0 ? 1 : 0} `;
+  return [from + inset, (from + to) / 2, to - inset]
+    .map((turns) => formatPoint(radius, turns))
+    .join(command);
+}
+
+function formatSlicePath(from: number, to: number, isOnlySlice: boolean): string {
+  const gap = isOnlySlice ? 0 : SLICE_GAP;
+  const outer = formatArc(OUTER_RADIUS, from, to, gap);
+  const inner = formatArc(INNER_RADIUS, to, from, gap);
+  return `M${outer} ${isOnlySlice ? 'ZM' : 'L'}${inner}Z`;
 }
 
 export function Donut({ slices, label, children }: Props) {
   const { colors } = useTheme();
-  const drawn = slices.filter(({ value }) => value > 0);
-  const total = sumBy(drawn, ({ value }) => value);
-  const turnAt = (at: number) => sumBy(drawn.slice(0, at), ({ value }) => value) / total;
+  const visibleSlices = slices.filter(({ value }) => value > 0);
+  const total = sumBy(visibleSlices, ({ value }) => value);
+  const getStart = (index: number) =>
+    sumBy(visibleSlices.slice(0, index), ({ value }) => value) / total;
 
   return (
-    <Frame accessible role="img" aria-label={label} testID="donut">
-      <Svg width={SIZE} height={SIZE}>
-        {drawn.map(({ key, color }, at) => (
+    <View accessible role="img" aria-label={label} testID="donut" style={styles.container}>
+      <Svg width={DONUT_SIZE} height={DONUT_SIZE} style={StyleSheet.absoluteFill}>
+        {visibleSlices.map(({ color }, index) => (
           <Path
-            key={key}
-            d={slicePath(turnAt(at), turnAt(at + 1), drawn.length > 1 ? GAP : 0)}
+            key={index}
+            d={formatSlicePath(getStart(index), getStart(index + 1), visibleSlices.length === 1)}
             fill={color}
             stroke={needsOutline(color, colors.card) ? colors.outline : 'none'}
           />
         ))}
       </Svg>
-      <Hole>{children}</Hole>
-    </Frame>
+      {children}
+    </View>
   );
 }
 
-const Frame = styled.View`
-  align-self: center;
-`;
-
-const Hole = styled(Layer)`
-  align-items: center;
-  justify-content: center;
-`;
+const styles = StyleSheet.create({
+  container: {
+    width: DONUT_SIZE,
+    height: DONUT_SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,12 +1,21 @@
-import { type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { EntryRow } from './EntryRow';
 import type { Entry } from '../../budget/entries';
-import { type ItemMonth, itemMonthsOf } from '../../budget/itemMonths';
+import { type ItemMonth, listSections } from '../../budget/itemMonths';
+import type { Payment } from '../../budget/payments';
+import { space } from '../../constants/tokens';
+import { useRootSelector } from '../../hooks/store';
+import { selectPendingPredicate } from '../../store/selectors/upcoming';
+import type { ItemKind } from '../../types/item';
+import { getRowPosition, type RowPosition } from '../common/ListRow';
 import { List } from '../common/scrolling';
+import { Text } from '../common/Text';
 
-interface EntryGroup {
-  key: string;
+export interface EntryGroup {
+  kind: ItemKind;
   heading: ReactElement;
   entries: readonly Entry[];
 }
@@ -18,25 +27,69 @@ interface Props {
   empty?: ReactElement;
 }
 
-type Line = EntryGroup | ItemMonth;
+interface LabelProps {
+  section: 'past' | 'shares';
+  kind: ItemKind;
+}
 
-const keyOf = (line: Line) => ('heading' in line ? `heading ${line.key}` : line.item.id);
-const renderLine = ({ item: line }: { item: Line }) =>
-  'heading' in line ? line.heading : <EntryRow row={line} />;
+type Row =
+  | { type: 'heading'; heading: ReactElement }
+  | ({ type: 'label' } & LabelProps)
+  | { type: 'entry'; itemMonth: ItemMonth; position: RowPosition };
 
-/** Entries under headings. A group without entries is left out. */
+function listRows(
+  { kind, heading, entries }: EntryGroup,
+  isPending: (payment: Payment) => boolean,
+) {
+  const rows: Row[] = entries.length > 0 ? [{ type: 'heading', heading }] : [];
+  listSections(entries, isPending).forEach(({ name, itemMonths }, sectionIndex) => {
+    if (sectionIndex > 0 && name !== 'pending') rows.push({ type: 'label', section: name, kind });
+    itemMonths.forEach((itemMonth, index) => {
+      rows.push({ type: 'entry', itemMonth, position: getRowPosition(index, itemMonths.length) });
+    });
+  });
+  return rows;
+}
+
+/** Rows hold no state, so with index keys another month updates the mounted views in place. */
+const getRowKey = (_: Row, index: number) => String(index);
+
+function renderRow({ item: row }: { item: Row }) {
+  switch (row.type) {
+    case 'heading':
+      return row.heading;
+    case 'label':
+      return <SectionLabel section={row.section} kind={row.kind} />;
+    case 'entry':
+      return <EntryRow itemMonth={row.itemMonth} position={row.position} />;
+  }
+}
+
+/** Entries under headings, with the pending ones first. A group without entries is omitted. */
 export function EntryList({ groups, header, footer, empty }: Props) {
-  const lines = groups.flatMap((group): Line[] =>
-    group.entries.length > 0 ? [group, ...itemMonthsOf(group.entries)] : [],
-  );
+  const isPending = useRootSelector(selectPendingPredicate);
   return (
     <List
-      data={lines}
-      keyExtractor={keyOf}
-      renderItem={renderLine}
+      grouped
+      data={groups.flatMap((group) => listRows(group, isPending))}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
     />
   );
 }
+
+const SectionLabel = memo(function SectionLabel({ section, kind }: LabelProps) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="tag" tone="secondary" role="heading" style={styles.label}>
+      {section === 'past' ? t(`rows.past.${kind}`) : t('rows.shares')}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({
+  label: { paddingTop: 12, paddingBottom: 6, paddingHorizontal: space.xs },
+});

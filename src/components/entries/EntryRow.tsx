@@ -2,60 +2,77 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePaymentStatusProps } from './usePaymentStatusProps';
 import { findBillDueDate } from '../../budget/entries';
-import { isLongerThanAMonth } from '../../budget/interval';
 import type { ItemMonth } from '../../budget/itemMonths';
+import { getPaymentStatus } from '../../budget/paymentStatus';
 import { useFormat, useToday } from '../../hooks/store';
+import type { RowPosition } from '../common/ListRow';
 import { ItemCardRow } from '../items/ItemCardRow';
 
-/** What an item books in a month. Several payments are one row, which opens their list. */
-export const EntryRow = memo(function EntryRow({ row }: { row: ItemMonth }) {
-  const { item, entries, cents } = row;
+interface Props {
+  itemMonth: ItemMonth;
+  position: RowPosition;
+}
+
+/** Saving one item creates new entries for all, but an unchanged item books the same ones. */
+const arePropsEqual = (previous: Props, next: Props) =>
+  previous.position === next.position &&
+  previous.itemMonth.item === next.itemMonth.item &&
+  previous.itemMonth.cents === next.itemMonth.cents &&
+  previous.itemMonth.entries[0].month === next.itemMonth.entries[0].month;
+
+/** What an item books in a month. Several payments are one row, with the status of the next one. */
+export const EntryRow = memo(function EntryRow({ itemMonth, position }: Props) {
+  const { item, entries, payments, cents } = itemMonth;
   const [entry] = entries;
-  const { month, payment } = entry;
+  const { month } = entry;
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const navigation = useNavigation();
-  const billDueDate = findBillDueDate(entry);
+  const getStatusProps = usePaymentStatusProps();
 
-  function describe() {
-    const amount = format.money(payment.plannedCents);
-    if (entries.length > 1) {
-      return {
-        detail: t('entries.payments', { count: entries.length }),
-        note: t('entries.each', { amount }),
-      };
+  function getDetailProps() {
+    const payment =
+      payments.find((candidate) => getPaymentStatus(candidate, today) !== 'made') ??
+      payments.at(-1);
+    if (!payment) {
+      const dueDate = findBillDueDate(entry);
+      return { detail: dueDate && t('rows.due', { day: format.shortDay(dueDate, month) }) };
     }
-    if (entry.basis === 'payment') {
-      return {
-        detail: format.shortDay(payment.dueDate, month),
-        note: format.soon(payment.dueDate, today),
-      };
-    }
-    if (!isLongerThanAMonth(payment.schedule))
-      return { detail: format.interval(payment.schedule), note: t('entries.each', { amount }) };
-    return {
-      detail: billDueDate && t('entries.due', { day: format.shortDay(billDueDate, month) }),
-      note: t('entries.shareOf', { amount }),
-    };
+    const { dueDate } = payment;
+    const props = getStatusProps(
+      payment,
+      format.shortDay(dueDate, month),
+      format.soon(dueDate, today),
+    );
+    return payments.length === 1 ? props : { ...props, checkbox: undefined };
   }
 
-  const open = () =>
-    entries.length > 1
-      ? navigation.navigate('ItemEntries', { month, itemId: item.id })
-      : navigation.navigate('EntryDetail', { month, entryId: entry.id });
-  const { detail, note } = describe();
+  function getValueDetail() {
+    if (entries.length > 1) return t('rows.payments', { count: entries.length });
+    if (entry.isOverridden) return t('rows.changed');
+    if (entry.basis === 'payment') return undefined;
+    // A share of a bill in chosen months is part of several payments, not of the one shown.
+    if (entry.basis === 'average' || entry.payment.schedule.months) return t('rows.average');
+    return t('rows.shareOf', { amount: format.money(entry.payment.amountCents) });
+  }
+
+  function openEntries() {
+    if (entries.length > 1) navigation.navigate('ItemEntries', { month, itemId: item.id });
+    else navigation.navigate('EntryDetail', { month, entryId: entry.id });
+  }
 
   return (
     <ItemCardRow
+      {...getDetailProps()}
       item={item}
-      namesCategory
-      detail={detail}
+      position={position}
       value={format.flow(item.kind, cents)}
-      valueDetail={entries.some(({ isOverridden }) => isOverridden) ? t('entries.changed') : note}
+      valueDetail={getValueDetail()}
       testID="entry-row"
-      onPress={open}
+      onPress={openEntries}
     />
   );
-});
+}, arePropsEqual);

@@ -10,7 +10,10 @@ export function AvailableCard({ totals }: { totals: MonthTotals }) {
   const { t } = useTranslation();
   const { money, percent } = useFormat();
   const amount = money(totals.availableCents);
-  const share = percent(incomeShares(totals)?.available);
+  const shares = incomeShares(totals);
+  const note = shares
+    ? t('home.ofIncome', { share: percent(shares.available) })
+    : t('home.withoutIncome');
 
   return (
     <>
@@ -18,8 +21,8 @@ export function AvailableCard({ totals }: { totals: MonthTotals }) {
         label={t('common.available')}
         value={amount}
         tone={getBalanceTone(totals.availableCents)}
-        note={t('home.ofIncome', { share })}
-        spoken={t('home.availableSpoken', { amount, share })}
+        note={note}
+        spoken={t('home.availableSpoken', { amount, note })}
         testID="available-amount"
       />
       <Wrap $rowGap="sm">

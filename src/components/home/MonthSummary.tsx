@@ -1,39 +1,43 @@
 import { useTranslation } from 'react-i18next';
 
 import { AvailableCard } from './AvailableCard';
+import { IncompleteMonthRow } from './FirstMonthRows';
 import { HomeEmptyState } from './HomeEmptyState';
-import { InsightRows } from './InsightRows';
 import { SpendingCard } from './SpendingCard';
+import { StillToPayCard } from './StillToPayCard';
 import type { BookedMonth } from '../../budget/month';
-import { useFormat } from '../../hooks/store';
+import { useFormat, useRootSelector, useThisMonth } from '../../hooks/store';
+import { selectFirstMonth, selectItems } from '../../store/selectors/household';
 import { Column, Panel } from '../common/layout';
 import { Note } from '../common/Note';
-import { SectionTitle } from '../common/SectionTitle';
 import { BackupStatusLine } from '../data/BackupStatusLine';
-import { MonthSettlement } from '../split/MonthSettlement';
+import { InsightTiles } from '../insights/InsightTiles';
 
-/** All of Home that stands above the month's entries. */
+/** The part of Home above the month's entries. */
 export function MonthSummary({ booked }: { booked: BookedMonth }) {
+  const { month, income, expenses } = booked;
   const { t } = useTranslation();
   const format = useFormat();
+  const isThisMonth = month === useThisMonth();
+  const isIncomplete = month < useRootSelector(selectFirstMonth);
+  const hasExpenseItems = useRootSelector((state) =>
+    selectItems(state).some(({ kind }) => kind === 'expense'),
+  );
+
   return (
     <Column $gap="sm">
       <AvailableCard totals={booked} />
-      <BackupStatusLine />
-      <HomeEmptyState month={booked.month} />
-      {booked.expenses.length > 0 && (
-        <>
-          <SectionTitle title={t('home.whereItGoes')} />
-          <SpendingCard totals={booked} />
-        </>
-      )}
-      {booked.income.length + booked.expenses.length === 0 && (
+      {isIncomplete && <IncompleteMonthRow />}
+      <HomeEmptyState month={month} />
+      {expenses.length > 0 && <SpendingCard totals={booked} />}
+      {income.length + expenses.length === 0 && !isIncomplete && (
         <Panel>
-          <Note>{t('home.nothingBooked', { month: format.month(booked.month) })}</Note>
+          <Note>{t('home.nothingBooked', { month: format.month(month) })}</Note>
         </Panel>
       )}
-      <InsightRows booked={booked} />
-      <MonthSettlement bookedIn={booked.month} />
+      {isThisMonth && hasExpenseItems && <StillToPayCard />}
+      <InsightTiles month={month} />
+      <BackupStatusLine />
     </Column>
   );
 }

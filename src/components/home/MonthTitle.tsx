@@ -1,54 +1,53 @@
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
 
 import { size } from '../../constants/tokens';
 import { useFormat } from '../../hooks/store';
 import type { ShownMonth } from '../../hooks/useShownMonth';
 import { usePickers } from '../calendar/usePickers';
 import { IconButton } from '../common/IconButton';
-import { Fill } from '../common/layout';
 import { ScreenTitle } from '../common/Screen';
 import { Touchable } from '../common/Touchable';
 
-export function MonthTitle({ month, thisMonth, min, max, show }: ShownMonth) {
+export function MonthTitle({ month, thisMonth, min, max, showMonth }: ShownMonth) {
   const { t } = useTranslation();
   const format = useFormat();
   const { pickMonth } = usePickers();
-  const pick = async () =>
-    show((await pickMonth(t('forms.chooseMonth'), month, { min, max })) ?? month);
+  const hint = t('forms.chooseMonth');
+
+  async function openMonthPicker() {
+    const pickedMonth = await pickMonth(hint, month, { min, max });
+    if (pickedMonth) showMonth(pickedMonth);
+  }
 
   return (
-    <Line>
-      <Fill />
-      <Title testID="month-title" accessibilityHint={t('forms.chooseMonth')} onPress={pick}>
+    <View style={styles.row}>
+      <View style={styles.spacer} />
+      <Touchable
+        testID="month-title"
+        accessibilityHint={hint}
+        style={styles.title}
+        onPress={openMonthPicker}
+      >
         <ScreenTitle>{format.month(month)}</ScreenTitle>
-      </Title>
-      <Beside>
+      </Touchable>
+      <View style={styles.buttonArea}>
         {month !== thisMonth && (
           <IconButton
             icon="today-outline"
             label={t('home.toThisMonth')}
             testID="month-today"
-            onPress={() => show(thisMonth)}
+            onPress={() => showMonth(thisMonth)}
           />
         )}
-      </Beside>
-    </Line>
+      </View>
+    </View>
   );
 }
 
-const Line = styled.View`
-  flex-direction: row;
-  align-items: center;
-`;
-
-const Title = styled(Touchable)`
-  flex-shrink: 1;
-  min-height: ${size.target}px;
-  justify-content: center;
-`;
-
-const Beside = styled(Fill)`
-  min-width: ${size.target}px;
-  align-items: flex-end;
-`;
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spacer: { flex: 1 },
+  title: { flexShrink: 1, minHeight: size.target, justifyContent: 'center' },
+  buttonArea: { flex: 1, minWidth: size.target, alignItems: 'flex-end' },
+});

@@ -1,92 +1,100 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { styled, useTheme } from 'styled-components/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
+import { LEGEND_LABEL_WIDTH, LegendRow } from './LegendRow';
+import { useOtherLabel } from './useOtherLabel';
 import { incomeShares, type MonthTotals } from '../../budget/month';
-import { sameName } from '../../budget/names';
-import { size } from '../../constants/tokens';
+import { space } from '../../constants/tokens';
 import { useFormat, useRootSelector } from '../../hooks/store';
-import { selectCategories } from '../../store/selectors/categories';
 import { selectLegend } from '../../store/selectors/months';
-import { Donut } from '../charts/Donut';
+import { Donut, DONUT_SIZE } from '../charts/Donut';
 import { Card } from '../common/Card';
-import { Disc } from '../common/Icon';
-import { Between } from '../common/layout';
 import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { estimateLongestWordWidth } from '../common/textFit';
 
-/** The donut of a month's fixed costs, and its legend. */
+const PADDING = 12;
+/** The screen's margins, the card's borders and padding, and the donut with its gap. */
+const WIDTH_BESIDE_LEGEND = 2 * (space.md + 1 + PADDING) + DONUT_SIZE + PADDING;
+/** The longest percentage that fits the donut's centre in large type, such as "150 %". */
+const MAX_LARGE_SHARE_LENGTH = 5;
+
+/** The donut of a month's fixed costs. Its legend is beside it if it fits, and otherwise below. */
 export function SpendingCard({ totals }: { totals: MonthTotals }) {
   const { month } = totals;
   const { t } = useTranslation();
   const { money, percent } = useFormat();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const navigation = useNavigation();
+  const otherLabel = useOtherLabel();
   const { top, other } = useRootSelector((state) => selectLegend(state, month));
-  const categories = useRootSelector(selectCategories);
 
   const slices = top.map(({ category: { id, name, color }, cents }) => ({
-    key: id,
     name,
     color,
     value: cents,
     categoryIds: [id],
+    isOther: false,
   }));
   if (other) {
-    const isNameTaken = categories.some(({ name }) => sameName(name, t('home.other')));
-    const name = t(isNameTaken ? 'home.remaining' : 'home.other');
+    const { cents, categoryIds } = other;
     slices.push({
-      key: '',
-      name,
+      name: otherLabel,
       color: colors.outline,
-      value: other.cents,
-      categoryIds: other.categoryIds,
+      value: cents,
+      categoryIds,
+      isOther: true,
     });
   }
-  const share = percent(incomeShares(totals)?.fixed);
+
+  const shares = incomeShares(totals);
+  const share = percent(shares?.fixed);
+  const label = shares ? t('home.donutSpoken', { share }) : t('home.donutSpokenWithoutIncome');
+  const amountWidth = estimateLongestWordWidth(money(totals.expenseCents), 'label');
+  const isStacked = (LEGEND_LABEL_WIDTH + amountWidth) * fontScale > width - WIDTH_BESIDE_LEGEND;
 
   return (
-    <Card>
-      <Donut slices={slices} label={t('home.donutSpoken', { share })}>
+    <Card flush style={isStacked ? styles.stacked : styles.sideBySide}>
+      <Donut slices={slices} label={label}>
         <Text
-          variant={share.length > 6 ? 'label' : 'figure'}
-          maxFontSizeMultiplier={1.2}
+          variant={share.length > MAX_LARGE_SHARE_LENGTH ? 'tag' : 'title'}
+          numberOfLines={1}
+          allowFontScaling={false}
           testID="donut-share"
         >
           {share}
         </Text>
-        <Text variant="small" tone="secondary" maxFontSizeMultiplier={1.2}>
+        <Text variant="small" tone="secondary" allowFontScaling={false} style={styles.donutCaption}>
           {t('home.fixedCosts')}
         </Text>
       </Donut>
-      {slices.map(({ name, color, value, categoryIds }, place) => (
-        <LegendRow
-          key={place}
-          testID="legend-row"
-          onPress={() => navigation.navigate('CategoryEntries', { month, categoryIds })}
-        >
-          <Disc color={color} size={16} />
-          <Words>
-            <Name numberOfLines={2}>{name}</Name>
-            <Text variant="strong">{money(value)}</Text>
-          </Words>
-        </LegendRow>
-      ))}
+      <View style={!isStacked && styles.legendBesideDonut}>
+        {slices.map(({ name, color, value, categoryIds, isOther }, index) => (
+          <LegendRow
+            key={index}
+            name={name}
+            color={color}
+            amount={money(value)}
+            onPress={() => navigation.navigate('CategoryEntries', { month, categoryIds, isOther })}
+          />
+        ))}
+      </View>
     </Card>
   );
 }
 
-const LegendRow = styled(Touchable)`
-  min-height: ${size.target}px;
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-`;
-
-const Words = styled(Between)`
-  flex: 1;
-`;
-
-const Name = styled(Text)`
-  flex: 1 1 96px;
-`;
+const styles = StyleSheet.create({
+  stacked: { padding: PADDING, paddingBottom: space.xs, gap: space.xs },
+  sideBySide: {
+    minHeight: DONUT_SIZE + 2 * PADDING,
+    paddingVertical: space.xs,
+    paddingHorizontal: PADDING,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: PADDING,
+  },
+  legendBesideDonut: { flex: 1 },
+  donutCaption: { marginTop: -space.xs, marginBottom: 2 },
+});

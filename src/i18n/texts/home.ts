@@ -3,16 +3,26 @@ import { defineTexts } from '../defineTexts';
 export const home = defineTexts({
   en: {
     ofIncome: '{{share}} of income',
-    availableSpoken: 'Available: {{amount}} ({{share}} of income)',
-    whereItGoes: 'Where it goes',
+    ofFixedCosts: '{{share}} of fixed costs',
+    withoutIncome: 'No income in this month',
+    availableSpoken: 'Available: {{amount}} ({{note}})',
     fixedCosts: 'fixed costs',
     donutSpoken: 'Fixed costs take {{share}} of income. Their categories follow.',
+    donutSpokenWithoutIncome: 'Fixed costs by category. The categories follow.',
     other: 'Other',
     remaining: 'Other categories',
     toThisMonth: 'Back to this month',
     addIncome: 'Add income',
     noIncome: 'Then you see what is left each month',
     nothingBooked: 'Nothing is booked in {{month}}.',
+    firstMonth: {
+      title: 'First complete month',
+      detail: '{{month}} · averages start here',
+      incomplete: 'This month is incomplete',
+      incompleteDetail:
+        'Your household starts in {{month}}, and averages leave out what came before. Tap to move the start.',
+      moved: 'Your household now starts in {{month}}',
+    },
     empty: {
       title: 'What is left each month?',
       message:
@@ -21,16 +31,26 @@ export const home = defineTexts({
   },
   de: {
     ofIncome: '{{share}} der Einnahmen',
-    availableSpoken: 'Verfügbar: {{amount}} ({{share}} der Einnahmen)',
-    whereItGoes: 'Wohin dein Geld geht',
+    ofFixedCosts: '{{share}} der Fixkosten',
+    withoutIncome: 'Keine Einnahmen in diesem Monat',
+    availableSpoken: 'Verfügbar: {{amount}} ({{note}})',
     fixedCosts: 'Fixkosten',
     donutSpoken: 'Die Fixkosten machen {{share}} der Einnahmen aus. Es folgen die Kategorien.',
+    donutSpokenWithoutIncome: 'Fixkosten nach Kategorie. Es folgen die Kategorien.',
     other: 'Sonstige',
     remaining: 'Übrige Kategorien',
     toThisMonth: 'Zurück zum aktuellen Monat',
     addIncome: 'Einnahme hinzufügen',
     noIncome: 'Dann siehst du, was jeden Monat bleibt',
     nothingBooked: 'Im {{month}} ist nichts gebucht.',
+    firstMonth: {
+      title: 'Erster vollständiger Monat',
+      detail: '{{month}} · ab hier zählen Durchschnitte',
+      incomplete: 'Dieser Monat ist unvollständig',
+      incompleteDetail:
+        'Dein Haushalt beginnt im {{month}}, frühere Monate zählen in keinen Durchschnitt. Tippe, um den Beginn zu ändern.',
+      moved: 'Dein Haushalt beginnt jetzt im {{month}}',
+    },
     empty: {
       title: 'Was bleibt dir jeden Monat?',
       message:

@@ -23,6 +23,7 @@ import { people } from './people';
 import { pro } from './pro';
 import { recovery } from './recovery';
 import { reminders } from './reminders';
+import { rows } from './rows';
 import { scenarios } from './scenarios';
 import { schedule } from './schedule';
 import { setup } from './setup';
@@ -30,6 +31,7 @@ import { split } from './split';
 import { spreadsheet } from './spreadsheet';
 import { spreadsheetFile } from './spreadsheetFile';
 import { starters } from './starters';
+import { upcoming } from './upcoming';
 import { welcome } from './welcome';
 
 export const TEXTS = {
@@ -58,6 +60,7 @@ export const TEXTS = {
   pro,
   recovery,
   reminders,
+  rows,
   scenarios,
   schedule,
   setup,
@@ -65,5 +68,6 @@ export const TEXTS = {
   spreadsheet,
   spreadsheetFile,
   starters,
+  upcoming,
   welcome,
 };

@@ -4,43 +4,61 @@ export const insights = defineTexts({
   en: {
     due: {
       title: 'Really due',
-      detail: 'What leaves your account this month',
       explanation:
-        'Spread bills count a little every month, but are paid in one go. These payments fall in this month.',
+        'Spread bills count a little every month, but are paid in one go. This is what leaves your account in {{month}}.',
+      unpaid: '{{amount}} of it is still to pay',
+      allPaid: 'All of it is paid',
+      none: 'No bill is due in this month',
     },
-    setAside: {
-      title: 'Set aside by now',
-      detail_one: 'For {{count}} bill that is not monthly',
-      detail_other: 'For {{count}} bills that are not monthly',
+    reserve: {
+      title: 'Reserve',
+      byNow: 'Set aside by now',
+      byDay: 'Set aside by {{day}}',
+      billCount_zero: 'No bill needs a reserve',
+      billCount_one: 'For {{count}} bill that is not monthly',
+      billCount_other: 'For {{count}} bills that are not monthly',
+      catchUp: '{{amount}} to catch up: {{monthly}} more a month',
       explanation:
-        'With this much in reserve at the end of the month, each bill is fully saved when its month begins. It does not change Available.',
+        'With this much in hand, each bill is fully saved when its month begins. It does not change Available.',
+      catchUpExplanation:
+        'Nothing was set aside before you entered a bill, so that part must be caught up unless you have it already.',
     },
     changes: {
       title: 'Since the month before',
-      andMore: '{{named}} and {{count}} more',
-      fromTo: 'From {{before}} to {{after}}',
-      explanation: 'These items book another amount than in the month before.',
+      since: 'Since {{month}}',
+      effect: 'Effect on Available',
+      months: 'From {{before}} to {{after}}',
+      amounts: '{{kind}} · {{before}} → {{after}}',
     },
   },
   de: {
     due: {
-      title: 'Tatsächlich fällig',
-      detail: 'Was in diesem Monat vom Konto abgeht',
+      title: 'Wirklich fällig',
       explanation:
-        'Verteilte Rechnungen zählen jeden Monat anteilig, werden aber auf einmal bezahlt. Diese Zahlungen fallen in diesen Monat.',
+        'Verteilte Rechnungen zählen jeden Monat anteilig, werden aber auf einmal bezahlt. Das hier geht im {{month}} von deinem Konto ab.',
+      unpaid: 'Davon sind noch {{amount}} zu zahlen',
+      allPaid: 'Alles ist bezahlt',
+      none: 'In diesem Monat ist nichts fällig',
     },
-    setAside: {
-      title: 'Rücklage bis jetzt',
-      detail_one: 'Für {{count}} nicht monatliche Rechnung',
-      detail_other: 'Für {{count}} nicht monatliche Rechnungen',
+    reserve: {
+      title: 'Rücklage',
+      byNow: 'Rücklage heute',
+      byDay: 'Rücklage {{day}}',
+      billCount_zero: 'Keine Rechnung braucht eine Rücklage',
+      billCount_one: 'Für {{count}} nicht monatliche Rechnung',
+      billCount_other: 'Für {{count}} nicht monatliche Rechnungen',
+      catchUp: '{{amount}} nachzuholen: {{monthly}} mehr im Monat',
       explanation:
-        'Hast du am Monatsende so viel zurückgelegt, ist jede Rechnung zu Beginn ihres Monats angespart. Am verfügbaren Betrag ändert das nichts.',
+        'Hast du so viel zurückgelegt, ist jede Rechnung zu Beginn ihres Monats angespart. Am verfügbaren Betrag ändert das nichts.',
+      catchUpExplanation:
+        'Bevor du eine Rechnung eingetragen hast, wurde nichts für sie zurückgelegt. Diesen Teil holst du nach, falls du ihn noch nicht hast.',
     },
     changes: {
       title: 'Seit dem Vormonat',
-      andMore: '{{named}} und {{count}} mehr',
-      fromTo: 'Von {{before}} auf {{after}}',
-      explanation: 'Diese Posten buchen einen anderen Betrag als im Vormonat.',
+      since: 'Seit {{month}}',
+      effect: 'Wirkung auf „Verfügbar“',
+      months: 'Von {{before}} auf {{after}}',
+      amounts: '{{kind}} · {{before}} → {{after}}',
     },
   },
 });

@@ -1,43 +1,57 @@
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
-import { categoryTotals } from '../../budget/legend';
-import { LinkButton } from '../../components/common/Button';
-import { Column } from '../../components/common/layout';
+import { sumBy } from '../../budget/collections';
+import { sumByCategory } from '../../budget/legend';
+import { percentOf } from '../../budget/money';
+import { FigureCard } from '../../components/common/FigureCard';
 import { StackedScreen } from '../../components/common/Screen';
-import { SectionTitle } from '../../components/common/SectionTitle';
-import { EntryList } from '../../components/entries/EntryList';
+import { CategoryHeading } from '../../components/entries/CategoryHeading';
+import { type EntryGroup, EntryList } from '../../components/entries/EntryList';
 import { NoEntries } from '../../components/entries/NoEntries';
+import { useOtherLabel } from '../../components/home/useOtherLabel';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { useMonth } from '../../hooks/useMonth';
-import { selectCategories } from '../../store/selectors/categories';
+import { selectCategory } from '../../store/selectors/categories';
 import type { ScreenProps } from '../../types/routes';
 
-/** The entries behind a legend row: one category's, or those of all in Other. */
-export function CategoryEntriesScreen({ route, navigation }: ScreenProps<'CategoryEntries'>) {
-  const { month, categoryIds } = route.params;
+/** The entries of a legend row: one category's, or those of all categories in Other. */
+export function CategoryEntriesScreen({ route }: ScreenProps<'CategoryEntries'>) {
+  const { month, categoryIds, isOther } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
-  const { expenses } = useMonth(month);
-  const categories = useRootSelector(selectCategories).filter(({ id }) => categoryIds.includes(id));
+  const otherLabel = useOtherLabel();
+  const { expenses, expenseCents } = useMonth(month);
+  // Two ids resolve to the same category after a merge.
+  const categories = useRootSelector(
+    (state) => [...new Set(categoryIds.map((id) => selectCategory(state, id)))],
+    shallowEqual,
+  );
 
-  const groups = categoryTotals(expenses, categories).map(({ category: { id, name }, cents }) => ({
-    key: id,
-    entries: expenses.filter(({ item }) => item.categoryId === id),
-    heading: (
-      <Column>
-        <SectionTitle title={name} note={format.money(cents)} />
-        <LinkButton
-          icon="create-outline"
-          label={t('categories.edit')}
-          onPress={() => navigation.navigate('CategoryEditor', { categoryId: id })}
-        />
-      </Column>
-    ),
+  const totals = sumByCategory(expenses, categories);
+  const totalCents = sumBy(totals, ({ cents }) => cents);
+  const share = format.percent(percentOf(totalCents, expenseCents) ?? 0);
+  const groups = totals.map((total): EntryGroup => ({
+    kind: 'expense',
+    heading: <CategoryHeading {...total} />,
+    entries: expenses.filter(({ item }) => item.categoryId === total.category.id),
   }));
 
   return (
-    <StackedScreen title={format.month(month)}>
-      <EntryList groups={groups} empty={<NoEntries />} />
+    <StackedScreen title={isOther ? otherLabel : (categories[0]?.name ?? otherLabel)}>
+      <EntryList
+        groups={groups}
+        header={
+          <FigureCard
+            label={format.month(month)}
+            value={format.money(totalCents)}
+            tone="text"
+            note={t('home.ofFixedCosts', { share })}
+            testID="category-total"
+          />
+        }
+        empty={<NoEntries />}
+      />
     </StackedScreen>
   );
 }

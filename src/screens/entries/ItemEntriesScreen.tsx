@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { sumBy } from '../../budget/collections';
-import { toItemMonth } from '../../budget/itemMonths';
+import { ascending, sumBy } from '../../budget/collections';
+import { createItemMonth } from '../../budget/itemMonths';
+import { getRowPosition } from '../../components/common/ListRow';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';
@@ -11,24 +12,36 @@ import { useFormat } from '../../hooks/store';
 import { useMonth } from '../../hooks/useMonth';
 import type { ScreenProps } from '../../types/routes';
 
-/** The payments of an item that is due several times in a month. */
+/** The entries of an item that is due several times in a month. */
 export function ItemEntriesScreen({ route }: ScreenProps<'ItemEntries'>) {
   const { month, itemId } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
   const { income, expenses } = useMonth(month);
-  const entries = [...income, ...expenses].filter((entry) => entry.item.id === itemId);
-  const total = format.money(sumBy(entries, ({ amountCents }) => amountCents));
+  const entries = [...income, ...expenses]
+    .filter(({ item }) => item.id === itemId)
+    .sort((a, b) => ascending(a.payment.dueDate, b.payment.dueDate));
+  const heading = (
+    <SectionTitle
+      grouped
+      title={t('rows.payments', { count: entries.length })}
+      note={format.money(sumBy(entries, ({ amountCents }) => amountCents))}
+    />
+  );
 
   return (
     <StackedScreen title={format.month(month)}>
       <List
+        grouped
         data={entries}
-        ListHeaderComponent={
-          <SectionTitle title={t('entries.payments', { count: entries.length })} note={total} />
-        }
+        ListHeaderComponent={entries.length > 0 ? heading : undefined}
         ListEmptyComponent={NoEntries}
-        renderItem={({ item: entry }) => <EntryRow row={toItemMonth([entry])} />}
+        renderItem={({ item: entry, index }) => (
+          <EntryRow
+            itemMonth={createItemMonth([entry])}
+            position={getRowPosition(index, entries.length)}
+          />
+        )}
       />
     </StackedScreen>
   );

@@ -6,6 +6,7 @@ import { DeferredContent } from '../../components/common/DeferredContent';
 import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';
+import { FirstMonthMenuRow } from '../../components/home/FirstMonthRows';
 import { LockRow } from '../../components/more/LockRow';
 import { SettingRows } from '../../components/more/SettingRows';
 import { ProRows } from '../../components/pro/ProRows';
@@ -53,6 +54,7 @@ export function MenuScreen() {
         <SectionTitle title={t('more.settings')} />
         <MenuRow icon="color-palette" title={t('more.appearance')} {...leadingTo('Themes')} />
         <SettingRows />
+        <FirstMonthMenuRow />
 
         <DeferredContent>
           <SectionTitle title={t('common.appName')} />

@@ -2,19 +2,18 @@ import { lruMemoize } from '@reduxjs/toolkit';
 
 import { selectCategories } from './categories';
 import { createSelector } from './createSelector';
-import { selectItems, selectRoundingUnit, selectToday } from './household';
-import { firstDayOf, getLastDay, shiftMonth } from '../../budget/calendar';
-import { ascending } from '../../budget/collections';
-import { changesBetween } from '../../budget/itemMonths';
-import { legendOf } from '../../budget/legend';
+import { selectFirstMonth, selectItems, selectRoundingUnit, selectToday } from './household';
+import { shiftMonth } from '../../budget/calendar';
+import { buildLegend } from '../../budget/legend';
 import { bookMonth, type Ledger } from '../../budget/month';
-import { listPayments } from '../../budget/payments';
+import { listMonthChanges } from '../../budget/monthChanges';
+import { listMonthPayments } from '../../budget/monthPayments';
 import { calculateReserves } from '../../budget/reserves';
 import type { Month } from '../../types/calendar';
 import type { RootState } from '../rootReducer';
 
 /** Enough for the screens that are open at once. Paging through months must not grow the heap. */
-const MONTHS_KEPT = 26;
+const MONTH_CACHE_OPTIONS = { maxSize: 26 };
 
 export const selectLedger = createSelector(
   [selectItems, selectRoundingUnit],
@@ -23,31 +22,40 @@ export const selectLedger = createSelector(
 
 const getMonthArgument = (_: RootState, month: Month) => month;
 
-/** It depends on the items alone, so a category's rename generates nothing again. */
+/** Depends on the items alone, so renaming a category does not invalidate its cache. */
 export const selectMonthBooker = createSelector([selectLedger], (ledger) =>
-  lruMemoize((month: Month) => bookMonth(ledger, month), { maxSize: MONTHS_KEPT }),
+  lruMemoize((month: Month) => bookMonth(ledger, month), MONTH_CACHE_OPTIONS),
 );
 
 export const selectMonth = (state: RootState, month: Month) => selectMonthBooker(state)(month);
 
 export const selectLegend = createSelector([selectMonth, selectCategories], (booked, categories) =>
-  legendOf(booked.expenses, categories),
+  buildLegend(booked.expenses, categories),
 );
 
-/** The fixed costs that are really paid in a month, by day. */
-export const selectDuePayments = createSelector([selectItems, getMonthArgument], (items, month) => {
-  const range = { from: firstDayOf(month), to: getLastDay(month) };
-  return items
-    .flatMap((item) => (item.kind === 'expense' ? listPayments(item, range) : []))
-    .sort((a, b) => ascending(a.dueDate, b.dueDate));
-});
+/** Returns a cached `listMonthPayments` for the household's items. */
+export const selectMonthPaymentLookup = createSelector([selectItems], (items) =>
+  lruMemoize((month: Month) => listMonthPayments(items, month), MONTH_CACHE_OPTIONS),
+);
+
+/** The expenses that are due in a month, in full and unsorted. */
+export const selectDueBills = createSelector(
+  [selectMonthPaymentLookup, getMonthArgument],
+  (getMonthPayments, month) =>
+    getMonthPayments(month).filter(({ item }) => item.kind === 'expense'),
+);
 
 export const selectReserves = createSelector(
   [selectLedger, getMonthArgument, selectToday],
   calculateReserves,
 );
 
-export const selectChanges = createSelector(
-  [(state: RootState, month: Month) => selectMonth(state, shiftMonth(month, -1)), selectMonth],
-  changesBetween,
+/** Empty if the previous month is incomplete. */
+export const selectMonthChanges = createSelector(
+  [selectMonthBooker, getMonthArgument, selectFirstMonth, selectRoundingUnit],
+  (getBookedMonth, month, firstMonth, roundingUnit) => {
+    if (month <= firstMonth) return [];
+    const previous = getBookedMonth(shiftMonth(month, -1));
+    return listMonthChanges(previous, getBookedMonth(month), roundingUnit);
+  },
 );

@@ -8,6 +8,8 @@ import type { Day } from '../../types/calendar';
 /** State that lasts only while the app runs. It is never stored. */
 interface Session {
   today: Day;
+  /** The payments ticked today. Lists keep their rows in place. */
+  tickedPaymentIds: string[];
   saveStatus: SaveStatus;
   /** True from a stored import or restore until the user has been told of it. */
   hasUnannouncedRestore: boolean;
@@ -18,14 +20,24 @@ interface Session {
   dailyBackupError?: OperationErrorCode;
 }
 
-const initialState: Session = { today: '', saveStatus: 'saved', hasUnannouncedRestore: false };
+const initialState: Session = {
+  today: '',
+  tickedPaymentIds: [],
+  saveStatus: 'saved',
+  hasUnannouncedRestore: false,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
     dayBegan(session, { payload }: PayloadAction<Day>) {
+      if (payload === session.today) return;
       session.today = payload;
+      session.tickedPaymentIds = [];
+    },
+    paymentTicked(session, { payload }: PayloadAction<string>) {
+      session.tickedPaymentIds.push(payload);
     },
     saveStatusChanged(session, { payload }: PayloadAction<SaveStatus>) {
       session.saveStatus = payload;
@@ -51,6 +63,7 @@ export const sessionSlice = createSlice({
 
 export const {
   dayBegan,
+  paymentTicked,
   saveStatusChanged,
   restoreCompleted,
   restoreAnnounced,

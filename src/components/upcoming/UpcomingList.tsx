@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { DeadlineRow } from './DeadlineRow';
+import { CurrentPeriodHeading, PeriodHeading } from './PeriodHeading';
+import type { PayPeriod } from '../../budget/payPeriods';
+import type { UpcomingEvent, UpcomingSection } from '../../budget/upcoming';
+import { space } from '../../constants/tokens';
+import { useRootSelector } from '../../hooks/store';
+import { selectUpcomingSections } from '../../store/selectors/upcoming';
+import { getRowPosition, ListRow, type RowPosition } from '../common/ListRow';
+import { List } from '../common/scrolling';
+import { Text } from '../common/Text';
+import { PaymentListRow } from '../entries/PaymentListRow';
+
+/** Somewhat more than the tallest phone shows. */
+const PAGE_ROW_COUNT = 20;
+
+type Row =
+  | { type: 'currentHeading' | 'heading'; period: PayPeriod }
+  | { type: 'empty' }
+  | (UpcomingEvent & { position: RowPosition });
+
+function listRows({ period, events }: UpcomingSection, sectionIndex: number): Row[] {
+  const heading: Row = { type: sectionIndex === 0 ? 'currentHeading' : 'heading', period };
+  if (events.length === 0) return [heading, { type: 'empty' }];
+  return [
+    heading,
+    ...events.map((event, index) => ({ ...event, position: getRowPosition(index, events.length) })),
+  ];
+}
+
+function renderRow({ item: row }: { item: Row }) {
+  switch (row.type) {
+    case 'currentHeading':
+      return <CurrentPeriodHeading period={row.period} />;
+    case 'heading':
+      return <PeriodHeading period={row.period} />;
+    case 'empty':
+      return <EmptyPeriodRow />;
+    case 'payment':
+      return <PaymentListRow payment={row.payment} position={row.position} testID="upcoming-row" />;
+    case 'deadline':
+      return <DeadlineRow deadline={row.deadline} position={row.position} />;
+  }
+}
+
+/** Payments by pay period. Later periods are computed as the user scrolls towards them. */
+export function UpcomingList() {
+  const [minRowCount, setMinRowCount] = useState(PAGE_ROW_COUNT);
+  const { sections, isComplete } = useRootSelector((state) =>
+    selectUpcomingSections(state, minRowCount),
+  );
+  const rows = sections.flatMap(listRows);
+
+  return (
+    <List
+      grouped
+      data={rows}
+      renderItem={renderRow}
+      initialNumToRender={14}
+      ListFooterComponent={isComplete ? EndNote : undefined}
+      onEndReachedThreshold={1}
+      onEndReached={() => setMinRowCount(rows.length + PAGE_ROW_COUNT)}
+    />
+  );
+}
+
+function EmptyPeriodRow() {
+  const { t } = useTranslation();
+  return <ListRow title={t('upcoming.nothingDue')} isMuted />;
+}
+
+function EndNote() {
+  const { t } = useTranslation();
+  return (
+    <Text variant="small" tone="secondary" align="center" style={styles.end} testID="upcoming-end">
+      {t('upcoming.end')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { paddingTop: space.md },
+});

@@ -1,0 +1,36 @@
+import { defineTexts } from '../defineTexts';
+
+export const rows = defineTexts({
+  en: {
+    payments_one: '{{count}} payment',
+    payments_other: '{{count}} payments',
+    each: '{{amount}} each',
+    due: 'Due {{day}}',
+    shareOf: 'of {{amount}}',
+    average: 'on average',
+    changed: 'Changed this month',
+    overdue: 'overdue',
+    byHand: 'you pay by hand',
+    newPrice: 'new price',
+    previousPrice: 'was {{amount}}',
+    paidSpoken: 'Paid: {{name}}, due {{day}}',
+    past: { expense: 'Already paid', income: 'Already received' },
+    shares: 'Due in other months',
+  },
+  de: {
+    payments_one: '{{count}} Zahlung',
+    payments_other: '{{count}} Zahlungen',
+    each: 'je {{amount}}',
+    due: 'Fällig am {{day}}',
+    shareOf: 'von {{amount}}',
+    average: 'im Schnitt',
+    changed: 'Einmalig geändert',
+    overdue: 'überfällig',
+    byHand: 'von Hand',
+    newPrice: 'neuer Preis',
+    previousPrice: 'vorher {{amount}}',
+    paidSpoken: 'Bezahlt: {{name}}, fällig am {{day}}',
+    past: { expense: 'Schon bezahlt', income: 'Schon eingegangen' },
+    shares: 'In anderen Monaten fällig',
+  },
+});
