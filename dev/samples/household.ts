@@ -60,7 +60,7 @@ export function sampleHousehold({ itemCount, seed, today, locale }: Options): St
     splitSettings: {
       mode: 'income',
       customPercentPerson1: 50,
-      openMonth: shiftMonth(thisMonth, -3),
+      startMonth: shiftMonth(thisMonth, -3),
     },
     device: { ...empty.device, onboarded: true },
   };

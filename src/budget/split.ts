@@ -1,20 +1,16 @@
+import { shiftMonth } from './calendar';
 import { sumBy } from './collections';
 import { type Entry, getCentsPaidBy, isEntryShared } from './entries';
 import { percentOf, proportionOf } from './money';
 import type { BookedMonth } from './month';
 import type { Month } from '../types/calendar';
 import type { Person } from '../types/household';
-import type { SplitSettings } from '../types/split';
+import type { RecurringItem } from '../types/item';
+import type { SplitRule, SplitSettings } from '../types/split';
 
 export type Couple = readonly [Person, Person];
 
-export interface Transfer {
-  fromPersonId: string;
-  toPersonId: string;
-  amountCents: number;
-}
-
-interface Part {
+interface PersonShare {
   person: Person;
   percent: number;
   shareCents: number;
@@ -24,40 +20,72 @@ interface Part {
 export interface MonthSplit {
   month: Month;
   sharedCents: number;
-  parts: [Part, Part];
-  /** What evens the month out. There is none when each has paid their share. */
-  transfer?: Transfer;
+  shares: [PersonShare, PersonShare];
+  /** What the second person owes the first. Negative if the first owes the second. */
+  balanceCents: number;
 }
 
-const centsOf = (entries: readonly Entry[], person?: Person) =>
-  sumBy(entries, (entry) => (person ? getCentsPaidBy(entry, person.id) : entry.amountCents));
+export const findCouple = ([first, second]: readonly Person[]): Couple | undefined =>
+  first && second && [first, second];
 
-function firstPersonRatio(booked: BookedMonth, first: Person, settings: SplitSettings) {
-  if (settings.mode === 'custom') return { part: settings.customPercentPerson1, whole: 100 };
-  if (settings.mode === 'equal' || booked.incomeCents === 0) return { part: 1, whole: 2 };
-  return { part: centsOf(booked.income, first), whole: booked.incomeCents };
+export const isEverShared = ({ kind, shared }: RecurringItem): boolean =>
+  kind === 'expense' && shared.some(({ value }) => value);
+
+/** Whether `item` can enter the result of `splitMonth`. */
+export const affectsSplit = (item: RecurringItem): boolean =>
+  item.kind === 'income' || isEverShared(item);
+
+function getSplitRule(settings: SplitSettings, month: Month): SplitRule {
+  const { mode, customPercentPerson1 } =
+    settings.pastRules?.find(({ through }) => month <= through) ?? settings;
+  return { mode, customPercentPerson1 };
 }
 
+/** Applies `change` from `month` on. Earlier months keep their rules. */
+export function changeSplitRule(
+  settings: SplitSettings,
+  month: Month,
+  change: Partial<SplitRule>,
+): SplitSettings {
+  const through = shiftMonth(month, -1);
+  const pastRules = [
+    ...(settings.pastRules ?? []).filter((rule) => rule.through < through),
+    { ...getSplitRule(settings, through), through },
+  ];
+  return { ...settings, ...change, pastRules };
+}
+
+const sumPaidBy = (entries: readonly Entry[], person: Person) =>
+  sumBy(entries, (entry) => getCentsPaidBy(entry, person.id));
+
+function getFirstPersonRatio(booked: BookedMonth, first: Person, rule: SplitRule) {
+  if (rule.mode === 'custom') return { numerator: rule.customPercentPerson1, denominator: 100 };
+  if (rule.mode === 'equal' || booked.incomeCents === 0) return { numerator: 1, denominator: 2 };
+  return { numerator: sumPaidBy(booked.income, first), denominator: booked.incomeCents };
+}
+
+/** Splits the shared costs of `booked` by the rule that applies to its month. */
 export function splitMonth(
   booked: BookedMonth,
-  couple: Couple,
+  [first, second]: Couple,
   settings: SplitSettings,
+  roundingUnit: number,
 ): MonthSplit {
-  const [first, second] = couple;
   const shared = booked.expenses.filter(isEntryShared);
-  const sharedCents = centsOf(shared);
-  const { part, whole } = firstPersonRatio(booked, first, settings);
+  const sharedCents = sumBy(shared, ({ amountCents }) => amountCents);
+  const rule = getSplitRule(settings, booked.month);
+  const { numerator, denominator } = getFirstPersonRatio(booked, first, rule);
 
-  const percent = percentOf(part, whole) ?? 0;
-  const shareCents = proportionOf(sharedCents, part, whole);
-  const paidCents = centsOf(shared, first);
-  const [from, to] = paidCents > shareCents ? [second, first] : couple;
-  const amountCents = Math.abs(paidCents - shareCents);
+  const percent = percentOf(numerator, denominator) ?? 0;
+  const shareUnits = proportionOf(sharedCents, numerator, denominator * roundingUnit);
+  // After a change of currency, `sharedCents` need not be a multiple of `roundingUnit`.
+  const shareCents = Math.min(shareUnits * roundingUnit, sharedCents);
+  const paidCents = sumPaidBy(shared, first);
 
   return {
     month: booked.month,
     sharedCents,
-    parts: [
+    shares: [
       { person: first, percent, shareCents, paidCents },
       {
         person: second,
@@ -66,6 +94,6 @@ export function splitMonth(
         paidCents: sharedCents - paidCents,
       },
     ],
-    transfer: amountCents ? { fromPersonId: from.id, toPersonId: to.id, amountCents } : undefined,
+    balanceCents: paidCents - shareCents,
   };
 }

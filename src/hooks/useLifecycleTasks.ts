@@ -7,14 +7,14 @@ import { useOnResume } from './useOnResume';
 import { useProStatusCheck } from './useProStatusCheck';
 import { useReminderSync } from './useReminderSync';
 import { useRestoreNotice } from './useRestoreNotice';
-import { useSettlementBooking } from './useSettlementBooking';
+import { useSplitStart } from './useSplitStart';
 
 /** Runs the tasks that need no user input: on launch, on resume, and when their inputs change. */
 export function useLifecycleTasks(): void {
   const [resumeCount, incrementResumeCount] = useReducer((count: number) => count + 1, 0);
   useOnResume(incrementResumeCount);
   useDayChange();
-  useSettlementBooking();
+  useSplitStart();
   useReminderSync(resumeCount);
   useRestoreNotice();
   useLimitNotice();

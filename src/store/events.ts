@@ -1,12 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import type { Month } from '../types/calendar';
 import type { Category } from '../types/category';
-import type { SettlementEntry } from '../types/entry';
 import type { Household, Person, StoredState } from '../types/household';
 import type { RecurringItem } from '../types/item';
 import type { Scenario, ScenarioAdjustment } from '../types/scenario';
-import type { Settlement } from '../types/split';
 
 // Events that several slices answer. One that concerns a single table lives in that table's slice.
 
@@ -30,22 +27,11 @@ export const categoryDeleted = createAction<{ categoryId: string; replacementId:
   'categories/deleted',
 );
 
-/** `itemIds` are deleted with the person. All else that names the person goes to the heir. */
-export const personRemoved = createAction<{ personId: string; heirId: string; itemIds: string[] }>(
-  'people/removed',
-);
-
 export const scenarioCreated = createAction<{
   scenario: Scenario;
   adjustments: ScenarioAdjustment[];
 }>('scenarios/created');
 
 export const scenarioDeleted = createAction<{ scenarioId: string }>('scenarios/deleted');
-
-/** Every month before `openMonth` is now settled. */
-export const monthsSettled = createAction<{
-  openMonth: Month;
-  booked: { settlement: Settlement; entry: SettlementEntry }[];
-}>('split/monthsSettled');
 
 export const proRefunded = createAction('pro/refunded');

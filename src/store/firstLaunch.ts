@@ -31,7 +31,6 @@ export function firstLaunchState(locale: LocaleCodes): StoredState {
       ...STARTER_CATEGORIES[key],
     })),
     recurringItems: [],
-    entries: [],
     scenarios: [],
     scenarioAdjustments: [],
     splitSettings: DEFAULT_SPLIT,

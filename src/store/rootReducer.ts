@@ -2,11 +2,16 @@ import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
 import { repairCategoryReferences } from './categoryReferences';
 import { householdReplaced } from './events';
+import {
+  repairPersonReferences,
+  repairScenarioReferences,
+  resetSplitForNewCouple,
+} from './references';
+import { recordSettlementCorrections } from './settlementCorrections';
 import { adjustmentsSlice } from './slices/adjustmentsSlice';
 import { categoriesSlice } from './slices/categoriesSlice';
 import { categoryReplacementsSlice } from './slices/categoryReplacementsSlice';
 import { deviceSlice } from './slices/deviceSlice';
-import { entriesSlice } from './slices/entriesSlice';
 import { itemsSlice } from './slices/itemsSlice';
 import { localeSlice } from './slices/localeSlice';
 import { peopleSlice } from './slices/peopleSlice';
@@ -20,7 +25,6 @@ const slices = combineReducers({
   people: peopleSlice.reducer,
   categories: categoriesSlice.reducer,
   recurringItems: itemsSlice.reducer,
-  entries: entriesSlice.reducer,
   scenarios: scenariosSlice.reducer,
   scenarioAdjustments: adjustmentsSlice.reducer,
   splitSettings: splitSlice.reducer,
@@ -34,8 +38,18 @@ const slices = combineReducers({
 
 export type RootState = ReturnType<typeof slices>;
 
+/** Rules that span several tables. Each takes the new and the previous state. */
+const CROSS_TABLE_REDUCERS: ((state: RootState, previous: RootState) => RootState)[] = [
+  repairCategoryReferences,
+  repairPersonReferences,
+  repairScenarioReferences,
+  resetSplitForNewCouple,
+  recordSettlementCorrections,
+];
+
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   const next = slices(state, action);
   if (householdReplaced.match(action)) return { ...next, ...action.payload };
-  return repairCategoryReferences(next, state);
+  if (!state) return next;
+  return CROSS_TABLE_REDUCERS.reduce((result, reducer) => reducer(result, state), next);
 }

@@ -1,10 +1,9 @@
 import type { Category } from './category';
 import type { DeviceSettings } from './device';
-import type { SettlementEntry } from './entry';
 import type { RecurringItem } from './item';
 import type { Scenario, ScenarioAdjustment } from './scenario';
 import type { Settings } from './settings';
-import type { Settlement, SplitSettings } from './split';
+import type { SettlementRecord, SplitSettings } from './split';
 
 export interface Person {
   id: string;
@@ -19,11 +18,10 @@ export interface Household {
   people: Person[];
   categories: Category[];
   recurringItems: RecurringItem[];
-  entries: SettlementEntry[];
   scenarios: Scenario[];
   scenarioAdjustments: ScenarioAdjustment[];
   splitSettings: SplitSettings;
-  settlements: Settlement[];
+  settlements: SettlementRecord[];
   settings: Settings;
 }
 

@@ -1,5 +1,6 @@
 import type { Timestamp } from './calendar';
 import type { RecurringItem } from './item';
+import type { Schedule } from './schedule';
 
 export const SCENARIO_BASES = ['real', 'blank', 'copy'] as const;
 
@@ -21,5 +22,7 @@ export interface ScenarioAdjustment {
   itemId?: string;
   enabled: boolean;
   overrideAmountCents?: number;
+  /** The schedule for which the override was entered. Under any other it keeps its monthly value. */
+  overrideSchedule?: Schedule;
   ownItem?: RecurringItem;
 }

@@ -2,20 +2,34 @@ import type { Month } from './calendar';
 
 export const SPLIT_MODES = ['equal', 'income', 'custom'] as const;
 
-export interface SplitSettings {
+export interface SplitRule {
   mode: (typeof SPLIT_MODES)[number];
   customPercentPerson1: number;
-  /** The first month that is not settled yet. Absent until the split is switched on. */
-  openMonth?: Month;
 }
 
-export interface Settlement {
-  id: string;
-  /** The month that it settles. Its entry is booked on the 1st of the next. */
+export interface PastSplitRule extends SplitRule {
+  /** The last month to which the rule applies. */
+  through: Month;
+}
+
+/** The current rule, which applies to every month after the last of `pastRules`. */
+export interface SplitSettings extends SplitRule {
+  /** The first month that is settled. Absent until the split is switched on. */
+  startMonth?: Month;
+  /** Ascending by `through`. */
+  pastRules?: PastSplitRule[];
+}
+
+/**
+ * The part of a booked settlement that cannot be derived. A positive amount is owed by the second
+ * person, and a negative one by the first. A month before `startMonth` is settled if it has a record.
+ */
+export interface SettlementRecord {
+  /** The month that is settled. The settlement is booked on the 1st of the next. */
   month: Month;
-  fromPersonId: string;
-  toPersonId: string;
-  /** The amount as calculated. Its entry holds any edit or deletion. */
-  amountCents: number;
-  entryId: string;
+  /** The calculated amount when the user edited the settlement, or before the first correction. */
+  calculatedCents: number;
+  /** Replaces the calculated amount, so that the settlement no longer follows corrections. */
+  amountCents?: number;
+  isDeleted?: boolean;
 }

@@ -1,50 +1,76 @@
 import * as fc from 'fast-check';
 
 import { anyAmount } from '../../../test/arbitraries';
-import { couple, createLedger, THIS_MONTH } from '../../../test/builders';
+import { cost, couple, createLedger, PARTNER, THIS_MONTH, yearly } from '../../../test/builders';
+import { monthsFrom } from '../calendar';
+import { sumBy } from '../collections';
+import { changePayer } from '../edits/values';
 import { createHistory } from '../history';
 import { bookMonth } from '../month';
 import { splitMonth } from '../split';
 
 const { people, recurringItems } = couple();
-const split = (items, mode, customPercentPerson1?) =>
-  splitMonth(bookMonth(createLedger(items), THIS_MONTH), people, { mode, customPercentPerson1 });
-const owes = (from, to, amountCents) => ({
-  fromPersonId: `person-${from}`,
-  toPersonId: `person-${to}`,
-  amountCents,
+
+function splitItems(items, rule, { month = THIS_MONTH, roundingUnit = 1 } = {}) {
+  return splitMonth(bookMonth(createLedger(items), month), people, rule, roundingUnit);
+}
+
+test.each([
+  ['person-1', 25_000],
+  ['person-2', -75_000],
+])('by income, with the rent paid by %s, the balance is %i', (personId, expected) => {
+  const items = couple({ personId }).recurringItems;
+  expect(splitItems(items, { mode: 'income' }).balanceCents).toBe(expected);
 });
 
-test('by income, whoever does not pay the rent owes their share', () => {
-  expect(split(recurringItems, 'income').transfer).toEqual(owes(2, 1, 25_000));
-  expect(split(couple({ personId: 'person-2' }).recurringItems, 'income').transfer).toEqual(
-    owes(1, 2, 75_000),
+test('by income falls back to 50/50 without any income', () => {
+  expect(splitItems(recurringItems.slice(2), { mode: 'income' }).balanceCents).toBe(50_000);
+});
+
+test.each([
+  [0, 100_000],
+  [100, 0],
+])('with a custom share of %i percent, the balance is %i', (customPercentPerson1, expected) => {
+  const rule = { mode: 'custom', customPercentPerson1 };
+  expect(splitItems(recurringItems, rule).balanceCents).toBe(expected);
+});
+
+test('a cost that is not shared is not split', () => {
+  const items = couple({ isShared: false }).recurringItems;
+  expect(splitItems(items, { mode: 'equal' }).balanceCents).toBe(0);
+});
+
+test('shares are whole units in a currency without decimals', () => {
+  const items = [cost('Rent', 1001, { isShared: true })];
+  const { shares } = splitItems(items, { mode: 'equal' }, { roundingUnit: 100 });
+  expect(shares.map(({ shareCents }) => shareCents)).toEqual([50_100, 50_000]);
+});
+
+test('a spread bill that is handed over in July is still owed to its payer for that year', () => {
+  const bill = changePayer(
+    cost('Bill', 1200, { ...yearly, isShared: true }),
+    '2027-07',
+    PARTNER.id,
   );
-});
-
-test('50/50 is also the fallback without any income', () => {
-  expect(split(recurringItems, 'equal').transfer).toEqual(owes(2, 1, 50_000));
-  expect(split(recurringItems.slice(2), 'income').transfer).toEqual(owes(2, 1, 50_000));
-});
-
-test('a custom share counts, and nothing is owed where nothing is uneven', () => {
-  expect(split(recurringItems, 'custom', 0).transfer).toEqual(owes(2, 1, 100_000));
-  expect(split(recurringItems, 'custom', 100).transfer).toBeUndefined();
-  expect(split(couple({ isShared: false }).recurringItems, 'equal').transfer).toBeUndefined();
+  const balanceCents = sumBy(
+    monthsFrom('2027-01', 12),
+    (month) => splitItems([bill], { mode: 'equal' }, { month }).balanceCents,
+  );
+  expect(balanceCents).toBe(60_000);
 });
 
 test('the shares add up to the total, and each is within half a cent of its exact value', () => {
   fc.assert(
     fc.property(fc.tuple(anyAmount, anyAmount, anyAmount), (amounts) => {
-      const { parts } = split(
-        recurringItems.map((item, at) => ({ ...item, amounts: createHistory(amounts[at]) })),
-        'income',
-      );
-      const [first, second, rent] = amounts;
-      expect(parts[0].shareCents + parts[1].shareCents).toBe(rent);
-      expect(Math.abs(parts[0].shareCents - (rent * first) / (first + second))).toBeLessThan(
-        0.5001,
-      );
+      const items = recurringItems.map((item, index) => ({
+        ...item,
+        amounts: createHistory(amounts[index]),
+      }));
+      const { shares } = splitItems(items, { mode: 'income' });
+      const [firstIncome, secondIncome, rent] = amounts;
+      const exactCents = (rent * firstIncome) / (firstIncome + secondIncome);
+      expect(shares[0].shareCents + shares[1].shareCents).toBe(rent);
+      expect(Math.abs(shares[0].shareCents - exactCents)).toBeLessThan(0.5001);
     }),
   );
 });

@@ -12,14 +12,14 @@ import { SheetSurface } from '../common/Sheet';
 import { Text } from '../common/Text';
 
 /** Without Pro, shows a screen's content read-only behind the offer. The way back stays free. */
-export function ProGate({ children }: { children: ReactNode }) {
+export function ProGate({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();
   const proOwned = useRootSelector(selectProOwned);
   return (
     <>
       <Content when={!proOwned}>{children}</Content>
       {!proOwned && (
-        <Veil>
+        <Scrim>
           <SheetSurface>
             <Scroll>
               <Text variant="heading" role="heading">
@@ -28,7 +28,7 @@ export function ProGate({ children }: { children: ReactNode }) {
               <UnlockOffer />
             </Scroll>
           </SheetSurface>
-        </Veil>
+        </Scrim>
       )}
     </>
   );
@@ -38,7 +38,7 @@ const Content = styled(Inert)`
   flex: 1;
 `;
 
-const Veil = styled(Layer)`
+const Scrim = styled(Layer)`
   justify-content: flex-end;
   background-color: ${({ theme }) => theme.colors.scrim};
 `;

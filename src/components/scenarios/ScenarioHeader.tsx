@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScenarioNameSheet } from './ScenarioNameSheet';
 import { useFormat, useRootDispatch } from '../../hooks/store';
 import { useScenarioOutcome } from '../../hooks/useScenarioMonths';
-import { scenarioSaved } from '../../store/slices/scenariosSlice';
+import { scenarioRenamed } from '../../store/slices/scenariosSlice';
 import type { Scenario } from '../../types/scenario';
 import { LinkButton } from '../common/Button';
 import { getBalanceTone, FigureCard } from '../common/FigureCard';
@@ -24,7 +24,7 @@ export function ScenarioHeader({ scenario }: { scenario: Scenario }) {
     const name = await present<string>((close) => (
       <ScenarioNameSheet title={t('scenarios.rename')} name={scenario.name} onClose={close} />
     ));
-    if (name) dispatch(scenarioSaved({ ...scenario, name }));
+    if (name) dispatch(scenarioRenamed({ scenarioId: scenario.id, name }));
   }
 
   return (

@@ -1,70 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCorrectionText } from './useCorrectionText';
+import { useDebtText } from './useDebtText';
 import { firstDayOf, shiftMonth } from '../../budget/calendar';
-import type { Transfer } from '../../budget/split';
-import { useFormat, useRootDispatch } from '../../hooks/store';
-import { usePersonName } from '../../hooks/usePersonName';
-import type { BookedSettlement } from '../../store/selectors/split';
-import { entryEdited } from '../../store/slices/entriesSlice';
-import type { Month } from '../../types/calendar';
-import { CardRow, type CardRowProps } from '../common/CardRow';
+import { isSettlementEdited, type Settlement } from '../../budget/settlements';
+import { useFormat } from '../../hooks/store';
+import { ListRow, type RowPosition } from '../common/ListRow';
 
-/** Who owes whom, by name. */
-export function useParties() {
-  const nameOf = usePersonName();
-  return ({ fromPersonId, toPersonId }: Transfer) => ({
-    from: nameOf(fromPersonId),
-    to: nameOf(toPersonId),
-  });
+interface Props {
+  settlement: Settlement;
+  position?: RowPosition;
 }
 
-interface Props extends Partial<CardRowProps> {
-  /** The month that it settles. */
-  month: Month;
-  transfer: Transfer;
+function getStatusKey(settlement: Settlement) {
+  if (settlement.isForecast) return 'common.forecast';
+  if (settlement.record?.isDeleted) return 'split.deleted';
+  return isSettlementEdited(settlement) ? 'split.changed' : undefined;
 }
 
-export function TransferRow({ month, transfer, ...rest }: Props) {
+/** A booked settlement opens its screen. A forecast cannot be edited. */
+export function SettlementRow({ settlement, position }: Props) {
+  const { month, amountCents, isForecast, record } = settlement;
   const { t } = useTranslation();
   const format = useFormat();
-  const partiesOf = useParties();
+  const navigation = useNavigation();
+  const getDebtText = useDebtText();
+  const correctionText = useCorrectionText(settlement);
+  const statusKey = getStatusKey(settlement);
+
   return (
-    <CardRow
+    <ListRow
+      position={position}
       icon="swap-horizontal"
-      title={t('split.owes', partiesOf(transfer))}
+      title={getDebtText(amountCents)}
       detail={t('split.settles', {
         month: format.shortMonth(month),
         day: format.shortDay(firstDayOf(shiftMonth(month, 1)), month),
       })}
-      value={format.money(transfer.amountCents)}
+      footnote={correctionText}
+      value={format.money(Math.abs(amountCents))}
+      valueDetail={statusKey && t(statusKey)}
+      isMuted={record?.isDeleted}
       testID="settlement-row"
-      {...rest}
-    />
-  );
-}
-
-/** A booked settlement. Tapping it opens it, or brings a deleted one back. */
-export function SettlementRow({ settlement, entry }: BookedSettlement) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const dispatch = useRootDispatch();
-  const { month } = settlement;
-  const row = { month, transfer: { ...settlement, amountCents: entry.amountCents } };
-
-  return entry.deleted ? (
-    <TransferRow
-      {...row}
-      icon="arrow-undo"
-      valueTone="secondary"
-      footnote={t('split.isDeleted')}
-      onPress={() => dispatch(entryEdited({ ...entry, deleted: false }))}
-    />
-  ) : (
-    <TransferRow
-      {...row}
-      valueDetail={entry.overridden ? t('split.changed') : undefined}
-      onPress={() => navigation.navigate('SettlementDetail', { month })}
+      onPress={isForecast ? undefined : () => navigation.navigate('SettlementDetail', { month })}
     />
   );
 }

@@ -1,33 +1,28 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRootDispatch, useRootSelector } from '../../hooks/store';
+import { useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
 import { selectFirstPerson } from '../../store/selectors/household';
 import { selectSplitSettings } from '../../store/selectors/split';
-import { splitChanged } from '../../store/slices/splitSlice';
-import { SPLIT_MODES } from '../../types/split';
+import { splitRuleChanged } from '../../store/slices/splitSlice';
+import { SPLIT_MODES, type SplitRule } from '../../types/split';
 import { ChipChoice } from '../common/Chip';
 import { Field } from '../common/Field';
 import { TextField } from '../common/TextField';
 import { parseWholeNumber } from '../forms/rules';
 
-const PERCENT = { min: 0, max: 100 };
-const readPercent = (text: string) =>
-  parseWholeNumber(text.replace(/%\s*$/, ''), PERCENT.min, PERCENT.max);
+const PERCENT_RANGE = { min: 0, max: 100 };
 
-/** How shared costs are split. A change applies at once. */
+const parsePercent = (text: string) =>
+  parseWholeNumber(text.replace(/%\s*$/, ''), PERCENT_RANGE.min, PERCENT_RANGE.max);
+
+/** How shared costs are split. A change applies from this month. */
 export function SplitModeFields() {
   const { t } = useTranslation();
   const dispatch = useRootDispatch();
-  const { name } = useRootSelector(selectFirstPerson);
+  const month = useThisMonth();
   const settings = useRootSelector(selectSplitSettings);
-  const [typed, setTyped] = useState(String(settings.customPercentPerson1));
-
-  function type(text: string) {
-    setTyped(text);
-    const customPercentPerson1 = readPercent(text);
-    if (customPercentPerson1 !== undefined) dispatch(splitChanged({ customPercentPerson1 }));
-  }
+  const changeRule = (rule: Partial<SplitRule>) => dispatch(splitRuleChanged({ rule, month }));
 
   return (
     <>
@@ -40,20 +35,48 @@ export function SplitModeFields() {
             testID: `split-${value}`,
           }))}
           value={settings.mode}
-          onChange={(mode) => dispatch(splitChanged({ mode }))}
+          onChange={(mode) => changeRule({ mode })}
         />
       </Field>
       {settings.mode === 'custom' && (
-        <TextField
-          label={t('split.percentOf', { name })}
-          value={typed}
-          error={readPercent(typed) === undefined ? t('forms.wholeNumber', PERCENT) : undefined}
-          inputMode="numeric"
-          selectTextOnFocus
-          testID="split-percent"
-          onChangeText={type}
+        <PercentField
+          percent={settings.customPercentPerson1}
+          onChange={(customPercentPerson1) => changeRule({ customPercentPerson1 })}
         />
       )}
     </>
+  );
+}
+
+interface PercentFieldProps {
+  percent: number;
+  onChange(percent: number): void;
+}
+
+/** Invalid text restores the value that the field had on focus, so 150 never leaves 15 behind. */
+function PercentField({ percent, onChange }: PercentFieldProps) {
+  const { t } = useTranslation();
+  const { name } = useRootSelector(selectFirstPerson);
+  const [draft, setDraft] = useState<string>();
+  const [percentOnFocus, setPercentOnFocus] = useState(percent);
+  const isValid = draft === undefined || parsePercent(draft) !== undefined;
+
+  function changeText(text: string) {
+    setDraft(text);
+    onChange(parsePercent(text) ?? percentOnFocus);
+  }
+
+  return (
+    <TextField
+      label={t('split.percentOf', { name })}
+      value={draft ?? String(percent)}
+      error={isValid ? undefined : t('forms.wholeNumber', PERCENT_RANGE)}
+      inputMode="numeric"
+      selectTextOnFocus
+      testID="split-percent"
+      onFocus={() => setPercentOnFocus(percent)}
+      onChangeText={changeText}
+      onBlur={() => isValid && setDraft(undefined)}
+    />
   );
 }

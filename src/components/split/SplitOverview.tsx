@@ -1,45 +1,77 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { SettlementRow, TransferRow, useParties } from './SettlementRow';
+import { SettlementRow } from './SettlementRow';
 import { SplitModeFields } from './SplitModeFields';
-import { monthsFrom, shiftMonth } from '../../budget/calendar';
+import { SplitPreview } from './SplitPreview';
+import { SplitShares } from './SplitShares';
 import type { MonthSplit } from '../../budget/split';
+import { space } from '../../constants/tokens';
 import { useFormat, useRootSelector, useThisMonth } from '../../hooks/store';
-import { selectBookedSettlements } from '../../store/selectors/split';
+import {
+  selectHasSharedCost,
+  selectSettledMonths,
+  selectSettlementFinder,
+} from '../../store/selectors/split';
 import type { Month } from '../../types/calendar';
-import { CardRow, MenuRow } from '../common/CardRow';
-import { FigureTable } from '../common/FigureTable';
-import { Column } from '../common/layout';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { getRowPosition, ListRow } from '../common/ListRow';
 import { Note } from '../common/Note';
 import { List } from '../common/scrolling';
 import { Segmented } from '../common/Segmented';
 
 const VIEWS = ['now', 'preview', 'history'] as const;
-const MONTHS_PREVIEWED = 12;
 
 interface Props {
-  split(month: Month): MonthSplit;
+  getSplit(month: Month): MonthSplit;
 }
 
-export function SplitOverview({ split }: Props) {
+export function SplitOverview({ getSplit }: Props) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const navigation = useNavigation();
-  const history = useRootSelector(selectBookedSettlements);
-  const current = split(useThisMonth());
+  const hasSharedCost = useRootSelector(selectHasSharedCost);
+  const settledMonths = useRootSelector(selectSettledMonths);
+  const findSettlement = useRootSelector(selectSettlementFinder);
+  const current = getSplit(useThisMonth());
   const [view, setView] = useState<(typeof VIEWS)[number]>('now');
+  const openSharedItems = () => navigation.navigate('SharedItems');
+
+  function renderView() {
+    if (view === 'history') {
+      return settledMonths.length === 0 && <Note>{t('split.noHistory')}</Note>;
+    }
+    if (!hasSharedCost) {
+      return (
+        <EmptyState
+          icon="link"
+          title={t('split.noShared.title')}
+          message={t('split.noShared.message')}
+        >
+          <Button label={t('split.noShared.action')} onPress={openSharedItems} />
+        </EmptyState>
+      );
+    }
+    return view === 'now' ? (
+      <SplitShares split={current} />
+    ) : (
+      <SplitPreview current={current} getSplit={getSplit} />
+    );
+  }
 
   const header = (
-    <Column $gap="sm">
+    <View style={styles.header}>
       <SplitModeFields />
-      <MenuRow
+      <ListRow
         icon="link"
         title={t('split.shared')}
         detail={t('split.sharedThisMonth', { amount: money(current.sharedCents) })}
+        hasChevron
         testID="shared-items"
-        onPress={() => navigation.navigate('SharedItems')}
+        onPress={openSharedItems}
       />
       <Segmented
         label={t('split.title')}
@@ -51,66 +83,26 @@ export function SplitOverview({ split }: Props) {
         value={view}
         onChange={setView}
       />
-      {view === 'now' && <Shares {...current} />}
-      {view === 'preview' && <Preview current={current} split={split} />}
-      {view === 'history' && history.length === 0 && <Note>{t('split.noHistory')}</Note>}
-    </Column>
+      {renderView()}
+    </View>
   );
 
   return (
     <List
-      data={view === 'history' ? history : []}
-      keyExtractor={({ settlement }) => settlement.id}
-      renderItem={({ item }) => <SettlementRow {...item} />}
+      form
+      grouped
+      data={view === 'history' ? settledMonths : []}
+      keyExtractor={(month) => month}
+      renderItem={({ item: month, index }) => {
+        const settlement = findSettlement(month);
+        const position = getRowPosition(index, settledMonths.length);
+        return settlement ? <SettlementRow settlement={settlement} position={position} /> : null;
+      }}
       ListHeaderComponent={header}
     />
   );
 }
 
-function Shares({ month, parts, transfer }: MonthSplit) {
-  const { t } = useTranslation();
-  const { money, percent } = useFormat();
-  return (
-    <>
-      {parts.map((part) => (
-        <CardRow
-          key={part.person.id}
-          icon="person"
-          color={part.person.color}
-          title={part.person.name}
-          detail={t('split.pays', { amount: money(part.paidCents) })}
-          value={money(part.shareCents)}
-          valueDetail={t('split.share', { percent: percent(part.percent) })}
-          testID="share-row"
-        />
-      ))}
-      {transfer ? (
-        <TransferRow month={month} transfer={transfer} valueDetail={t('common.forecast')} />
-      ) : (
-        <Note>{t('split.even')}</Note>
-      )}
-    </>
-  );
-}
-
-function Preview({ current, split }: Props & { current: MonthSplit }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const partiesOf = useParties();
-  const rows = monthsFrom(shiftMonth(current.month, 1), MONTHS_PREVIEWED)
-    .map(split)
-    .map(({ month, parts: [first, second], transfer }) => ({
-      title: format.shortMonth(month),
-      note: transfer
-        ? `${t('split.owes', partiesOf(transfer))}: ${format.money(transfer.amountCents)}`
-        : t('split.even'),
-      cells: [format.money(first.shareCents), format.money(second.shareCents)] as const,
-    }));
-  return (
-    <FigureTable
-      headings={[current.parts[0].person.name, current.parts[1].person.name]}
-      rows={rows}
-      rowID="preview-row"
-    />
-  );
-}
+const styles = StyleSheet.create({
+  header: { gap: space.sm, paddingBottom: space.sm },
+});

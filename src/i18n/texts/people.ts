@@ -9,11 +9,12 @@ export const people = defineTexts({
     removed: '{{name}} removed',
     remove: {
       title: 'Remove {{name}}',
-      items_one: '{{name}} has {{count}} item.',
-      items_other: '{{name}} has {{count}} items.',
-      settlements: 'Fair Split ends, and its settlements are removed.',
+      items: '{{name}} still pays or receives: {{items}}.',
+      andMore: '{{names}} and {{otherCount}} more',
+      consequences:
+        'All past payments stay in their months. Fair Split ends, and its settlements are removed.',
       handOver: 'Give the items to {{name}}',
-      deleteItems: 'Delete the items from all months',
+      endItems: 'End the items',
       confirm: 'Remove',
     },
   },
@@ -25,11 +26,12 @@ export const people = defineTexts({
     removed: '{{name}} entfernt',
     remove: {
       title: '{{name}} entfernen',
-      items_one: '{{name}} hat {{count}} Posten.',
-      items_other: '{{name}} hat {{count}} Posten.',
-      settlements: 'Fair Split endet, und seine Ausgleichszahlungen werden entfernt.',
+      items: '{{name}} zahlt oder erhält noch: {{items}}.',
+      andMore: '{{names}} und {{otherCount}} mehr',
+      consequences:
+        'Alle bisherigen Zahlungen bleiben in ihren Monaten. Fair Split endet, und seine Ausgleichszahlungen werden entfernt.',
       handOver: 'Posten an „{{name}}“ übergeben',
-      deleteItems: 'Posten aus allen Monaten löschen',
+      endItems: 'Posten beenden',
       confirm: 'Entfernen',
     },
   },

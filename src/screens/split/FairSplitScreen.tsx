@@ -7,16 +7,16 @@ import { AddPersonButton } from '../../components/people/AddPersonButton';
 import { ProGate } from '../../components/pro/ProGate';
 import { SplitOverview } from '../../components/split/SplitOverview';
 import { useRootSelector } from '../../hooks/store';
-import { selectSplitter } from '../../store/selectors/split';
+import { selectSplitGetter } from '../../store/selectors/split';
 
 export function FairSplitScreen() {
   const { t } = useTranslation();
-  const split = useRootSelector(selectSplitter);
+  const getSplit = useRootSelector(selectSplitGetter);
   return (
     <StackedScreen title={t('split.title')}>
       <ProGate>
-        {split ? (
-          <SplitOverview split={split} />
+        {getSplit ? (
+          <SplitOverview getSplit={getSplit} />
         ) : (
           <Scroll>
             <EmptyState

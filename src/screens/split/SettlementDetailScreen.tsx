@@ -1,37 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { Note } from '../../components/common/Note';
-import { EntryAmountScreen } from '../../components/entries/EntryAmountScreen';
-import { TransferRow } from '../../components/split/SettlementRow';
+import { StackedScreen } from '../../components/common/Screen';
+import { ProGate } from '../../components/pro/ProGate';
+import { SettlementEditor } from '../../components/split/SettlementEditor';
 import { useRootSelector } from '../../hooks/store';
-import { selectBookedSettlements } from '../../store/selectors/split';
-import { entryEdited } from '../../store/slices/entriesSlice';
+import { selectSettlementFinder } from '../../store/selectors/split';
 import type { ScreenProps } from '../../types/routes';
 
 export function SettlementDetailScreen({ route }: ScreenProps<'SettlementDetail'>) {
-  const { month } = route.params;
   const { t } = useTranslation();
-  const booked = useRootSelector(selectBookedSettlements).find(
-    ({ settlement }) => settlement.month === month,
-  );
-  if (!booked) return null;
+  const findSettlement = useRootSelector(selectSettlementFinder);
+  const settlement = findSettlement(route.params.month);
+  if (settlement) return <SettlementEditor settlement={settlement} />;
 
+  // A refund hides the settlement while its screen is open.
   return (
-    <EntryAmountScreen
-      amountCents={booked.entry.amountCents}
-      createAmountAction={(amountCents) =>
-        entryEdited({
-          ...booked.entry,
-          amountCents,
-          overridden: amountCents !== booked.settlement.amountCents,
-        })
-      }
-      deleteAction={entryEdited({ ...booked.entry, deleted: true })}
-      plannedCents={booked.settlement.amountCents}
-      texts={t('split.detail', { returnObjects: true })}
-    >
-      <TransferRow month={month} transfer={booked.settlement} />
-      <Note>{t('split.staysInside')}</Note>
-    </EntryAmountScreen>
+    <StackedScreen title={t('split.detail.title')}>
+      <ProGate />
+    </StackedScreen>
   );
 }

@@ -5,7 +5,9 @@ import type { RecurringItem } from '../../types/item';
 
 /** Checks what no single value shows: that ids are unique and that references lead somewhere. */
 export function checkIntegrity(tables: Tables): void {
-  const assertUniqueIds = (table: Exclude<keyof Tables, 'settings' | 'splitSettings'>) =>
+  const assertUniqueIds = (
+    table: Exclude<keyof Tables, 'settings' | 'splitSettings' | 'settlements'>,
+  ) =>
     assertUniqueKeys(
       table,
       tables[table].map(({ id }) => id),
@@ -14,11 +16,9 @@ export function checkIntegrity(tables: Tables): void {
   const assertCategory = assertUniqueIds('categories');
   const assertItem = assertUniqueIds('recurringItems');
   const assertScenario = assertUniqueIds('scenarios');
-  assertUniqueIds('entries');
   assertUniqueIds('scenarioAdjustments');
-  assertUniqueIds('settlements');
 
-  const { people, categories, entries, scenarioAdjustments, settlements } = tables;
+  const { people, categories, scenarioAdjustments, settlements } = tables;
   assertCondition(people.length > 0, 'missing', undefined, ['people', 0]);
   assertCondition(people.length <= 2, 'invalid', people[2]?.name, ['people', 2]);
   const [, surplus] = categories.filter(({ isSystem }) => isSystem);
@@ -45,18 +45,8 @@ export function checkIntegrity(tables: Tables): void {
     if (itemId) assertItem(itemId, ...path, 'itemId');
   });
 
-  const settlementEntries = entries.filter(({ kind }) => kind === 'settlement');
-  const assertSettlementEntry = assertUniqueKeys(
-    'entries',
-    settlementEntries.map(({ id }) => id),
-  );
   assertUniqueKeys(
     'settlements',
     settlements.map(({ month }) => month),
   );
-  settlements.forEach(({ fromPersonId, toPersonId, entryId }, index) => {
-    assertPerson(fromPersonId, 'settlements', index, 'fromPersonId');
-    assertPerson(toPersonId, 'settlements', index, 'toPersonId');
-    assertSettlementEntry(entryId, 'settlements', index, 'entryId');
-  });
 }

@@ -11,7 +11,9 @@ import {
   text,
   withDefault,
 } from './readers';
-import { amount, calculatedAmount, color, day, id, month, name, timestamp } from './values';
+import { readSchedule } from './schedule';
+import { readSettlementRecord, readSplitSettings } from './split';
+import { amount, color, id, month, name, timestamp } from './values';
 import { DEFAULT_SPLIT } from '../../constants/defaults';
 import {
   MAX_CATEGORY_NAME_LENGTH,
@@ -19,11 +21,9 @@ import {
   MAX_SCENARIO_NAME_LENGTH,
 } from '../../constants/limits';
 import { type Category, CATEGORY_ICONS, STARTER_KEYS } from '../../types/category';
-import type { SettlementEntry } from '../../types/entry';
 import type { Household, Person } from '../../types/household';
 import { type Scenario, SCENARIO_BASES, type ScenarioAdjustment } from '../../types/scenario';
 import { APPEARANCES, LANGUAGES, type Settings } from '../../types/settings';
-import { type Settlement, SPLIT_MODES, type SplitSettings } from '../../types/split';
 
 const person = record<Person>({
   id,
@@ -39,16 +39,6 @@ const category = record<Category>({
   icon: withDefault(oneOf(CATEGORY_ICONS), 'pricetag'),
   isSystem: flag,
   nameKey: optional(oneOf(STARTER_KEYS)),
-});
-
-export const readSettlementEntry = record<SettlementEntry>({
-  id,
-  kind: oneOf(['settlement']),
-  month,
-  dueDate: day,
-  amountCents: calculatedAmount,
-  overridden: flag,
-  deleted: flag,
 });
 
 /** A file need not say whether a scenario builds on the real items. */
@@ -69,23 +59,9 @@ export const ADJUSTMENT_FIELDS: Fields<ScenarioAdjustment> = {
   itemId: optional(id),
   enabled: flag,
   overrideAmountCents: optional(amount),
+  overrideSchedule: optional(readSchedule),
   ownItem: optional(readItem),
 };
-
-const splitSettings = record<SplitSettings>({
-  mode: oneOf(SPLIT_MODES),
-  customPercentPerson1: integer(0, 100),
-  openMonth: optional(month),
-});
-
-const settlement = record<Settlement>({
-  id,
-  month,
-  fromPersonId: id,
-  toPersonId: id,
-  amountCents: calculatedAmount,
-  entryId: id,
-});
 
 const settings = record<Partial<Settings>>({
   themeId: optional(id),
@@ -106,11 +82,10 @@ export const TABLE_FIELDS: Fields<Tables> = {
   people: list(person),
   categories: list(category),
   recurringItems: list(readItem),
-  entries: optionalList(readSettlementEntry),
   scenarios: optionalList(scenario),
   scenarioAdjustments: optionalList(record(ADJUSTMENT_FIELDS)),
-  splitSettings: withDefault(splitSettings, DEFAULT_SPLIT),
-  settlements: optionalList(settlement),
+  splitSettings: withDefault(readSplitSettings, DEFAULT_SPLIT),
+  settlements: optionalList(readSettlementRecord),
   settings: withDefault(settings, {}),
 };
 

@@ -8,7 +8,7 @@ import { bookMonth } from '../../budget/month';
 import { itemsDeleted, scenarioDeleted } from '../events';
 import { selectScenario, selectScenarioLedger } from '../selectors/scenarios';
 import { adjustmentSaved } from '../slices/adjustmentsSlice';
-import { scenarioSaved } from '../slices/scenariosSlice';
+import { scenarioRenamed } from '../slices/scenariosSlice';
 import { saveItem } from '../thunks/items';
 import { createScenario } from '../thunks/scenarios';
 
@@ -75,7 +75,7 @@ test('no sequence of scenario edits changes a real table', async () => {
           const item = picked(items, step.item);
           const edits = scenario && [
             createScenario('Copy', scenario),
-            scenarioSaved({ ...scenario, name: 'Renamed' }),
+            scenarioRenamed({ scenarioId: scenario.id, name: 'Renamed' }),
             scenarioDeleted({ scenarioId: scenario.id }),
             adjust(scenario.id, { itemId: item.id, enabled: false }),
             adjust(scenario.id, { itemId: item.id, overrideAmountCents: step.amount }),

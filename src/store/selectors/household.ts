@@ -42,7 +42,6 @@ export function pickHousehold(state: Household): Household {
     people: state.people,
     categories: state.categories,
     recurringItems: state.recurringItems,
-    entries: state.entries,
     scenarios: state.scenarios,
     scenarioAdjustments: state.scenarioAdjustments,
     splitSettings: state.splitSettings,

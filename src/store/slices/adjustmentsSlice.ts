@@ -1,14 +1,7 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { assignAllPayments } from '../../budget/edits/values';
 import type { ScenarioAdjustment } from '../../types/scenario';
-import {
-  categoryDeleted,
-  itemsDeleted,
-  personRemoved,
-  scenarioCreated,
-  scenarioDeleted,
-} from '../events';
+import { categoryDeleted, scenarioCreated } from '../events';
 import { mapRows, putRows, withoutRows } from '../rows';
 
 export const adjustmentsSlice = createSlice({
@@ -31,23 +24,12 @@ export const adjustmentsSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(scenarioCreated, (rows, { payload }) => putRows(rows, ...payload.adjustments))
-      .addCase(scenarioDeleted, (rows, { payload }) =>
-        withoutRows(rows, 'scenarioId', [payload.scenarioId]),
-      )
       .addCase(categoryDeleted, (rows, { payload: { categoryId, replacementId } }) =>
         mapRows(rows, (row) =>
           row.ownItem?.categoryId === categoryId
             ? { ...row, ownItem: { ...row.ownItem, categoryId: replacementId } }
             : row,
         ),
-      )
-      .addCase(personRemoved, (rows, { payload }) =>
-        mapRows(rows, (row) =>
-          row.ownItem ? { ...row, ownItem: assignAllPayments(row.ownItem, payload.heirId) } : row,
-        ),
-      )
-      .addMatcher(isAnyOf(itemsDeleted, personRemoved), (rows, { payload }) =>
-        withoutRows(rows, 'itemId', payload.itemIds),
       ),
 });
 

@@ -1,14 +1,7 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { assignAllPayments } from '../../budget/edits/values';
 import type { RecurringItem } from '../../types/item';
-import {
-  categoryDeleted,
-  itemsDeleted,
-  itemsSaved,
-  personRemoved,
-  spreadsheetImported,
-} from '../events';
+import { categoryDeleted, itemsDeleted, itemsSaved, spreadsheetImported } from '../events';
 import { mapRows, putRows, withoutRows } from '../rows';
 
 export const itemsSlice = createSlice({
@@ -31,12 +24,7 @@ export const itemsSlice = createSlice({
           item.categoryId === categoryId ? { ...item, categoryId: replacementId } : item,
         ),
       )
-      .addCase(personRemoved, (items, { payload }) =>
-        mapRows(items, (item) => assignAllPayments(item, payload.heirId)),
-      )
-      .addMatcher(isAnyOf(itemsDeleted, personRemoved), (items, { payload }) =>
-        withoutRows(items, 'id', payload.itemIds),
-      ),
+      .addCase(itemsDeleted, (items, { payload }) => withoutRows(items, 'id', payload.itemIds)),
 });
 
 export const { itemsMoved } = itemsSlice.actions;

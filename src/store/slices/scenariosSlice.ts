@@ -2,13 +2,16 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Scenario } from '../../types/scenario';
 import { scenarioCreated, scenarioDeleted } from '../events';
-import { putRows, withoutRows } from '../rows';
+import { mapRows, putRows, withoutRows } from '../rows';
 
 export const scenariosSlice = createSlice({
   name: 'scenarios',
   initialState: [] as Scenario[],
   reducers: {
-    scenarioSaved: (scenarios, { payload }: PayloadAction<Scenario>) => putRows(scenarios, payload),
+    scenarioRenamed: (
+      scenarios,
+      { payload: { scenarioId, name } }: PayloadAction<{ scenarioId: string; name: string }>,
+    ) => mapRows(scenarios, (row) => (row.id === scenarioId ? { ...row, name } : row)),
   },
   extraReducers: (builder) =>
     builder
@@ -18,4 +21,4 @@ export const scenariosSlice = createSlice({
       ),
 });
 
-export const { scenarioSaved } = scenariosSlice.actions;
+export const { scenarioRenamed } = scenariosSlice.actions;

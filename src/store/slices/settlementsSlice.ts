@@ -1,17 +1,16 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Settlement } from '../../types/split';
-import { monthsSettled, personRemoved } from '../events';
-import { putRows } from '../rows';
+import type { SettlementRecord } from '../../types/split';
 
 export const settlementsSlice = createSlice({
   name: 'settlements',
-  initialState: [] as Settlement[],
-  reducers: {},
-  extraReducers: (builder) =>
-    builder
-      .addCase(monthsSettled, (rows, { payload }) =>
-        putRows(rows, ...payload.booked.map(({ settlement }) => settlement)),
-      )
-      .addCase(personRemoved, () => []),
+  initialState: [] as SettlementRecord[],
+  reducers: {
+    settlementSaved(records, { payload }: PayloadAction<SettlementRecord>) {
+      const index = records.findIndex(({ month }) => month === payload.month);
+      records[index < 0 ? records.length : index] = payload;
+    },
+  },
 });
+
+export const { settlementSaved } = settlementsSlice.actions;

@@ -1,26 +1,23 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { changeSplitRule } from '../../budget/split';
 import { DEFAULT_SPLIT } from '../../constants/defaults';
-import type { SplitSettings } from '../../types/split';
-import { monthsSettled, personRemoved, proRefunded } from '../events';
+import type { Month } from '../../types/calendar';
+import type { SplitRule } from '../../types/split';
 
 export const splitSlice = createSlice({
   name: 'split',
   initialState: DEFAULT_SPLIT,
   reducers: {
-    splitChanged(split, { payload }: PayloadAction<Partial<Omit<SplitSettings, 'openMonth'>>>) {
-      Object.assign(split, payload);
+    splitStarted(settings, { payload: month }: PayloadAction<Month>) {
+      settings.startMonth ??= month;
     },
+    /** `rule` applies from `month` on. */
+    splitRuleChanged: (
+      settings,
+      { payload }: PayloadAction<{ rule: Partial<SplitRule>; month: Month }>,
+    ) => changeSplitRule(settings, payload.month, payload.rule),
   },
-  extraReducers: (builder) =>
-    builder
-      .addCase(monthsSettled, (split, { payload }) => {
-        split.openMonth = payload.openMonth;
-      })
-      // Either one switches the split off, and the months that then pass are never settled.
-      .addMatcher(isAnyOf(personRemoved, proRefunded), (split) => {
-        delete split.openMonth;
-      }),
 });
 
-export const { splitChanged } = splitSlice.actions;
+export const { splitStarted, splitRuleChanged } = splitSlice.actions;

@@ -69,7 +69,7 @@ function tourHousehold(isExtreme) {
           overrideAmountCents: 80_000,
         },
       ],
-      splitSettings: { mode: 'custom', customPercentPerson1: 60, openMonth: '2026-11' },
+      splitSettings: { mode: 'custom', customPercentPerson1: 60, startMonth: '2026-11' },
     },
   );
 }

@@ -19,7 +19,7 @@ describe('version 1', () => {
     expect((await open('plain')).household).toEqual(expected);
   });
 
-  test.each(['people', 'categories', 'scenarios', 'settlements', 'splitSettings', 'settings'])(
+  test.each(['people', 'categories', 'scenarios', 'settings'])(
     'the migration keeps %s',
     (table) => {
       expect(expected[table]).toMatchObject(payload[table]);

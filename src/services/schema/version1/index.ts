@@ -1,38 +1,58 @@
 import { clamp } from 'date-fns/clamp';
 
 import { migrateItem } from './migrateItem';
-import { type EntryV1, type ItemV1, readEntryV1, readItemV1 } from './readers';
+import { migrateSplit } from './migrateSplit';
+import {
+  type EntryV1,
+  type ItemV1,
+  readEntryV1,
+  readItemV1,
+  readSettlementEntryV1,
+  readSettlementV1,
+  readSplitSettingsV1,
+  type SettlementEntryV1,
+  type SettlementV1,
+  type SplitSettingsV1,
+} from './readers';
 import { localDate, localDay, monthOf } from '../../../budget/calendar';
-import { groupBy } from '../../../budget/collections';
+import { groupBy, indexById, pickLater } from '../../../budget/collections';
+import { getChangeAt } from '../../../budget/history';
+import { DEFAULT_SPLIT } from '../../../constants/defaults';
 import { FIRST_DAY, LAST_DAY } from '../../../constants/limits';
 import type { Month, Timestamp } from '../../../types/calendar';
-import type { SettlementEntry } from '../../../types/entry';
+import type { RecurringItem } from '../../../types/item';
 import type { ScenarioAdjustment } from '../../../types/scenario';
 import { assertUniqueKeys } from '../assertions';
-import { isRecord, list, optional, optionalList, record } from '../readers';
-import { ADJUSTMENT_FIELDS, readSettlementEntry, TABLE_FIELDS, type Tables } from '../tables';
+import { isRecord, list, optional, optionalList, record, withDefault } from '../readers';
+import { ADJUSTMENT_FIELDS, TABLE_FIELDS, type Tables } from '../tables';
 
 type AdjustmentV1 = Omit<ScenarioAdjustment, 'ownItem'> & { ownItem?: ItemV1 };
 
-interface TablesV1 extends Omit<Tables, 'recurringItems' | 'entries' | 'scenarioAdjustments'> {
+type ChangedTable = 'recurringItems' | 'scenarioAdjustments' | 'splitSettings' | 'settlements';
+
+interface TablesV1 extends Omit<Tables, ChangedTable> {
   recurringItems: ItemV1[];
-  entries: (EntryV1 | SettlementEntry)[];
+  entries: (EntryV1 | SettlementEntryV1)[];
   scenarioAdjustments: AdjustmentV1[];
+  splitSettings: SplitSettingsV1;
+  settlements: SettlementV1[];
 }
 
 const readTablesV1 = record<TablesV1>({
   ...TABLE_FIELDS,
   recurringItems: list(readItemV1),
   entries: list((raw) =>
-    isRecord(raw) && raw.kind === 'settlement' ? readSettlementEntry(raw) : readEntryV1(raw),
+    isRecord(raw) && raw.kind === 'settlement' ? readSettlementEntryV1(raw) : readEntryV1(raw),
   ),
   scenarioAdjustments: optionalList(
     record<AdjustmentV1>({ ...ADJUSTMENT_FIELDS, ownItem: optional(readItemV1) }),
   ),
+  splitSettings: withDefault(readSplitSettingsV1, DEFAULT_SPLIT),
+  settlements: optionalList(readSettlementV1),
 });
 
 /** Checks the references that the migration moves, so that an error names their place in the file. */
-function checkReferences({ people, recurringItems, entries }: TablesV1): void {
+function checkReferences({ people, recurringItems, entries, settlements }: TablesV1): void {
   const listIds = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
   const assertPerson = assertUniqueKeys('people', listIds(people));
   const assertItem = assertUniqueKeys('recurringItems', listIds(recurringItems));
@@ -46,6 +66,19 @@ function checkReferences({ people, recurringItems, entries }: TablesV1): void {
   entries.forEach((entry, index) => {
     if (entry.kind === 'regular') assertItem(entry.itemId, 'entries', index, 'itemId');
   });
+  const assertSettlementEntry = assertUniqueKeys(
+    'entries',
+    listIds(entries.filter(({ kind }) => kind === 'settlement')),
+  );
+  assertUniqueKeys(
+    'settlements',
+    settlements.map(({ month }) => month),
+  );
+  settlements.forEach(({ fromPersonId, toPersonId, entryId }, index) => {
+    assertPerson(fromPersonId, 'settlements', index, 'fromPersonId');
+    assertPerson(toPersonId, 'settlements', index, 'toPersonId');
+    assertSettlementEntry(entryId, 'settlements', index, 'entryId');
+  });
 }
 
 /** The time zone can move a timestamp at either end of the calendar outside it, so it is clamped. */
@@ -54,26 +87,40 @@ function getLocalMonth(timestamp: Timestamp): Month {
   return monthOf(localDay(clamp(new Date(timestamp), calendarSpan)));
 }
 
+/** An override is taken to be for the schedule that applied when its item or scenario was last saved. */
+function migrateAdjustments(tables: TablesV1, items: RecurringItem[]): ScenarioAdjustment[] {
+  const itemsById = indexById(items);
+  const scenariosById = indexById(tables.scenarios);
+  return tables.scenarioAdjustments.map(({ ownItem, ...adjustment }) => {
+    if (ownItem) return { ...adjustment, ownItem: migrateItem(ownItem, []) };
+    const item = itemsById.get(adjustment.itemId ?? '');
+    const scenario = scenariosById.get(adjustment.scenarioId);
+    if (!item || !scenario || adjustment.overrideAmountCents === undefined) return adjustment;
+    const month = getLocalMonth(pickLater(item.updatedAt, scenario.createdAt));
+    return { ...adjustment, overrideSchedule: getChangeAt(item.schedules, month).value };
+  });
+}
+
 /** Converts the tables of format version 1 to version 2. Throws a `DataError`. */
 export function migrateVersion1(raw: unknown): Tables {
   const tables = readTablesV1(raw);
   checkReferences(tables);
+  const { entries, ...otherTables } = tables;
   const entriesByItem = groupBy(
-    tables.entries.filter((entry) => entry.kind === 'regular'),
+    entries.filter((entry) => entry.kind === 'regular'),
     ({ itemId }) => itemId,
   );
-  const [firstCreatedAt] = tables.recurringItems.map(({ createdAt }) => createdAt).sort();
+  const recurringItems = tables.recurringItems.map((item) =>
+    migrateItem(item, entriesByItem.get(item.id) ?? []),
+  );
+  const settlementEntries = entries.filter((entry) => entry.kind === 'settlement');
+  const [firstCreatedAt] = recurringItems.map(({ createdAt }) => createdAt).sort();
 
   return {
-    ...tables,
-    recurringItems: tables.recurringItems.map((item) =>
-      migrateItem(item, entriesByItem.get(item.id) ?? []),
-    ),
-    entries: tables.entries.filter((entry) => entry.kind === 'settlement'),
-    scenarioAdjustments: tables.scenarioAdjustments.map(({ ownItem, ...adjustment }) => ({
-      ...adjustment,
-      ownItem: ownItem && migrateItem(ownItem, []),
-    })),
+    ...otherTables,
+    recurringItems,
+    scenarioAdjustments: migrateAdjustments(tables, recurringItems),
+    ...migrateSplit({ ...otherTables, recurringItems, entries: settlementEntries }),
     settings: {
       ...tables.settings,
       firstMonth: firstCreatedAt && getLocalMonth(firstCreatedAt),

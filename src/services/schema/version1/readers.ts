@@ -13,8 +13,10 @@ import {
   type RecurringItem,
 } from '../../../types/item';
 import { INTERVAL_UNITS, type IntervalUnit } from '../../../types/schedule';
+import type { SplitRule } from '../../../types/split';
 import { assertCondition } from '../assertions';
 import { type Fields, flag, integer, oneOf, optional, optionalList, record } from '../readers';
+import { SPLIT_RULE_FIELDS } from '../split';
 import { amount, calculatedAmount, day, id, month, name, timestamp } from '../values';
 
 interface TermsV1 {
@@ -55,6 +57,26 @@ export interface EntryV1 {
   deleted: boolean;
 }
 
+/** Holds the edit or deletion of a settlement. */
+export interface SettlementEntryV1 extends Omit<EntryV1, 'kind' | 'itemId'> {
+  kind: 'settlement';
+}
+
+export interface SettlementV1 {
+  id: string;
+  month: Month;
+  fromPersonId: string;
+  toPersonId: string;
+  /** The amount that was calculated when the settlement was booked. */
+  amountCents: number;
+  entryId: string;
+}
+
+export interface SplitSettingsV1 extends SplitRule {
+  /** The first month that is not settled yet. Absent while the split is off. */
+  openMonth?: Month;
+}
+
 const terms: Fields<TermsV1> = {
   amountCents: amount,
   startDate: day,
@@ -93,13 +115,36 @@ export function readItemV1(raw: unknown): ItemV1 {
   return item;
 }
 
-export const readEntryV1 = record<EntryV1>({
+const entryFields = {
   id,
-  kind: oneOf(['regular']),
-  itemId: id,
   month,
   dueDate: day,
   amountCents: calculatedAmount,
   overridden: flag,
   deleted: flag,
+};
+
+export const readEntryV1 = record<EntryV1>({
+  kind: oneOf(['regular']),
+  itemId: id,
+  ...entryFields,
+});
+
+export const readSettlementEntryV1 = record<SettlementEntryV1>({
+  kind: oneOf(['settlement']),
+  ...entryFields,
+});
+
+export const readSettlementV1 = record<SettlementV1>({
+  id,
+  month,
+  fromPersonId: id,
+  toPersonId: id,
+  amountCents: calculatedAmount,
+  entryId: id,
+});
+
+export const readSplitSettingsV1 = record<SplitSettingsV1>({
+  ...SPLIT_RULE_FIELDS,
+  openMonth: optional(month),
 });
