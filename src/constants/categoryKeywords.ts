@@ -29,7 +29,8 @@ const EXPENSES: KeywordTable = {
     zahnzusatz wohngebäude unfall krankenkasse pkv gkv aok tk barmer dak`,
   transport: `fuel petrol diesel gasoline parking toll bus train rail railcard metro subway tram
     transit commute travel-pass travelcard season-ticket oyster mot dvla car-tax road-tax
-    vehicle-tax car-payment car-lease car-wash e-zpass uber lyft zipcar aaa aa rac
+    vehicle-tax car-payment car-lease car-wash e-zpass uber lyft zipcar aaa aa rac automobile
+    gas-station
     kfz-steuer benzin sprit tanken ladestrom leasing deutschlandticket d-ticket jobticket
     klimaticket semesterticket monatskarte fahrkarte bahn bahncard öpnv bvg hvv mvv rmv sbb öbb
     halbtax adac öamtc tcs tüv maut vignette stellplatz parkplatz parkausweis carsharing jobrad
@@ -47,7 +48,7 @@ const EXPENSES: KeywordTable = {
     fernsehen kabelanschluss hörbuch bookbeat unterhaltung`,
   health: `gym puregym fitness yoga pilates crossfit swimming tennis golf football soccer climbing
     peloton strava classpass dentist dental doctor therapy physio medication prescription pharmacy
-    contact-lenses glasses headspace
+    contact-lenses glasses headspace trainer training
     mcfit fitx clever-fit urban-sports wellpass sportverein turnverein vereinsbeitrag fußball
     schwimmen klettern bouldern zahnarzt arzt therapie medikament apotheke kontaktlinsen brille`,
   family: `childcare daycare nursery nanny babysitter childminder au-pair preschool school tuition
@@ -59,7 +60,7 @@ const EXPENSES: KeywordTable = {
     paypal visa mastercard amex vanguard fidelity
     kredit darlehen finanzierung ratenzahlung ratenkauf tilgung dispo sparen sparplan sparrate
     sparbuch bauspar rücklage notgroschen tagesgeld depot riester rürup altersvorsorge säule-3a
-    bafög kontoführung kontogebühr girokonto trade-republic scalable`,
+    bafög kontoführung kontogebühr girokonto trade-republic scalable autorate`,
   work: `union-dues union-fee trade-union coworking linkedin gewerkschaft verdi ig-metall
     berufsverband kammerbeitrag xing`,
   pets: `pet dog cat horse vet haustier tier tiere hund hunde katze pferd tierarzt futter zooplus`,

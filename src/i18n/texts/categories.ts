@@ -9,7 +9,7 @@ export const categories = defineTexts({
     icon: 'Icon',
     sort: 'Order',
     sorts: { name: 'By name', total: 'By monthly total' },
-    totalsNote: 'Per month, with the share of your fixed costs',
+    totalsNote: 'Per month, with share of fixed costs',
     noItems: 'No items',
     endedCount: '{{count}} ended',
     income: '{{amount}} income',
