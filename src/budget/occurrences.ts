@@ -1,8 +1,13 @@
 // The keyed dates of a schedule history, without the item's start, end and pauses.
 import { type CalendarMonth, calendarMonth, monthIndex } from './calendar';
 import { findIndexAt } from './history';
-import { isDayBased } from './interval';
-import { findNextDueIndex, LAST_MONTH_INDEX, listScheduledDates } from './schedule';
+import { isDayBased, isOneOff } from './interval';
+import {
+  findNextDueIndex,
+  findPreviousDueIndex,
+  LAST_MONTH_INDEX,
+  listScheduledDates,
+} from './schedule';
 import type { Day, Month } from '../types/calendar';
 import type { History, PaymentKey } from '../types/item';
 import type { Schedule } from '../types/schedule';
@@ -44,9 +49,22 @@ export function listOccurrences(schedules: History<Schedule>, calendar: Calendar
 export function findNextCandidateIndex(schedules: History<Schedule>, minIndex: number): number {
   if (minIndex > LAST_MONTH_INDEX) return Infinity;
   const index = findIndexAt(schedules, calendarMonth(minIndex).month);
-  const dueIndex = findNextDueIndex((schedules[index] ?? schedules[0]).value, minIndex);
+  const { value: schedule } = schedules[index] ?? schedules[0];
+  // A changed schedule has no occurrence before its anchor.
+  const firstIndex = index > 0 ? Math.max(minIndex, monthIndex(schedule.anchorDate)) : minIndex;
+  const dueIndex = findNextDueIndex(schedule, firstIndex);
   const next = schedules[index + 1];
   return next ? Math.min(dueIndex, monthIndex(next.from)) : dueIndex;
+}
+
+/** The index of the last month up to `maxIndex` that can have an occurrence, or -Infinity. */
+export function findPreviousCandidateIndex(schedules: History<Schedule>, maxIndex: number): number {
+  const index = findIndexAt(schedules, getSecondKey(calendarMonth(maxIndex).month));
+  const { from, value: schedule } = schedules[index] ?? schedules[0];
+  const anchorIndex = monthIndex(schedule.anchorDate);
+  const dueIndex = isOneOff(schedule) ? anchorIndex : findPreviousDueIndex(schedule, maxIndex);
+  const isDue = dueIndex <= maxIndex && (index <= 0 || dueIndex >= anchorIndex);
+  return Math.max(isDue ? dueIndex : -Infinity, index > 0 ? monthIndex(from) : -Infinity);
 }
 
 /** Returns the first occurrence that matches, searching from the month of `minMonth`. */

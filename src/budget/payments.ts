@@ -1,11 +1,12 @@
 import { type CalendarMonth, calendarMonth, firstDayOf, getLastDay, monthIndex } from './calendar';
-import { ascending } from './collections';
+import { ascending, pickLater } from './collections';
 import { applyWeekendShift } from './dayRules';
 import { getChangeAt } from './history';
 import { isOneOff } from './interval';
 import { memoizeByIdentity } from './memoize';
 import {
   findNextCandidateIndex,
+  findPreviousCandidateIndex,
   getSecondKey,
   listOccurrences,
   type Occurrence,
@@ -36,10 +37,11 @@ function findNextMonthIndex(item: RecurringItem, index: number): number {
   return findNextCandidateIndex(item.schedules, minIndex);
 }
 
-/** The index of the month before `index`, or of the month in which a pause that covers it begins. */
+/** The index of the last month before `index` that can have a payment. */
 function findPreviousMonthIndex(item: RecurringItem, index: number): number {
   const pause = findPause(item, firstDayOf(calendarMonth(index).month));
-  return Math.min(index - 1, pause ? monthIndex(pause.from) : Infinity);
+  const maxIndex = Math.min(index - 1, pause ? monthIndex(pause.from) : Infinity);
+  return findPreviousCandidateIndex(item.schedules, maxIndex);
 }
 
 /** The key at which an end by `paymentCount` is reached. Paused payments do not count. */
@@ -167,12 +169,12 @@ export function findScheduledPayment(item: RecurringItem, month: Month): Payment
 
 /** Returns the last payment that is not skipped. Undefined if payments continue indefinitely. */
 export function findLastPayment(item: RecurringItem): Payment | undefined {
-  const { value: lastSchedule } = getChangeAt(item.schedules, LAST_DAY);
+  const { from, value: lastSchedule } = getChangeAt(item.schedules, LAST_DAY);
   const openPause = findPause(item, LAST_DAY);
   const lastIndex = Math.min(
     item.end ? getLastIndex(item) : Infinity,
     openPause ? monthIndex(openPause.from) : Infinity,
-    isOneOff(lastSchedule) ? monthIndex(lastSchedule.anchorDate) : Infinity,
+    isOneOff(lastSchedule) ? monthIndex(pickLater(lastSchedule.anchorDate, from)) : Infinity,
   );
   if (lastIndex === Infinity) return undefined;
   const firstIndex = monthIndex(item.startDate);

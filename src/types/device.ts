@@ -8,6 +8,8 @@ export type BackupDestination = (typeof BACKUP_DESTINATIONS)[number];
 export interface FolderLocation {
   uri: string;
   name: string;
+  /** The last daily backup copied there. Some providers do not list their files by name. */
+  dailyBackupName?: string;
 }
 
 /** The settings that belong to this phone and are never exported or imported. */

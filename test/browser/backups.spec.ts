@@ -131,6 +131,8 @@ test.describe('backups on the device', () => {
     await app.tap('destination-folder');
     await enableDailyBackups(app);
     await app.relaunch('?pro=1&folder=revoked');
+    await app.get('available-amount').waitFor();
+    await app.comeBackOn('2027-01-08');
     await expect(app.get('notice')).toHaveText(
       'Your folder is unavailable, so the backup is saved on this device.',
     );

@@ -103,7 +103,7 @@ test('a bad file gets a message that names the cause, and a good one can be undo
     [fileWith({}).slice(0, 99), 'cut off'],
     [fileWith({ payload: undefined }), 'its data (“payload”) is missing'],
     ['{"budget": 1}', 'not a Monthroom backup'],
-    [fileWith({ version: 2 }), 'newer version'],
+    [fileWith({ version: 99 }), 'newer version'],
     [' '.repeat(25_000_001), 'The limit is 25 MB.'],
     [
       withRent({ startDate: '2027-02-30' }),

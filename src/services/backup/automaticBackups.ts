@@ -55,7 +55,11 @@ export function ensureDailyBackup(services: Services, state: StoredState) {
 export async function runBackgroundBackup(services: Services): Promise<void> {
   const { outcome, snapshot } = await createSnapshotRepository(services).open();
   if (outcome !== 'valid') return;
+  const startedAt = services.clock.now().toISOString();
   const backup = await ensureDailyBackup(services, snapshot.state);
   const location = getDestinationFolder(snapshot.state.device);
-  if (backup && location) await copyBackupToFolder(services, backup, location);
+  // The task cannot record a copy, so it copies only a new backup. The next launch retries a failure.
+  if (backup && location && backup.createdAt >= startedAt) {
+    await copyBackupToFolder(services, backup, location);
+  }
 }

@@ -51,20 +51,21 @@ const fromBase64 = (text: string): Bytes => new Uint8Array(toByteArray(text));
 export async function encryptPayload(
   crypto: Cryptography,
   file: Pick<Header, 'format' | 'version'>,
-  plain: Bytes,
+  plaintext: Bytes,
   passphrase: string,
 ): Promise<EncryptedFile> {
-  const random = (length: number) => fromByteArray(crypto.getRandomValues(new Uint8Array(length)));
+  const createRandomBase64 = (length: number) =>
+    fromByteArray(crypto.getRandomValues(new Uint8Array(length)));
   const header: Header = {
     ...file,
     kdf: KEY_DERIVATION,
     iterations: ITERATIONS,
-    salt: random(SALT_BYTES),
-    nonce: random(NONCE_BYTES),
+    salt: createRandomBase64(SALT_BYTES),
+    nonce: createRandomBase64(NONCE_BYTES),
   };
   return {
     ...header,
-    payload: fromByteArray(await applyCipher('encrypt', crypto, header, passphrase, plain)),
+    payload: fromByteArray(await applyCipher('encrypt', crypto, header, passphrase, plaintext)),
   };
 }
 

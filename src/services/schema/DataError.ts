@@ -15,7 +15,7 @@ export type DataProblem =
   | 'duplicate'
   | 'dangling';
 
-const SHOWN_LENGTH = 40;
+const MAX_VALUE_LENGTH = 40;
 
 /** Why stored data or a file cannot be opened, and where in it the fault lies. */
 export class DataError extends Error {
@@ -27,14 +27,14 @@ export class DataError extends Error {
     super(problem);
     const text = JSON.stringify(value) ?? '';
     this.problem = problem;
-    this.value = text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH)}…` : text;
+    this.value = text.length > MAX_VALUE_LENGTH ? `${text.slice(0, MAX_VALUE_LENGTH)}…` : text;
     this.path = path;
   }
 
   /** Such as `recurringItems[2].startDate`. */
   get place(): string {
     return this.path
-      .map((key, at) => (typeof key === 'number' ? `[${key}]` : at ? `.${key}` : key))
+      .map((key, index) => (typeof key === 'number' ? `[${key}]` : index > 0 ? `.${key}` : key))
       .join('');
   }
 }

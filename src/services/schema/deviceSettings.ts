@@ -12,7 +12,9 @@ export const readDeviceSettings = record<DeviceSettings>({
   proOwned: flag,
   autoBackup: flag,
   backupTarget: oneOf(BACKUP_DESTINATIONS),
-  backupFolder: optional(record<FolderLocation>({ uri: anyText, name: anyText })),
+  backupFolder: optional(
+    record<FolderLocation>({ uri: anyText, name: anyText, dailyBackupName: optional(anyText) }),
+  ),
   externalCopyAt: optional(timestamp),
   uncopiedSince: optional(day),
   lastChangedOn: optional(day),

@@ -53,7 +53,7 @@ export const optional = <Value>(read: Reader<Value>) =>
 export const list =
   <Value>(read: Reader<Value>): Reader<Value[]> =>
   (raw) =>
-    Array.isArray(raw) ? raw.map((row, at) => readAt(at, read, row)) : refuse(raw);
+    Array.isArray(raw) ? raw.map((row, index) => readAt(index, read, row)) : refuse(raw);
 
 export const optionalList = <Value>(read: Reader<Value>) => withDefault(list(read), []);
 

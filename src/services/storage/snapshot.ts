@@ -9,7 +9,7 @@ import { integer, record } from '../schema/readers';
 import { readTables } from '../schema/tables';
 import { timestamp } from '../schema/values';
 
-/** One save of everything. */
+/** One stored generation of the complete state. */
 export interface Snapshot {
   /** The version of the stored text. `state` is always migrated to the current one. */
   formatVersion: number;
@@ -27,8 +27,8 @@ const readHeader = record<Pick<Snapshot, 'generation' | 'savedAt'> & Pick<Stored
 /** A stored text is also a valid plain backup file, so that rescued raw data can be imported. */
 export function encodeSnapshot({ generation, savedAt, state }: Snapshot, extra?: object): string {
   const { device, ...payload } = state;
-  const head = { format: FORMAT, version: FORMAT_VERSION, encrypted: false };
-  return JSON.stringify({ ...head, generation, savedAt, device, payload, ...extra });
+  const header = { format: FORMAT, version: FORMAT_VERSION, encrypted: false };
+  return JSON.stringify({ ...header, generation, savedAt, device, payload, ...extra });
 }
 
 export function decodeSnapshot(text: string): Snapshot {
@@ -40,16 +40,16 @@ export function decodeSnapshot(text: string): Snapshot {
 }
 
 /**
- * Throws for a state that would not open again, which must never push out those that do.
- * Rows that are still those of the state before are not read twice.
+ * Throws a `DataError` if `state` would fail to decode, so that it never replaces a valid generation.
+ * Rows that it shares with `previous` are not validated again.
  */
-export function checkStorable(state: StoredState, before: StoredState | undefined): void {
-  const checked = new Set<unknown>(Object.values(before ?? {}).flat());
-  const fresh = Object.entries(state).map(([name, table]: [string, unknown]) => [
+export function checkStorable(state: StoredState, previous: StoredState | undefined): void {
+  const validatedRows = new Set<unknown>(Object.values(previous ?? {}).flat());
+  const changedTables = Object.entries(state).map(([name, table]: [string, unknown]) => [
     name,
-    Array.isArray(table) ? table.filter((row) => !checked.has(row)) : table,
+    Array.isArray(table) ? table.filter((row) => !validatedRows.has(row)) : table,
   ]);
-  readTables(Object.fromEntries(fresh));
+  readTables(Object.fromEntries(changedTables));
   readDeviceSettings(state.device);
   checkIntegrity(state);
 }

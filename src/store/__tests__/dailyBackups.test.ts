@@ -159,6 +159,20 @@ test('a revoked folder is reported, and the backup stays on the device', async (
   expect(await listBackups(app.services)).toHaveLength(1);
 });
 
+test('a folder that does not list names gets each daily backup once', async () => {
+  let app = await startApp(TO_FOLDER);
+  const folder = Object.assign(app.services.folders.open(), {
+    list: async () => [],
+    write: jest.fn(),
+  });
+  await app.dispatch(runDailyBackup());
+  app = await app.relaunch();
+  app.services.clock.time = '2027-01-07T23:00';
+  await app.dispatch(runDailyBackup());
+  await runBackgroundBackup(app.services);
+  expect(folder.write).toHaveBeenCalledTimes(1);
+});
+
 test('the newest backup opens with a passphrase that was changed on the same day', async () => {
   const app = await startApp();
   await app.dispatch(runDailyBackup());

@@ -11,6 +11,9 @@ export const deviceSlice = createSlice({
     deviceSettingsChanged(device, { payload }: PayloadAction<Partial<DeviceSettings>>) {
       Object.assign(device, payload);
     },
+    dailyBackupCopied({ backupFolder }, { payload }: PayloadAction<{ uri: string; name: string }>) {
+      if (backupFolder?.uri === payload.uri) backupFolder.dailyBackupName = payload.name;
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(proRefunded, (device) => {
@@ -19,4 +22,4 @@ export const deviceSlice = createSlice({
     }),
 });
 
-export const { deviceSettingsChanged } = deviceSlice.actions;
+export const { deviceSettingsChanged, dailyBackupCopied } = deviceSlice.actions;

@@ -9,8 +9,7 @@ import type { BackupDestination, FolderLocation } from '../../types/device';
 import { pickHousehold, selectToday } from '../selectors/household';
 import { deviceSettingsChanged } from '../slices/deviceSlice';
 
-export type BackupOutcome =
-  'onDevice' | 'offered' | 'cloudUnavailable' | 'inFolder' | 'folderUnavailable';
+type BackupOutcome = 'onDevice' | 'offered' | 'cloudUnavailable' | 'inFolder' | 'folderUnavailable';
 
 /** Records that a file created at `createdAt` has left the app, unless a newer one already has. */
 const recordExternalCopy =

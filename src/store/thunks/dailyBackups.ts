@@ -5,7 +5,7 @@ import type { DeviceBackup } from '../../services/backup/deviceBackups';
 import { getDestinationFolder } from '../../services/backup/externalFolder';
 import { getErrorCode, withErrorCode } from '../../services/OperationError';
 import { pickStored } from '../selectors/household';
-import { deviceSettingsChanged } from '../slices/deviceSlice';
+import { dailyBackupCopied, deviceSettingsChanged } from '../slices/deviceSlice';
 import { dailyBackupEnded } from '../slices/sessionSlice';
 
 /**
@@ -18,7 +18,10 @@ export const runDailyBackup =
     try {
       backup = await ensureDailyBackup(services, pickStored(getState()));
       const location = getDestinationFolder(getState().device);
-      if (backup && location) await dispatch(saveBackupToFolder(backup, location));
+      if (backup && location && location.dailyBackupName !== backup.name) {
+        await dispatch(saveBackupToFolder(backup, location));
+        dispatch(dailyBackupCopied({ uri: location.uri, name: backup.name }));
+      }
       dispatch(dailyBackupEnded({ name: backup?.name }));
     } catch (error) {
       dispatch(dailyBackupEnded({ name: backup?.name, errorCode: getErrorCode(error) }));
