@@ -1,0 +1,18 @@
+import type { Driver } from './Driver';
+
+/** Visits the screens and sheets behind the link rows of the editor that is open. */
+export async function tourItemScreens(app: Driver, look, { inScreen, inSheet }) {
+  await inScreen('item-history', 'item-history', async () => {
+    await inSheet('price-change', 'price-add');
+    await inSheet('history-step', 'history-step', async () => {
+      await app.tap('action-remove');
+      await look('history-step-removal');
+    });
+    await inSheet('item-start', 'history-start');
+  });
+  await inScreen('item-contract', 'item-contract', () => inSheet('contract', 'contract-term'));
+  await inScreen('item-lifecycle', 'item-lifecycle', async () => {
+    await inSheet('pause', 'pause-row');
+    await inSheet('end', 'end-row');
+  });
+}
