@@ -2,12 +2,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getEntryParams } from './getEntryParams';
 import { getPlannedDueDate } from '../../budget/edits/singlePayments';
-import { getBookingMonth, getEntryId } from '../../budget/entries';
 import type { Payment } from '../../budget/payments';
 import { getPaymentStatus } from '../../budget/paymentStatus';
 import { useFormat, useToday } from '../../hooks/store';
-import type { StackRoutes } from '../../types/routes';
 import { ListRow, type RowPosition } from '../common/ListRow';
 
 interface Props {
@@ -32,13 +31,8 @@ export const PaymentLinkRow = memo(function PaymentLinkRow({ payment, title, pos
   ];
 
   function openPayment() {
-    const params: StackRoutes['EntryDetail'] = {
-      month: getBookingMonth(payment),
-      entryId: getEntryId(payment),
-      paymentKey: payment.key,
-    };
     // `navigate` would reuse the screen of an average, which has the same route name.
-    navigation.dispatch(StackActions.push('EntryDetail', params));
+    navigation.dispatch(StackActions.push('EntryDetail', getEntryParams(payment)));
   }
 
   return (

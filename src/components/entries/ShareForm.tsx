@@ -1,7 +1,4 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 
 import { EntryFormScreen, type EntryScreenProps } from './EntryFormScreen';
 import { RestoreForm } from './RestoreForm';
@@ -13,15 +10,14 @@ import { LinkButton } from '../common/Button';
 import { Column } from '../common/layout';
 import { Note } from '../common/Note';
 import { FormAmount } from '../forms/FormFields';
-import { amountRule } from '../forms/rules';
+import { useAmountForm } from '../forms/useAmountForm';
 
 /** Changes or deletes what one month books for a spread item. */
 export function ShareForm({ entry, ...screenProps }: EntryScreenProps & { entry: Entry }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { control, formState, handleSubmit, setValue } = useForm({
-    values: { amount: format.amountInput(entry.amountCents) },
-    resolver: yupResolver(object({ amount: amountRule(format, { allowZero: true }) })),
+  const { control, isDirty, setAmount, submitTo } = useAmountForm(entry.amountCents, {
+    allowZero: true,
   });
 
   if (entry.isDeleted) {
@@ -45,20 +41,13 @@ export function ShareForm({ entry, ...screenProps }: EntryScreenProps & { entry:
     };
   }
 
-  function resetAmount() {
-    const options = { shouldDirty: true, shouldValidate: true };
-    setValue('amount', format.amountInput(entry.plannedCents), options);
-  }
-
   return (
     <EntryFormScreen
       {...screenProps}
-      isDirty={formState.isDirty}
+      isDirty={isDirty}
       savedMessage={t('entries.shareSaved', { month: format.month(entry.month) })}
       removal={createRemoval()}
-      onSubmit={(onValid) =>
-        handleSubmit(({ amount }) => onValid(setEntryAmount(entry, format.centsOf(amount))))()
-      }
+      onSubmit={(onValid) => submitTo((cents) => onValid(setEntryAmount(entry, cents)))()}
     >
       <Column $gap="xs">
         <FormAmount
@@ -74,7 +63,7 @@ export function ShareForm({ entry, ...screenProps }: EntryScreenProps & { entry:
             icon="refresh"
             label={t('entries.reset', { amount: format.money(entry.plannedCents) })}
             testID="entry-reset"
-            onPress={resetAmount}
+            onPress={() => setAmount(entry.plannedCents)}
           />
         )}
       </Column>

@@ -8,13 +8,15 @@ import { useFormat } from '../../hooks/store';
 /** A form with one field, `amount`. */
 export function useAmountForm(currentCents: number, { allowZero = false } = {}) {
   const format = useFormat();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setValue } = useForm({
     values: { amount: format.amountInput(currentCents) },
     resolver: yupResolver(object({ amount: amountRule(format, { allowZero }) })),
   });
   return {
     control,
     isDirty: formState.isDirty,
+    setAmount: (cents: number) =>
+      setValue('amount', format.amountInput(cents), { shouldDirty: true, shouldValidate: true }),
     submitTo: (onValid: (cents: number) => void) => () =>
       handleSubmit(({ amount }) => onValid(format.centsOf(amount)))(),
   };
