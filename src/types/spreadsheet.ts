@@ -36,8 +36,10 @@ export interface TableRow {
 /** The list that was found in a worksheet. */
 export interface Table {
   sheetName?: string;
+  /** The non-empty rows above `header`, such as a title. */
+  preamble: TableRow[];
   header?: TableRow;
-  /** Every non-empty row except `header`, including the rows above it. */
+  /** The non-empty rows below `header`. */
   rows: TableRow[];
   /** The detected role of each column. */
   roles: ColumnRole[];

@@ -83,7 +83,7 @@ test('an unknown interval must be chosen', async ({ app }) => {
   await app.tap('sheet-submit');
   await expect(app.text('Choose how often')).toBeVisible();
   await app.tap('spreadsheet-row-interval');
-  await app.choose('Quarterly');
+  await app.tap('repeat-option', 'Quarterly');
   await app.tap('sheet-submit');
   await confirmAndExpectAvailable(app, '-€30.00');
 });

@@ -18,10 +18,9 @@ interface Props {
 }
 
 /** The columns that have any content, each with its first values. */
-function listFilledColumns({ header, rows, roles }: Table) {
-  const body = rows.filter(({ number }) => number > (header?.number ?? 0));
+function listFilledColumns({ rows, roles }: Table) {
   return roles.flatMap((_, index) => {
-    const values = body.map(({ cells }) => cells[index]).filter(Boolean);
+    const values = rows.map(({ cells }) => cells[index]).filter(Boolean);
     return values.length > 0
       ? { index, examples: shortenCell(values.slice(0, 3).join(' · ')) }
       : [];

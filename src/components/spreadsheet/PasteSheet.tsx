@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { describeRefusal } from './describeRefusal';
 import type { NonEmpty } from '../../budget/collections';
+import { useFormat } from '../../hooks/store';
 import { readPastedTables } from '../../services/spreadsheet/readTables';
 import type { Table } from '../../types/spreadsheet';
 import { FormText } from '../forms/FormFields';
@@ -11,11 +12,12 @@ import { FormSheet } from '../forms/FormSheet';
 
 export function PasteSheet({ onClose }: { onClose(tables?: NonEmpty<Table>): void }) {
   const { t } = useTranslation();
+  const { region } = useFormat();
   const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { text: '' } });
 
   async function readText({ text }: { text: string }) {
     try {
-      onClose(await readPastedTables(text));
+      onClose(await readPastedTables(text, region.decimalSign));
     } catch (error) {
       const message = text.trim() ? describeRefusal(t, error) : t('spreadsheet.pasteEmpty');
       setError('text', { message });

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import { monthOf } from '../../budget/calendar';
-import { getCycleLength, isDayBased, isOneOff } from '../../budget/interval';
+import { canSpread, isOneOff } from '../../budget/interval';
 import { findEndDate } from '../../budget/terms';
-import { hasKnownCycle } from '../../services/spreadsheet/buildSchedule';
+import { isDayKnown } from '../../services/spreadsheet/buildSchedule';
 import { truncateName } from '../../services/spreadsheet/cells/text';
 import type { ItemDraft } from '../../services/spreadsheet/draft';
 import type { ImportTarget, PreviewRow } from '../../services/spreadsheet/preview';
@@ -47,11 +47,12 @@ export function describeTiming(
   { format, today }: ImportTarget,
 ): string {
   const { value: schedule } = item.schedules[0];
-  const isMonthly = !isDayBased(schedule) && !isOneOff(schedule) && getCycleLength(schedule) === 1;
-  const isDated = hasKnownCycle(draft) || (isMonthly && schedule.dayRules);
-  const parts = isDated
-    ? [format.schedule(schedule)]
-    : [format.interval(schedule), t(isMonthly ? 'spreadsheet.noDay' : 'spreadsheet.noDate')];
+  const parts =
+    isDayKnown(draft) || schedule.dayRules
+      ? [format.schedule(schedule)]
+      : [format.interval(schedule)];
+  if (!isDayKnown(draft))
+    parts.push(t(canSpread(schedule) ? 'spreadsheet.noDate' : 'spreadsheet.noDay'));
   if (isOneOff(schedule)) return parts.join(' · ');
 
   const endDate = findEndDate(item);

@@ -10,8 +10,11 @@ import { PreviewList } from '../../components/spreadsheet/PreviewList';
 import { PreviewSettings } from '../../components/spreadsheet/PreviewSettings';
 import { PreviewSummary } from '../../components/spreadsheet/PreviewSummary';
 import { usePreview } from '../../components/spreadsheet/usePreview';
+import { useRootStore } from '../../hooks/store';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useUndoable } from '../../hooks/useUndoable';
+import { describeLimit } from '../../i18n/limits';
+import { findExceededLimit } from '../../store/selectors/spreadsheet';
 import { importSpreadsheet } from '../../store/thunks/spreadsheet';
 import type { ScreenProps } from '../../types/routes';
 import type { Table } from '../../types/spreadsheet';
@@ -36,6 +39,8 @@ function TablePreview({ table, tables, isPasted = false, onChangeTable }: Props)
   const pickOption = useOptionPicker();
   const confirmDiscard = useConfirmDiscard();
   const runUndoable = useUndoable();
+  const store = useRootStore();
+  const [limitMessage, setLimitMessage] = useState<string>();
   const preview = usePreview(table);
   const leave = useLeaveGuard(preview.isChanged || isPasted);
   const count = preview.selectedRows.length;
@@ -53,6 +58,8 @@ function TablePreview({ table, tables, isPasted = false, onChangeTable }: Props)
   }
 
   function addItems() {
+    const limit = findExceededLimit(store.getState(), preview.additions);
+    if (limit) return setLimitMessage(describeLimit(t, limit));
     leave();
     runUndoable(
       importSpreadsheet(preview.additions, preview.adoptedCurrency),
@@ -65,12 +72,15 @@ function TablePreview({ table, tables, isPasted = false, onChangeTable }: Props)
       closes
       title={t('spreadsheet.title')}
       footer={
-        <Button
-          label={count > 0 ? t('spreadsheet.confirm', { count }) : t('spreadsheet.nothingToAdd')}
-          disabled={count === 0}
-          testID="spreadsheet-confirm"
-          onPress={addItems}
-        />
+        <>
+          {limitMessage && <ErrorMessage testID="import-error">{limitMessage}</ErrorMessage>}
+          <Button
+            label={count > 0 ? t('spreadsheet.confirm', { count }) : t('spreadsheet.nothingToAdd')}
+            disabled={count === 0}
+            testID="spreadsheet-confirm"
+            onPress={addItems}
+          />
+        </>
       }
     >
       <PreviewList

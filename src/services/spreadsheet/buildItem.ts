@@ -1,6 +1,7 @@
 import { buildSchedule, hasKnownCycle } from './buildSchedule';
 import type { ItemDraft } from './draft';
 import { firstDayOf, monthOf } from '../../budget/calendar';
+import { pickLater } from '../../budget/collections';
 import { canSpread, isOneOff } from '../../budget/interval';
 import { countAsRunning, createItem, getDefaultMode } from '../../budget/newItem';
 import { findScheduledPayment, listPayments } from '../../budget/payments';
@@ -29,7 +30,7 @@ function findStartDate(item: RecurringItem, draft: ItemDraft, today: Day): Day {
 /** The end after `paymentsLeft` payments from the anchor, or from `today` if that is later. */
 function convertPaymentsLeft(item: RecurringItem, paymentsLeft: number, today: Day): ItemEnd {
   const { anchorDate } = item.schedules[0].value;
-  const startDate = anchorDate > item.startDate ? anchorDate : item.startDate;
+  const startDate = pickLater(anchorDate, item.startDate);
   const last = listPayments({ ...item, startDate }, { from: today, limit: paymentsLeft }).at(-1);
   const payments = listPayments(item, { to: last?.dueDate, limit: MAX_PAYMENT_COUNT });
   const paymentCount = payments.findIndex(({ key }) => key === last?.key) + 1;

@@ -1,4 +1,4 @@
-import { createDay, type DateParts } from './cells/dates';
+import { createDay, type DateParts, parseDate } from './cells/dates';
 import type { ParsedInterval } from './cells/intervals';
 import type { ItemDraft } from './draft';
 import {
@@ -11,7 +11,13 @@ import {
   shiftDay,
   yearOf,
 } from '../../budget/calendar';
-import { getCycleLength, INTERVAL_PRESETS, isDayBased, isOneOff } from '../../budget/interval';
+import {
+  getCycleLength,
+  INTERVAL_PRESETS,
+  isDayBased,
+  isOneOff,
+  isSameInterval,
+} from '../../budget/interval';
 import { findScheduledDate, includesMonth, moveAnchor } from '../../budget/schedule';
 import type { Day } from '../../types/calendar';
 import type { DayRule, Schedule } from '../../types/schedule';
@@ -24,6 +30,31 @@ export function getDraftInterval({ interval, due }: ItemDraft): ParsedInterval {
 /** Whether the row says in which month or week a cycle begins. */
 export const hasKnownCycle = ({ due, startDate }: ItemDraft) =>
   Boolean(due.date ?? due.months ?? startDate) || due.weekday !== undefined;
+
+/** Whether the row's due dates are stated rather than assumed. */
+export function isDayKnown(draft: ItemDraft): boolean {
+  const isMonthly = isSameInterval(getDraftInterval(draft), INTERVAL_PRESETS.monthly);
+  return hasKnownCycle(draft) || (isMonthly && draft.due.dayRules !== undefined);
+}
+
+/** The changes to `draft` with which `buildSchedule` returns `schedule`. */
+export function toScheduleCorrection(
+  draft: ItemDraft,
+  schedule: Schedule,
+  today: Day,
+): Partial<ItemDraft> {
+  const { intervalUnit, intervalCount, anchorDate, dayRules, months, weekendShift } = schedule;
+  const firstDate = draft.paymentCount ? buildSchedule(draft, today)?.anchorDate : undefined;
+  const startDate = draft.startDate ?? firstDate;
+  // A past start keeps its payment on whichever day of the month that now falls.
+  const pastStart = startDate && !isDayBased(schedule) ? firstDayOf(monthOf(startDate)) : startDate;
+  return {
+    startDate: startDate && startDate >= today ? anchorDate : pastStart,
+    interval: { intervalUnit, intervalCount },
+    due: { date: parseDate(anchorDate, 'ymd'), dayRules, months },
+    weekendShift,
+  };
+}
 
 /** A date without a year is its next occurrence from the month of `today` on. */
 function completeDate({ year, month, day = 1 }: DateParts, today: Day): Day {

@@ -2,7 +2,7 @@ import { isAmountLike } from './cells/amounts';
 import { parseDate } from './cells/dates';
 import { parseDue, parseMonths } from './cells/due';
 import { findIntervalInTitle, parseInterval } from './cells/intervals';
-import { parseCount } from './cells/text';
+import { normalizeWords, parseCount } from './cells/text';
 import { isBlankCell, parseBookingMode, parseKind, parseStatus } from './cells/words';
 import { findCurrencySignInTitle, findMonthInTitle, listTitleRoles } from './columnTitles';
 import type { ColumnRole, TableRow } from '../../types/spreadsheet';
@@ -73,8 +73,23 @@ function assignRolesByTitle(columns: Column[]): void {
       (role) => REPEATABLE_ROLES.includes(role) || !hasRole(columns, role),
     );
     column.role = freeRoles.find((role) => acceptsRole(column, role));
-    if (freeRoles[0] && TRUSTED_TITLE_ROLES.includes(freeRoles[0])) column.role ??= freeRoles[0];
   }
+  for (const {
+    column,
+    roles: [role],
+  } of candidates) {
+    if (role && TRUSTED_TITLE_ROLES.includes(role) && !hasRole(columns, role)) column.role ??= role;
+  }
+}
+
+/** Of several columns of dates, such as "Last paid" and "Next due", keeps one. */
+function ignoreSurplusDateColumns(columns: Column[]): void {
+  const dated = columns.filter(
+    (column) => column.role === 'due' && matchesMostCells(column, isDate),
+  );
+  const kept =
+    dated.find(({ title }) => /next|due|nae?chst|fae?llig/.test(normalizeWords(title))) ?? dated[0];
+  for (const column of dated) if (column !== kept) column.role = 'ignored';
 }
 
 const isRowNumbering = ({ sample }: Column) =>
@@ -166,6 +181,7 @@ export function detectColumnRoles(
   }));
 
   assignRolesByTitle(columns);
+  ignoreSurplusDateColumns(columns);
   const amountColumns = selectAmountColumns(columns);
   for (const column of columns) {
     if (column.role === 'amount' && !amountColumns.includes(column)) column.role = 'ignored';

@@ -19,7 +19,7 @@ const TITLES: Vocabulary<ColumnRole[]> = [
     ['paymentCount', 'amount'],
   ],
   [
-    /^(no|pos)$|\b(id|nr|number|account|iban|balance|interest|percent|share|url|website|notice|method|auto ?pay|difference|created|updated|reminder|trial|cancel by|qty|quantity)\b|nummer|konto|saldo|restschuld|zins|prozent|anteil|kue?ndigungs|zahlungs(art|methode|mittel)|differenz|^(paid|bezahlt)$/,
+    /^(no|pos)$|\b(id|nr|number|account|iban|balance|interest|percent|share|url|website|notice|method|auto ?pay|difference|created|updated|reminder|trial|cancel by|minimum term|qty|quantity)\b|nummer|konto|saldo|restschuld|mindestlaufzeit|zins|prozent|anteil|kue?ndigungs|zahlungs(art|methode|mittel)|differenz|^(paid|bezahlt)$/,
     ['ignored'],
   ],
   [
@@ -43,7 +43,7 @@ const TITLES: Vocabulary<ColumnRole[]> = [
     ['note'],
   ],
   [
-    /\b(ends?|ending|until|expires|expiry|expiration|final payment|bis|endet|enddatum|ablauf(datum)?|letzte rate)\b|ende$/,
+    /\b(ends?|ending|until|expires|expiry|expiration|final payment|cancellation date|bis|endet|enddatum|ablauf(datum)?|letzte rate)\b|ende$/,
     ['end'],
   ],
   [

@@ -12,6 +12,8 @@ const SAMPLE_LENGTH = 8192;
 /** chardet's score for valid UTF-8 with few accents. Latin-1 can outscore it on English words. */
 const VALID_UTF8_CONFIDENCE = 80;
 const PROSE_OR_DECIMAL_COMMA = /,(?= |\d\d(?![\d.,/-]))/g;
+/** The first wins a tie, as in a row of "Rent", a tab and "1,200". */
+const DELIMITERS = ['\t', ';', '|', ','];
 const BYTE_ORDER_MARK = '\uFEFF';
 
 export function decodeText(bytes: Bytes): string {
@@ -36,7 +38,8 @@ export function parseCsv(source: string): string[][] {
   const rows: string[][] = [];
   let filledRowCount = 0;
   parse<string[]>(text, {
-    delimiter: parse(sampleTableLines(text), { preview: 1 }).meta.delimiter,
+    delimiter: parse(sampleTableLines(text), { preview: 1, delimitersToGuess: DELIMITERS }).meta
+      .delimiter,
     step({ data: cells, errors }) {
       rows.push(cells);
       // An unclosed quote would absorb all later rows into one cell.

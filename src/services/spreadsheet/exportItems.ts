@@ -1,14 +1,15 @@
 import { formatAmountCell } from './cells/amounts';
-import { createDay } from './cells/dates';
 import { escapeFormula } from './cells/text';
 import { listPaymentRuns, type PaymentRun } from './paymentRuns';
-import { monthOf, yearOf } from '../../budget/calendar';
+import { monthOf } from '../../budget/calendar';
 import { indexById } from '../../budget/collections';
 import { getDayRules } from '../../budget/dayRules';
 import { canSpread, isDayBased, isOneOff } from '../../budget/interval';
+import { LAST_DAY_OF_MONTH } from '../../budget/scheduleChoices';
 import { findEndDate, getReferencePayment, getTerms } from '../../budget/terms';
 import { translatorFor } from '../../i18n';
 import type { Format } from '../../i18n/format';
+import { createSampleMonth } from '../../i18n/schedules';
 import type { Day } from '../../types/calendar';
 import type { Category } from '../../types/category';
 import type { Person } from '../../types/household';
@@ -48,7 +49,7 @@ function formatDayRule(rule: DayRule, format: Format): string {
   const t = translatorFor(format.language);
   if (rule.type === 'lastWorkingDay') return t('spreadsheetFile.lastWorkingDay');
   if (rule.type === 'dayOfMonth') {
-    return rule.day === 31 ? t('spreadsheetFile.lastDay') : format.ordinal(rule.day);
+    return rule.day === LAST_DAY_OF_MONTH ? t('spreadsheetFile.lastDay') : format.ordinal(rule.day);
   }
   const ordinal = rule.ordinal === -1 ? t('spreadsheetFile.last') : format.ordinal(rule.ordinal);
   return `${ordinal} ${format.weekdayName(rule.weekday)}`;
@@ -56,16 +57,14 @@ function formatDayRule(rule: DayRule, format: Format): string {
 
 function formatScheduleCells(schedule: Schedule, format: Format): Cells {
   const t = translatorFor(format.language);
-  const { anchorDate, months, weekendShift } = schedule;
+  const { months, weekendShift } = schedule;
   const dayRules = isDayBased(schedule) || isOneOff(schedule) ? [] : getDayRules(schedule);
   return {
     interval: format.interval(schedule),
     dueDay: dayRules
       .map((rule) => formatDayRule(rule, format))
       .join(` ${t('spreadsheetFile.and')} `),
-    months: months
-      ?.map((month) => format.shortMonthName(createDay(yearOf(anchorDate), month, 1)))
-      .join(', '),
+    months: months?.map((month) => format.shortMonthName(createSampleMonth(month))).join(', '),
     weekendShift: weekendShift && t(`spreadsheetFile.weekendShift.${weekendShift}`),
   };
 }

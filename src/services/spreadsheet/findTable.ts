@@ -8,8 +8,12 @@ import {
   MAX_SPREADSHEET_COLUMNS,
   MAX_SPREADSHEET_ROWS,
 } from './limits';
+import { stackLists } from './sideBySideLists';
 import { SpreadsheetError } from './SpreadsheetError';
 import type { Table, TableRow, Worksheet } from '../../types/spreadsheet';
+
+/** Includes the dashes below a Markdown table's header and the fence around it. */
+const EMPTY_OR_RULING = /^([-:=_]*|```\w*)$/;
 
 function listFilledRows(sheet: Worksheet): TableRow[] {
   const rows: TableRow[] = [];
@@ -18,7 +22,7 @@ function listFilledRows(sheet: Worksheet): TableRow[] {
       throw new SpreadsheetError('tooManyColumns');
     }
     const cells = rawCells.slice(0, MAX_SPREADSHEET_COLUMNS).map(cleanCell);
-    if (cells.some(Boolean)) rows.push({ number: index + 1, cells });
+    if (!EMPTY_OR_RULING.test(cells.join(''))) rows.push({ number: index + 1, cells });
     if (rows.length > MAX_FILLED_ROWS) {
       throw new SpreadsheetError('tooManyRows');
     }
@@ -49,48 +53,15 @@ function findHeader(allRows: readonly TableRow[]): TableRow | undefined {
   return bestScore > 0 ? rows[scores.indexOf(bestScore)] : undefined;
 }
 
-/**
- * The distance between lists that stand side by side, as in "Income, Amount, , Bills, Amount".
- * Returns `undefined` for a single list.
- */
-function findBlockWidth(
-  { cells: titles }: TableRow,
-  body: readonly TableRow[],
-): number | undefined {
-  const amountIndex = titles.findIndex(
-    (title, index) => listTitleRoles(title)[0] === 'amount' && titles.includes(title, index + 2),
-  );
-  if (amountIndex < 1) return undefined;
-  const width = titles.indexOf(titles[amountIndex] ?? '', amountIndex + 2) - amountIndex;
-  const nameIndex = detectColumnRoles(titles.slice(0, amountIndex + 1), body).indexOf('name');
-  const hasSecondNames = listTitleRoles(titles[nameIndex + width] ?? '').includes('name');
-  return hasSecondNames ? width : undefined;
-}
-
-/** Moves each further block of columns, with its titles, below the first. */
-function stackBlocks(header: TableRow, body: readonly TableRow[], width: number): TableRow[] {
-  const stacked: TableRow[] = [];
-  for (let start = header.cells.findIndex(Boolean); start < header.cells.length; start += width) {
-    for (const { number, cells } of [header, ...body]) {
-      stacked.push({ number, cells: cells.slice(start, start + width) });
-    }
-  }
-  return stacked.filter(({ cells }) => cells.some(Boolean));
-}
-
 /** Returns `undefined` if `sheet` has no column of names beside a column of amounts. */
 export function findTable(sheet: Worksheet): Table | undefined {
-  const rows = listFilledRows(sheet);
-  let header = findHeader(rows);
-  const headerNumber = header?.number ?? 0;
-  const preamble = rows.filter(({ number }) => number < headerNumber);
-  let body = rows.filter(({ number }) => number > headerNumber);
+  const allRows = stackLists(listFilledRows(sheet));
+  const header = findHeader(allRows);
+  const preamble = header ? allRows.slice(0, allRows.indexOf(header)) : [];
+  const rows = header ? allRows.slice(preamble.length + 1) : allRows;
+  if (rows.length > MAX_SPREADSHEET_ROWS) throw new SpreadsheetError('tooManyRows');
 
-  const blockWidth = header && findBlockWidth(header, body);
-  if (header && blockWidth) [header, ...body] = stackBlocks(header, body, blockWidth);
-  if (body.length > MAX_SPREADSHEET_ROWS) throw new SpreadsheetError('tooManyRows');
-
-  const roles = detectColumnRoles(header?.cells ?? [], body);
+  const roles = detectColumnRoles(header?.cells ?? [], rows);
   if (!roles.includes('name') || !roles.includes('amount')) return undefined;
-  return { sheetName: sheet.name, header, rows: [...preamble, ...body], roles };
+  return { sheetName: sheet.name, preamble, header, rows, roles };
 }

@@ -9,6 +9,12 @@ import { translatorFor } from '../../i18n';
 import type { Category } from '../../types/category';
 import { LANGUAGES } from '../../types/settings';
 
+/** Makes "Subscription" equal to "Subscriptions", and "Phone and internet." to "Phone & internet". */
+const toMatchKey = (name: string) =>
+  searchKey(name)
+    .replace(/ (and|und) | ?[&+/] ?/g, '&')
+    .replace(/(s|en)?[.:]?$/, '');
+
 /** A starter category also answers to its name in the other language. */
 function indexByName(categories: readonly Category[]): Map<string, Category> {
   const categoriesByName = new Map<string, Category>();
@@ -16,10 +22,10 @@ function indexByName(categories: readonly Category[]): Map<string, Category> {
     if (!category.nameKey) continue;
     for (const language of LANGUAGES) {
       const name = translatorFor(language)(`starters.category.${category.nameKey}`);
-      categoriesByName.set(searchKey(name), category);
+      categoriesByName.set(toMatchKey(name), category);
     }
   }
-  for (const category of categories) categoriesByName.set(searchKey(category.name), category);
+  for (const category of categories) categoriesByName.set(toMatchKey(category.name), category);
   return categoriesByName;
 }
 
@@ -46,8 +52,8 @@ export function matchCategories(
   const matches = new Map<string, Category>();
   for (const fullName of new Set(names.filter(Boolean))) {
     const name = truncateName(fullName, MAX_CATEGORY_NAME_LENGTH);
-    const category = categoriesByKey.get(searchKey(name)) ?? createCategory(name);
-    categoriesByKey.set(searchKey(name), category);
+    const category = categoriesByKey.get(toMatchKey(name)) ?? createCategory(name);
+    categoriesByKey.set(toMatchKey(name), category);
     matches.set(fullName, category);
   }
   return matches;

@@ -37,7 +37,7 @@ export interface ImportSession {
 }
 
 export interface PreviewRow extends DraftRow {
-  /** The index in `table.rows`. Row numbers repeat where two lists stood side by side. */
+  /** Identifies the row. Row numbers repeat where two lists stood side by side. */
   index: number;
   category: Category;
   person: Person;
@@ -132,3 +132,5 @@ export function collectAdditions(rows: readonly PreviewRow[], target: ImportTarg
     people: [...people].filter((person) => !target.people.includes(person)),
   };
 }
+
+export type Additions = ReturnType<typeof collectAdditions>;

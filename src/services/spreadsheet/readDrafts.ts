@@ -33,11 +33,11 @@ function isSum(row: RowReading, section: { rowCount: number; totalCents: number 
   return name === '' && section.rowCount > 1 && amountCents === Math.abs(section.totalCents);
 }
 
-function classifyRows(rows: RowReading[], layout: TableLayout): ClassifiedRow[] {
+function classifyRows(table: Table, layout: TableLayout, format: Format): ClassifiedRow[] {
   let section = { rowCount: 0, totalCents: 0 };
-  return rows.map((row) => {
-    if (row.source.number < (layout.header?.number ?? 0))
-      return { ...row, structure: 'aboveHeader' };
+  return [...table.preamble, ...table.rows].map((source, index) => {
+    const row = readRow(source, layout, format);
+    if (index < table.preamble.length) return { ...row, structure: 'aboveHeader' };
     const structure = isHeading(row, layout) ? 'heading' : isSum(row, section) ? 'sum' : undefined;
     if (structure) {
       section = { rowCount: 0, totalCents: 0 };
@@ -84,12 +84,9 @@ function resolveKind(
   return { kind: 'expense' };
 }
 
-/** Returns one draft for each row of `table`. */
+/** Returns one draft for each row of `table`, its preamble included. */
 export function readDrafts(table: Table, layout: TableLayout, format: Format): DraftRow[] {
-  const rows = classifyRows(
-    table.rows.map((row) => readRow(row, layout, format)),
-    layout,
-  );
+  const rows = classifyRows(table, layout, format);
   const sectionKinds = listSectionKinds(rows, layout);
   const pricedRows = rows.filter(({ structure, fields }) => !structure && fields.amountCents);
   const hasMixedSigns = new Set(pricedRows.map(({ isNegative }) => isNegative)).size > 1;

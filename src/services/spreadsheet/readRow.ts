@@ -39,7 +39,9 @@ interface Cell {
 }
 
 const FREQUENCY_TITLE = /\b(per|a|pro|im) (year|jahr)/i;
-const DUE_PREPOSITION = /,| (?:on|am|zum) /i;
+/** Parentheses or a lower-case adverb. A capital marks a proper name, as in "Guardian Weekly". */
+const NAME_REMARK = /\([^()]+\)$| [a-zäö-]+(ly|lich)$/;
+const DUE_PREPOSITION = /,| (?:on|in|am|im|zum) /i;
 
 /** Reads "monthly on the 1st", a unit with `countText`, or a number under "Every (months)". */
 function parseIntervalCell({ text, title, dateOrder }: Cell, countText: string) {
@@ -57,6 +59,16 @@ function parseIntervalCell({ text, title, dateOrder }: Cell, countText: string) 
   const interval = parseInterval(text.slice(0, splitIndex));
   const due = parseDue(text.slice(splitIndex + 1).trim(), dateOrder);
   return interval && due && { interval, due };
+}
+
+/** Reads a note such as "paid annually in March", or the end of a name such as "Tax (yearly)". */
+function findRemarkedInterval(name: string, note: string) {
+  const parseRemark = (text = '') =>
+    text.length > 2 ? parseIntervalCell({ text, title: '', dateOrder: 'dmy' }, '') : undefined;
+  // A numeric date in a remark has no column that could decide its order.
+  return (
+    parseRemark(/\d[./-]\d/.test(note) ? '' : note) ?? parseRemark(NAME_REMARK.exec(name)?.[0])
+  );
 }
 
 /** A date without a day is a month, and then stands for its `defaultDay`. */
@@ -110,16 +122,20 @@ export function readRow(source: TableRow, layout: TableLayout, format: Format): 
     problems.push({ type: 'longName' });
   }
 
-  const [repeat] = parseCells('interval', 'interval', (cell) =>
+  const note = getText('note');
+  if (note.length > MAX_NOTE_LENGTH) problems.push({ type: 'longNote' });
+
+  const [statedRepeat] = parseCells('interval', 'interval', (cell) =>
     parseIntervalCell(cell, getText('intervalCount')),
   );
   const amount = readRowAmount(source.cells, layout.amountColumns, {
-    interval: repeat?.interval,
+    interval: statedRepeat?.interval,
     currencySign: getText('currency'),
     format,
   });
   if (amount.problem) problems.push(amount.problem);
 
+  const repeat = statedRepeat ?? (amount.interval ? undefined : findRemarkedInterval(name, note));
   const due: Due = Object.assign(
     { months: amount.months },
     repeat?.due,
@@ -133,8 +149,6 @@ export function readRow(source: TableRow, layout: TableLayout, format: Format): 
   const [kind] = parseCells('kind', 'kind', ({ text }) => parseKind(text));
 
   const categoryName = cleanName(getText('category'));
-  const note = getText('note');
-  if (note.length > MAX_NOTE_LENGTH) problems.push({ type: 'longNote' });
 
   return {
     source,

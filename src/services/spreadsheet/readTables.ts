@@ -1,7 +1,9 @@
 import { findTable } from './findTable';
 import { MAX_SPREADSHEET_BYTES } from './limits';
+import { splitNoteLines } from './noteLines';
 import { SpreadsheetError } from './SpreadsheetError';
 import type { NonEmpty } from '../../budget/collections';
+import type { DecimalSign } from '../../i18n/region';
 import type { Table, Worksheet } from '../../types/spreadsheet';
 import type { Bytes } from '../cryptography';
 import type { ReadableFile } from '../files';
@@ -11,10 +13,6 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const JSON_START = /^\s*(\{|\[\s*[[{"\d\]])/;
 const NOT_PLAIN_TEXT = /^\s*(%PDF|<[?!a-z])|[\u0001-\u0008]/i;
-
-/** A line of a note, such as "Rent: 795.00 monthly": a name, an amount and an optional interval. */
-const TYPED_LINE =
-  /^(?:[-•*] )?([^\t;,|"]{1,80}?):? +(?:[-–=] )?([-+]?[$€£]? ?\d[\d.,']*(?: ?[$€£])?)(?: +([^\d\t;,|"]+))? *$/;
 
 const hasSignature = (bytes: Bytes, signature: number[]) =>
   signature.every((byte, index) => bytes[index] === byte);
@@ -52,15 +50,11 @@ export async function readFileTables(file: ReadableFile): Promise<NonEmpty<Table
 }
 
 /** Reads copied cells or the lines of a note. Rejects with a `SpreadsheetError`. */
-export async function readPastedTables(text: string): Promise<NonEmpty<Table>> {
+export async function readPastedTables(
+  text: string,
+  decimalSign: DecimalSign,
+): Promise<NonEmpty<Table>> {
   if (text.length > MAX_SPREADSHEET_BYTES) throw new SpreadsheetError('tooLarge');
-  const lines = text.split(/\r?\n/);
-  const sample = lines.slice(0, 50).filter((line) => /\d/.test(line));
-  const isNote = sample.filter((line) => TYPED_LINE.test(line)).length > sample.length / 2;
-  if (!isNote) return readTextTables(text);
-  const rows = lines.map((line) => {
-    const [, name = line, amount = '', interval = ''] = TYPED_LINE.exec(line) ?? [];
-    return [name, amount, interval];
-  });
-  return findTables([{ rows }]);
+  const rows = splitNoteLines(text, decimalSign);
+  return rows ? findTables([{ rows }]) : readTextTables(text);
 }

@@ -20,12 +20,11 @@ export interface TableSettings {
  * follows the table's other columns, and then `settings` or `region`.
  */
 export function resolveLayout(table: Table, settings: TableSettings, region: Region) {
-  const body = table.rows.filter(({ number }) => number >= (table.header?.number ?? 0));
   const columns = settings.roles.map((role, index) => ({
     role,
     index,
     title: table.header?.cells[index] ?? '',
-    cells: body.map(({ cells }) => cells[index] ?? ''),
+    cells: table.rows.map(({ cells }) => cells[index] ?? ''),
   }));
   const dateColumns = columns.filter(({ role }) => DATE_ROLES.includes(role));
   const amountColumns = columns.filter(({ role }) => role === 'amount');

@@ -8,9 +8,10 @@ import {
   selectProOwned,
   selectToday,
 } from './household';
+import { listExceededLimits } from '../../budget/householdLimits';
 import { getDefaultCategoryKey } from '../../budget/newItem';
 import type { ExportSource } from '../../services/spreadsheet/exportItems';
-import type { ImportTarget } from '../../services/spreadsheet/preview';
+import type { Additions, ImportTarget } from '../../services/spreadsheet/preview';
 import type { RootState } from '../rootReducer';
 
 export const selectExportSource = createSelector(
@@ -23,6 +24,16 @@ export const selectExportSource = createSelector(
     people,
   }),
 );
+
+/** The first limit that the household would exceed with `additions`. */
+export function findExceededLimit(state: RootState, { items, categories }: Additions) {
+  const [limit] = listExceededLimits({
+    ...state,
+    recurringItems: [...state.recurringItems, ...items],
+    categories: [...state.categories, ...categories],
+  });
+  return limit;
+}
 
 export const selectImportTarget = createSelector(
   [

@@ -4,7 +4,7 @@ import { translatorFor } from '../../i18n';
 import { withErrorCode } from '../../services/OperationError';
 import { buildItemRows } from '../../services/spreadsheet/exportItems';
 import { buildYearRows } from '../../services/spreadsheet/exportYear';
-import type { collectAdditions } from '../../services/spreadsheet/preview';
+import type { Additions } from '../../services/spreadsheet/preview';
 import { spreadsheetImported } from '../events';
 import { selectFormat } from '../selectors/household';
 import { selectMonth } from '../selectors/months';
@@ -14,7 +14,7 @@ import { settingsChanged } from '../slices/settingsSlice';
 
 /** Also ends the first launch. `currency` is set if an empty household adopts that of the list. */
 export const importSpreadsheet =
-  (additions: ReturnType<typeof collectAdditions>, currency?: string): AppThunk =>
+  (additions: Additions, currency?: string): AppThunk =>
   (dispatch) => {
     if (currency) dispatch(settingsChanged({ currency }));
     dispatch(spreadsheetImported(additions));

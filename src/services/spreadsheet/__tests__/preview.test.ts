@@ -2,6 +2,7 @@ import { cost, PARTNER, TODAY } from '../../../../test/builders';
 import { previewFile, runAppInRegion } from '../../../../test/spreadsheets';
 import { bookMonth } from '../../../budget/month';
 import { listPayments } from '../../../budget/payments';
+import { toScheduleCorrection } from '../buildSchedule';
 
 const preview = async (text, localeTag = 'en-GB') =>
   previewFile(await runAppInRegion(localeTag), text);
@@ -118,6 +119,7 @@ describe('income is told from costs', () => {
         'Income\nName,Amount\nGrant,900\nBills\nName,Amount\nChoir,12',
       'by two amount columns': 'Name,Income,Expense\nGrant,900,\nChoir,,12',
       'by lists side by side': 'Income,Amount,,Bills,Amount\nGrant,900,,Choir,12',
+      'by headings side by side': 'Income,,,Bills,\nGrant,900,,Choir,12',
       'by the category': 'Name,Amount,Category\nGrant,900,Income\nChoir,12,Hobby',
     }),
   )('%s', async (_, text) => {
@@ -196,10 +198,37 @@ describe('the header can hold the interval', () => {
   });
 });
 
+test.each([
+  ['Choir (yearly),120,', -1000],
+  ['Choir,120,paid annually in March', -1000],
+  ['Gardening Weekly,120,', -12_000],
+])('without a column for it, the interval of %s makes January %i', async (row, expected) => {
+  expect(getAvailable((await preview(`Name,Amount,Note\n${row}`)).items)).toBe(expected);
+});
+
+test('a corrected schedule keeps the instalments that were already paid', async () => {
+  const {
+    rows: [row],
+    correctRow,
+  } = await preview('Name,Amount,Due,Instalments\nBike,50,2026-11-20,4');
+  const schedule = { intervalUnit: 'month', intervalCount: 1, anchorDate: '2027-01-15' };
+  const { item } = correctRow(row, toScheduleCorrection(row.draft, schedule, TODAY));
+  expect(listDueDates(item)).toEqual(['2027-01-15', '2027-02-15']);
+});
+
 describe('categories', () => {
   test('a starter is matched in either language', async () => {
     const { items } = await preview('Name,Amount,Category\nLoft,12,WOHNEN\nShed,5,housing');
     expect(items.map(({ categoryId }) => categoryId)).toEqual(['housing', 'housing']);
+  });
+
+  test.each([
+    ['Versicherung', 'insurance'],
+    ['Phone/Internet.', 'communication'],
+  ])('%s is matched despite its spelling', async (name, expected) => {
+    expect((await preview(`Name,Amount,Category\nLoft,12,${name}`)).items[0].categoryId).toBe(
+      expected,
+    );
   });
 
   test('an unknown one is created once, and only for an added row', async () => {

@@ -51,11 +51,27 @@ describe('delimiters', () => {
     ]);
   });
 
+  test('a thousands comma does not win over a tab', async () => {
+    expect(listCells(await readFile('Flat\t1,200.00'))).toEqual([['Flat', '1,200.00']]);
+  });
+
+  test('a Markdown table has no row for its ruling', async () => {
+    const text = '```md\n| Name | Amount |\n| :-- | --: |\n| Choir | 12 |\n```';
+    expect(listCells(await readFile(text))).toEqual([['', 'Choir', '12', '']]);
+  });
+
   test('the lines of a pasted note need none', async () => {
-    expect(listCells(await readPastedTables('- Garage 2: 45,50 €\nChoir 120 a year'))).toEqual([
-      ['Garage 2', '45,50 €', ''],
-      ['Choir', '120', 'a year'],
-    ]);
+    expect(listCells(await readPastedTables('- Garage 2: 45,50 €\nChoir 120 a year', ','))).toEqual(
+      [
+        ['Garage 2', '45,50 €'],
+        ['Choir', '120 a year'],
+      ],
+    );
+  });
+
+  test.each(['.', ','])('pasted CSV is not a note where the decimal sign is %j', async (sign) => {
+    const tables = await readPastedTables('Name,Amount\nLocker 1,10\nLocker 2,15', sign);
+    expect(listCells(tables)[0]).toEqual(['Locker 1', '10']);
   });
 });
 
@@ -71,6 +87,10 @@ describe('column roles', () => {
     [
       'service,fee,every,unit,nextPayment\nChoir,12,3,months,2027-02-01',
       'name amount intervalCount interval due',
+    ],
+    [
+      'Name,Price,Last paid,Next due,Renewal\nChoir,12,2026-12-03,2027-02-01,Automatic',
+      'name amount ignored due ignored',
     ],
     ['Category,Budget\nChoir,12', 'name amount'],
     ['Item,Amount,Per year,Total\nChoir,12,144,144', 'name amount ignored ignored'],

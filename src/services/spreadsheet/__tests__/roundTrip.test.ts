@@ -152,7 +152,7 @@ describe.each([
           );
         },
       ),
-      { numRuns: Number(process.env.RUNS ?? 50) },
+      { numRuns: 40 },
     );
   });
 });

@@ -9,6 +9,7 @@ const MAX_AMOUNT_LENGTH = 50;
 const SUFFIX_BOUNDARY = /[/ ](?= ?[a-z]\D*$)/gi;
 /** The result of a formula, such as 33.333333. Three decimals could be a group of thousands. */
 const UNROUNDED = /(^|[^\d.,' ] ?)(\d+)[.,](\d\d)(\d)\d+/;
+const SCIENTIFIC = /^-?\d([.,]\d+)?e[+-]\d\d?$/i;
 const DECIMALS = /\d([.,])(\d{1,2}|\d{4,})\D*$/;
 const REPEATED_GROUPS = /\d([.,])\d{3}\1\d{3}\D*$/;
 const LONE_SIGN_BEFORE_THREE_DIGITS = /^\D*\d{1,3}[.,]\d{3}\D*$/;
@@ -23,6 +24,7 @@ function splitInterval(cell: string): { amount: string; interval?: ParsedInterva
 }
 
 function roundToCents(text: string): string {
+  if (SCIENTIFIC.test(text)) return Number(text.replace(',', '.')).toFixed(2);
   return text.replace(
     UNROUNDED,
     (_, prefix: string, whole: string, decimals: string, next: string) => {
@@ -54,7 +56,7 @@ const ANY_AMOUNT = {
 /** Whether `cell` is an amount in any currency and with either decimal sign. */
 export function isAmountLike(cell: string): boolean {
   if (cell.length > MAX_AMOUNT_LENGTH || !/\d/.test(cell)) return false;
-  const { problem } = parseAmount(splitInterval(cell).amount, ANY_AMOUNT);
+  const { problem } = parseAmount(roundToCents(splitInterval(cell).amount), ANY_AMOUNT);
   return !problem || problem === 'otherCurrency' || problem === 'decimals';
 }
 
