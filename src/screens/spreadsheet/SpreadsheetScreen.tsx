@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
 import { Column } from '../../components/common/layout';
+import { ErrorMessage } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { useConfirmDiscard } from '../../components/common/useChoiceDialog';
 import { useOptionPicker } from '../../components/common/useOptionPicker';
