@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useRootDispatch } from './store';
 import { showNotice } from '../components/common/notices';
-import { askStore } from '../store/thunks/pro';
+import { callBilling } from '../store/thunks/pro';
 
 export function useProStatusCheck(resumeCount: number): void {
   const { t } = useTranslation();
   const dispatch = useRootDispatch();
   const checkProStatus = useEffectEvent(async () => {
-    if ((await dispatch(askStore('getProStatus'))) === 'refunded')
+    if ((await dispatch(callBilling('getProStatus'))) === 'refunded')
       showNotice(t('pro.answer.refunded'));
   });
   useEffect(() => void checkProStatus(), [resumeCount]);

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
+import { useBillingRequest } from './useBillingRequest';
 import { useRequirePro } from './useRequirePro';
-import { useStoreRequest } from './useStoreRequest';
 import { useRootSelector } from '../../hooks/store';
+import { useServices } from '../../hooks/useServices';
 import { selectProOwned } from '../../store/selectors/household';
 import { CardRow, MenuRow } from '../common/CardRow';
 
 export function ProRows() {
   const { t } = useTranslation();
+  const { billing } = useServices();
   const proOwned = useRootSelector(selectProOwned);
   const requirePro = useRequirePro();
-  const { pending, send } = useStoreRequest();
+  const { pendingMethod, sendRequest } = useBillingRequest();
 
   if (proOwned)
     return (
@@ -30,14 +32,16 @@ export function ProRows() {
         testID="more-pro"
         onPress={requirePro}
       />
-      <MenuRow
-        icon="refresh"
-        title={t('pro.restore')}
-        detail={t(pending ? 'pro.asking' : 'pro.restoreDetail')}
-        disabled={!!pending}
-        testID="more-restore"
-        onPress={() => send('restore')}
-      />
+      {billing && (
+        <MenuRow
+          icon="refresh"
+          title={t('pro.restore')}
+          detail={t(pendingMethod ? 'pro.asking' : 'pro.restoreDetail')}
+          disabled={!!pendingMethod}
+          testID="more-restore"
+          onPress={() => sendRequest('restore')}
+        />
+      )}
     </>
   );
 }

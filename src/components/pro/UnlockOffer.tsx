@@ -1,7 +1,10 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStoreRequest } from './useStoreRequest';
+import { useBillingRequest } from './useBillingRequest';
+import { useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
+import { selectProOwned } from '../../store/selectors/household';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/layout';
@@ -14,7 +17,13 @@ const BENEFITS = ['analytics', 'scenarios', 'split', 'extras'] as const;
 export function UnlockOffer({ onOwned }: { onOwned?(): void }) {
   const { t } = useTranslation();
   const { billing } = useServices();
-  const { pending, send } = useStoreRequest(onOwned);
+  const { pendingMethod, sendRequest } = useBillingRequest();
+  const proOwned = useRootSelector(selectProOwned);
+
+  // A purchase can complete after its request has timed out.
+  useEffect(() => {
+    if (proOwned) onOwned?.();
+  }, [proOwned, onOwned]);
 
   return (
     <Column $gap="sm" testID="unlock-offer">
@@ -29,17 +38,17 @@ export function UnlockOffer({ onOwned }: { onOwned?(): void }) {
         <>
           <Button
             label={t('pro.buy')}
-            busy={pending === 'purchasePro'}
-            disabled={!!pending}
+            busy={pendingMethod === 'purchasePro'}
+            disabled={!!pendingMethod}
             testID="pro-buy"
-            onPress={() => send('purchasePro')}
+            onPress={() => sendRequest('purchasePro')}
           />
           <Button
             label={t('pro.restore')}
             kind="secondary"
-            busy={pending === 'restore'}
-            disabled={!!pending}
-            onPress={() => send('restore')}
+            busy={pendingMethod === 'restore'}
+            disabled={!!pendingMethod}
+            onPress={() => sendRequest('restore')}
           />
         </>
       ) : (

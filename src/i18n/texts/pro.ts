@@ -15,13 +15,16 @@ export const pro = defineTexts({
     restore: 'Restore purchase',
     restoreDetail: 'If you have bought Pro before',
     asking: 'Asking the store…',
-    noStore: 'The store is unavailable, so Pro cannot be unlocked.',
+    noStore:
+      'This version of Monthroom is not connected to a store, so Pro cannot be bought in it.',
     notBought: 'The purchase was not completed.',
     answer: {
       owned: 'Pro is unlocked. Thank you!',
       notOwned: 'The store knows of no Pro purchase for this account.',
       refunded:
         'Pro is no longer owned. Fair Split is hidden and daily backups have stopped. All your data stays.',
+      timeout:
+        'The store has not answered. If a purchase still goes through, Pro unlocks by itself.',
       unavailable: 'The store is unavailable or has refused. Try again later.',
     },
   },
@@ -39,13 +42,16 @@ export const pro = defineTexts({
     restore: 'Kauf wiederherstellen',
     restoreDetail: 'Falls du Pro schon gekauft hast',
     asking: 'Verbindung zum Store …',
-    noStore: 'Der Store ist nicht verfügbar, deshalb lässt sich Pro nicht freischalten.',
+    noStore:
+      'Diese Version von Monthroom ist mit keinem Store verbunden, deshalb kannst du Pro hier nicht kaufen.',
     notBought: 'Der Kauf wurde nicht abgeschlossen.',
     answer: {
       owned: 'Pro ist freigeschaltet. Danke!',
       notOwned: 'Der Store kennt für dieses Konto keinen Pro-Kauf.',
       refunded:
         'Pro ist nicht mehr freigeschaltet. Fair Split ist ausgeblendet, tägliche Backups sind gestoppt. Alle deine Daten bleiben.',
+      timeout:
+        'Der Store hat nicht geantwortet. Geht ein Kauf noch durch, wird Pro von selbst freigeschaltet.',
       unavailable:
         'Der Store ist nicht erreichbar oder hat abgelehnt. Versuch es später noch einmal.',
     },

@@ -11,6 +11,7 @@ import { Note } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { useOptionPicker } from '../../components/common/useOptionPicker';
+import { ProGate } from '../../components/pro/ProGate';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { useScenarioMonths } from '../../hooks/useScenarioMonths';
 import { selectScenarios } from '../../store/selectors/scenarios';
@@ -68,18 +69,20 @@ export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
 
   return (
     <StackedScreen title={t('scenarios.comparison')}>
-      <Scroll form>
-        <Wrap $rowGap="md">
-          <Half>
-            <PickerField {...left.field} testID="compare-left" />
-          </Half>
-          <Half>
-            <PickerField {...right.field} testID="compare-right" />
-          </Half>
-        </Wrap>
-        <Note>{t('scenarios.comparisonNote')}</Note>
-        <FigureTable headings={[left.name, right.name]} rows={rows} rowID="comparison-row" />
-      </Scroll>
+      <ProGate>
+        <Scroll form>
+          <Wrap $rowGap="md">
+            <Half>
+              <PickerField {...left.field} testID="compare-left" />
+            </Half>
+            <Half>
+              <PickerField {...right.field} testID="compare-right" />
+            </Half>
+          </Wrap>
+          <Note>{t('scenarios.comparisonNote')}</Note>
+          <FigureTable headings={[left.name, right.name]} rows={rows} rowID="comparison-row" />
+        </Scroll>
+      </ProGate>
     </StackedScreen>
   );
 }

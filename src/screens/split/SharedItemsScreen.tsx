@@ -8,6 +8,7 @@ import { Note } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
 import { SwitchRow } from '../../components/common/SwitchRow';
+import { ProGate } from '../../components/pro/ProGate';
 import { useFormat, useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
 import { usePersonName } from '../../hooks/usePersonName';
 import { selectCurrentSummaries } from '../../store/selectors/items';
@@ -19,36 +20,45 @@ export function SharedItemsScreen() {
   const navigation = useNavigation();
   const dispatch = useRootDispatch();
   const thisMonth = useThisMonth();
-  const nameOf = usePersonName();
+  const getPersonName = usePersonName();
   const costs = useRootSelector(selectCurrentSummaries).filter(
     ({ item }) => item.kind === 'expense',
   );
 
   return (
     <StackedScreen title={t('split.shared')}>
-      <List
-        data={costs}
-        keyExtractor={({ item }) => item.id}
-        ListHeaderComponent={<Note>{t('split.sharedNote')}</Note>}
-        ListEmptyComponent={
-          <EmptyState icon="list" title={t('items.empty.title')} message={t('items.empty.message')}>
-            <Button label={t('items.add')} onPress={() => navigation.navigate('ItemEditor', {})} />
-          </EmptyState>
-        }
-        renderItem={({ item: { item, terms } }) => (
-          <SwitchRow
-            title={item.name}
-            detail={t('split.paidBy', {
-              name: nameOf(terms.personId),
-            })}
-            value={format.money(terms.amountCents)}
-            valueDetail={format.interval(terms.schedule)}
-            isOn={terms.isShared}
-            testID="shared-row"
-            onChange={(shared) => dispatch(saveItem(changeShared(item, thisMonth, shared)))}
-          />
-        )}
-      />
+      <ProGate>
+        <List
+          data={costs}
+          keyExtractor={({ item }) => item.id}
+          ListHeaderComponent={<Note>{t('split.sharedNote')}</Note>}
+          ListEmptyComponent={
+            <EmptyState
+              icon="list"
+              title={t('items.empty.title')}
+              message={t('items.empty.message')}
+            >
+              <Button
+                label={t('items.add')}
+                onPress={() => navigation.navigate('ItemEditor', {})}
+              />
+            </EmptyState>
+          }
+          renderItem={({ item: { item, terms } }) => (
+            <SwitchRow
+              title={item.name}
+              detail={t('split.paidBy', {
+                name: getPersonName(terms.personId),
+              })}
+              value={format.money(terms.amountCents)}
+              valueDetail={format.interval(terms.schedule)}
+              isOn={terms.isShared}
+              testID="shared-row"
+              onChange={(shared) => dispatch(saveItem(changeShared(item, thisMonth, shared)))}
+            />
+          )}
+        />
+      </ProGate>
     </StackedScreen>
   );
 }

@@ -1,21 +1,28 @@
 import type { AppThunk } from '..';
-import type { Billing } from '../../services/billing';
+import type { Billing, ProStatus } from '../../services/billing';
+import { withTimeout } from '../../services/timeout';
 import { proRefunded } from '../events';
 import { deviceSettingsChanged } from '../slices/deviceSlice';
 
-type StoreAnswer = 'owned' | 'notOwned' | 'refunded' | 'unavailable';
+const BILLING_TIMEOUT_MS = 30_000;
 
-/** Asks the app store and acts on its answer. Without a definite one, nothing changes. */
-export const askStore =
-  (question: keyof Billing): AppThunk<Promise<StoreAnswer>> =>
+type BillingResult = ProStatus | 'refunded' | 'unavailable' | 'timeout';
+
+/** Calls the app store. Only a definite status changes anything, also one after the timeout. */
+export const callBilling =
+  (method: keyof Billing): AppThunk<Promise<BillingResult>> =>
   async (dispatch, getState, { billing }) => {
-    // Read first, so that a slow "not owned" cannot undo a purchase made in the meantime.
+    if (!billing) return 'unavailable';
+    // Read before the call, so that a slow `notOwned` cannot undo a purchase made in the meantime.
     const wasOwned = getState().device.proOwned;
-    const status = await billing?.[question]().catch(() => undefined);
-    if (status === 'owned') dispatch(deviceSettingsChanged({ proOwned: true }));
-    if (status === 'notOwned' && wasOwned && question !== 'purchasePro') {
+
+    function applyStatus(status: ProStatus): BillingResult {
+      if (status === 'owned') dispatch(deviceSettingsChanged({ proOwned: true }));
+      if (status === 'owned' || !wasOwned || method === 'purchasePro') return status;
       dispatch(proRefunded());
       return 'refunded';
     }
-    return status ?? 'unavailable';
+
+    const request = billing[method]().then(applyStatus, () => 'unavailable' as const);
+    return withTimeout(request, BILLING_TIMEOUT_MS).catch(() => 'timeout');
   };
