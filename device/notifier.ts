@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import type { NotificationPermission, Notifier } from '../src/services/notifier';
+import type { NotificationPermission, Notifier, ReminderTarget } from '../src/services/notifier';
 
 const CHANNEL = 'reminders';
 
@@ -24,7 +24,7 @@ function toPermission({
 }
 
 /** iOS can follow the wall clock across time zones. Android takes only an instant. */
-function triggerAt(date: Date): Notifications.NotificationTriggerInput {
+function createTrigger(date: Date): Notifications.NotificationTriggerInput {
   const { DATE, CALENDAR } = Notifications.SchedulableTriggerInputTypes;
   if (Platform.OS === 'android') return { type: DATE, date, channelId: CHANNEL };
   return {
@@ -36,6 +36,12 @@ function triggerAt(date: Date): Notifications.NotificationTriggerInput {
     minute: 0,
     repeats: false,
   };
+}
+
+function readTarget({ data }: Notifications.NotificationContent): ReminderTarget | undefined {
+  const { itemId, paymentKey } = data ?? {};
+  if (typeof itemId !== 'string') return undefined;
+  return typeof paymentKey === 'string' ? { itemId, paymentKey } : { itemId };
 }
 
 export const notifier: Notifier = {
@@ -51,23 +57,37 @@ export const notifier: Notifier = {
   requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
   openSystemSettings: () => Linking.openSettings(),
 
-  async pending() {
+  async listPending() {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
     return requests.map(({ identifier, content }) => ({
       id: identifier,
       at: String(content.data?.at),
       title: content.title ?? '',
       body: content.body ?? '',
+      target: readTarget(content),
     }));
   },
 
-  async schedule({ id, at, title, body }) {
+  async schedule({ id, at, title, body, target }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { at } },
-      trigger: triggerAt(new Date(at)),
+      content: { title, body, sound: true, data: { at, ...target } },
+      trigger: createTrigger(new Date(at)),
     });
   },
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+  subscribeToTaps(listener) {
+    function handleResponse({ notification }: Notifications.NotificationResponse) {
+      // The library would otherwise report this response to every later subscriber.
+      Notifications.clearLastNotificationResponse();
+      const target = readTarget(notification.request.content);
+      if (target) listener(target);
+    }
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
 };

@@ -9,6 +9,7 @@ const reminder = {
   at: date.toISOString(),
   title: 'Insurance',
   body: 'Due in 3 days',
+  target: { itemId: 'insurance', paymentKey: '2027-03' },
 };
 
 test('reminders show while the app is open, and Android gets its channel', async () => {
@@ -43,10 +44,30 @@ test("a reminder gets the system's kind of trigger, and reads back as it was pla
     }),
   );
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([request]);
-  expect(await notifier.pending()).toEqual([reminder]);
+  expect(await notifier.listPending()).toEqual([reminder]);
 });
 
 test('a refusal to schedule is passed on', async () => {
   Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('too many alarms'));
   await expect(notifier.schedule(reminder)).rejects.toThrow('too many alarms');
+});
+
+describe('subscribeToTaps', () => {
+  const response = { notification: { request: { content: { data: reminder.target } } } };
+
+  test('reports the tap that launched the app, and clears it', () => {
+    const listener = jest.fn();
+    Notifications.getLastNotificationResponse.mockReturnValueOnce(response);
+    notifier.subscribeToTaps(listener);
+    expect(listener.mock.calls).toEqual([[reminder.target]]);
+    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  });
+
+  test('reports a tap while the app is running', () => {
+    const listener = jest.fn();
+    notifier.subscribeToTaps(listener);
+    const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+    emitResponse(response);
+    expect(listener.mock.calls).toEqual([[reminder.target]]);
+  });
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRootSelector, useRootStore } from './store';
 import { useSavedNotice } from './useSavedNotice';
-import { selectItems } from '../store/selectors/household';
+import { selectHasReminders } from '../store/selectors/reminders';
 import { restoreAnnounced } from '../store/slices/sessionSlice';
 import { askToRemind, syncReminders } from '../store/thunks/reminders';
 
@@ -22,7 +22,7 @@ export function useRestoreNotice(): void {
 
   const announceRestore = useEffectEvent(async () => {
     store.dispatch(restoreAnnounced());
-    const hasReminders = selectItems(store.getState()).some((item) => item.remind);
+    const hasReminders = selectHasReminders(store.getState());
     const areRemindersBlocked = hasReminders && !(await requestPermission());
     showSavedNotice(t(areRemindersBlocked ? 'importing.doneWithoutReminders' : 'importing.done'));
   });

@@ -5,6 +5,7 @@ import { useTheme } from 'styled-components/native';
 import { LockGate } from './LockGate';
 import { Presentation } from './Presentation';
 import { RootNavigator } from './RootNavigator';
+import { useReminderNavigation } from './useReminderNavigation';
 import { OverlayHost } from '../components/common/OverlayHost';
 import { UnsavedBanner } from '../components/data/UnsavedBanner';
 import { font } from '../constants/tokens';
@@ -39,6 +40,7 @@ const NAVIGATION_FONTS = {
 
 function Screens() {
   const theme = useTheme();
+  const reminderProps = useReminderNavigation();
   const navigationTheme = useMemo(() => {
     const { primary, page, text, divider, expense } = theme.colors;
     const colors = {
@@ -53,7 +55,11 @@ function Screens() {
   }, [theme]);
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      {...reminderProps}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <RootNavigator />
     </NavigationContainer>
   );

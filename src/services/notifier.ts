@@ -1,10 +1,18 @@
 import type { Timestamp } from '../types/calendar';
+import type { PaymentKey } from '../types/item';
+
+/** What a tap on a reminder opens: a payment, or without `paymentKey` the item's contract. */
+export interface ReminderTarget {
+  itemId: string;
+  paymentKey?: PaymentKey;
+}
 
 export interface Reminder {
   id: string;
   at: Timestamp;
   title: string;
   body: string;
+  target?: ReminderTarget;
 }
 
 /** `denied` means that only the system's settings can still allow notifications. */
@@ -12,27 +20,43 @@ export type NotificationPermission = 'granted' | 'askable' | 'denied';
 
 /** Local notifications. */
 export interface Notifier {
-  /** Names the group of notifications in the system's settings. It comes before all else. */
+  /** Names the notification channel. Android needs it before the permission prompt. */
   prepare(channelName: string): Promise<void>;
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openSystemSettings(): Promise<void>;
-  pending(): Promise<Reminder[]>;
+  /** The reminders that are scheduled and not yet delivered. */
+  listPending(): Promise<Reminder[]>;
+  /** Replaces a pending reminder with the same id. */
   schedule(reminder: Reminder): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** Reports each tap once, also one that launched the app. Returns a function that unsubscribes. */
+  subscribeToTaps(listener: (target: ReminderTarget) => void): () => void;
 }
 
-const signature = ({ id, at, title, body }: Reminder) => JSON.stringify([id, at, title, body]);
+interface ReconcileOptions {
+  /** Pending reminders that are not cancelled although `plan` lacks them. */
+  keptIds: readonly string[];
+  /** Also schedules the reminders that are already pending. */
+  reschedulesAll: boolean;
+}
 
-/** Makes the system's list equal to the plan, and touches only what differs. */
-export async function reconcileReminders(notifier: Notifier, plan: readonly Reminder[]) {
-  const pending = await notifier.pending();
-  const planned = new Set(plan.map(signature));
-  const scheduled = new Set(pending.map(signature));
-  for (const reminder of pending) {
-    if (!planned.has(signature(reminder))) await notifier.cancel(reminder.id);
+const serializeReminder = ({ id, at, title, body }: Reminder) =>
+  JSON.stringify([id, at, title, body]);
+
+/** Makes the pending reminders equal to `plan`. */
+export async function reconcileReminders(
+  notifier: Notifier,
+  pending: readonly Reminder[],
+  plan: readonly Reminder[],
+  { keptIds, reschedulesAll }: ReconcileOptions,
+): Promise<void> {
+  const validIds = new Set([...plan.map(({ id }) => id), ...keptIds]);
+  const scheduled = new Set(reschedulesAll ? [] : pending.map(serializeReminder));
+  for (const { id } of pending) {
+    if (!validIds.has(id)) await notifier.cancel(id);
   }
   for (const reminder of plan) {
-    if (!scheduled.has(signature(reminder))) await notifier.schedule(reminder);
+    if (!scheduled.has(serializeReminder(reminder))) await notifier.schedule(reminder);
   }
 }

@@ -19,7 +19,7 @@ function memoryNotifier() {
   return {
     prepare: async () => undefined,
     getPermission: async () => 'granted',
-    pending: async () => [...scheduled.values()],
+    listPending: async () => [...scheduled.values()],
     schedule: async (reminder) => void scheduled.set(reminder.id, reminder),
     cancel: async (id) => void scheduled.delete(id),
   };

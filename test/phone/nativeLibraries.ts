@@ -76,7 +76,10 @@ jest.mock('expo-notifications', () => ({
     'setNotificationChannelAsync',
     'scheduleNotificationAsync',
     'cancelScheduledNotificationAsync',
+    'clearLastNotificationResponse',
   ),
+  getLastNotificationResponse: jest.fn(() => null),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   ...mockAnswers({
     getPermissionsAsync: { granted: true },
     requestPermissionsAsync: { granted: true },

@@ -13,9 +13,17 @@ export const reminders = defineTexts({
     openSettings: 'Open system settings',
     failed: 'Your reminders could not be scheduled. Monthroom tries again when you next open it.',
     channel: 'Payment reminders',
-    namelessTitle: 'A payment is coming up',
     dueSoon: 'Due {{when}}',
-    dueOn: 'Due on {{day}}',
+    payment: { namelessTitle: 'A payment is coming up', body: 'Due on {{day}}' },
+    contract: {
+      namelessTitle: 'A notice period is running out',
+      body: 'The last day to cancel is {{day}}',
+    },
+    trial: { namelessTitle: 'A trial is ending', body: 'The trial ends on {{day}}' },
+    expiry: {
+      title: 'Open Monthroom to keep your reminders',
+      body: 'More is coming up. Your next reminders are set when you open the app.',
+    },
   },
   de: {
     toggle: 'Erinnerung',
@@ -30,8 +38,16 @@ export const reminders = defineTexts({
     failed:
       'Deine Erinnerungen ließen sich nicht planen. Monthroom versucht es beim nächsten Öffnen wieder.',
     channel: 'Zahlungserinnerungen',
-    namelessTitle: 'Eine Zahlung steht an',
     dueSoon: 'Ist {{when}} fällig',
-    dueOn: 'Ist am {{day}} fällig',
+    payment: { namelessTitle: 'Eine Zahlung steht an', body: 'Ist am {{day}} fällig' },
+    contract: {
+      namelessTitle: 'Eine Kündigungsfrist läuft ab',
+      body: 'Du kannst noch bis zum {{day}} kündigen',
+    },
+    trial: { namelessTitle: 'Eine Testphase endet', body: 'Die Testphase endet am {{day}}' },
+    expiry: {
+      title: 'Öffne Monthroom, um weiter erinnert zu werden',
+      body: 'Es steht noch mehr an. Deine nächsten Erinnerungen werden beim Öffnen der App geplant.',
+    },
   },
 });

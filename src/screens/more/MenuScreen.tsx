@@ -8,6 +8,7 @@ import { Scroll } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { FirstMonthMenuRow } from '../../components/home/FirstMonthRows';
 import { LockRow } from '../../components/more/LockRow';
+import { ReminderHint } from '../../components/more/ReminderHint';
 import { SettingRows } from '../../components/more/SettingRows';
 import { ProRows } from '../../components/pro/ProRows';
 import { useRootSelector } from '../../hooks/store';
@@ -54,6 +55,7 @@ export function MenuScreen() {
         <SectionTitle title={t('more.settings')} />
         <MenuRow icon="color-palette" title={t('more.appearance')} {...leadingTo('Themes')} />
         <SettingRows />
+        <ReminderHint />
         <FirstMonthMenuRow />
 
         <DeferredContent>

@@ -18,6 +18,8 @@ interface Session {
   /** The file name of the latest daily backup. Lists of backups reload when it changes. */
   dailyBackupName?: string;
   dailyBackupError?: OperationErrorCode;
+  /** True once this process has scheduled the whole reminder plan. */
+  areRemindersScheduled?: boolean;
 }
 
 const initialState: Session = {
@@ -51,6 +53,9 @@ export const sessionSlice = createSlice({
     exceededLimitAnnounced(session) {
       session.exceededLimit = undefined;
     },
+    remindersScheduled(session) {
+      session.areRemindersScheduled = true;
+    },
     dailyBackupEnded(
       session,
       { payload }: PayloadAction<{ name?: string; errorCode?: OperationErrorCode }>,
@@ -67,6 +72,7 @@ export const {
   saveStatusChanged,
   restoreCompleted,
   restoreAnnounced,
+  remindersScheduled,
   exceededLimitAnnounced,
   dailyBackupEnded,
 } = sessionSlice.actions;

@@ -1,46 +1,71 @@
+import { shallowEqual } from 'react-redux';
+
 import type { AppThunk } from '..';
-import { localDay } from '../../budget/calendar';
-import { planReminders } from '../../budget/reminders';
+import { localDay, shiftDay } from '../../budget/calendar';
+import { planReminders } from '../../budget/reminderPlan';
 import { translatorFor } from '../../i18n';
 import { reconcileReminders, type Reminder } from '../../services/notifier';
 import { createQueue } from '../../services/queue';
+import { loadReminderLog, type ReminderLog, saveReminderLog } from '../../services/reminderLog';
+import { createExpiryReminder, createReminder, getReminderTime } from '../reminderContent';
 import type { RootState } from '../rootReducer';
-import { selectFormat } from '../selectors/household';
-import { selectLedger } from '../selectors/months';
+import { remindersScheduled } from '../slices/sessionSlice';
 
-/** Reminders show outside the app lock, so they name no amount, and no item while it is on. */
-function remindersFor(state: RootState, now: Date): Reminder[] {
-  const t = translatorFor(state.settings.language);
-  const format = selectFormat(state);
-  return planReminders(selectLedger(state), now, state.settings.reminderHour).map(
-    ({ payment, at }) => {
-      const { item } = payment;
-      const soon = format.soon(payment.dueDate, localDay(at));
-      return {
-        id: `${item.id}@${payment.key}`,
-        at: at.toISOString(),
-        title: state.device.lockEnabled ? t('reminders.namelessTitle') : item.name,
-        body: soon
-          ? t('reminders.dueSoon', { when: soon })
-          : t('reminders.dueOn', { day: format.longDay(payment.dueDate) }),
-      };
-    },
-  );
+/** Android's alarms are inexact. A reminder that is still pending after this long is lost. */
+const MAX_DELIVERY_DELAY_MS = 3 * 60 * 60 * 1000;
+
+/** The ids of the reminders that were delivered, or are about to be. */
+function listSentIds(log: ReminderLog, pending: readonly Reminder[], now: Date): Set<string> {
+  const sent = Object.entries(log).filter(([id, timestamp]) => {
+    const delayMs = now.getTime() - Date.parse(timestamp);
+    const isLost = delayMs > MAX_DELIVERY_DELAY_MS && pending.some((other) => other.id === id);
+    return delayMs >= 0 && !isLost;
+  });
+  return new Set(sent.map(([id]) => id));
 }
 
-/** Two runs at once could bring back a reminder that the later one has cancelled. */
-const oneAtATime = createQueue();
+function createPlan(state: RootState, now: Date, sentIds: Set<string>) {
+  const today = localDay(now);
+  const firstDay = now < getReminderTime(state, today) ? today : shiftDay(today, 1);
+  const { reminders, expiryDay, openSentIds } = planReminders(state.recurringItems, {
+    today,
+    firstDay,
+    sentIds,
+  });
+  const plan = reminders.map((planned) => createReminder(state, planned));
+  if (expiryDay) plan.push(createExpiryReminder(state, expiryDay));
+  return { plan, keptIds: openSentIds };
+}
+
+/** Two concurrent runs could restore a reminder that the later one has cancelled. */
+const syncQueue = createQueue();
 
 export const syncReminders =
   (): AppThunk<Promise<void>> =>
-  (_, getState, { notifier, clock }) =>
-    oneAtATime(async () => {
+  (dispatch, getState, { notifier, clock, storage, queue }) =>
+    syncQueue(async () => {
       await notifier.prepare(translatorFor(getState().settings.language)('reminders.channel'));
       const isAllowed = (await notifier.getPermission()) === 'granted';
-      await reconcileReminders(notifier, isAllowed ? remindersFor(getState(), clock.now()) : []);
+      const pending = await notifier.listPending();
+      const log = await loadReminderLog(storage);
+      const now = clock.now();
+      const { plan, keptIds } = isAllowed
+        ? createPlan(getState(), now, listSentIds(log, pending, now))
+        : { plan: [], keptIds: [] as string[] };
+
+      // A force-stop on Android clears the alarms but not the pending list, and ends the process.
+      const reschedulesAll = !getState().session.areRemindersScheduled;
+      await reconcileReminders(notifier, pending, plan, { keptIds, reschedulesAll });
+      if (reschedulesAll) dispatch(remindersScheduled());
+
+      const nextLog: ReminderLog = Object.fromEntries([
+        ...Object.entries(log).filter(([id]) => keptIds.includes(id)),
+        ...plan.map(({ id, at }) => [id, at] as const),
+      ]);
+      if (!shallowEqual(log, nextLog)) await queue(() => saveReminderLog(storage, nextLog));
     });
 
-/** Asks for permission where the system still allows that. Resolves to whether reminders can show. */
+/** Requests the permission if the system still allows that. Resolves to whether it is granted. */
 export const askToRemind =
   (): AppThunk<Promise<boolean>> =>
   async (dispatch, _, { notifier }) => {
