@@ -26,6 +26,8 @@ interface PeriodBounds {
 }
 
 export interface PayPeriod extends PeriodBounds {
+  /** 0 for the period that contains today. */
+  index: number;
   /** Income and bills, in full and unsorted. */
   payments: Payment[];
   incomeCents: number;
@@ -35,7 +37,7 @@ export interface PayPeriod extends PeriodBounds {
 
 export interface PayPeriods {
   current: PayPeriod;
-  /** Index 0 is `current`. Returns undefined for a period that begins over twelve months ahead. */
+  /** Returns undefined for a period that begins over twelve months ahead. */
   getPeriod(index: number): PayPeriod | undefined;
 }
 
@@ -66,7 +68,7 @@ export function createPayPeriods(
   today: Day,
   getMonthPayments: (month: Month) => Payment[],
 ): PayPeriods {
-  function createPeriod(bounds: PeriodBounds): PayPeriod {
+  function createPeriod(index: number, bounds: PeriodBounds): PayPeriod {
     const { from, to } = bounds;
     const payments = listMonths(monthOf(from), shiftMonth(monthOf(to), 1)).flatMap((month) =>
       getMonthPayments(month).filter(({ dueDate }) => dueDate >= from && dueDate <= to),
@@ -74,17 +76,17 @@ export function createPayPeriods(
     const incomeCents = sumPayments(payments.filter(({ item }) => item.kind === 'income'));
     const expenseCents = sumPayments(payments.filter(({ item }) => item.kind === 'expense'));
     const balanceCents = incomeCents - expenseCents;
-    return { ...bounds, payments, incomeCents, expenseCents, balanceCents };
+    return { ...bounds, index, payments, incomeCents, expenseCents, balanceCents };
   }
 
-  const current = createPeriod(getCurrentBounds(items, today));
+  const current = createPeriod(0, getCurrentBounds(items, today));
   const periods = [current];
 
   function getPeriod(index: number): PayPeriod | undefined {
     while (periods.length <= index) {
       const from = shiftDay((periods.at(-1) ?? current).to, 1);
       if (!isWithinMonths(from, today, UPCOMING_MONTH_COUNT)) return undefined;
-      periods.push(createPeriod(getBoundsFrom(items, from)));
+      periods.push(createPeriod(periods.length, getBoundsFrom(items, from)));
     }
     return periods[index];
   }

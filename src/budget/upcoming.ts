@@ -25,9 +25,9 @@ interface UpcomingSource {
 }
 
 function listEvents(source: UpcomingSource, period: PayPeriod): UpcomingEvent[] {
-  const { items, today, periods, pendingPayments } = source;
+  const { items, today, pendingPayments } = source;
   const from = pickLater(period.from, today);
-  const payments = sortPayments(period === periods.current ? pendingPayments : period.payments).map(
+  const payments = sortPayments(period.index === 0 ? pendingPayments : period.payments).map(
     (payment): UpcomingEvent => ({ type: 'payment', date: payment.dueDate, payment }),
   );
   const deadlines = items
@@ -36,12 +36,16 @@ function listEvents(source: UpcomingSource, period: PayPeriod): UpcomingEvent[] 
   return [...payments, ...deadlines].sort((a, b) => ascending(a.date, b.date));
 }
 
-/** Lists whole pay periods until their headings and events fill `minRowCount` rows. */
-export function listUpcomingSections(source: UpcomingSource, minRowCount: number) {
+/** Lists whole pay periods from `firstIndex` until their headings and events fill `minRowCount` rows. */
+export function listUpcomingSections(
+  source: UpcomingSource,
+  firstIndex: number,
+  minRowCount: number,
+) {
   const sections: UpcomingSection[] = [];
   let rowCount = 0;
   while (rowCount < minRowCount) {
-    const period = source.periods.getPeriod(sections.length);
+    const period = source.periods.getPeriod(firstIndex + sections.length);
     if (!period) return { sections, isComplete: true };
     const events = listEvents(source, period);
     sections.push({ period, events });

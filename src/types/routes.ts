@@ -45,7 +45,7 @@ export type StackRoutes = {
   CategoryEntries: { month: Month; categoryIds: string[]; isOther?: boolean };
   DeletedEntries: { month: Month };
   Insight: { month: Month; topic: 'due' | 'reserve' | 'changes' };
-  Upcoming: undefined;
+  Upcoming: { periodIndex: number };
   CategoryEditor: { categoryId: string };
   CategoryItems: { categoryId: string };
   Currency: undefined;

@@ -40,7 +40,16 @@ test('Upcoming lists the payments by pay period, across the end of the month', a
 
 test('Home names the first pay period that does not cover its bills', async ({ app }) => {
   await startOn27January(app);
-  await expect(app.get('period-shortfall')).toContainText(/€515.00 short.*22 Jan – 4 Feb/);
+  await expect(app.get('period-shortfall')).toContainText('22 Jan – 4 Feb is €515.00 short');
+});
+
+test('the warning of a later shortfall opens Upcoming at that period', async ({ app }) => {
+  const roof = cost('Roof', 3500, { intervalUnit: 'once', startDate: '2027-03-30' });
+  await app.startWith(household([salary, roof]));
+  await app.tap('period-shortfall');
+  await expect(app.get('pay-period').first()).toContainText('25 Mar – 24 Apr€500.00 short');
+  await app.press('Show everything from today');
+  await expect(app.get('pay-period').first()).toContainText('Before payday');
 });
 
 test('a row of Upcoming opens its entry', async ({ app }) => {
@@ -115,7 +124,7 @@ test('Home names a last day to cancel from 30 days before', async ({ app }) => {
   await app.startWith(household([salary, { ...internet, contract }]));
   await expect(app.get('cancel-deadline')).toBeHidden();
   await app.comeBackOn('2027-01-15');
-  await expect(app.get('cancel-deadline')).toContainText('Last day to cancel: Sun 14 Feb');
+  await expect(app.get('cancel-deadline')).toContainText('Internet: last day to cancel is 14 Feb');
 });
 
 test('scrolling Upcoming reaches twelve months ahead', async ({ app, page }) => {

@@ -122,7 +122,7 @@ test('only the months of the requested rows are computed', () => {
   const items = [salary, cost('Rent', 900)];
   const getMonthPayments = jest.fn((month) => listMonthPayments(items, month));
   const periods = createPayPeriods(items, TODAY, getMonthPayments);
-  listUpcomingSections({ items, today: TODAY, periods, pendingPayments: [] }, 4);
+  listUpcomingSections({ items, today: TODAY, periods, pendingPayments: [] }, 0, 4);
   expect(getMonthPayments).toHaveBeenLastCalledWith('2027-02');
 });
 

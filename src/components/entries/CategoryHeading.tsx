@@ -2,24 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CategoryTotal } from '../../budget/legend';
-import { useFormat } from '../../hooks/store';
 import { IconButton } from '../common/IconButton';
 import { SectionTitle } from '../common/SectionTitle';
 
-export function CategoryHeading({ category, cents }: CategoryTotal) {
+interface Props {
+  categoryId: string;
+  title: string;
+  note?: string;
+}
+
+/** A section title with a button that opens the category's editor. */
+export function CategoryHeading({ categoryId, title, note }: Props) {
   const { t } = useTranslation();
-  const { money } = useFormat();
   const navigation = useNavigation();
   return (
     <View style={styles.row}>
       <View style={styles.title}>
-        <SectionTitle grouped title={category.name} note={money(cents)} />
+        <SectionTitle grouped title={title} note={note} />
       </View>
       <IconButton
         icon="create-outline"
         label={t('categories.edit')}
-        onPress={() => navigation.navigate('CategoryEditor', { categoryId: category.id })}
+        onPress={() => navigation.navigate('CategoryEditor', { categoryId })}
       />
     </View>
   );

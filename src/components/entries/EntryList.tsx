@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,6 +13,9 @@ import type { ItemKind } from '../../types/item';
 import { getRowPosition, type RowPosition } from '../common/ListRow';
 import { List } from '../common/scrolling';
 import { Text } from '../common/Text';
+
+/** As many as Home shows below its summary without scrolling. */
+const IMMEDIATE_ROW_COUNT = 6;
 
 export interface EntryGroup {
   kind: ItemKind;
@@ -54,7 +57,16 @@ function listRows(
 /** Rows hold no state, so with index keys another month updates the mounted views in place. */
 const getRowKey = (_: Row, index: number) => String(index);
 
-function renderRow({ item: row }: { item: Row }) {
+function renderCell({ item: row, index }: { item: Row; index: number }) {
+  return index < IMMEDIATE_ROW_COUNT ? renderRow(row) : <DeferredRow row={row} />;
+}
+
+/** Keeps its previous content until the top of the screen has been painted. */
+function DeferredRow({ row }: { row: Row }) {
+  return renderRow(useDeferredValue(row));
+}
+
+function renderRow(row: Row) {
   switch (row.type) {
     case 'heading':
       return row.heading;
@@ -73,7 +85,7 @@ export function EntryList({ groups, header, footer, empty }: Props) {
       grouped
       data={groups.flatMap((group) => listRows(group, isPending))}
       keyExtractor={getRowKey}
-      renderItem={renderRow}
+      renderItem={renderCell}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}

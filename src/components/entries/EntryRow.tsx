@@ -41,12 +41,15 @@ export const EntryRow = memo(function EntryRow({ itemMonth, position }: Props) {
       const dueDate = findBillDueDate(entry);
       return { detail: dueDate && t('rows.due', { day: format.shortDay(dueDate, month) }) };
     }
-    const { dueDate } = payment;
-    const props = getStatusProps(
-      payment,
-      format.shortDay(dueDate, month),
-      format.soon(dueDate, today),
-    );
+    const day = format.shortDay(payment.dueDate, month);
+    const props =
+      entry.basis === 'average'
+        ? getStatusProps(
+            payment,
+            t('rows.amountOnDay', { amount: format.money(payment.amountCents), day }),
+          )
+        : getStatusProps(payment, day, format.soon(payment.dueDate, today));
+    // One checkbox cannot stand for several payments. The screen that the row opens has one each.
     return payments.length === 1 ? props : { ...props, checkbox: undefined };
   }
 

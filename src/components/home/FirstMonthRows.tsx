@@ -56,7 +56,7 @@ export function FirstMonthMenuRow({ position }: { position?: RowPosition }) {
       position={position}
       icon="calendar"
       title={t('home.firstMonth.title')}
-      detail={t('home.firstMonth.detail', { month: monthLabel })}
+      detail={monthLabel}
       hasChevron
       testID="more-firstMonth"
       onPress={openPicker}

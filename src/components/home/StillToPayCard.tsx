@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { WarningRow } from './WarningRow';
 import { sumPayments } from '../../budget/paymentTotals';
 import { useFormat, useRootSelector, useToday } from '../../hooks/store';
 import {
@@ -11,7 +12,7 @@ import {
   selectPayPeriods,
   selectUnpaidBills,
 } from '../../store/selectors/upcoming';
-import { getRowPosition, ListRow } from '../common/ListRow';
+import { ListRow } from '../common/ListRow';
 import { formatPeriod } from '../upcoming/formatPeriod';
 
 /** What is unpaid before payday, followed by the next shortfall and the next last day to cancel. */
@@ -27,12 +28,11 @@ export const StillToPayCard = memo(function StillToPayCard() {
 
   const bills = t('upcoming.billCount', { count: unpaidBills.length });
   const overdueCount = unpaidBills.filter(({ dueDate }) => dueDate < today).length;
-  const rowCount = 1 + (shortfall ? 1 : 0) + (deadline ? 1 : 0);
 
   return (
     <View>
       <ListRow
-        position={getRowPosition(0, rowCount)}
+        position={shortfall || deadline ? 'first' : 'only'}
         title={t('upcoming.stillToPay')}
         detail={
           nextPayday
@@ -46,26 +46,28 @@ export const StillToPayCard = memo(function StillToPayCard() {
         }
         hasChevron
         testID="before-payday"
-        onPress={() => navigation.navigate('Upcoming')}
+        onPress={() => navigation.navigate('Upcoming', { periodIndex: 0 })}
       />
       {shortfall && (
-        <ListRow
-          position={getRowPosition(1, rowCount)}
-          plainIcon="warning-outline"
-          title={t('upcoming.shortfall', { amount: format.money(-shortfall.balanceCents) })}
-          detail={formatPeriod(format, shortfall, today)}
-          hasChevron
+        <WarningRow
+          icon="warning-outline"
+          text={t('upcoming.shortfall', {
+            dates: formatPeriod(format, shortfall, today),
+            amount: format.money(-shortfall.balanceCents),
+          })}
+          isLast={!deadline}
           testID="period-shortfall"
-          onPress={() => navigation.navigate('Upcoming')}
+          onPress={() => navigation.navigate('Upcoming', { periodIndex: shortfall.index })}
         />
       )}
       {deadline && (
-        <ListRow
-          position="last"
-          plainIcon="alarm-outline"
-          title={deadline.item.name}
-          detail={t('upcoming.deadline', { day: format.weekdayAndDay(deadline.date, today) })}
-          hasChevron
+        <WarningRow
+          icon="alarm-outline"
+          text={t('upcoming.deadline', {
+            name: deadline.item.name,
+            day: format.shortDay(deadline.date, today),
+          })}
+          isLast
           testID="cancel-deadline"
           onPress={() => navigation.navigate('ItemContract', { itemId: deadline.item.id })}
         />

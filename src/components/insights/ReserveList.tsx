@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { InsightHeader } from './InsightHeader';
 import { useReserveLabel } from './useReserveLabel';
 import { sumBy } from '../../budget/collections';
-import type { Reserve } from '../../budget/reserves';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { selectReserves } from '../../store/selectors/months';
 import type { Month } from '../../types/calendar';
@@ -20,18 +19,12 @@ export function ReserveList({ month }: { month: Month }) {
   const navigation = useNavigation();
   const label = useReserveLabel(month);
   const reserves = useRootSelector((state) => selectReserves(state, month));
-
-  function describeCatchUp(included: readonly Reserve[]) {
-    const remainingCents = sumBy(included, ({ catchUp }) => catchUp?.remainingCents ?? 0);
-    const monthlyCents = sumBy(included, ({ catchUp }) => catchUp?.monthlyCents ?? 0);
-    if (remainingCents === 0) return undefined;
-    return t('insights.reserve.catchUp', {
-      amount: money(remainingCents),
-      monthly: money(monthlyCents),
-    });
-  }
-
-  const totalCatchUp = describeCatchUp(reserves);
+  const catchUpCents = sumBy(reserves, ({ catchUp }) => catchUp?.remainingCents ?? 0);
+  const monthlyCents = sumBy(reserves, ({ catchUp }) => catchUp?.monthlyCents ?? 0);
+  const note =
+    catchUpCents > 0
+      ? t('insights.reserve.catchUp', { amount: money(catchUpCents), monthly: money(monthlyCents) })
+      : t('insights.reserve.billCount', { count: reserves.length });
 
   return (
     <List
@@ -41,22 +34,26 @@ export function ReserveList({ month }: { month: Month }) {
         <InsightHeader
           label={label}
           value={money(sumBy(reserves, ({ cents }) => cents))}
-          note={totalCatchUp ?? t('insights.reserve.billCount', { count: reserves.length })}
+          note={note}
         >
           <Note>{t('insights.reserve.explanation')}</Note>
-          {totalCatchUp && <Note>{t('insights.reserve.catchUpExplanation')}</Note>}
+          {catchUpCents > 0 && <Note>{t('insights.reserve.catchUpExplanation')}</Note>}
         </InsightHeader>
       }
-      renderItem={({ item: reserve, index }) => (
+      renderItem={({ item: { bill, cents, catchUp }, index }) => (
         <ItemCardRow
-          item={reserve.bill.item}
+          item={bill.item}
           position={getRowPosition(index, reserves.length)}
-          detail={t('rows.due', { day: shortDay(reserve.bill.dueDate, month) })}
-          footnote={describeCatchUp([reserve])}
-          value={money(reserve.cents)}
-          valueDetail={t('rows.shareOf', { amount: money(reserve.bill.amountCents) })}
+          detail={t('rows.amountOnDay', {
+            amount: money(bill.amountCents),
+            day: shortDay(bill.dueDate, month),
+          })}
+          footnote={
+            catchUp && t('insights.reserve.catchUpMonthly', { amount: money(catchUp.monthlyCents) })
+          }
+          value={money(cents)}
           testID="insight-row"
-          onPress={() => navigation.navigate('EntryDetail', getEntryParams(reserve.bill))}
+          onPress={() => navigation.navigate('EntryDetail', getEntryParams(bill))}
         />
       )}
     />

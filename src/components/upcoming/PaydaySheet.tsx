@@ -12,8 +12,13 @@ import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { ItemCardRow } from '../items/ItemCardRow';
 
+interface Props {
+  onSaved(): void;
+  onClose(): void;
+}
+
 /** Selects the incomes whose payments start a pay period. */
-export function PaydaySheet({ onClose }: { onClose(): void }) {
+export function PaydaySheet({ onSaved, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -32,6 +37,7 @@ export function PaydaySheet({ onClose }: { onClose(): void }) {
 
   function saveSelection() {
     dispatch(setPaydayIncomes(selectedIds));
+    onSaved();
     onClose();
   }
 

@@ -59,7 +59,7 @@ export const CurrentPeriodHeading = memo(function CurrentPeriodHeading({ period 
       {!period.isPartial && (
         <>
           <Text variant="small" tone={period.balanceCents < 0 ? 'expense' : 'secondary'}>
-            {`${dates}: ${balance}`}
+            {t('upcoming.wholePeriod', { dates, balance })}
           </Text>
           <Text variant="small" tone="secondary">
             {totals}

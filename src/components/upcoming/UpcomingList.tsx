@@ -9,6 +9,7 @@ import type { UpcomingEvent, UpcomingSection } from '../../budget/upcoming';
 import { space } from '../../constants/tokens';
 import { useRootSelector } from '../../hooks/store';
 import { selectUpcomingSections } from '../../store/selectors/upcoming';
+import { LinkButton } from '../common/Button';
 import { getRowPosition, ListRow, type RowPosition } from '../common/ListRow';
 import { List } from '../common/scrolling';
 import { Text } from '../common/Text';
@@ -17,13 +18,19 @@ import { PaymentListRow } from '../entries/PaymentListRow';
 /** Somewhat more than the tallest phone shows. */
 const PAGE_ROW_COUNT = 20;
 
+interface Props {
+  /** The index of the first pay period to list. */
+  firstIndex: number;
+  onShowFromToday(): void;
+}
+
 type Row =
   | { type: 'currentHeading' | 'heading'; period: PayPeriod }
   | { type: 'empty' }
   | (UpcomingEvent & { position: RowPosition });
 
-function listRows({ period, events }: UpcomingSection, sectionIndex: number): Row[] {
-  const heading: Row = { type: sectionIndex === 0 ? 'currentHeading' : 'heading', period };
+function listRows({ period, events }: UpcomingSection): Row[] {
+  const heading: Row = { type: period.index === 0 ? 'currentHeading' : 'heading', period };
   if (events.length === 0) return [heading, { type: 'empty' }];
   return [
     heading,
@@ -47,10 +54,11 @@ function renderRow({ item: row }: { item: Row }) {
 }
 
 /** Payments by pay period. Later periods are computed as the user scrolls towards them. */
-export function UpcomingList() {
+export function UpcomingList({ firstIndex, onShowFromToday }: Props) {
+  const { t } = useTranslation();
   const [minRowCount, setMinRowCount] = useState(PAGE_ROW_COUNT);
   const { sections, isComplete } = useRootSelector((state) =>
-    selectUpcomingSections(state, minRowCount),
+    selectUpcomingSections(state, firstIndex, minRowCount),
   );
   const rows = sections.flatMap(listRows);
 
@@ -60,6 +68,15 @@ export function UpcomingList() {
       data={rows}
       renderItem={renderRow}
       initialNumToRender={14}
+      ListHeaderComponent={
+        firstIndex > 0 ? (
+          <LinkButton
+            icon="arrow-up"
+            label={t('upcoming.showFromToday')}
+            onPress={onShowFromToday}
+          />
+        ) : undefined
+      }
       ListFooterComponent={isComplete ? EndNote : undefined}
       onEndReachedThreshold={1}
       onEndReached={() => setMinRowCount(rows.length + PAGE_ROW_COUNT)}

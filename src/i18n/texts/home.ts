@@ -17,7 +17,6 @@ export const home = defineTexts({
     nothingBooked: 'Nothing is booked in {{month}}.',
     firstMonth: {
       title: 'First complete month',
-      detail: '{{month}} · averages start here',
       incomplete: 'This month is incomplete',
       incompleteDetail:
         'Your household starts in {{month}}, and averages leave out what came before. Tap to move the start.',
@@ -45,7 +44,6 @@ export const home = defineTexts({
     nothingBooked: 'Im {{month}} ist nichts gebucht.',
     firstMonth: {
       title: 'Erster vollständiger Monat',
-      detail: '{{month}} · ab hier zählen Durchschnitte',
       incomplete: 'Dieser Monat ist unvollständig',
       incompleteDetail:
         'Dein Haushalt beginnt im {{month}}, frühere Monate zählen in keinen Durchschnitt. Tippe, um den Beginn zu ändern.',

@@ -18,10 +18,10 @@ export const insights = defineTexts({
       billCount_one: 'For {{count}} bill that is not monthly',
       billCount_other: 'For {{count}} bills that are not monthly',
       catchUp: '{{amount}} to catch up: {{monthly}} more a month',
+      catchUpMonthly: 'Catch up {{amount}} a month',
       explanation:
         'With this much in hand, each bill is fully saved when its month begins. It does not change Available.',
-      catchUpExplanation:
-        'Nothing was set aside before you entered a bill, so that part must be caught up unless you have it already.',
+      catchUpExplanation: 'Catching up covers the months before you entered a bill.',
     },
     changes: {
       title: 'Since the month before',
@@ -48,10 +48,10 @@ export const insights = defineTexts({
       billCount_one: 'Für {{count}} nicht monatliche Rechnung',
       billCount_other: 'Für {{count}} nicht monatliche Rechnungen',
       catchUp: '{{amount}} nachzuholen: {{monthly}} mehr im Monat',
+      catchUpMonthly: '{{amount}}/Monat nachholen',
       explanation:
         'Hast du so viel zurückgelegt, ist jede Rechnung zu Beginn ihres Monats angespart. Am verfügbaren Betrag ändert das nichts.',
-      catchUpExplanation:
-        'Bevor du eine Rechnung eingetragen hast, wurde nichts für sie zurückgelegt. Diesen Teil holst du nach, falls du ihn noch nicht hast.',
+      catchUpExplanation: 'Nachzuholen sind die Monate, bevor du eine Rechnung eingetragen hast.',
     },
     changes: {
       title: 'Seit dem Vormonat',

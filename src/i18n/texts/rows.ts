@@ -4,7 +4,7 @@ export const rows = defineTexts({
   en: {
     payments_one: '{{count}} payment',
     payments_other: '{{count}} payments',
-    each: '{{amount}} each',
+    amountOnDay: '{{amount}} on {{day}}',
     due: 'Due {{day}}',
     shareOf: 'of {{amount}}',
     average: 'on average',
@@ -20,7 +20,7 @@ export const rows = defineTexts({
   de: {
     payments_one: '{{count}} Zahlung',
     payments_other: '{{count}} Zahlungen',
-    each: 'je {{amount}}',
+    amountOnDay: '{{amount}} am {{day}}',
     due: 'Fällig am {{day}}',
     shareOf: 'von {{amount}}',
     average: 'im Schnitt',

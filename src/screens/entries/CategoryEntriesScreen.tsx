@@ -31,10 +31,14 @@ export function CategoryEntriesScreen({ route }: ScreenProps<'CategoryEntries'>)
   const totals = sumByCategory(expenses, categories);
   const totalCents = sumBy(totals, ({ cents }) => cents);
   const share = format.percent(percentOf(totalCents, expenseCents) ?? 0);
-  const groups = totals.map((total): EntryGroup => ({
+  const groups = totals.map(({ category: { id, name }, cents }): EntryGroup => ({
     kind: 'expense',
-    heading: <CategoryHeading {...total} />,
-    entries: expenses.filter(({ item }) => item.categoryId === total.category.id),
+    heading: isOther ? (
+      <CategoryHeading categoryId={id} title={name} note={format.money(cents)} />
+    ) : (
+      <CategoryHeading categoryId={id} title={t('common.kinds.expense')} />
+    ),
+    entries: expenses.filter(({ item }) => item.categoryId === id),
   }));
 
   return (

@@ -2,13 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/common/IconButton';
 import { usePresent } from '../../components/common/OverlayHost';
+import { PressGuard } from '../../components/common/PressGuard';
 import { StackedScreen } from '../../components/common/Screen';
 import { PaydaySheet } from '../../components/upcoming/PaydaySheet';
 import { UpcomingList } from '../../components/upcoming/UpcomingList';
+import type { ScreenProps } from '../../types/routes';
 
-export function UpcomingScreen() {
+export function UpcomingScreen({ route, navigation }: ScreenProps<'Upcoming'>) {
+  const { periodIndex } = route.params;
   const { t } = useTranslation();
   const present = usePresent();
+  const showFromToday = () => navigation.setParams({ periodIndex: 0 });
+
   return (
     <StackedScreen
       title={t('upcoming.title')}
@@ -17,11 +22,14 @@ export function UpcomingScreen() {
           icon="options-outline"
           label={t('upcoming.payday.choose')}
           testID="choose-payday"
-          onPress={() => present((close) => <PaydaySheet onClose={close} />)}
+          onPress={() =>
+            present((close) => <PaydaySheet onSaved={showFromToday} onClose={close} />)
+          }
         />
       }
     >
-      <UpcomingList />
+      <UpcomingList firstIndex={periodIndex} onShowFromToday={showFromToday} />
+      <PressGuard key={periodIndex} />
     </StackedScreen>
   );
 }

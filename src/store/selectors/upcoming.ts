@@ -62,10 +62,11 @@ export const selectUpcomingSections = createSelector(
     selectToday,
     selectPayPeriods,
     selectPendingPayments,
-    (_: RootState, minRowCount: number) => minRowCount,
+    (_: RootState, firstIndex: number) => firstIndex,
+    (_: RootState, _firstIndex: number, minRowCount: number) => minRowCount,
   ],
-  (items, today, periods, pendingPayments, minRowCount) =>
-    listUpcomingSections({ items, today, periods, pendingPayments }, minRowCount),
+  (items, today, periods, pendingPayments, firstIndex, minRowCount) =>
+    listUpcomingSections({ items, today, periods, pendingPayments }, firstIndex, minRowCount),
 );
 
 export const selectFirstShortfall = createSelector(
