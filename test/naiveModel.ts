@@ -134,7 +134,8 @@ function listShares(item, payment) {
 function calculateAverage(item, occurrences, payments, { month, monthNumber }) {
   const getAverage = ({ plannedCents, schedule }) =>
     Math.round((plannedCents * 30.4375) / getCycle(schedule));
-  const inMonth = payments.filter(({ day }) => day.month === month);
+  const scheduled = payments.filter(({ day }) => day.month === month);
+  const inMonth = scheduled.filter(({ isCounted }) => isCounted || !scheduled.at(-1).isCounted);
   const averaged = inMonth.filter(({ schedule }) => usesDays(schedule));
 
   if (!occurrences.some(({ day }) => day.month === month)) {

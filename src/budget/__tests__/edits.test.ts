@@ -130,6 +130,13 @@ test('a corrected due date leaves no gap in a spread bill without an earlier pay
   );
 });
 
+test('a due date over a cycle ahead adds no payment before it', () => {
+  const item = edit(cost('Insurance', 1200, { ...yearly, anchorDate: '2027-03-15' }), {
+    dueDate: '2028-02-15',
+  });
+  expect(listPaymentRows(item, '2027-01-01', '2028-12-31')).toEqual([['2028-02-15', 1200]]);
+});
+
 describe('12 monthly on the 20th since January 2026', () => {
   const streaming = cost('Streaming', 12, { startDate: '2026-01-20' });
   const withPlans = overridePayment(changeAmount(streaming, '2027-06', 1500), '2027-04', {
@@ -231,6 +238,12 @@ describe('rent of 1,000 on the 1st, with 1,100 planned from April', () => {
         '2027-06',
       ]),
     ).toEqual([1100, 1200]);
+  });
+
+  test('keeps the rise in April when a date before its start is typed', () => {
+    expect(
+      listBookedAmounts(edit(rent, { dueDate: '2024-01-01' }), ['2024-01', '2027-03', '2027-04']),
+    ).toEqual([1000, 1000, 1100]);
   });
 
   test('books the earlier months when its start is moved back', () => {

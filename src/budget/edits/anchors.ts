@@ -47,23 +47,23 @@ export function findReplacedOccurrence(
   return nearest;
 }
 
-/** Moves the anchor of `schedule` by the distance from `origin` to `target`, keeping its day rule. */
+/** Re-anchors `schedule`, which replaces `origin`, to replace `target`. Its day rule stays. */
 export function rebaseSchedule(
   schedule: Schedule,
   origin: Occurrence,
   target: Occurrence,
 ): Schedule {
+  if (target.key === origin.key) return schedule;
   const { anchorDate } = schedule;
   if (isDayBased(schedule)) {
     const cycleLength = getCycleLength(schedule);
-    const cycleCount = Math.round(
-      daysBetween(origin.scheduledDate, target.scheduledDate) / cycleLength,
-    );
+    const cycleCount = Math.round(daysBetween(anchorDate, target.scheduledDate) / cycleLength);
     const minDate = shiftDay(anchorDate, cycleCount * cycleLength);
     return moveAnchor(schedule, findScheduledDate(schedule, minDate) ?? anchorDate);
   }
-  const monthCount = monthIndex(target.key) - monthIndex(origin.key);
-  const minDate = firstDayOf(shiftMonth(monthOf(anchorDate), monthCount));
+  const originCycleMonths = isDayBased(origin.schedule) ? 1 : getCycleLength(origin.schedule);
+  const monthOffset = (monthIndex(anchorDate) - monthIndex(origin.key)) % originCycleMonths;
+  const minDate = firstDayOf(shiftMonth(monthOf(target.key), monthOffset));
   const shifted: Schedule = {
     ...schedule,
     intervalUnit: isOneOff(schedule) ? 'month' : schedule.intervalUnit,

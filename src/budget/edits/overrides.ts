@@ -46,6 +46,22 @@ export function overrideShare(
   return { ...item, shareOverrides: mergeOverride(item.shareOverrides, month, change) };
 }
 
+/** Resets the overrides whose key fails `isKept`. Ticks stay. */
+export function resetOverrides(
+  item: RecurringItem,
+  isKept: (key: string) => boolean,
+): RecurringItem {
+  let reset: RecurringItem = {
+    ...item,
+    shareOverrides: filterOverrides(item.shareOverrides, isKept),
+  };
+  const change = { amountCents: undefined, dueDate: undefined, isSkipped: false };
+  for (const key of Object.keys(item.paymentOverrides ?? {})) {
+    if (!isKept(key)) reset = overridePayment(reset, key, change);
+  }
+  return reset;
+}
+
 /** Sets the amount of `entry` alone. Its planned amount removes the override. */
 export function setEntryAmount(entry: Entry, cents: number): RecurringItem {
   const amountCents = cents === entry.plannedCents ? undefined : cents;

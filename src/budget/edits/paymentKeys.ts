@@ -2,8 +2,8 @@ import type { Day } from '../../types/calendar';
 import type { History, PaymentKey, RecurringItem } from '../../types/item';
 import { daysBetween, monthOf, monthsBetween, shiftDay, shiftMonth } from '../calendar';
 import { buildHistory } from '../history';
-import { isDayBased } from '../interval';
-import { findOccurrence, getSecondKey, type Occurrence } from '../occurrences';
+import { getCycleLength, isDayBased } from '../interval';
+import { getSecondKey, isDayKey, type Occurrence } from '../occurrences';
 import { overridePayment } from './overrides';
 
 /**
@@ -17,16 +17,15 @@ export function shiftPaymentKeys(
   endKey: PaymentKey | undefined,
 ): RecurringItem {
   if (date === first.scheduledDate) return item;
-  const dayCount = daysBetween(first.scheduledDate, date);
-  const monthCount = monthsBetween(monthOf(first.key), monthOf(date));
+  // Whole cycles add or remove payments. Only the remainder moves the existing ones.
+  const cycleLength = getCycleLength(first.schedule);
+  const dayCount = daysBetween(first.scheduledDate, date) % cycleLength;
+  const monthCount = monthsBetween(monthOf(first.key), monthOf(date)) % cycleLength;
   const isMoved = (key: PaymentKey) => key >= first.key && (!endKey || key < endKey);
 
   function shiftKey(key: PaymentKey): PaymentKey {
     if (!isMoved(key)) return key;
-    if (isDayBased(first.schedule)) {
-      const target = findOccurrence(item.schedules, monthOf(key), (other) => other.key >= key);
-      return target && isMoved(target.key) ? shiftDay(target.scheduledDate, dayCount) : key;
-    }
+    if (isDayBased(first.schedule)) return isDayKey(key) ? shiftDay(key, dayCount) : key;
     if (monthCount === 0) return key;
     const month = shiftMonth(monthOf(key), monthCount);
     return key === getSecondKey(monthOf(key)) ? getSecondKey(month) : month;

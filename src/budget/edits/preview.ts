@@ -4,9 +4,9 @@ import type { Day, Month } from '../../types/calendar';
 import type { Change, RecurringItem } from '../../types/item';
 import type { Schedule } from '../../types/schedule';
 import { calendarMonth, monthIndex } from '../calendar';
-import { sumBy } from '../collections';
+import { pickEarlier, sumBy } from '../collections';
 import { type Entry, listEntries } from '../entries';
-import { generatePayments, isCounted, type Payment } from '../payments';
+import { generatePayments, isCounted, listMovedPayments, type Payment } from '../payments';
 import { isSameSchedule } from '../schedule';
 
 /** A payment whose date, amount or payer changes. One side is absent if it is added or removed. */
@@ -103,6 +103,14 @@ function bookItem(item: RecurringItem, indexes: readonly number[], roundingUnit:
   };
 }
 
+/** A payment can be moved by hand to a month before the item's start. */
+const getFirstIndex = (item: RecurringItem) =>
+  monthIndex(
+    listMovedPayments(item)
+      .map(({ dueDate }) => dueDate)
+      .reduce(pickEarlier, item.startDate),
+  );
+
 /** Covers the months that the app shows: `MONTH_REACH` either side of `today`. */
 export function previewEdit(
   before: RecurringItem,
@@ -111,11 +119,7 @@ export function previewEdit(
   roundingUnit: number,
 ): EditPreview {
   const todayIndex = monthIndex(today);
-  const startIndex = Math.min(
-    monthIndex(before.startDate),
-    monthIndex(after.startDate),
-    todayIndex,
-  );
+  const startIndex = Math.min(getFirstIndex(before), getFirstIndex(after), todayIndex);
   const firstIndex = Math.max(startIndex, todayIndex - MONTH_REACH);
   const length = todayIndex + MONTH_REACH - firstIndex + 1;
   const indexes = Array.from({ length }, (_, offset) => firstIndex + offset);

@@ -10,7 +10,7 @@ import { pickEarlier, pickLater } from '../collections';
 import { buildHistory, findIndexAt, getChangeAt } from '../history';
 import { getCycleLength, isDayBased, isOneOff, isSameFrequency } from '../interval';
 import { findOccurrence, getSecondKey, listOccurrences, type Occurrence } from '../occurrences';
-import { isSameSchedule, listScheduledDates, moveAnchor } from '../schedule';
+import { findScheduledDate, isSameSchedule, listScheduledDates, moveAnchor } from '../schedule';
 import { getFirstOccurrence } from '../terms';
 
 function getAnchorKey(schedule: Schedule): PaymentKey {
@@ -120,8 +120,9 @@ export function changeSchedule(
     change.from <= first.key &&
     (keepsFrequency || !hasEarlierMonths || anchorDate <= item.startDate);
   const earlier = isInitial ? [] : item.schedules.filter(({ from }) => from < change.from);
-  const startDate =
-    isInitial && !hasEarlierMonths ? anchorDate : pickEarlier(item.startDate, anchorDate);
+  const addsEarlierPayment = findScheduledDate(change.value, item.startDate) !== anchorDate;
+  const movesStart = isInitial && (!hasEarlierMonths || addsEarlierPayment);
+  const startDate = movesStart ? anchorDate : pickEarlier(item.startDate, anchorDate);
 
   const rekeyed = keepsFrequency
     ? shiftPaymentKeys(item, replaced, anchorDate, later[0]?.from)

@@ -1,13 +1,13 @@
 // Applies the editor's form as named operations.
 import { findReplacedOccurrence, rebaseSchedule } from './anchors';
-import { filterOverrides, overridePayment } from './overrides';
+import { resetOverrides } from './overrides';
 import { changeSchedule, createScheduleChange, findFrequencyEnd } from './schedules';
 import { changeAmount, changePayer, changeShared } from './values';
 import type { History, PaymentKey, RecurringItem } from '../../types/item';
 import type { Schedule } from '../../types/schedule';
 import { firstDayOf, monthOf } from '../calendar';
 import { pickEarlier, pickLater } from '../collections';
-import { buildHistory, getChangeAt } from '../history';
+import { getChangeAt } from '../history';
 import { isSameFrequency } from '../interval';
 import { findOccurrence, type Occurrence } from '../occurrences';
 import { findScheduledDate, moveAnchor } from '../schedule';
@@ -41,33 +41,23 @@ function findScheduleStart(item: RecurringItem, shown: Occurrence): Occurrence {
  * Switches to another frequency at another price. The later prices and overrides of the old
  * frequency are dropped, because a monthly amount must not become a yearly one.
  */
-export function changePlan(item: RecurringItem, replaced: Occurrence, schedule: Schedule, cents: number) {
+export function changePlan(
+  item: RecurringItem,
+  replaced: Occurrence,
+  schedule: Schedule,
+  cents: number,
+) {
   const { from } = createScheduleChange(replaced.key, schedule);
   const endKey = findFrequencyEnd(item, replaced.key);
   const isKept = (key: PaymentKey) => key < from || (!!endKey && key >= endKey);
   const [initial, ...later] = item.amounts;
-  const laterPlanPrice = endKey ? [{ ...getChangeAt(item.amounts, endKey), from: endKey }] : [];
+  const amounts: History<number> = [initial, ...later.filter((change) => isKept(change.from))];
+  const repriced = changeAmount({ ...resetOverrides(item, isKept), amounts }, from, cents);
+  const changed = changeSchedule(repriced, replaced, schedule);
 
-  let changed: RecurringItem = {
-    ...item,
-    amounts: [initial, ...later.filter((change) => isKept(change.from))],
-    shareOverrides: filterOverrides(item.shareOverrides, isKept),
-  };
-  for (const key of Object.keys(item.paymentOverrides ?? {})) {
-    if (isKept(key)) continue;
-    changed = overridePayment(changed, key, {
-      amountCents: undefined,
-      dueDate: undefined,
-      isSkipped: false,
-    });
-  }
-  changed = changeAmount(changeSchedule(changed, replaced, schedule), from, cents);
-  const keepsLaterPlan = !!findFrequencyEnd(changed, from);
-  return keepsLaterPlan
-    ? {
-        ...changed,
-        amounts: buildHistory(changed.amounts[0], [...changed.amounts, ...laterPlanPrice]),
-      }
+  // A later plan that survives keeps the price that it had.
+  return endKey && findFrequencyEnd(changed, from)
+    ? changeAmount(changed, endKey, getChangeAt(item.amounts, endKey).value)
     : changed;
 }
 
@@ -96,10 +86,16 @@ export function applyTermsEdit(
   scope: EditScope = getDefaultScope(item, edit),
 ): RecurringItem {
   const { shown, schedule, amountCents, personId, isShared } = edit;
-  // From an earlier payment, the typed value holds at least through the one that showed it.
-  const through = scope === 'correction' ? shown.key : pickLater(scope.key, shown.key);
+  const isCorrection = scope === 'correction';
+  const start = isCorrection ? findScheduleStart(item, shown) : scope;
+  const anchored = schedule && anchorAtStart(item, edit, schedule, scope, start);
+  const isNewFrequency = !!anchored && !isSameFrequency(start.schedule, anchored);
+  const hasNewKeys = anchored && (isNewFrequency || anchored.anchorDate < item.startDate);
+  const startKey = hasNewKeys ? createScheduleChange(start.key, anchored).from : start.key;
   const getFrom = (history: History<unknown>) =>
-    scope === 'correction' ? getChangeAt(history, shown.key).from : scope.key;
+    isCorrection ? getChangeAt(history, shown.key).from : startKey;
+  // From an earlier payment, the typed value holds at least through the one that showed it.
+  const through = pickLater(start.key, shown.key);
 
   let edited = item;
   if (personId !== undefined) edited = changePayer(edited, getFrom(item.payers), personId, through);
@@ -107,15 +103,10 @@ export function applyTermsEdit(
     edited = changeShared(edited, monthOf(getFrom(item.shared)), isShared, monthOf(through));
   }
 
-  const start = scope === 'correction' ? findScheduleStart(item, shown) : scope;
-  const anchored = schedule && anchorAtStart(item, edit, schedule, scope, start);
+  // The shown amount also applies if the replaced payment belongs to another plan.
   const cents = amountCents ?? getChangeAt(item.amounts, shown.key).value;
-  const changesPrice =
-    amountCents !== undefined ||
-    (scope !== 'correction' && !isSameFrequency(start.schedule, shown.schedule));
-  if (anchored && changesPrice && !isSameFrequency(start.schedule, anchored)) {
-    return changePlan(edited, start, anchored, cents);
-  }
+  const isNewPrice = amountCents !== undefined || !isSameFrequency(start.schedule, shown.schedule);
+  if (isNewFrequency && isNewPrice) return changePlan(edited, start, anchored, cents);
   if (amountCents !== undefined)
     edited = changeAmount(edited, getFrom(item.amounts), cents, through);
   return anchored ? changeSchedule(edited, start, anchored) : edited;
