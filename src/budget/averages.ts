@@ -1,17 +1,17 @@
 // Books a spread item with a day or week unit as its monthly average.
-import { type CalendarMonth, calendarMonth, monthIndex } from './calendar';
+import { type CalendarMonth, calendarMonth, monthIndex, monthOf } from './calendar';
 import { DAYS_IN_48_MONTHS, getCycleLength, isDayBased } from './interval';
 import { divideHalfUp } from './money';
-import { listOccurrences } from './occurrences';
+import { findOccurrence } from './occurrences';
 import { generatePayments, isCounted, type Payment } from './payments';
 import { findPreviousDueIndex, includesMonth } from './schedule';
-import { findEndAfter } from './shares';
+import { findEndAfter, type Share } from './shares';
 import type { RecurringItem } from '../types/item';
 
 interface Average {
   cents: number;
-  /** The payments that `cents` stands for. */
-  payments: Payment[];
+  /** The payments that `cents` stands for, each with what is paid. */
+  sources: Share[];
 }
 
 function calculatePlannedAverage({ plannedCents, schedule }: Payment, roundingUnit: number) {
@@ -31,37 +31,46 @@ function findSpanningPayment(item: RecurringItem, calendar: CalendarMonth): Paym
   if (!payment || payment.isSkipped) return undefined;
   const end = findEndAfter(payment);
   if (end && monthIndex(end.date) < calendar.index) return undefined;
-  return listOccurrences(item.schedules, calendar).length === 0 ? payment : undefined;
+  const { key } = payment;
+  const next = findOccurrence(item.schedules, monthOf(key), (other) => other.key > key);
+  return next && monthOf(next.key) <= calendar.month ? undefined : payment;
 }
 
-/** `generated` is the result of `generatePayments` for the same item and month. */
+const hasDayUnit = ({ schedule }: Payment) => isDayBased(schedule);
+
 export function calculateAverage(
   item: RecurringItem,
   calendar: CalendarMonth,
-  generated: readonly Payment[],
   roundingUnit: number,
 ): Average | undefined {
-  const dayBased = generated.filter(({ schedule }) => isDayBased(schedule));
-  if (dayBased.length === 0) {
+  const generated = generatePayments(item, calendar);
+  const dayBased = generated.filter(hasDayUnit);
+  const [first] = dayBased;
+  if (!first) {
     const payment = findSpanningPayment(item, calendar);
-    return (
-      payment && { cents: calculatePlannedAverage(payment, roundingUnit), payments: [payment] }
-    );
+    if (!payment) return undefined;
+    return {
+      cents: calculatePlannedAverage(payment, roundingUnit),
+      sources: [{ payment, cents: payment.amountCents }],
+    };
   }
 
-  const counted = dayBased.filter(isCounted);
-  const payments = counted.length > 0 ? counted : dayBased;
+  const payments =
+    isCounted(first) || !dayBased.some(isCounted) ? dayBased : dayBased.filter(isCounted);
+  const sources: Share[] = [];
   let averageSum = 0;
   let plannedCents = 0;
   let paidCents = 0;
   for (const payment of payments) {
+    const cents = payment.isSkipped ? 0 : payment.amountCents;
+    sources.push({ payment, cents });
     averageSum += calculatePlannedAverage(payment, roundingUnit);
     plannedCents += payment.plannedCents;
-    if (!payment.isSkipped) paidCents += payment.amountCents;
+    paidCents += cents;
   }
   // In a month that switches to or from a month unit, a full average would count twice.
-  if (paidCents === 0 || dayBased.length < generated.length) return { cents: paidCents, payments };
+  if (paidCents === 0 || dayBased.length < generated.length) return { cents: paidCents, sources };
 
   const averageCents = divideHalfUp(averageSum, payments.length * roundingUnit) * roundingUnit;
-  return { cents: Math.max(averageCents + paidCents - plannedCents, 0), payments };
+  return { cents: Math.max(averageCents + paidCents - plannedCents, 0), sources };
 }

@@ -13,6 +13,8 @@ export interface CalendarMonth {
   /** The `dayNumber` of its 1st. */
   firstDay: number;
   length: number;
+  /** Caches its dates by day of the month, so that all schedules share them. */
+  dates: Day[];
 }
 
 /** The day that the device's clock shows at an instant. */
@@ -77,23 +79,33 @@ export const formatDayNumber = (number: number): Day =>
 export const shiftDay = (day: Day, dayCount: number): Day =>
   formatDayNumber(dayNumber(day) + dayCount);
 
-/** Every payment lookup needs a few of these. The cache is bounded by the calendar's span. */
+const MAX_CACHED_MONTHS = 2400;
+
+/** Every payment lookup needs a few of these. */
 const calendarMonths = new Map<number, CalendarMonth>();
 
 export function calendarMonth(index: number): CalendarMonth {
   let calendar = calendarMonths.get(index);
   if (!calendar) {
     const year = Math.floor(index / 12);
+    const month = monthAt(index);
+    const length = getDaysInMonth(new Date(year, index % 12, 15));
     calendar = {
-      month: monthAt(index),
+      month,
       index,
       firstDay: Date.UTC(year, index % 12) / MS_PER_DAY,
-      length: getDaysInMonth(new Date(year, index % 12, 15)),
+      length,
+      dates: [],
     };
+    if (calendarMonths.size >= MAX_CACHED_MONTHS) calendarMonths.clear();
     calendarMonths.set(index, calendar);
   }
   return calendar;
 }
 
-export const getLastDay = (month: Month): Day =>
-  `${month}-${calendarMonth(monthIndex(month)).length}`;
+export const getLastDay = (month: Month): Day => getDate(calendarMonth(monthIndex(month)), 31);
+
+/** The date of `day`, from 1, clamped to the month's length. */
+export function getDate({ month, length, dates }: CalendarMonth, day: number): Day {
+  return (dates[day] ??= `${month}-${String(Math.min(day, length)).padStart(2, '0')}`);
+}

@@ -1,4 +1,11 @@
-import { type CalendarMonth, dayNumber, dayOfMonth, getWeekday, shiftDay } from './calendar';
+import {
+  type CalendarMonth,
+  dayNumber,
+  dayOfMonth,
+  getDate,
+  getWeekday,
+  shiftDay,
+} from './calendar';
 import type { Day } from '../types/calendar';
 import type { DayRule, Schedule, WeekendShift } from '../types/schedule';
 
@@ -27,4 +34,10 @@ export function resolveDayRule(rule: DayRule, { firstDay, length }: CalendarMont
   if (rule.type === 'lastWorkingDay') return length + getWorkingDayOffset(lastDay, 'before');
   if (rule.ordinal === -1) return length - ((getWeekday(lastDay) - rule.weekday + 7) % 7);
   return 1 + ((rule.weekday - getWeekday(firstDay) + 7) % 7) + (rule.ordinal - 1) * 7;
+}
+
+/** The dates that `rules` select in one month, ascending. */
+export function listRuleDates(rules: readonly DayRule[], calendar: CalendarMonth): Day[] {
+  const dates = rules.map((rule) => getDate(calendar, resolveDayRule(rule, calendar)));
+  return dates.length > 1 ? dates.sort() : dates;
 }

@@ -1,8 +1,9 @@
 import { calculateAverage } from './averages';
-import { type CalendarMonth, firstDayOf, monthOf } from './calendar';
-import { sumBy } from './collections';
+import { type CalendarMonth, firstDayOf, monthIndex, monthOf } from './calendar';
+import { groupBy, sumBy } from './collections';
 import { getChangeAt } from './history';
 import { canSpread, isDayBased } from './interval';
+import { memoizeByIdentity } from './memoize';
 import { proportionOf } from './money';
 import {
   findNextPayment,
@@ -42,14 +43,20 @@ export function getBookingMonth(payment: Payment): Month {
   return monthOf(movedDate ?? payment.scheduledDate);
 }
 
+const getPaymentId = ({ item, key }: Payment) => item.id + '@' + key;
+
 /** The id of the entry that holds `payment` in its booking month. */
 export const getEntryId = (payment: Payment): string =>
-  isSpread(payment) ? payment.item.id : `${payment.item.id}@${payment.key}`;
+  isSpread(payment) ? payment.item.id : getPaymentId(payment);
+
+const addShare = (sum: number, { cents }: Share) => sum + cents;
+const isSkippedShare = ({ payment }: Share) => payment.isSkipped;
 
 function createPaymentEntry(payment: Payment, month: Month): Entry {
+  const { item } = payment;
   return {
-    id: getEntryId(payment),
-    item: payment.item,
+    id: getPaymentId(payment),
+    item,
     month,
     basis: 'payment',
     amountCents: payment.amountCents,
@@ -61,28 +68,38 @@ function createPaymentEntry(payment: Payment, month: Month): Entry {
   };
 }
 
+/** What every month needs to know of an item. Computing it once keeps a month cheap. */
+const getBookingPlan = memoizeByIdentity((item: RecurringItem) => {
+  const schedules = item.schedules.map(({ value }) => value);
+  const spreadSchedules = item.bookingMode === 'spread' ? schedules.filter(canSpread) : [];
+  const movedPayments = listMovedPayments(item).filter((payment) => !isSpread(payment));
+  return {
+    startIndex: monthIndex(item.startDate),
+    hasDueSchedule: spreadSchedules.length < schedules.length,
+    hasSpreadSchedule: spreadSchedules.length > 0,
+    hasAverage: spreadSchedules.some(isDayBased),
+    shareSchedules: spreadSchedules.filter((schedule) => !isDayBased(schedule)),
+    movedByMonth: movedPayments.length > 0 ? groupBy(movedPayments, getBookingMonth) : undefined,
+  };
+});
+
 function createSpreadEntry(
   item: RecurringItem,
   calendar: CalendarMonth,
-  generated: readonly Payment[],
+  { shareSchedules, hasAverage }: ReturnType<typeof getBookingPlan>,
   roundingUnit: number,
 ): Entry | undefined {
-  const sources = listShares(item, calendar, roundingUnit);
-  let plannedCents = 0;
-  for (const { cents } of sources) plannedCents += cents;
+  const sources = listShares(item, shareSchedules, calendar.index, roundingUnit);
+  let plannedCents = sources.reduce(addShare, 0);
 
-  const average =
-    item.schedules.some(({ value }) => isDayBased(value)) &&
-    calculateAverage(item, calendar, generated, roundingUnit);
+  const average = hasAverage && calculateAverage(item, calendar, roundingUnit);
   if (average) {
     plannedCents += average.cents;
-    for (const payment of average.payments) {
-      sources.push({ payment, cents: payment.isSkipped ? 0 : payment.amountCents });
-    }
+    sources.push(...average.sources);
   }
 
-  const latest = sources[sources.length - 1];
-  if (!latest || calendar.month < monthOf(item.startDate)) return undefined;
+  const payment = sources[sources.length - 1]?.payment;
+  if (!payment) return undefined;
   const override = item.shareOverrides?.[calendar.month];
   return {
     id: item.id,
@@ -92,33 +109,44 @@ function createSpreadEntry(
     amountCents: override?.amountCents ?? plannedCents,
     plannedCents,
     isOverridden: override?.amountCents !== undefined,
-    isDeleted: !!override?.isDeleted || sources.every(({ payment }) => payment.isSkipped),
-    payment: latest.payment,
+    isDeleted: !!override?.isDeleted || (payment.isSkipped && sources.every(isSkippedShare)),
+    payment,
     sources,
   };
 }
 
-/** Lists what `item` books in one month, deleted entries included. */
-export function listEntries(item: RecurringItem, calendar: CalendarMonth, roundingUnit: number) {
+/** Appends what `item` books in one month to `entries`, deleted entries included. */
+export function appendEntries(
+  entries: Entry[],
+  item: RecurringItem,
+  calendar: CalendarMonth,
+  roundingUnit: number,
+): void {
   const { month } = calendar;
-  const generated = generatePayments(item, calendar);
-  const entries: Entry[] = [];
-  for (const payment of generated) {
-    if (isCounted(payment) && !isSpread(payment) && !payment.override?.dueDate) {
-      entries.push(createPaymentEntry(payment, month));
-    }
-  }
-  if (item.paymentOverrides) {
-    for (const payment of listMovedPayments(item)) {
-      if (!isSpread(payment) && getBookingMonth(payment) === month) {
+  const plan = getBookingPlan(item);
+  if (plan.hasDueSchedule) {
+    const payments = generatePayments(item, calendar);
+    // Without a JIT, `for...of` costs more than the rest of this loop.
+    for (let index = 0, payment = payments[0]; payment; payment = payments[(index += 1)]) {
+      const isBookedElsewhere =
+        payment.override?.dueDate || (plan.hasSpreadSchedule && isSpread(payment));
+      if (!isBookedElsewhere && isCounted(payment))
         entries.push(createPaymentEntry(payment, month));
-      }
     }
   }
-  if (item.bookingMode === 'spread' && item.schedules.some(({ value }) => canSpread(value))) {
-    const entry = createSpreadEntry(item, calendar, generated, roundingUnit);
+  if (plan.movedByMonth) {
+    for (const payment of plan.movedByMonth.get(month) ?? [])
+      entries.push(createPaymentEntry(payment, month));
+  }
+  if (plan.hasSpreadSchedule && calendar.index >= plan.startIndex) {
+    const entry = createSpreadEntry(item, calendar, plan, roundingUnit);
     if (entry) entries.push(entry);
   }
+}
+
+export function listEntries(item: RecurringItem, calendar: CalendarMonth, roundingUnit: number) {
+  const entries: Entry[] = [];
+  appendEntries(entries, item, calendar, roundingUnit);
   return entries;
 }
 

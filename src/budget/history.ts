@@ -21,7 +21,9 @@ export const createHistory = <Value>(value: Value): History<Value> => [
 
 /** Returns the change that applies to `key`, which is a payment key or a month. */
 export function getChangeAt<Value>(history: History<Value>, key: PaymentKey): Change<Value> {
-  return history.length === 1 ? history[0] : (history[findIndexAt(history, key)] ?? history[0]);
+  const latest = history[history.length - 1];
+  if (latest && latest.from <= key) return latest;
+  return history[findIndexAt(history, key)] ?? history[0];
 }
 
 /** Builds a history from `initial` and `changes` in any order. The last of one `from` wins. */

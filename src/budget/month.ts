@@ -1,5 +1,5 @@
 import { calendarMonth, monthIndex } from './calendar';
-import { type Entry, listEntries } from './entries';
+import { appendEntries, type Entry } from './entries';
 import { percentOf } from './money';
 import type { Month } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
@@ -34,17 +34,17 @@ export function bookMonth({ items, roundingUnit }: Ledger, month: Month): Booked
   let incomeCents = 0;
   let expenseCents = 0;
 
-  for (const item of items) {
-    for (const entry of listEntries(item, calendar, roundingUnit)) {
-      if (entry.isDeleted) {
-        deleted.push(entry);
-      } else if (item.kind === 'income') {
-        income.push(entry);
-        incomeCents += entry.amountCents;
-      } else {
-        expenses.push(entry);
-        expenseCents += entry.amountCents;
-      }
+  const entries: Entry[] = [];
+  for (const item of items) appendEntries(entries, item, calendar, roundingUnit);
+  for (const entry of entries) {
+    if (entry.isDeleted) {
+      deleted.push(entry);
+    } else if (entry.item.kind === 'income') {
+      income.push(entry);
+      incomeCents += entry.amountCents;
+    } else {
+      expenses.push(entry);
+      expenseCents += entry.amountCents;
     }
   }
   const availableCents = incomeCents - expenseCents;

@@ -9,7 +9,7 @@ import {
   listScheduledDates,
 } from './schedule';
 import type { Day, Month } from '../types/calendar';
-import type { History, PaymentKey } from '../types/item';
+import type { History, PaymentKey, RecurringItem } from '../types/item';
 import type { Schedule } from '../types/schedule';
 
 export interface Occurrence {
@@ -22,27 +22,51 @@ export interface Occurrence {
 /** Sorts after every other key of `month`. */
 export const getSecondKey = (month: Month): PaymentKey => `${month}/2`;
 
-/** Lists the occurrences in one month, ascending by key. */
-export function listOccurrences(schedules: History<Schedule>, calendar: CalendarMonth) {
+export const isDayKey = (key: PaymentKey): boolean => key.length === 'YYYY-MM-DD'.length;
+
+/** Calls `create` for each occurrence in one month, ascending by key, and lists its results. */
+export function mapOccurrences<Owner extends Pick<RecurringItem, 'schedules'>, Result>(
+  owner: Owner,
+  calendar: CalendarMonth,
+  create: (
+    key: PaymentKey,
+    scheduledDate: Day,
+    schedule: Schedule,
+    owner: Owner,
+  ) => Result | undefined,
+): Result[] {
+  const { schedules } = owner;
   const { month } = calendar;
-  const occurrences: Occurrence[] = [];
+  const results: Result[] = [];
   let index = schedules.length === 1 ? 0 : Math.max(findIndexAt(schedules, month), 0);
 
   for (let change = schedules[index]; change; change = schedules[(index += 1)]) {
     const { from, value: schedule } = change;
     const nextFrom = schedules[index + 1]?.from;
     const dates = listScheduledDates(schedule, [calendar]);
-    let position = 0;
-    for (let scheduledDate = dates[0]; scheduledDate; scheduledDate = dates[(position += 1)]) {
-      let key = isDayBased(schedule) ? scheduledDate : position === 0 ? month : getSecondKey(month);
-      if (index > 0 && scheduledDate < schedule.anchorDate) continue;
+    for (let position = 0, date = dates[0]; date; date = dates[(position += 1)]) {
+      let key = isDayBased(schedule) ? date : position === 0 ? month : getSecondKey(month);
+      if (index > 0 && date < schedule.anchorDate) continue;
       // A monthly schedule can take over from a weekly one in the middle of a month.
       if (index > 0 && key < from) key = from;
-      if (!nextFrom || key < nextFrom) occurrences.push({ key, scheduledDate, schedule });
+      const result = !nextFrom || key < nextFrom ? create(key, date, schedule, owner) : undefined;
+      if (result) results.push(result);
     }
     if (!nextFrom || nextFrom > getSecondKey(month)) break;
   }
-  return occurrences;
+  return results;
+}
+
+/** Lists the occurrences in one month, ascending by key. */
+export function listOccurrences(
+  schedules: History<Schedule>,
+  calendar: CalendarMonth,
+): Occurrence[] {
+  return mapOccurrences({ schedules }, calendar, (key, scheduledDate, schedule) => ({
+    key,
+    scheduledDate,
+    schedule,
+  }));
 }
 
 /** The index of the first month from `minIndex` on that can have an occurrence. */

@@ -9,6 +9,7 @@ import {
   findPreviousCandidateIndex,
   getSecondKey,
   listOccurrences,
+  mapOccurrences,
   type Occurrence,
 } from './occurrences';
 import { findPause, getPauseEnd } from './pauses';
@@ -16,6 +17,7 @@ import { LAST_MONTH_INDEX } from './schedule';
 import { FIRST_DAY, LAST_DAY, LAST_MONTH } from '../constants/limits';
 import type { Day, Month } from '../types/calendar';
 import type { PaymentKey, PaymentOverride, RecurringItem } from '../types/item';
+import type { Schedule } from '../types/schedule';
 
 /** Money that moves on one day. Entries, shares, reserves and reminders all derive from these. */
 export interface Payment extends Occurrence {
@@ -57,11 +59,34 @@ const getLastKey = memoizeByIdentity((item: RecurringItem): PaymentKey => {
   return getSecondKey(LAST_MONTH);
 });
 
-function isAfterEnd(item: RecurringItem, { key, scheduledDate }: Occurrence): boolean {
-  if (!item.end) return false;
-  if (!item.end.date) return key > getLastKey(item);
-  // An item that ends before its start, such as a cancelled trial, has no payment at all.
-  return scheduledDate > item.end.date || item.startDate > item.end.date;
+/** Returns undefined if the occurrence is paused or after the end. */
+function createPayment(
+  key: PaymentKey,
+  scheduledDate: Day,
+  schedule: Schedule,
+  item: RecurringItem,
+): Payment | undefined {
+  const { end } = item;
+  if (end && (end.date ? scheduledDate > end.date : key > getLastKey(item))) return undefined;
+  if (findPause(item, scheduledDate)) return undefined;
+
+  const override = item.paymentOverrides?.[key];
+  const plannedCents = getChangeAt(item.amounts, key).value;
+  const { weekendShift } = schedule;
+  return {
+    item,
+    key,
+    schedule,
+    scheduledDate,
+    dueDate:
+      override?.dueDate ??
+      (weekendShift ? applyWeekendShift(scheduledDate, weekendShift) : scheduledDate),
+    amountCents: override?.amountCents ?? plannedCents,
+    plannedCents,
+    personId: getChangeAt(item.payers, key).value,
+    isSkipped: override?.isSkipped ?? false,
+    override,
+  };
 }
 
 /**
@@ -69,29 +94,7 @@ function isAfterEnd(item: RecurringItem, { key, scheduledDate }: Occurrence): bo
  * those before `item.startDate`, whose shares can reach into counted months.
  */
 export function generatePayments(item: RecurringItem, calendar: CalendarMonth): Payment[] {
-  const payments: Payment[] = [];
-  for (const occurrence of listOccurrences(item.schedules, calendar)) {
-    const { key, scheduledDate, schedule } = occurrence;
-    if (isAfterEnd(item, occurrence) || findPause(item, scheduledDate)) continue;
-    const override = item.paymentOverrides?.[key];
-    const plannedCents = getChangeAt(item.amounts, key).value;
-    const { weekendShift } = schedule;
-    payments.push({
-      item,
-      key,
-      schedule,
-      scheduledDate,
-      dueDate:
-        override?.dueDate ??
-        (weekendShift ? applyWeekendShift(scheduledDate, weekendShift) : scheduledDate),
-      amountCents: override?.amountCents ?? plannedCents,
-      plannedCents,
-      personId: getChangeAt(item.payers, key).value,
-      isSkipped: override?.isSkipped ?? false,
-      override,
-    });
-  }
-  return payments;
+  return mapOccurrences(item, calendar, createPayment);
 }
 
 export const isCounted = ({ item, scheduledDate }: Payment) => scheduledDate >= item.startDate;

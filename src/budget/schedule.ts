@@ -4,18 +4,31 @@ import {
   calendarMonth,
   dayNumber,
   dayOfMonth,
+  getDate,
   monthIndex,
   monthIndexOfDayNumber,
 } from './calendar';
-import { getDayRules, resolveDayRule } from './dayRules';
+import { getDayRules, listRuleDates } from './dayRules';
 import { getCycleLength, isDayBased, isOneOff, isSameFrequency } from './interval';
+import { memoizeByIdentity } from './memoize';
 import { LAST_MONTH } from '../constants/limits';
 import type { Day } from '../types/calendar';
 import type { Schedule } from '../types/schedule';
 
 export const LAST_MONTH_INDEX = monthIndex(LAST_MONTH);
 
-const DAY_SUFFIXES = Array.from({ length: 32 }, (_, day) => `-${String(day).padStart(2, '0')}`);
+/** A schedule in integers. `anchor` is a day number if it `usesDays`, otherwise a month index. */
+const getGrid = memoizeByIdentity((schedule: Schedule) => {
+  const { anchorDate } = schedule;
+  const usesDays = isDayBased(schedule);
+  return {
+    usesDays,
+    // A one-off repeats after a span longer than the calendar.
+    step: isOneOff(schedule) ? LAST_MONTH_INDEX + 1 : getCycleLength(schedule),
+    anchor: usesDays ? dayNumber(anchorDate) : monthIndex(anchorDate),
+    anchorDay: dayOfMonth(anchorDate),
+  };
+});
 
 /** The smallest `anchor + n × step` that is at least `min`, for any integer n. */
 function roundUpToStep(min: number, anchor: number, step: number): number {
@@ -34,56 +47,46 @@ export function listScheduledDates(schedule: Schedule, calendars: readonly Calen
   const dates: Day[] = [];
   const first = calendars[0];
   if (!first) return dates;
-  const { anchorDate, dayRules, months } = schedule;
-  const step = getCycleLength(schedule);
+  const { dayRules, months } = schedule;
+  const { usesDays, step, anchor, anchorDay } = getGrid(schedule);
 
-  if (isDayBased(schedule)) {
-    let due = roundUpToStep(first.firstDay, dayNumber(anchorDate), step);
-    for (const { month, index, firstDay, length } of calendars) {
-      const isIncluded = !months || includesMonth(schedule, index);
-      for (; due < firstDay + length; due += step) {
-        if (isIncluded) dates.push(month + DAY_SUFFIXES[due - firstDay + 1]);
+  if (usesDays) {
+    let day = roundUpToStep(first.firstDay, anchor, step) - first.firstDay + 1;
+    for (const calendar of calendars) {
+      const isIncluded = !months || includesMonth(schedule, calendar.index);
+      for (; day <= calendar.length; day += step) {
+        if (isIncluded) dates.push(calendar.dates[day] ?? getDate(calendar, day));
       }
+      day -= calendar.length;
     }
     return dates;
   }
 
-  const anchorOffset = monthIndex(anchorDate) - first.index;
-  if (isOneOff(schedule)) return calendars[anchorOffset] ? [anchorDate] : dates;
-  const anchorDay = dayOfMonth(anchorDate);
-  let offset = roundUpToStep(0, anchorOffset, step);
+  let offset = roundUpToStep(0, anchor - first.index, step);
   for (let calendar = calendars[offset]; calendar; calendar = calendars[(offset += step)]) {
     if (months && !includesMonth(schedule, calendar.index)) continue;
-    const { month, length } = calendar;
-    if (!dayRules) dates.push(month + DAY_SUFFIXES[anchorDay < length ? anchorDay : length]);
-    else
-      for (const rule of dayRules) dates.push(month + DAY_SUFFIXES[resolveDayRule(rule, calendar)]);
+    if (dayRules) dates.push(...listRuleDates(dayRules, calendar));
+    else dates.push(calendar.dates[anchorDay] ?? getDate(calendar, anchorDay));
   }
-  return dayRules && dayRules.length > 1 ? dates.sort() : dates;
+  return dates;
 }
 
 /** The index of the first month from `minIndex` on that the interval hits. Ignores `months`. */
 export function findNextDueIndex(schedule: Schedule, minIndex: number): number {
-  const step = getCycleLength(schedule);
-  if (isDayBased(schedule)) {
-    const { firstDay } = calendarMonth(minIndex);
-    return monthIndexOfDayNumber(roundUpToStep(firstDay, dayNumber(schedule.anchorDate), step));
-  }
-  const anchorIndex = monthIndex(schedule.anchorDate);
-  if (isOneOff(schedule)) return anchorIndex < minIndex ? Infinity : anchorIndex;
-  return roundUpToStep(minIndex, anchorIndex, step);
+  const { usesDays, step, anchor } = getGrid(schedule);
+  return usesDays
+    ? monthIndexOfDayNumber(roundUpToStep(calendarMonth(minIndex).firstDay, anchor, step))
+    : roundUpToStep(minIndex, anchor, step);
 }
 
 /** The index of the last month up to `maxIndex` that a repeating interval hits. Ignores `months`. */
 export function findPreviousDueIndex(schedule: Schedule, maxIndex: number): number {
-  const step = getCycleLength(schedule);
-  if (!isDayBased(schedule)) {
-    return roundUpToStep(maxIndex + 1, monthIndex(schedule.anchorDate), step) - step;
-  }
-  const { firstDay } = calendarMonth(maxIndex + 1);
-  return monthIndexOfDayNumber(
-    roundUpToStep(firstDay, dayNumber(schedule.anchorDate), step) - step,
-  );
+  const { usesDays, step, anchor } = getGrid(schedule);
+  return usesDays
+    ? monthIndexOfDayNumber(
+        roundUpToStep(calendarMonth(maxIndex + 1).firstDay, anchor, step) - step,
+      )
+    : roundUpToStep(maxIndex + 1, anchor, step) - step;
 }
 
 /** Returns the first scheduled date on or after `minDate`, if there is one. */

@@ -1,7 +1,7 @@
 // Divides the payments of a spread item with a month or year unit over the months.
-import { type CalendarMonth, calendarMonth, monthIndex } from './calendar';
+import { calendarMonth, monthIndex } from './calendar';
 import { findIndexAt } from './history';
-import { canSpread, getCycleLength, isDayBased } from './interval';
+import { getCycleLength } from './interval';
 import { divideDown, sumFirstParts } from './money';
 import { generatePayments, type Payment } from './payments';
 import { findPreviousDueIndex, includesMonth } from './schedule';
@@ -27,53 +27,86 @@ export function findEndAfter({ item, scheduledDate }: Payment): DateEnd | undefi
   return end?.date ? end : undefined;
 }
 
-/** The part of `payment` that the first `monthCount` months of its cycle book. */
-function sumShares(payment: Payment, dueIndex: number, monthCount: number, roundingUnit: number) {
-  const { amountCents, schedule } = payment;
-  if (!isSeasonal(schedule)) {
-    return sumFirstParts(amountCents, getCycleLength(schedule), monthCount, roundingUnit);
-  }
+/** The part of a seasonal `payment` that the first `monthCount` months of its year book. */
+function sumSeasonalShares(
+  { amountCents, schedule, key }: Payment,
+  monthCount: number,
+  roundingUnit: number,
+) {
   if (monthCount === 0) return 0;
   // The due month books the year's average, and the months without a payment share the rest.
   const activeCount = schedule.months?.length ?? 12;
   const ownCents = divideDown(amountCents * activeCount, 12, roundingUnit);
   let inactiveCount = 0;
   for (let offset = 1; offset < monthCount; offset += 1) {
-    if (!includesMonth(schedule, dueIndex + offset)) inactiveCount += 1;
+    if (!includesMonth(schedule, monthIndex(key) + offset)) inactiveCount += 1;
   }
   return (
     ownCents + sumFirstParts(amountCents - ownCents, 12 - activeCount, inactiveCount, roundingUnit)
   );
 }
 
-/** The months whose payments under `schedule` have a share in the month at `index`. */
-function listSourceIndexes(schedule: Schedule, index: number): number[] {
-  if (!isSeasonal(schedule)) return [findPreviousDueIndex(schedule, index)];
-  if (includesMonth(schedule, index)) return [index];
-  return Array.from({ length: 11 }, (_, offset) => index - 11 + offset);
+/** The part of `payment` that the months from offset `start` up to `end` of its cycle book. */
+function sumShares(payment: Payment, start: number, end: number, roundingUnit: number): number {
+  const { amountCents } = payment;
+  const cycleLength = getCycleLength(payment.schedule);
+  if (cycleLength === 1) {
+    return (
+      sumSeasonalShares(payment, Math.min(end, 12), roundingUnit) -
+      sumSeasonalShares(payment, start, roundingUnit)
+    );
+  }
+  const partCents = divideDown(amountCents, cycleLength, roundingUnit);
+  return (end >= cycleLength ? amountCents : partCents * end) - partCents * start;
+}
+
+/** The first month whose payments under a seasonal `schedule` can have a share in month `index`. */
+function getSeasonStartIndex(item: RecurringItem, schedule: Schedule, index: number): number {
+  // A due month has shares of earlier payments only if the item ends in it.
+  const canEnd = item.end !== undefined || item.pauses.length > 0;
+  return includesMonth(schedule, index) && !canEnd ? index : index - 11;
 }
 
 /**
- * Lists the shares in one month, oldest payment first. A skipped payment has a share of 0 in its
- * due month, from which it can be restored, and none after it.
+ * The share of `payment`, which is due in the month `dueIndex`, in the month `index`. A skipped
+ * payment has a share of 0 in its due month, from which it can be restored, and none after it.
  */
-export function listShares(item: RecurringItem, calendar: CalendarMonth, roundingUnit: number) {
-  const { index } = calendar;
+function findShare(
+  payment: Payment,
+  dueIndex: number,
+  index: number,
+  roundingUnit: number,
+): Share | undefined {
+  if (payment.isSkipped) return index === dueIndex ? { payment, cents: 0 } : undefined;
+  const end = findEndAfter(payment);
+  const endIndex = end ? monthIndex(end.date) : Infinity;
+  if (index > endIndex) return undefined;
+  const offset = index - dueIndex;
+  const booksRest = index === endIndex && !end?.isRefunded;
+  return {
+    payment,
+    cents: sumShares(payment, offset, booksRest ? Infinity : offset + 1, roundingUnit),
+  };
+}
+
+/** Lists the shares that the payments under `schedules` have in the month `index`, oldest first. */
+export function listShares(
+  item: RecurringItem,
+  schedules: readonly Schedule[],
+  index: number,
+  roundingUnit: number,
+): Share[] {
   const shares: Share[] = [];
-  for (const { value: schedule } of item.schedules) {
-    if (isDayBased(schedule) || !canSpread(schedule)) continue;
-    for (const dueIndex of listSourceIndexes(schedule, index)) {
-      for (const payment of generatePayments(item, calendarMonth(dueIndex))) {
-        if (payment.schedule !== schedule) continue;
-        const end = findEndAfter(payment);
-        const endIndex = end ? monthIndex(end.date) : Infinity;
-        if (index > (payment.isSkipped ? dueIndex : endIndex)) continue;
-        const bookedBefore = sumShares(payment, dueIndex, index - dueIndex, roundingUnit);
-        const bookedAfter =
-          index === endIndex && !end?.isRefunded
-            ? payment.amountCents
-            : sumShares(payment, dueIndex, index - dueIndex + 1, roundingUnit);
-        shares.push({ payment, cents: payment.isSkipped ? 0 : bookedAfter - bookedBefore });
+  for (let position = 0, schedule = schedules[0]; schedule; schedule = schedules[(position += 1)]) {
+    const hasSeason = schedule.months !== undefined && isSeasonal(schedule);
+    const lastIndex = hasSeason ? index : findPreviousDueIndex(schedule, index);
+    const firstIndex = hasSeason ? getSeasonStartIndex(item, schedule, index) : lastIndex;
+    for (let dueIndex = firstIndex; dueIndex <= lastIndex; dueIndex += 1) {
+      const payments = generatePayments(item, calendarMonth(dueIndex));
+      for (let offset = 0, payment = payments[0]; payment; payment = payments[(offset += 1)]) {
+        const share =
+          payment.schedule === schedule && findShare(payment, dueIndex, index, roundingUnit);
+        if (share) shares.push(share);
       }
     }
   }
