@@ -49,7 +49,7 @@ test('a clock set back locks, and a half-filled form and its sheet wait under th
   await app.tap('lock-unlock');
   await app.choose('Family');
   await app.tap('item-save');
-  await expect(app.get('entry-row', 'Gym')).toContainText('€30.00Family');
+  await expect(app.get('legend-row', 'Family')).toContainText('€30.00');
 });
 
 test('on launch no figure is ever drawn, and a failed attempt stays locked', async ({

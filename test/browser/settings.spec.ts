@@ -26,8 +26,8 @@ test('German and another currency apply at once to texts, dates and amounts', as
   await app.tap('tab-home');
   await expect(app.get('month-title')).toHaveText('Januar 2027');
   await expect(app.get('available-amount')).toHaveText('2.900,00 £');
-  await expect(app.get('entry-row', 'Rent')).toContainText('Wohnen · 1. Jan.');
-  await expect(app.text('Wohin dein Geld geht')).toBeVisible();
+  await expect(app.get('entry-row', 'Rent')).toContainText('1. Jan.');
+  await expect(app.get('legend-row')).toContainText('Wohnen');
 });
 
 test('each licence shows its text', async ({ app }) => {

@@ -88,6 +88,7 @@ test('every screen renders from the production entry', async () => {
   await tap('lock-unlock');
   expect(await findElement('available-amount')).toHaveTextContent('2.720,00 CHF');
 
+  await visit('before-payday');
   await visit('set-aside');
   await visit('settlement-row');
   await visit('legend-row', () => visit('entry-row'));

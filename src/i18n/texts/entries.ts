@@ -2,12 +2,6 @@ import { defineTexts } from '../defineTexts';
 
 export const entries = defineTexts({
   en: {
-    payments_one: '{{count}} payment',
-    payments_other: '{{count}} payments',
-    each: '{{amount}} each',
-    due: 'due {{day}}',
-    shareOf: 'of {{amount}}',
-    changed: 'Changed this month',
     editItem: 'Edit item',
     editItemDetail: 'To change later payments too',
     thisPayment: 'Only this payment',
@@ -52,12 +46,6 @@ export const entries = defineTexts({
     },
   },
   de: {
-    payments_one: '{{count}} Zahlung',
-    payments_other: '{{count}} Zahlungen',
-    each: 'je {{amount}}',
-    due: 'fällig {{day}}',
-    shareOf: 'von {{amount}}',
-    changed: 'Einmalig geändert',
     editItem: 'Posten bearbeiten',
     editItemDetail: 'Auch spätere Zahlungen ändern',
     thisPayment: 'Nur diese Zahlung',
