@@ -134,8 +134,7 @@ function listShares(item, payment) {
 function calculateAverage(item, occurrences, payments, { month, monthNumber }) {
   const getAverage = ({ plannedCents, schedule }) =>
     Math.round((plannedCents * 30.4375) / getCycle(schedule));
-  const scheduled = payments.filter(({ day }) => day.month === month);
-  const inMonth = scheduled.filter(({ isCounted }) => isCounted || !scheduled.at(-1).isCounted);
+  const inMonth = payments.filter(({ day, isCounted }) => isCounted && day.month === month);
   const averaged = inMonth.filter(({ schedule }) => usesDays(schedule));
 
   if (!occurrences.some(({ day }) => day.month === month)) {

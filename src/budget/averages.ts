@@ -55,8 +55,7 @@ export function calculateAverage(
     };
   }
 
-  const payments =
-    isCounted(first) || !dayBased.some(isCounted) ? dayBased : dayBased.filter(isCounted);
+  const payments = isCounted(first) ? dayBased : dayBased.filter(isCounted);
   const sources: Share[] = [];
   let averageSum = 0;
   let plannedCents = 0;

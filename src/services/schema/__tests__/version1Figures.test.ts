@@ -30,14 +30,15 @@ function canHaveUnmatchedShares({ original, hasTombstone }) {
     intervalUnit === 'month' && intervalCount === 1;
   const hasShares =
     original.yearlyMode === 'spread' && ![original, ...original.changes].every(isMonthly);
-  const endsInMidMonth = original.endDate && ['day', 'week'].includes(original.intervalUnit);
+  const hasPartialMonth =
+    (original.endDate || original.spreadFrom) && ['day', 'week'].includes(original.intervalUnit);
   const endsBeforeDueDay = original.endDate?.slice(8) < original.startDate.slice(8);
   return (
     hasShares &&
     (original.changes.length > 0 ||
       original.pauses.length > 0 ||
       hasTombstone ||
-      endsInMidMonth ||
+      hasPartialMonth ||
       endsBeforeDueDay)
   );
 }
