@@ -23,6 +23,9 @@ const ICONS = { Home: 'home', Items: 'list', Analytics: 'bar-chart', More: 'menu
 const LEFT_OF_ADD_BUTTON = { tabBarItemStyle: { marginRight: size.tabBar / 2 } };
 const RIGHT_OF_ADD_BUTTON = { tabBarItemStyle: { marginLeft: size.tabBar / 2 } };
 
+/** Extends into the tab's padding, which the German labels need at 320 points. */
+const LABEL_STYLE = { ...textStyles.tag, marginHorizontal: -5, maxWidth: 96 };
+
 export function TabNavigator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -57,7 +60,7 @@ export function TabNavigator() {
           tabBarInactiveTintColor: colors.secondary,
           tabBarAllowFontScaling: false,
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: textStyles.tag,
+          tabBarLabelStyle: LABEL_STYLE,
           tabBarStyle: { height: size.tabBar + bottom },
         })}
       >
