@@ -62,7 +62,6 @@ test('a paused tab shows the changes that it missed', async ({ app, page }) => {
   await app.tap('tab-home');
   await page.clock.runFor(1000);
   await app.addItem({ name: 'Internet', amount: '30' });
-  await app.dismissNotice();
   await app.tap('tab-items');
   await expect(app.get('item-row')).toHaveCount(2);
 });

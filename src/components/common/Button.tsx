@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
-import { styled, useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 
+import { createThemedStyles } from './createThemedStyles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -25,49 +26,59 @@ interface Props extends LinkProps {
   busy?: boolean;
 }
 
-export function Button({ label, icon, kind = 'primary', busy, disabled, ...rest }: Props) {
+export function Button({ label, icon, kind = 'primary', busy, disabled, style, ...rest }: Props) {
+  const styles = useStyles();
   const { colors } = useTheme();
   const tone = TONES[kind];
   return (
-    <Frame {...rest} $kind={kind} disabled={disabled || busy} aria-busy={busy}>
+    <Touchable
+      {...rest}
+      style={[styles.button, styles[kind], style]}
+      disabled={disabled || busy}
+      aria-busy={busy}
+    >
       {busy && <ActivityIndicator color={colors[tone]} aria-hidden />}
       {icon && !busy && <Icon name={icon} size={20} tone={tone} />}
       <Text variant="strong" tone={tone} align="center">
         {label}
       </Text>
-    </Frame>
+    </Touchable>
   );
 }
 
-export function LinkButton({ label, icon, ...rest }: LinkProps) {
+export function LinkButton({ label, icon, style, ...rest }: LinkProps) {
+  const styles = useStyles();
   return (
-    <LinkFrame {...rest}>
+    <Touchable {...rest} style={[styles.link, style]}>
       {icon && <Icon name={icon} size={18} tone="primary" />}
       <Text variant="label" tone="primary">
         {label}
       </Text>
-    </LinkFrame>
+    </Touchable>
   );
 }
 
-const Frame = styled(Touchable)<{ $kind: ButtonKind }>`
-  min-height: ${size.field}px;
-  padding: ${space.sm}px ${space.md}px;
-  flex-direction: row;
-  align-items: center;
-  justify-content: center;
-  gap: ${space.sm}px;
-  border-radius: ${radius.field}px;
-  border-width: ${({ $kind }) => ($kind === 'plain' ? 0 : 1)}px;
-  border-color: ${({ theme, $kind }) => theme.colors[$kind === 'danger' ? 'expense' : 'primary']};
-  background-color: ${({ theme, $kind }) => ($kind === 'primary' ? theme.colors.primary : 'transparent')};
-`;
-
-const LinkFrame = styled(Touchable)`
-  min-height: ${size.target}px;
-  min-width: ${size.target}px;
-  max-width: 100%;
-  flex-direction: row;
-  align-items: center;
-  gap: 6px;
-`;
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    minHeight: size.field,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    borderRadius: radius.field,
+  },
+  primary: { backgroundColor: colors.primary },
+  secondary: { borderWidth: 1, borderColor: colors.primary },
+  danger: { borderWidth: 1, borderColor: colors.expense },
+  plain: {},
+  link: {
+    minHeight: size.target,
+    minWidth: size.target,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+}));

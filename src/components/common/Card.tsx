@@ -1,6 +1,6 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { View, type ViewProps } from 'react-native';
 
+import { createThemedStyles } from './createThemedStyles';
 import { radius } from '../../constants/tokens';
 
 interface Props extends ViewProps {
@@ -10,22 +10,23 @@ interface Props extends ViewProps {
 }
 
 export function Card({ raised, flush, style, ...rest }: Props) {
-  const { colors, shadows } = useTheme();
-  const themed = {
-    backgroundColor: colors.card,
-    borderColor: colors.cardEdge,
-    boxShadow: raised ? shadows.raised : shadows.card,
-  };
+  const styles = useStyles();
   return (
     <View
       {...rest}
-      style={[styles.card, !flush && styles.padded, raised && styles.raised, themed, style]}
+      style={[styles.card, !flush && styles.padded, raised && styles.raised, style]}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  card: { borderWidth: 1, borderRadius: radius.card },
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  card: {
+    borderWidth: 1,
+    borderRadius: radius.card,
+    borderColor: colors.cardEdge,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
   padded: { paddingVertical: 12, paddingHorizontal: 14 },
-  raised: { borderRadius: radius.raised },
-});
+  raised: { borderRadius: radius.raised, boxShadow: shadows.raised },
+}));

@@ -1,5 +1,6 @@
-import { styled } from 'styled-components/native';
+import { View } from 'react-native';
 
+import { createThemedStyles } from './createThemedStyles';
 import { Icon, type IconName } from './Icon';
 import { Wrap } from './layout';
 import type { ChoiceProps } from './Segmented';
@@ -13,17 +14,18 @@ interface Props extends TouchableProps {
   icon?: IconName;
 }
 
-export function Chip({ label, isOn = false, icon, ...rest }: Props) {
+export function Chip({ label, isOn = false, icon, style, ...rest }: Props) {
+  const styles = useStyles();
   const tone = isOn ? 'primary' : 'text';
   return (
-    <Target {...rest}>
-      <Pill $isOn={isOn}>
+    <Touchable {...rest} style={[styles.target, style]}>
+      <View style={[styles.pill, isOn ? styles.selected : styles.unselected]}>
         <Text variant="label" tone={tone} numberOfLines={1}>
           {label}
         </Text>
         {icon && <Icon name={icon} size={14} tone={tone} />}
-      </Pill>
-    </Target>
+      </View>
+    </Touchable>
   );
 }
 
@@ -50,18 +52,22 @@ export function ChipChoice<Value>({ label, options, value, onChange }: ChoicePro
   );
 }
 
-const Target = styled(Touchable)`
-  min-height: ${size.target}px;
-  max-width: 280px;
-  justify-content: center;
-`;
-
-const Pill = styled.View<{ $isOn: boolean }>`
-  padding: 7px 12px;
-  flex-direction: row;
-  align-items: center;
-  gap: ${space.xs}px;
-  border: 1px solid ${({ theme, $isOn }) => theme.colors[$isOn ? 'primary' : 'divider']};
-  border-radius: ${radius.pill}px;
-  background-color: ${({ theme, $isOn }) => theme.colors[$isOn ? 'primaryTint' : 'panel']};
-`;
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: {
+    minHeight: size.target,
+    maxWidth: 280,
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  pill: {
+    paddingVertical: 7,
+    paddingHorizontal: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  unselected: { borderColor: colors.divider, backgroundColor: colors.panel },
+}));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { styled } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
 
 import { Field } from './Field';
 import type { ChoiceProps } from './Segmented';
@@ -13,30 +13,25 @@ interface Props<Value> extends ChoiceProps<Value> {
 export function ChoiceGrid<Value>({ label, options, value, onChange, renderOption }: Props<Value>) {
   return (
     <Field label={label}>
-      <Grid role="radiogroup" aria-label={label}>
+      <View style={styles.grid} role="radiogroup" aria-label={label}>
         {options.map((option) => (
-          <Cell
+          <Touchable
             key={option.label}
             role="radio"
             aria-label={option.label}
+            style={styles.cell}
             aria-checked={option.value === value}
             onPress={() => onChange(option.value)}
           >
             {renderOption(option.value, option.value === value)}
-          </Cell>
+          </Touchable>
         ))}
-      </Grid>
+      </View>
     </Field>
   );
 }
 
-const Grid = styled.View`
-  flex-flow: row wrap;
-`;
-
-const Cell = styled(Touchable)`
-  width: 16.66%;
-  height: 52px;
-  align-items: center;
-  justify-content: center;
-`;
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '16.66%', height: 52, alignItems: 'center', justifyContent: 'center' },
+});

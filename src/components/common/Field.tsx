@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { css, styled } from 'styled-components/native';
+import { View } from 'react-native';
 
+import { createThemedStyles } from './createThemedStyles';
 import { Icon, type IconName } from './Icon';
-import { Column, Fill } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -16,9 +16,10 @@ interface Props {
 
 /** A label above a control, and its error below. */
 export function Field({ label, error, children }: Props) {
+  const styles = useFieldStyles();
   useAnnouncement(error);
   return (
-    <Column $gap="xs">
+    <View style={styles.field}>
       {label !== undefined && <Text variant="label">{label}</Text>}
       {children}
       {error !== undefined && (
@@ -26,7 +27,7 @@ export function Field({ label, error, children }: Props) {
           {error}
         </Text>
       )}
-    </Column>
+    </View>
   );
 }
 
@@ -43,33 +44,39 @@ interface PickerProps {
 /** A field whose value is chosen in a sheet. */
 export function PickerField(props: PickerProps) {
   const { label, value, error, leading, icon = 'chevron-down', ...touch } = props;
+  const styles = useFieldStyles();
   return (
     <Field label={label} error={error}>
-      <PickerBox {...touch} aria-label={`${label}: ${value}`} $edge={error ? 'expense' : 'outline'}>
+      <Touchable
+        {...touch}
+        aria-label={`${label}: ${value}`}
+        style={[styles.box, !!error && styles.invalid]}
+      >
         {leading}
-        <Fill>
-          <Text numberOfLines={2}>{value}</Text>
-        </Fill>
+
+        <Text numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+
         {icon && <Icon name={icon} size={16} tone="secondary" />}
-      </PickerBox>
+      </Touchable>
     </Field>
   );
 }
 
-export interface FieldBoxProps {
-  $edge: 'outline' | 'primary' | 'expense';
-}
-
-export const fieldBox = css<FieldBoxProps>`
-  min-height: ${size.field}px;
-  padding: 0 12px;
-  flex-direction: row;
-  align-items: center;
-  gap: ${space.sm}px;
-  border: 1px solid ${({ theme, $edge }) => theme.colors[$edge]};
-  border-radius: ${radius.field}px;
-`;
-
-const PickerBox = styled(Touchable)<FieldBoxProps>`
-  ${fieldBox}
-`;
+export const useFieldStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: space.xs },
+  box: {
+    minHeight: size.field,
+    paddingHorizontal: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.field,
+  },
+  focused: { borderWidth: 2, paddingHorizontal: 11, borderColor: colors.primary },
+  invalid: { borderColor: colors.expense },
+  value: { flex: 1, color: colors.text },
+}));

@@ -1,4 +1,4 @@
-import { styled } from 'styled-components/native';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -11,17 +11,20 @@ interface Props extends TouchableProps {
   tone?: Tone;
 }
 
-export function IconButton({ icon, label, tone = 'primary', ...rest }: Props) {
+export function IconButton({ icon, label, tone = 'primary', style, ...rest }: Props) {
   return (
-    <Target aria-label={label} {...rest}>
+    <Touchable aria-label={label} {...rest} style={[styles.target, style]}>
       <Icon name={icon} size={24} tone={tone} />
-    </Target>
+    </Touchable>
   );
 }
 
-const Target = styled(Touchable)`
-  width: ${size.target}px;
-  height: ${size.target}px;
-  align-items: center;
-  justify-content: center;
-`;
+const styles = StyleSheet.create({
+  target: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: size.target / 2,
+  },
+});

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { styled } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Fill } from './layout';
 import { Note } from './Note';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,23 +21,32 @@ interface Props extends OptionContent {
 
 export function OptionRow({ label, detail, leading, isOn, testID, onPress }: Props) {
   return (
-    <Frame role="radio" aria-checked={isOn} testID={testID} onPress={onPress}>
+    <Touchable
+      style={styles.row}
+      role="radio"
+      aria-checked={isOn}
+      testID={testID}
+      onPress={onPress}
+    >
       {leading}
-      <Fill>
+      <View style={styles.lines}>
         <Text variant={isOn ? 'strong' : 'body'} tone={isOn ? 'primary' : 'text'}>
           {label}
         </Text>
         {detail !== undefined && <Note>{detail}</Note>}
-      </Fill>
+      </View>
       {isOn && <Icon name="checkmark" tone="primary" />}
-    </Frame>
+    </Touchable>
   );
 }
 
-const Frame = styled(Touchable)`
-  min-height: ${size.field}px;
-  padding: ${space.sm}px 0;
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-`;
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.field,
+    paddingVertical: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  lines: { flex: 1 },
+});

@@ -1,5 +1,6 @@
-import { styled } from 'styled-components/native';
+import { View } from 'react-native';
 
+import { createThemedStyles } from './createThemedStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { size, space } from '../../constants/tokens';
@@ -12,41 +13,45 @@ export interface ChoiceProps<Value> {
 }
 
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  const styles = useStyles();
   return (
-    <Track role="radiogroup" aria-label={label}>
+    <View style={styles.track} role="radiogroup" aria-label={label}>
       {options.map((option) => {
         const isOn = option.value === value;
         return (
-          <Segment
+          <Touchable
             key={option.label}
             role="radio"
             aria-checked={isOn}
-            $isOn={isOn}
+            style={[styles.segment, isOn && styles.selected]}
             testID={option.testID}
             onPress={() => onChange(option.value)}
           >
             <Text variant="label" align="center" tone={isOn ? 'onPrimary' : 'text'}>
               {option.label}
             </Text>
-          </Segment>
+          </Touchable>
         );
       })}
-    </Track>
+    </View>
   );
 }
 
-const Track = styled.View`
-  flex-direction: row;
-  border: 1px solid ${({ theme }) => theme.colors.divider};
-  border-radius: ${size.target / 2 + 1}px;
-  background-color: ${({ theme }) => theme.colors.panel};
-`;
-
-const Segment = styled(Touchable)<{ $isOn: boolean }>`
-  flex: 1;
-  min-height: ${size.target}px;
-  padding: 2px ${space.sm}px;
-  justify-content: center;
-  border-radius: ${size.target / 2}px;
-  background-color: ${({ theme, $isOn }) => ($isOn ? theme.colors.primary : 'transparent')};
-`;
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: size.target / 2 + 1,
+    backgroundColor: colors.panel,
+  },
+  segment: {
+    flex: 1,
+    minHeight: size.target,
+    paddingVertical: 2,
+    paddingHorizontal: space.sm,
+    justifyContent: 'center',
+    borderRadius: size.target / 2,
+  },
+  selected: { backgroundColor: colors.primary },
+}));

@@ -69,25 +69,25 @@ export function Sheet({ title, children, footer, onClose }: Props) {
       <View style={[styles.noticeArea, { marginTop: top }]}>
         <NoticeOutlet isInSheet />
       </View>
-      <Animated.View
-        role="dialog"
-        aria-label={title}
-        aria-modal
-        entering={PANEL_ENTERING}
-        exiting={PANEL_EXITING}
-        style={[styles.surface, { paddingBottom: bottom }, dragStyle]}
-        onAccessibilityEscape={close}
-      >
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.header} testID="sheet-header">
-            <SheetHeaderContent title={title} onClose={close} />
-          </View>
-        </GestureDetector>
-        <Scroll contentContainerStyle={styles.content}>
-          <FieldSequence>{children}</FieldSequence>
-          {!isFooterFixed && footer}
-        </Scroll>
-        {isFooterFixed && footer && <View style={styles.footer}>{footer}</View>}
+      <Animated.View entering={PANEL_ENTERING} exiting={PANEL_EXITING} style={styles.panel}>
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          style={[styles.surface, { paddingBottom: bottom }, dragStyle]}
+          onAccessibilityEscape={close}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header} testID="sheet-header">
+              <SheetHeaderContent title={title} onClose={close} />
+            </View>
+          </GestureDetector>
+          <Scroll contentContainerStyle={styles.content}>
+            <FieldSequence>{children}</FieldSequence>
+            {!isFooterFixed && footer}
+          </Scroll>
+          {isFooterFixed && footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -133,6 +133,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, justifyContent: 'flex-end' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   noticeArea: { minHeight: size.bar, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: { flexShrink: 1 },
   surface: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

@@ -1,8 +1,8 @@
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { styled, useTheme } from 'styled-components/native';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
-import { Field, fieldBox, type FieldBoxProps } from './Field';
+import { Field, useFieldStyles } from './Field';
 import { useNextInput } from './FieldSequence';
 import { duration, MAX_FONT_SCALE, size, textStyles } from '../../constants/tokens';
 
@@ -25,7 +25,7 @@ export function TextField({ autoFocus, ...props }: TextFieldProps) {
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
   const nextInput = useNextInput(inputRef);
-  const edge = error ? 'expense' : isFocused ? 'primary' : 'outline';
+  const fieldStyles = useFieldStyles();
 
   // Waits until the field's sheet has slid in, so that the keyboard does not interrupt the slide.
   useEffect(() => {
@@ -36,7 +36,9 @@ export function TextField({ autoFocus, ...props }: TextFieldProps) {
 
   return (
     <Field label={hideLabel ? undefined : label} error={error}>
-      <Box $edge={edge} style={isFocused ? { boxShadow: `0 0 0 1px ${colors[edge]}` } : undefined}>
+      <View
+        style={[fieldStyles.box, isFocused && fieldStyles.focused, !!error && fieldStyles.invalid]}
+      >
         {leading}
         <TextInput
           aria-label={label}
@@ -47,7 +49,7 @@ export function TextField({ autoFocus, ...props }: TextFieldProps) {
           {...input}
           {...getReturnKeyProps(input, nextInput)}
           ref={inputRef}
-          style={[styles.input, { color: colors.text }, style]}
+          style={[fieldStyles.value, styles.input, style]}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -57,8 +59,8 @@ export function TextField({ autoFocus, ...props }: TextFieldProps) {
             onBlur?.(event);
           }}
         />
-        {trailing && <AtEdge>{trailing}</AtEdge>}
-      </Box>
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
     </Field>
   );
 }
@@ -77,19 +79,11 @@ function getReturnKeyProps(
   };
 }
 
-const Box = styled.View<FieldBoxProps>`
-  ${fieldBox}
-`;
-
-const AtEdge = styled.View`
-  margin-right: -10px;
-`;
-
 const styles = StyleSheet.create({
+  trailing: { marginRight: -10 },
   input: {
-    flex: 1,
     minWidth: 0,
-    minHeight: size.field - 2,
+    minHeight: size.target,
     padding: 0,
     fontFamily: textStyles.body.fontFamily,
     fontSize: textStyles.body.fontSize,

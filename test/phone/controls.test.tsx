@@ -1,0 +1,101 @@
+import { act, fireEvent, render, renderHook, screen, within } from '@testing-library/react-native';
+import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { I18nextProvider } from 'react-i18next';
+import { AppState, Dimensions, Platform, ScrollView } from 'react-native';
+import { ThemeProvider } from 'styled-components/native';
+
+import { feedback } from '../../device/feedback';
+import { Coverable } from '../../src/components/common/Coverable';
+import { FieldSequence } from '../../src/components/common/FieldSequence';
+import { PressGuard } from '../../src/components/common/PressGuard';
+import { Sheet } from '../../src/components/common/Sheet';
+import { TextField } from '../../src/components/common/TextField';
+import { Touchable } from '../../src/components/common/Touchable';
+import { FeedbackContext } from '../../src/components/common/useFeedback';
+import { ACCENTS, buildTheme } from '../../src/constants/themes';
+import { ServicesContext } from '../../src/hooks/useServices';
+import { useUnlockPrompt } from '../../src/hooks/useUnlockPrompt';
+import { I18N } from '../../src/i18n';
+
+jest.useFakeTimers();
+
+const theme = buildTheme(ACCENTS[0], 'light');
+const services = { clock: { now: () => new Date() } };
+const advanceTime = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+function wrapper({ children }) {
+  return (
+    <ServicesContext value={services}>
+      <FeedbackContext value={feedback}>
+        <I18nextProvider i18n={I18N.en}>
+          <ThemeProvider theme={theme}>{children}</ThemeProvider>
+        </I18nextProvider>
+      </FeedbackContext>
+    </ServicesContext>
+  );
+}
+
+test.each([
+  [300, 1],
+  [350, 0],
+])('after %i ms, %i press guard remains', async (elapsedMs, expectedCount) => {
+  render(<PressGuard />);
+  await advanceTime(elapsedMs);
+  expect(screen.queryAllByTestId('press-guard')).toHaveLength(expectedCount);
+});
+
+test('a press that arrives after its control was covered is ignored', () => {
+  const onPress = jest.fn();
+  render(
+    <Coverable isCovered>
+      <Touchable onPress={onPress} />
+    </Coverable>,
+    { wrapper },
+  );
+  fireEvent.press(screen.getByRole('button'));
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a selection plays a haptic', () => {
+  render(<Touchable role="radio" />, { wrapper });
+  fireEvent.press(screen.getByRole('radio'));
+  expect(Platform.OS === 'ios' ? selectionAsync : performAndroidHapticsAsync).toHaveBeenCalled();
+});
+
+test('every field but the last has a Next key', () => {
+  render(
+    <FieldSequence>
+      <TextField label="Field 1" />
+      <TextField label="Field 2" inputMode="decimal" />
+    </FieldSequence>,
+    { wrapper },
+  );
+  const hints = screen.getAllByLabelText(/Field/).map(({ props }) => props.enterKeyHint);
+  expect(hints).toEqual(['next', 'done']);
+});
+
+test("a sheet's answers scroll at the largest text size", () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 3.57 } });
+  render(<Sheet title="Question" footer={<Touchable testID="answer" />} />, { wrapper });
+  expect(within(screen.UNSAFE_getByType(ScrollView)).queryByTestId('answer')).not.toBeNull();
+});
+
+describe('after a cancelled unlock prompt', () => {
+  async function countPrompts(backgroundMs) {
+    const prompt = jest.fn(async () => undefined);
+    renderHook(() => useUnlockPrompt(prompt), { wrapper });
+    const [, setAppState] = AppState.addEventListener.mock.lastCall;
+    setAppState('background');
+    await advanceTime(backgroundMs);
+    setAppState('active');
+    return prompt.mock.calls.length;
+  }
+
+  test('returning to the app prompts again', async () => {
+    expect(await countPrompts(5000)).toBe(2);
+  });
+
+  test('the resume that the prompt itself causes does not', async () => {
+    expect(await countPrompts(100)).toBe(1);
+  });
+});
