@@ -25,6 +25,7 @@ const SHARED_PROPS = {
 interface ScrollProps extends ScrollViewProps {
   /** Spaces its children as fields, and scrolls the focused one clear of the keyboard. */
   form?: boolean;
+  ref?: Ref<ScrollView>;
 }
 
 /** A screen's content, where it is short enough to render at once. */

@@ -1,43 +1,50 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ItemFormProps } from './useItemForm';
+import { INTERVAL_PRESETS } from '../../budget/interval';
 import { searchKey } from '../../budget/names';
+import { isSameSchedule } from '../../budget/schedule';
 import { ITEM_PRESETS, type ItemPreset } from '../../constants/presets';
-import { useFormat, useRootStore } from '../../hooks/store';
-import { selectStarterCategory } from '../../store/selectors/categories';
 import { Chip } from '../common/Chip';
 import { Wrap } from '../common/layout';
 
-const MOST_SUGGESTED = 3;
+const MIN_QUERY_LENGTH = 2;
+const MAX_SUGGESTION_COUNT = 3;
 
-/** Common items that match the name being typed. One tap fills in name, category and interval. */
-export function PresetSuggestions({ form: { values, set } }: ItemFormProps) {
+/** Common items that match the typed name. A tap fills in the name and its usual interval. */
+export function PresetSuggestions({ form }: ItemFormProps) {
   const { t } = useTranslation();
-  const { language } = useFormat();
-  const store = useRootStore();
-  const [settledName, setSettledName] = useState(values.name);
-  const typed = searchKey(values.name);
-  if (typed.length < 2 || values.name === settledName) return null;
+  const { kind, schedule } = form.choices;
+  const name = useWatch({ control: form.control, name: 'name' });
+  const [appliedName, setAppliedName] = useState('');
+  const query = searchKey(name);
+  if (query.length < MIN_QUERY_LENGTH || name === appliedName) return null;
 
-  const matches = ITEM_PRESETS[language].filter(
-    ({ kind, name }) => kind === values.kind && searchKey(name).includes(typed),
+  const matches = ITEM_PRESETS[form.format.language].filter(
+    (preset) => preset.kind === kind && searchKey(preset.name).includes(query),
   );
 
-  function take({ name, category, interval }: ItemPreset) {
-    setSettledName(name);
-    set({ name, interval, categoryId: selectStarterCategory(store.getState(), category).id });
+  function applyPreset(preset: ItemPreset) {
+    setAppliedName(preset.name);
+    form.setName(preset.name);
+    const { anchorDate } = schedule;
+    const isDefaultSchedule = isSameSchedule(schedule, { ...INTERVAL_PRESETS.monthly, anchorDate });
+    if (isDefaultSchedule) {
+      form.choose({ schedule: { ...INTERVAL_PRESETS[preset.interval], anchorDate } });
+    }
   }
 
   return (
     <Wrap>
-      {matches.slice(0, MOST_SUGGESTED).map((preset) => (
+      {matches.slice(0, MAX_SUGGESTION_COUNT).map((preset) => (
         <Chip
           key={preset.name}
           label={preset.name}
           aria-label={t('editor.suggestion', { name: preset.name })}
           icon="flash-outline"
-          onPress={() => take(preset)}
+          onPress={() => applyPreset(preset)}
         />
       ))}
     </Wrap>

@@ -1,38 +1,47 @@
+import { memo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { isReminderOn } from './buildItem';
+import { useFormScrollRef } from './ItemFormScreen';
 import type { ItemFormProps } from './useItemForm';
 import { useRootDispatch } from '../../hooks/store';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { useServices } from '../../hooks/useServices';
 import { askToRemind } from '../../store/thunks/reminders';
-import { LinkButton } from '../common/Button';
 import { Column } from '../common/layout';
-import { ErrorMessage } from '../common/Note';
 import { SwitchRow } from '../common/SwitchRow';
 import { FormText } from '../forms/FormFields';
+import { PermissionHint } from '../items/PermissionHint';
 
-export function ReminderFields({ form, onToggle }: ItemFormProps & { onToggle(): void }) {
+/** Must be the form's last fields, because switching the reminder on scrolls to the end. */
+export function ReminderFields({ form }: ItemFormProps) {
+  const amount = useWatch({ control: form.control, name: 'amount' });
+  return <ReminderControls form={form} isOn={isReminderOn(form, amount)} />;
+}
+
+const ReminderControls = memo(function ReminderControls(props: ItemFormProps & { isOn: boolean }) {
+  const { form, isOn } = props;
   const { t } = useTranslation();
-  const { notifier } = useServices();
   const dispatch = useRootDispatch();
+  const scrollRef = useFormScrollRef();
   const { permission, refresh } = useNotificationPermission();
-  const isOn = form.edited.remind;
-  // A default reminder has `values.remind === null`, and requests the permission on save.
-  const needsRequest = permission === 'askable' && form.values.remind === true;
-
-  async function requestPermission() {
-    await dispatch(askToRemind());
-    refresh();
-  }
+  const [wasToggled, setToggled] = useState(false);
 
   function toggleReminder(remind: boolean) {
-    onToggle();
-    form.set({ remind });
-    if (remind) void requestPermission();
+    setToggled(true);
+    form.choose({ remind });
+    if (remind) void dispatch(askToRemind()).then(refresh);
   }
 
+  // A reminder that is on by default requests the permission on save, and is never folded away.
+  const hint = isOn && (permission === 'denied' || form.choices.remind) && (
+    <PermissionHint permission={permission} refresh={refresh} />
+  );
+  const isUnfolded = form.isExpanded || (form.mode === 'create' && (isOn || wasToggled));
+  if (!isUnfolded) return hint;
+
   return (
-    <Column $gap="sm">
+    <Column $gap="sm" onLayout={() => wasToggled && isOn && scrollRef.current?.scrollToEnd()}>
       <SwitchRow
         title={t('reminders.toggle')}
         detail={t('reminders.toggleDetail')}
@@ -40,27 +49,7 @@ export function ReminderFields({ form, onToggle }: ItemFormProps & { onToggle():
         testID="item-remind"
         onChange={toggleReminder}
       />
-      {needsRequest && (
-        <Column>
-          <ErrorMessage testID="reminder-hint">{t('reminders.notAllowed')}</ErrorMessage>
-          <LinkButton
-            icon="notifications-outline"
-            label={t('reminders.allow')}
-            testID="reminder-allow"
-            onPress={requestPermission}
-          />
-        </Column>
-      )}
-      {isOn && permission === 'denied' && (
-        <Column>
-          <ErrorMessage testID="reminder-hint">{t('reminders.denied')}</ErrorMessage>
-          <LinkButton
-            icon="settings-outline"
-            label={t('reminders.openSettings')}
-            onPress={() => notifier.openSystemSettings()}
-          />
-        </Column>
-      )}
+      {hint}
       {isOn && (
         <FormText
           control={form.control}
@@ -73,4 +62,4 @@ export function ReminderFields({ form, onToggle }: ItemFormProps & { onToggle():
       )}
     </Column>
   );
-}
+});

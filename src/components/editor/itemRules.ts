@@ -1,41 +1,55 @@
 import type { TFunction } from 'i18next';
-import { boolean, object, type ObjectSchema, string } from 'yup';
+import { object, type ObjectSchema, string } from 'yup';
 
-import { type ItemContext, type ItemValues, toItem } from './itemValues';
-import { INTERVAL_NAMES } from '../../budget/interval';
-import {
-  MAX_INTERVAL_COUNT,
-  MAX_ITEM_NAME_LENGTH,
-  MAX_REMINDER_DAYS,
-} from '../../constants/limits';
-import { BOOKING_MODES, ITEM_KINDS } from '../../types/item';
-import { INTERVAL_UNITS } from '../../types/schedule';
+import { buildWholeItem, type FormState, hasPlanFields, isReminderOn } from './buildItem';
+import type { ItemTexts } from './itemValues';
+import { listStartPayments } from '../../budget/edits/scopes';
+import type { Payment } from '../../budget/payments';
+import { getFirstOccurrence } from '../../budget/terms';
+import { MAX_ITEM_NAME_LENGTH, MAX_PAYMENT_COUNT, MAX_REMINDER_DAYS } from '../../constants/limits';
 import { amountRule, nameRule, wholeNumberRule } from '../forms/rules';
 
-/** The rules for these values. A field that they hide has none. */
-export function itemRules(
+/** A text that the choices make irrelevant has no rule. */
+export function createTextSchema(
   t: TFunction,
-  values: ItemValues,
-  context: ItemContext,
-): ObjectSchema<ItemValues> {
+  form: FormState,
+  texts: ItemTexts,
+): ObjectSchema<ItemTexts> {
   const anyText = string().defined();
-  const { remind, startDate } = toItem(values, context);
+  const hasCount = hasPlanFields(form) && form.choices.endType === 'count';
+  const hasLaterPrice = hasPlanFields(form) && form.choices.priceType === 'promotion';
+  const hasReminder = isReminderOn(form, texts.amount);
   return object({
-    kind: anyText.oneOf(ITEM_KINDS),
     name: nameRule(t, MAX_ITEM_NAME_LENGTH),
-    amount: amountRule(context.format),
-    startDate: anyText,
-    interval: anyText.oneOf(INTERVAL_NAMES),
-    customCount: values.interval === 'custom' ? wholeNumberRule(t, 1, MAX_INTERVAL_COUNT) : anyText,
-    customUnit: anyText.oneOf(INTERVAL_UNITS),
-    yearlyMode: anyText.oneOf(BOOKING_MODES),
-    categoryId: anyText,
-    personId: anyText,
-    shared: boolean().defined(),
-    endDate: anyText
-      .nullable()
-      .test('end', t('editor.endsTooEarly'), (day) => !day || day >= startDate),
-    remind: boolean().defined().nullable(),
-    remindDays: remind ? wholeNumberRule(t, 0, MAX_REMINDER_DAYS) : anyText,
+    amount: amountRule(form.format),
+    paymentCount: hasCount ? wholeNumberRule(t, 1, MAX_PAYMENT_COUNT) : anyText,
+    laterAmount: hasLaterPrice ? amountRule(form.format) : anyText,
+    remindDays: hasReminder ? wholeNumberRule(t, 0, MAX_REMINDER_DAYS) : anyText,
   });
+}
+
+/** The payments with which a promotion can end, and the chosen one among them. */
+export function listLaterPricePayments(form: FormState, texts: ItemTexts) {
+  const { item } = buildWholeItem(form, texts);
+  const { laterPriceKey } = form.choices;
+  const payments: Payment[] = listStartPayments(item, getFirstOccurrence(item)).slice(1);
+  return { payments, chosen: payments.find(({ key }) => laterPriceKey && key >= laterPriceKey) };
+}
+
+export interface ChoiceErrors {
+  endDate?: string;
+  laterPriceKey?: string;
+}
+
+export function findChoiceErrors(t: TFunction, form: FormState, texts: ItemTexts): ChoiceErrors {
+  const { endType, endDate, schedule, priceType } = form.choices;
+  const errors: ChoiceErrors = {};
+  if (!hasPlanFields(form)) return errors;
+  if (endType === 'date' && endDate && endDate < schedule.anchorDate) {
+    errors.endDate = t('editor.end.tooEarly');
+  }
+  if (priceType === 'promotion' && !listLaterPricePayments(form, texts).chosen) {
+    errors.laterPriceKey = t('editor.price.noPayment');
+  }
+  return errors;
 }

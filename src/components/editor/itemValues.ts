@@ -1,116 +1,101 @@
-import { monthOf } from '../../budget/calendar';
-import { setDueDate } from '../../budget/edits/anchors';
-import { applyTermsEdit } from '../../budget/edits/termsEdit';
-import {
-  getIntervalName,
-  INTERVAL_PRESETS,
-  type IntervalName,
-  isSameInterval,
-} from '../../budget/interval';
-import { cleanName } from '../../budget/names';
-import { resolveStart, setInitialTerms } from '../../budget/newItem';
-import { getReferencePayment, getTerms } from '../../budget/terms';
-import { MAX_INTERVAL_COUNT, MAX_REMINDER_DAYS } from '../../constants/limits';
+// The values of the item form, and how they are read from an item.
+import { canSpread } from '../../budget/interval';
+import type { Occurrence } from '../../budget/occurrences';
+import { moveAnchor } from '../../budget/schedule';
+import { getTerms } from '../../budget/terms';
 import type { Format } from '../../i18n/format';
-import type { Day } from '../../types/calendar';
-import type { BookingMode, ItemKind, RecurringItem } from '../../types/item';
-import type { IntervalUnit, Schedule } from '../../types/schedule';
-import { parseWholeNumber } from '../forms/rules';
+import type { Day, Month } from '../../types/calendar';
+import type { BookingMode, ItemKind, PaymentKey, RecurringItem } from '../../types/item';
+import type { Schedule } from '../../types/schedule';
 
-/** An item as its form holds it. */
-export interface ItemValues {
-  kind: ItemKind;
-  name: string;
-  amount: string;
-  startDate: Day;
-  interval: IntervalName;
-  customCount: string;
-  customUnit: IntervalUnit;
-  yearlyMode: BookingMode;
-  categoryId: string;
-  personId: string;
-  shared: boolean;
-  endDate: Day | null;
-  /** Null until the user decides, and meanwhile on for a large expense. */
-  remind: boolean | null;
-  remindDays: string;
+export const END_TYPES = ['never', 'date', 'count'] as const;
+export const PRICE_TYPES = ['constant', 'promotion', 'trial'] as const;
+
+export interface FormSource {
+  item: RecurringItem;
+  /** `create` and `replace` describe the whole item. `change` edits it from the payment `shown`. */
+  mode: 'create' | 'replace' | 'change';
+  shown: Occurrence;
+  /** The month in which a new item starts, if it is not the current one. */
+  startMonth?: Month;
 }
 
-export interface ItemContext {
-  item: RecurringItem;
-  isNew: boolean;
+export interface FormContext extends FormSource {
   today: Day;
   format: Format;
   reminderThreshold: number;
 }
 
-export function toValues({ item, today, format }: ItemContext): ItemValues {
-  const { key, scheduledDate, schedule } = getReferencePayment(item, monthOf(today));
-  const terms = getTerms(item, key);
-  const isBlank = terms.amountCents === 0;
+/** The values that are typed. */
+export interface ItemTexts {
+  name: string;
+  amount: string;
+  paymentCount: string;
+  laterAmount: string;
+  remindDays: string;
+}
+
+/** The values that are picked. The first four follow a default while they are undefined. */
+export interface ItemChoices extends Pick<RecurringItem, 'note' | 'contract'> {
+  bookingMode?: BookingMode;
+  categoryId?: string;
+  remind?: boolean;
+  /** Whether a spread bill counts in the months before its first due date. */
+  isRunning?: boolean;
+  kind: ItemKind;
+  /** Anchored on the date that the form shows. */
+  schedule: Schedule;
+  personId: string;
+  isShared: boolean;
+  isPaidManually: boolean;
+  endType: (typeof END_TYPES)[number];
+  endDate?: Day;
+  priceType: (typeof PRICE_TYPES)[number];
+  /** The first payment after a promotion. */
+  laterPriceKey?: PaymentKey;
+}
+
+/** False for a duplicate and for a stored item, whose values count as chosen. */
+export const isBlankDraft = (item: RecurringItem) => item.amounts[0].value === 0;
+
+export function readTexts({ item, shown, format }: FormContext): ItemTexts {
+  const laterPrice = item.amounts[1];
   return {
-    kind: item.kind,
     name: item.name,
-    amount: isBlank ? '' : format.amountInput(terms.amountCents),
-    startDate: scheduledDate,
-    interval: getIntervalName(schedule),
-    customCount: String(schedule.intervalCount),
-    customUnit: schedule.intervalUnit === 'once' ? 'month' : schedule.intervalUnit,
-    yearlyMode: item.bookingMode,
-    categoryId: item.categoryId,
-    personId: terms.personId,
-    shared: terms.isShared,
-    endDate: item.end?.date ?? null,
-    remind: isBlank ? null : item.remind,
+    amount: isBlankDraft(item) ? '' : format.amountInput(getTerms(item, shown.key).amountCents),
+    paymentCount: String(item.end?.paymentCount ?? ''),
+    laterAmount: laterPrice ? format.amountInput(laterPrice.value) : '',
     remindDays: String(item.remindDaysBefore),
   };
 }
 
-export function toSchedule(values: ItemValues, { item, today }: ItemContext): Schedule {
-  const { schedule } = getReferencePayment(item, monthOf(today));
-  const intervalCount = parseWholeNumber(values.customCount, 1, MAX_INTERVAL_COUNT) ?? 1;
-  const interval =
-    values.interval === 'custom'
-      ? { intervalUnit: values.customUnit, intervalCount }
-      : INTERVAL_PRESETS[values.interval];
-  return isSameInterval(interval, schedule)
-    ? setDueDate(schedule, values.startDate)
-    : { ...interval, anchorDate: values.startDate };
+function readEndType({ end }: RecurringItem): ItemChoices['endType'] {
+  if (!end) return 'never';
+  return end.date ? 'date' : 'count';
 }
 
-/** Returns the item as the form would save it. An invalid field counts as empty or unchanged. */
-export function toItem(values: ItemValues, context: ItemContext): RecurringItem {
-  const { item, isNew, today, format, reminderThreshold } = context;
-  const { kind, categoryId, personId, shared: isShared, endDate } = values;
-  const stored = toValues(context);
-  const amountCents = format.centsOf(values.amount);
-  const schedule = toSchedule(values, context);
-  const typedEnd = endDate ? { date: endDate, isRefunded: false } : undefined;
-  const updated = {
-    ...item,
-    kind,
-    name: cleanName(values.name),
-    categoryId,
-    bookingMode: values.yearlyMode,
-    end: endDate === stored.endDate ? item.end : typedEnd,
-    remind: values.remind ?? (kind === 'expense' && amountCents >= reminderThreshold),
-    remindDaysBefore:
-      parseWholeNumber(values.remindDays, 0, MAX_REMINDER_DAYS) ?? item.remindDaysBefore,
-  };
-  if (isNew)
-    return resolveStart(
-      setInitialTerms(updated, { amountCents, schedule, personId, isShared }),
-      today,
-    );
+function readPriceType({ trialEndDate, amounts }: RecurringItem): ItemChoices['priceType'] {
+  if (trialEndDate) return 'trial';
+  return amounts.length > 1 ? 'promotion' : 'constant';
+}
 
-  const shown = getReferencePayment(item, monthOf(today));
-  const keepsSchedule =
-    values.startDate === stored.startDate && isSameInterval(schedule, shown.schedule);
-  return applyTermsEdit(updated, {
-    shown,
-    amountCents: amountCents === format.centsOf(stored.amount) ? undefined : amountCents,
-    schedule: keepsSchedule ? undefined : schedule,
-    personId: personId === stored.personId ? undefined : personId,
-    isShared: isShared === stored.shared ? undefined : isShared,
-  });
+export function readChoices({ item, shown }: FormSource): ItemChoices {
+  const { personId, isShared } = getTerms(item, shown.key);
+  const hasBookingMode = item.schedules.some(({ value }) => canSpread(value));
+  return {
+    bookingMode: hasBookingMode ? item.bookingMode : undefined,
+    categoryId: isBlankDraft(item) ? undefined : item.categoryId,
+    remind: isBlankDraft(item) ? undefined : item.remind,
+    kind: item.kind,
+    schedule: moveAnchor(shown.schedule, shown.scheduledDate),
+    personId,
+    isShared,
+    isPaidManually: item.paidManuallyFrom !== undefined,
+    endType: readEndType(item),
+    endDate: item.end?.date,
+    priceType: readPriceType(item),
+    laterPriceKey: item.amounts[1]?.from,
+    note: item.note,
+    contract: item.contract,
+  };
 }

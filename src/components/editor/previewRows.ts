@@ -41,7 +41,7 @@ export function listPaymentRows({ before, after }: PaymentDiff, context: RowCont
   if (!before || !after) return [amountRow];
 
   const personRow = createRow(
-    t(`editPreview.person.${kinds.after}`),
+    t(`editor.person.${kinds.after}`),
     ({ personId }) => people.find(({ id }) => id === personId)?.name ?? '',
   );
   return [createRow(t('editPreview.dueDate'), formatDate), amountRow, personRow].filter(

@@ -1,66 +1,109 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useCallback, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 
-import { itemRules } from './itemRules';
-import { toSchedule, type ItemContext, type ItemValues, toItem, toValues } from './itemValues';
-import { useFormat, useRootSelector, useToday } from '../../hooks/store';
-import { selectCategoriesById, selectCategory } from '../../store/selectors/categories';
+import { type FormState, isScheduleEdited } from './buildItem';
+import { createTextSchema, findChoiceErrors } from './itemRules';
+import {
+  type FormContext,
+  type FormSource,
+  type ItemChoices,
+  type ItemTexts,
+  readChoices,
+  readTexts,
+} from './itemValues';
+import { useFormat, useRootSelector, useRootStore, useToday } from '../../hooks/store';
+import { selectDefaultCategoryId } from '../../store/selectors/categories';
 import { selectReminderThreshold } from '../../store/selectors/items';
-import type { RecurringItem } from '../../types/item';
 
-/** The state of an item's form. Fields that the user has not touched follow the stored item. */
-export function useItemForm(item: RecurringItem, isNew: boolean) {
+/** The values of a form that passed validation. */
+export interface Submission {
+  form: FormState;
+  texts: ItemTexts;
+}
+
+function hasChangedChoices({ choices, shown }: FormState, stored: ItemChoices): boolean {
+  const { schedule, ...others } = choices;
+  return (
+    isScheduleEdited(schedule, shown) ||
+    Object.entries(others).some(([name, value]) => value !== stored[name as keyof ItemChoices])
+  );
+}
+
+/**
+ * The state of an item's form. Values that the user has not touched follow `source.item`. A choice
+ * renders the caller again. A keystroke does not: a component that needs a text watches it.
+ */
+export function useItemForm(source: FormSource) {
   const { t } = useTranslation();
-  const context: ItemContext = {
-    item,
-    isNew,
+  const store = useRootStore();
+  const context: FormContext = {
+    ...source,
     today: useToday(),
     format: useFormat(),
     reminderThreshold: useRootSelector(selectReminderThreshold),
   };
-  const stored = toValues(context);
-
-  const { control, formState, handleSubmit, setValue, trigger } = useForm<ItemValues>({
-    values: stored,
-    resetOptions: { keepDirtyValues: true },
-    resolver: (values, ...rest) => yupResolver(itemRules(t, values, context))(values, ...rest),
-  });
-  const typed = { ...stored, ...useWatch({ control }) };
-
-  // The chosen category can be deleted or merged while the form is open.
-  const categoryId = useRootSelector((state) =>
-    selectCategoriesById(state).has(typed.categoryId)
-      ? typed.categoryId
-      : selectCategory(state, item.categoryId).id,
+  const [userChoices, setUserChoices] = useState<Partial<ItemChoices>>({});
+  const [isExpanded, setExpanded] = useState(false);
+  const [showsChoiceErrors, setShowsChoiceErrors] = useState(false);
+  const choose = useCallback(
+    (changes: Partial<ItemChoices>) => setUserChoices((previous) => ({ ...previous, ...changes })),
+    [],
   );
-  const values: ItemValues = { ...typed, categoryId };
-  const { errors, isSubmitted } = formState;
+
+  const storedChoices = readChoices(source);
+  const state: FormState = { ...context, choices: { ...storedChoices, ...userChoices } };
+  const { control, getValues, handleSubmit, setValue } = useForm<ItemTexts>({
+    values: readTexts(context),
+    resetOptions: { keepDirtyValues: true },
+    resolver: (texts, ...rest) => yupResolver(createTextSchema(t, state, texts))(texts, ...rest),
+  });
+
+  /** Resolves to `undefined` if a value is invalid, and then reveals its error. */
+  async function validate(): Promise<Submission | undefined> {
+    let isValid = true;
+    await handleSubmit(
+      () => undefined,
+      (errors) => {
+        isValid = false;
+        if (errors.paymentCount || errors.laterAmount || errors.remindDays) setExpanded(true);
+      },
+    )();
+    const texts = getValues();
+    if (Object.keys(findChoiceErrors(t, state, texts)).length > 0) {
+      setShowsChoiceErrors(true);
+      setExpanded(true);
+      return undefined;
+    }
+    if (!isValid) return undefined;
+
+    const { choices } = state;
+    const categoryId =
+      choices.categoryId ?? selectDefaultCategoryId(store.getState(), texts.name, choices.kind);
+    return { form: { ...state, choices: { ...choices, categoryId } }, texts };
+  }
 
   return {
-    item,
+    ...state,
     control,
-    values,
-    errors,
-    edited: toItem(values, context),
-    schedule: toSchedule(values, context),
-    isDirty: !shallowEqual(values, stored),
-
-    set(changes: Partial<ItemValues>) {
-      for (const [name, value] of Object.entries(changes)) {
-        setValue(name as keyof ItemValues, value, { shouldDirty: true });
-      }
-      if (isSubmitted) void trigger();
-    },
-
-    submitTo: (onValid: (edited: RecurringItem) => unknown) => () =>
-      handleSubmit((valid) => onValid(toItem({ ...valid, categoryId }, context)))(),
+    choose,
+    validate,
+    /** Whether the optional fields are shown. */
+    isExpanded,
+    setExpanded,
+    hasChangedChoices: hasChangedChoices(state, storedChoices),
+    choiceErrors: showsChoiceErrors ? findChoiceErrors(t, state, getValues()) : {},
+    getTexts: () => getValues(),
+    setName: (name: string) => setValue('name', name, { shouldDirty: true, shouldValidate: true }),
   };
 }
 
-export type ItemFormState = ReturnType<typeof useItemForm>;
+export type ItemForm = ReturnType<typeof useItemForm>;
 
 export interface ItemFormProps {
-  form: ItemFormState;
+  form: ItemForm;
 }
+
+/** Returns the form's texts, and renders the caller again on every keystroke. */
+export const useItemTexts = ({ control }: ItemForm) => useWatch({ control }) as ItemTexts;

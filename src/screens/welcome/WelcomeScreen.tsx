@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canSpread } from '../../budget/interval';
 import { countAsRunning } from '../../budget/newItem';
+import { getFirstOccurrence } from '../../budget/terms';
 import { Button, LinkButton } from '../../components/common/Button';
 import { Between, Fill, Row } from '../../components/common/layout';
 import { Logo } from '../../components/common/Logo';
@@ -11,13 +11,12 @@ import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { useHouseholdImport } from '../../components/data/useHouseholdImport';
-import { BookingModeField } from '../../components/editor/BookingModeField';
-import { IntervalFields } from '../../components/editor/IntervalFields';
-import { SchedulePreview } from '../../components/editor/SchedulePreview';
-import { StartDateField } from '../../components/editor/StartDateField';
+import { buildWholeItem } from '../../components/editor/buildItem';
+import { DueDateField } from '../../components/editor/DueDateField';
 import { useItemForm } from '../../components/editor/useItemForm';
 import { FormAmount, FormText } from '../../components/forms/FormFields';
 import { useNameForm } from '../../components/forms/useNameForm';
+import { ScheduleField } from '../../components/schedule/ScheduleField';
 import { SpreadsheetButton } from '../../components/spreadsheet/SpreadsheetButton';
 import { MAX_PERSON_NAME_LENGTH } from '../../constants/limits';
 import { useRootDispatch, useRootSelector, useToday } from '../../hooks/store';
@@ -36,22 +35,25 @@ export function WelcomeScreen() {
     name: t('welcome.salary'),
   }));
   const personForm = useNameForm(person.name, MAX_PERSON_NAME_LENGTH);
-  const incomeForm = useItemForm(income, true);
+  const incomeForm = useItemForm({
+    item: income,
+    mode: 'create',
+    shown: getFirstOccurrence(income),
+  });
   const { importPicked, problem } = useHouseholdImport();
-  const { schedule } = incomeForm;
-  const showsSchedule = canSpread(schedule) || schedule.anchorDate !== income.startDate;
 
   function finishOnboarding(name: string) {
     if (name !== person.name) dispatch(personSaved({ ...person, name }));
     dispatch(deviceSettingsChanged({ onboarded: true }));
   }
 
-  const submitForms = personForm.submitTo((name) =>
-    incomeForm.submitTo((edit) => {
-      dispatch(saveItem(countAsRunning(edit, today)));
-      finishOnboarding(name);
-    })(),
-  );
+  const submitForms = personForm.submitTo(async (name) => {
+    const submission = await incomeForm.validate();
+    if (!submission) return;
+    const { item } = buildWholeItem(submission.form, submission.texts);
+    dispatch(saveItem(countAsRunning(item, today)));
+    finishOnboarding(name);
+  });
   const skipIncome = personForm.submitTo(finishOnboarding, () => finishOnboarding(person.name));
 
   const footer = (
@@ -95,14 +97,11 @@ export function WelcomeScreen() {
           testID="onboarding-amount"
           onSubmitEditing={submitForms}
         />
-        <IntervalFields form={incomeForm} />
-        {showsSchedule && (
-          <>
-            <StartDateField form={incomeForm} />
-            {canSpread(schedule) && <BookingModeField form={incomeForm} />}
-            <SchedulePreview form={incomeForm} />
-          </>
-        )}
+        <DueDateField form={incomeForm} testID="item-start" />
+        <ScheduleField
+          value={incomeForm.choices.schedule}
+          onChange={(schedule) => incomeForm.choose({ schedule })}
+        />
         <SpreadsheetButton />
       </Scroll>
     </Screen>

@@ -4,9 +4,11 @@ import { type CategorySuggester, createCategorySuggester } from '../../budget/ca
 import { findCategoryTopic } from '../../budget/categoryTopics';
 import { indexById } from '../../budget/collections';
 import { sameName } from '../../budget/names';
+import { getDefaultCategoryKey } from '../../budget/newItem';
 import type { CategoryTopic } from '../../constants/categoryKeywords';
 import { translatorFor } from '../../i18n';
 import { type Category, STARTER_KEYS, type StarterKey } from '../../types/category';
+import type { ItemKind } from '../../types/item';
 import { type Language, LANGUAGES } from '../../types/settings';
 import { resolveCategoryId } from '../categoryReferences';
 import type { RootState } from '../rootReducer';
@@ -104,6 +106,14 @@ export const selectCategorySuggester = createSelector(
       (topic) => categoriesByTopic.get(topic)?.id,
     ),
 );
+
+/** The category of a new item until the user chooses one. */
+export function selectDefaultCategoryId(state: RootState, name: string, kind: ItemKind): string {
+  return (
+    selectCategorySuggester(state)(name, kind) ??
+    selectStarterCategory(state, getDefaultCategoryKey(kind)).id
+  );
+}
 
 /** How many items are in a category, ended and scenario-only ones included. */
 export function selectCategoryUses(state: RootState, categoryId: string): number {

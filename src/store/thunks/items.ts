@@ -43,7 +43,8 @@ export const draftCopy =
       ...getTerms(original, next.key),
       schedule,
     });
-    return { ...draft, name, categoryId, bookingMode, remind, remindDaysBefore };
+    const paidManuallyFrom = original.paidManuallyFrom && selectToday(getState());
+    return { ...draft, name, categoryId, bookingMode, remind, remindDaysBefore, paidManuallyFrom };
   };
 
 /** The common items that the household does not have yet, each still without its amount. */

@@ -2,6 +2,13 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
+const INTERVAL_LABELS = {
+  monthly: /^Monthly/,
+  quarterly: /^Quarterly/,
+  halfYearly: /^Half-yearly/,
+  yearly: /^Yearly/,
+};
+
 /** Uses the app as a person would. Whatever it looks for must be in view and within reach. */
 export class Driver {
   constructor(
@@ -131,37 +138,61 @@ export class Driver {
     await this.pickMonth(month);
   }
 
-  /** Fills in the item form that is open. */
-  async fillItem({
-    kind,
-    name,
-    amount,
-    start,
-    interval,
-    every,
-    mode,
-    category,
-  }: Record<string, string>) {
+  /** Picks in the open payment picker. `label` is a date such as "1 April 2027". */
+  async pickPayment(label) {
+    await this.page.getByRole('dialog').getByRole('radio').first().waitFor();
+    await this.waitForPressGuard();
+    const year = Number(label.slice(-4));
+    const [shown = year] = (await this.get('picker-year').allTextContents()).map(Number);
+    for (let step = 0; step < Math.abs(year - shown); step += 1) {
+      await this.press(year > shown ? 'Next year' : 'Previous year');
+    }
+    await this.choose(label);
+  }
+
+  /** Picks the first "Repeats" choice that matches `label`. */
+  async pickSchedule(label) {
+    await this.tap('item-repeats');
+    await this.tap('repeat-option', label);
+  }
+
+  /** Fills in the open item form. `repeats` is part of a choice's label; `every` is "2 Weeks". */
+  async fillItem(fields: Record<string, string>) {
+    const { kind, name, amount, start, interval, repeats, every, mode, category, person } = fields;
+    await this.get('item-repeats').waitFor();
+    const isStored = (await this.get('item-history').count()) > 0;
+    if (isStored && (kind || person)) await this.tap('item-extras');
     if (kind) await this.tap(`item-kind-${kind}`);
+    if (person) await this.choose(person);
     if (name) await this.type('item-name', name);
     if (amount) await this.type('item-amount', amount);
     if (start) await this.tap('item-start').then(() => this.pickDay(start));
-    if (interval) await this.tap(`interval-${interval}`);
+    if (interval || repeats) await this.pickSchedule(repeats ?? INTERVAL_LABELS[interval]);
     if (every) {
       const [count, unit] = every.split(' ');
-      await this.tap('interval-custom');
+      await this.pickSchedule('Custom');
       await this.type('item-count', count);
       await this.choose(unit);
+      await this.tap('sheet-submit');
     }
     if (mode) await this.tap(`item-mode-${mode}`);
     if (category) await this.tap('item-category').then(() => this.choose(category));
   }
 
+  /** Saves the open item form. It takes a save sheet's default, and answers `running` if asked. */
+  async saveItem(running = 'no') {
+    await this.tap('item-save');
+    await expect(this.get('item-save')).toBeHidden();
+    for (const testId of ['sheet-submit', `running-${running}`]) {
+      if ((await this.page.getByTestId(testId).count()) > 0) await this.tap(testId);
+    }
+    await expect(this.page.getByTestId('item-save')).toBeHidden();
+  }
+
   async addItem(fields) {
     await this.tap('add-item');
     await this.fillItem(fields);
-    await this.tap('item-save');
-    await expect(this.get('item-save')).toBeHidden();
+    await this.saveItem(fields.running);
   }
 
   async openItem(name) {
@@ -172,7 +203,7 @@ export class Driver {
   async editItem(name, fields) {
     await this.openItem(name);
     await this.fillItem(fields);
-    await this.tap('item-save');
+    await this.saveItem();
   }
 
   /** Checks one of Home's figures in several months. */

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { type FormState, hasFixedStart } from './buildItem';
+import type { ItemFormProps } from './useItemForm';
+import { setDueDate } from '../../budget/edits/anchors';
+import { isOneOff } from '../../budget/interval';
+import type { Day } from '../../types/calendar';
+import type { Schedule } from '../../types/schedule';
+import { DayField } from '../calendar/CalendarFields';
+
+/** Returns the form's schedule with `date` as its due date. */
+export function applyDueDate({ mode, choices: { schedule } }: FormState, date: Day): Schedule {
+  // A stored 31st stays one when 28 February is picked. A draft's 31st was only its default date.
+  const keepsDay = mode === 'change' || schedule.dayRules;
+  return setDueDate(keepsDay ? schedule : { ...schedule, anchorDate: date }, date);
+}
+
+function getLabelKey(form: FormState) {
+  const { schedule } = form.choices;
+  if (hasFixedStart(form)) return 'editor.firstPayment';
+  const isNext = form.mode === 'create' && schedule.anchorDate >= form.today && !isOneOff(schedule);
+  return isNext ? 'editor.nextDue' : 'editor.due';
+}
+
+export function DueDateField({ form, testID }: ItemFormProps & { testID: string }) {
+  const { t } = useTranslation();
+  return (
+    <DayField
+      label={t(getLabelKey(form))}
+      value={form.choices.schedule.anchorDate}
+      testID={testID}
+      onChange={(date) => form.choose({ schedule: applyDueDate(form, date) })}
+    />
+  );
+}

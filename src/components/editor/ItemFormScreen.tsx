@@ -1,0 +1,88 @@
+import { createContext, type ReactNode, type RefObject, use, useRef } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+
+import type { ItemFormProps, Submission } from './useItemForm';
+import { space } from '../../constants/tokens';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { Button } from '../common/Button';
+import { DeleteButton } from '../common/DeleteButton';
+import { ErrorMessage } from '../common/Note';
+import { PressGuard } from '../common/PressGuard';
+import { StackedScreen } from '../common/Screen';
+import { Scroll } from '../common/scrolling';
+
+const ScrollRefContext = createContext<RefObject<ScrollView | null>>({ current: null });
+
+/** The scroll view of the enclosing `ItemFormScreen`, for fields that appear below the fold. */
+export const useFormScrollRef = () => use(ScrollRefContext);
+
+/** Each handler returns whether it went through. The user can cancel it in a sheet. */
+interface Props extends ItemFormProps {
+  title: string;
+  children: ReactNode;
+  onSave(submission: Submission): boolean | Promise<boolean>;
+  onDelete?(): boolean | Promise<boolean>;
+  /** Offers "Save and add another", which calls this after `onSave` instead of leaving. */
+  onAddAnother?(): void;
+}
+
+export function ItemFormScreen({ form, title, children, onSave, onDelete, onAddAnother }: Props) {
+  const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const { dirtyFields } = useFormState({ control: form.control });
+  const isDirty = form.hasChangedChoices || Object.values(dirtyFields).some(Boolean);
+  const leave = useLeaveGuard(isDirty);
+  // A text field with an error gets the focus. A picker cannot, so its error is repeated here.
+  const [choiceError] = Object.values(form.choiceErrors);
+
+  async function save(onSaved: () => void) {
+    if (!isDirty && form.mode !== 'create') return onSaved();
+    const submission = await form.validate();
+    if (submission && (await onSave(submission))) onSaved();
+  }
+
+  const footer = (
+    <>
+      {choiceError && <ErrorMessage>{choiceError}</ErrorMessage>}
+      <View style={styles.buttons}>
+        {onAddAnother && (
+          <Button
+            kind="secondary"
+            label={t('editor.addAnother')}
+            testID="item-save-another"
+            style={styles.secondaryButton}
+            onPress={() => save(onAddAnother)}
+          />
+        )}
+        <Button
+          label={t('common.save')}
+          testID="item-save"
+          style={styles.primaryButton}
+          onPress={() => save(leave)}
+        />
+        {onAddAnother && <PressGuard />}
+      </View>
+    </>
+  );
+
+  return (
+    <StackedScreen
+      closes
+      title={title}
+      right={onDelete && <DeleteButton onPress={async () => (await onDelete()) && leave()} />}
+      footer={footer}
+    >
+      <Scroll form ref={scrollRef}>
+        <ScrollRefContext value={scrollRef}>{children}</ScrollRefContext>
+      </Scroll>
+    </StackedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.sm },
+  secondaryButton: { flexShrink: 1, paddingLeft: 12, paddingRight: 12 },
+  primaryButton: { flexGrow: 1, paddingLeft: 12, paddingRight: 12 },
+});

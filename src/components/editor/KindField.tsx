@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ItemFormProps } from './useItemForm';
+import { ITEM_KINDS } from '../../types/item';
+import { Segmented } from '../common/Segmented';
+
+export function KindField({ form: { choices, choose } }: ItemFormProps) {
+  const { t } = useTranslation();
+  return (
+    <Segmented
+      label={t('editor.kind')}
+      options={ITEM_KINDS.map((value) => ({
+        value,
+        label: t(`common.kind.${value}`),
+        testID: `item-kind-${value}`,
+      }))}
+      value={choices.kind}
+      onChange={(kind) => choose({ kind })}
+    />
+  );
+}

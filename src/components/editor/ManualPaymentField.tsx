@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ItemFormProps } from './useItemForm';
+import { SwitchRow } from '../common/SwitchRow';
+
+export function ManualPaymentField({ form: { choices, choose } }: ItemFormProps) {
+  const { t } = useTranslation();
+  if (choices.kind !== 'expense') return null;
+  return (
+    <SwitchRow
+      title={t('editor.paidManually')}
+      detail={t('editor.paidManuallyDetail')}
+      isOn={choices.isPaidManually}
+      testID="item-manual"
+      onChange={(isPaidManually) => choose({ isPaidManually })}
+    />
+  );
+}
