@@ -6,7 +6,7 @@ import { useRowForm } from './useRowForm';
 import type { ItemDraft } from '../../services/spreadsheet/draft';
 import type { ImportTarget, PreviewRow } from '../../services/spreadsheet/preview';
 import { ITEM_KINDS } from '../../types/item';
-import { Panel } from '../common/layout';
+import { Column } from '../common/layout';
 import { Note } from '../common/Note';
 import { Segmented } from '../common/Segmented';
 import { Text } from '../common/Text';
@@ -32,10 +32,10 @@ export function RowSheet({ row, target, onClose }: Props) {
       onSubmit={form.submitTo(onClose)}
       onClose={onClose}
     >
-      <Panel>
+      <Column $gap="xs">
         <Text variant="label">{t('spreadsheet.inYourList')}</Text>
         <Note>{row.source.cells.filter(Boolean).map(shortenCell).join(' · ')}</Note>
-      </Panel>
+      </Column>
       <Segmented
         label={t('spreadsheet.role.kind')}
         options={ITEM_KINDS.map((value) => ({ value, label: t(`common.kind.${value}`) }))}

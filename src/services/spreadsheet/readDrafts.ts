@@ -69,33 +69,44 @@ function listSectionKinds(rows: ClassifiedRow[], layout: TableLayout): (ItemKind
   });
 }
 
-function resolveKind(
-  row: RowReading,
-  sectionKind: ItemKind | undefined,
-  hasMixedSigns: boolean,
-): { kind: ItemKind; incomeEvidence?: DraftRow['incomeEvidence'] } {
-  const kind = row.statedKind ?? row.columnKind ?? parseKind(row.fields.categoryName);
-  if (kind) return { kind };
-  if (row.isNegative) return { kind: 'expense' };
-  if (sectionKind === 'income') return { kind: 'income' };
-  if (hasMixedSigns) return { kind: 'income', incomeEvidence: 'sign' };
-  // A list titled "Fixed costs" often has the salary in it too.
-  if (isIncomeName(row.fields.name)) return { kind: 'income', incomeEvidence: 'name' };
-  return { kind: 'expense' };
+/** The kind that a cell of the row, or the choice between two amount columns, states. */
+function findStatedKind(row: RowReading, layout: TableLayout): ItemKind | undefined {
+  // A single column titled "Cost" often holds the salary too.
+  const hasIncomeColumn = layout.amountColumns.some(({ kind }) => kind === 'income');
+  const columnKind = hasIncomeColumn ? row.columnKind : undefined;
+  return row.statedKind ?? columnKind ?? parseKind(row.fields.categoryName);
+}
+
+/** Returns `undefined` unless the amounts have both signs. */
+function findIncomeSign(rows: ClassifiedRow[], layout: TableLayout) {
+  const pricedRows = rows.filter(({ structure, fields }) => !structure && fields.amountCents);
+  const negativeCount = pricedRows.filter(({ isNegative }) => isNegative).length;
+  if (negativeCount === 0 || negativeCount === pricedRows.length) return undefined;
+  // In a column of costs that are mostly positive, a negative one is a refund.
+  const isCostColumn = layout.amountColumns.every(({ kind }) => kind === 'expense');
+  return isCostColumn && negativeCount < pricedRows.length / 2 ? 'negative' : 'positive';
 }
 
 /** Returns one draft for each row of `table`, its preamble included. */
 export function readDrafts(table: Table, layout: TableLayout, format: Format): DraftRow[] {
   const rows = classifyRows(table, layout, format);
   const sectionKinds = listSectionKinds(rows, layout);
-  const pricedRows = rows.filter(({ structure, fields }) => !structure && fields.amountCents);
-  const hasMixedSigns = new Set(pricedRows.map(({ isNegative }) => isNegative)).size > 1;
+  const incomeSign = findIncomeSign(rows, layout);
+
+  function findIncomeEvidence({ fields, isNegative }: RowReading): DraftRow['incomeEvidence'] {
+    if (incomeSign && fields.amountCents) {
+      return incomeSign === (isNegative ? 'negative' : 'positive') ? 'sign' : undefined;
+    }
+    return !isNegative && isIncomeName(fields.name) ? 'name' : undefined;
+  }
 
   return rows.map((row, index) => {
-    const { kind, incomeEvidence } = resolveKind(row, sectionKinds[index], hasMixedSigns);
+    const isInIncomeSection = sectionKinds[index] === 'income' && !row.isNegative;
+    const statedKind = findStatedKind(row, layout) ?? (isInIncomeSection ? 'income' : undefined);
+    const incomeEvidence = statedKind ? undefined : findIncomeEvidence(row);
     return {
       source: row.source,
-      draft: { ...row.fields, kind },
+      draft: { ...row.fields, kind: statedKind ?? (incomeEvidence ? 'income' : 'expense') },
       problems: row.problems,
       exclusion: row.structure ?? (row.isInactive ? 'inactive' : undefined),
       incomeEvidence,

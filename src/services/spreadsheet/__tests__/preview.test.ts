@@ -127,8 +127,17 @@ describe('income is told from costs', () => {
   });
 
   test('by the name, which the row then says', async () => {
-    const { rows } = await preview('Salary,900\nChoir,12');
+    const { rows } = await preview('Bill,Cost\nSalary,900\nChoir,12');
     expect(rows.map(({ incomeEvidence }) => incomeEvidence)).toEqual(['name', undefined]);
+  });
+
+  test('a negative amount among positive costs is a refund', async () => {
+    expect(listKinds(await preview('Name,Cost\nChoir,12\nClay,5\nRebate,-3'))).toEqual(['Choir: expense', 'Clay: expense', 'Rebate: income']);
+  });
+
+  test('a row without an amount stays a cost among mixed signs', async () => {
+    const { rows } = await preview('Grant,900\nChoir,-12\nWater,');
+    expect(rows[2].draft.kind).toBe('expense');
   });
 
   test('a negative sum does not turn costs into income', async () => {
