@@ -70,6 +70,9 @@ test('every screen renders from the production entry', async () => {
   render(<Root />);
   await findElement('onboarding-skip');
   noteScreens();
+  disk.files.set('cache/picked', new Uint8Array(Buffer.from('Müllabfuhr;12,50', 'latin1')));
+  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'cache/picked' }] });
+  await visit('onboarding-import', () => findElement('spreadsheet-row').then(noteScreens));
   screen.unmount();
 
   disk.files.set('documents/has-data', new Uint8Array());
