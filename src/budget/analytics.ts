@@ -1,35 +1,82 @@
-import { monthsFrom, shiftMonth } from './calendar';
-import { sumBy } from './collections';
-import type { Entry } from './entries';
+import { monthsBetween, shiftMonth } from './calendar';
+import { pickLater, sumBy } from './collections';
+import { type Entry, getCentsPaidBy } from './entries';
 import { divideHalfUp, median, percentOf } from './money';
-import { type BookedMonth, incomeShares, type MonthTotals } from './month';
+import { incomeShares, type Ledger, type MonthTotals } from './month';
+import { addToTotals, createEmptyTotals, mapItemMonths, sumEntries } from './monthSeries';
 import type { Month } from '../types/calendar';
+import type { Person } from '../types/household';
 
-const TYPICAL_MONTHS = 12;
+export const REPORT_MONTH_COUNT = 12;
+const BASELINE_MONTH_COUNT = 12;
 
-interface MonthTrend extends MonthTotals {
-  /** Expenses less the median of the twelve months before. Absent where there are none. */
-  deviationCents?: number;
+export interface MonthTrend extends MonthTotals {
+  /** How many of the preceding months the deviation compares with. */
+  baselineMonthCount: number;
+  /** Expenses less the median of those months. Undefined if there are none. */
+  deviationCents: number | undefined;
 }
 
-export function trendOf(
-  month: Month,
-  firstMonth: Month,
-  totalsOf: (month: Month) => MonthTotals,
-): MonthTrend {
-  const earlier = monthsFrom(shiftMonth(month, -TYPICAL_MONTHS), TYPICAL_MONTHS);
-  const typical = median(
-    earlier.filter((other) => other >= firstMonth).map((other) => totalsOf(other).expenseCents),
-  );
-  const totals = totalsOf(month);
+export interface Report {
+  trends: MonthTrend[];
+  /** The expenses of all months of `trends`, by category id. */
+  centsByCategory: Map<string, number>;
+  /** The same expenses, by the id of their payer. */
+  centsByPerson: Map<string, number>;
+}
+
+function createTrend(totals: MonthTotals, index: number, months: MonthTotals[]): MonthTrend {
+  const baseline = months.slice(Math.max(index - BASELINE_MONTH_COUNT, 0), index);
+  const medianCents = median(baseline.map(({ expenseCents }) => expenseCents));
   return {
     ...totals,
-    deviationCents: typical === undefined ? undefined : totals.expenseCents - typical,
+    baselineMonthCount: baseline.length,
+    deviationCents: medianCents === undefined ? undefined : totals.expenseCents - medianCents,
   };
 }
 
+const addToSum = (sums: Map<string, number>, id: string, cents: number) =>
+  sums.set(id, (sums.get(id) ?? 0) + cents);
+
+/**
+ * Analyses `REPORT_MONTH_COUNT` months from `startMonth`, which must not precede `firstMonth`.
+ * The months before the household's `firstMonth` are incomplete and enter no figure.
+ */
+export function createReport(
+  { items, roundingUnit }: Ledger,
+  people: readonly Person[],
+  firstMonth: Month,
+  startMonth: Month,
+): Report {
+  const baselineStart = pickLater(shiftMonth(startMonth, -BASELINE_MONTH_COUNT), firstMonth);
+  const startIndex = monthsBetween(baselineStart, startMonth);
+  const range = { firstMonth: baselineStart, monthCount: startIndex + REPORT_MONTH_COUNT };
+  const months = createEmptyTotals(range);
+  const centsByCategory = new Map<string, number>();
+  const centsByPerson = new Map<string, number>();
+  const [first, second] = people;
+  const summarizeEntries = (entries: Entry[]) => ({ entries, cents: sumEntries(entries) });
+
+  for (const item of items) {
+    const itemMonths = mapItemMonths(item, range, roundingUnit, summarizeEntries);
+    months.forEach((totals, index) =>
+      addToTotals(totals, item.kind, itemMonths[index]?.cents ?? 0),
+    );
+    if (item.kind === 'income') continue;
+
+    const entries = itemMonths.slice(startIndex).flatMap((itemMonth) => itemMonth.entries);
+    const cents = sumEntries(entries);
+    // The second person takes the remainder, as in Fair Split.
+    const firstCents = first ? sumBy(entries, (entry) => getCentsPaidBy(entry, first.id)) : 0;
+    addToSum(centsByCategory, item.categoryId, cents);
+    if (first) addToSum(centsByPerson, first.id, firstCents);
+    if (second) addToSum(centsByPerson, second.id, cents - firstCents);
+  }
+  return { trends: months.map(createTrend).slice(startIndex), centsByCategory, centsByPerson };
+}
+
 /** Monthly averages over one month or more. Available is the difference of the other two. */
-export function keyFigures(months: readonly MonthTotals[]) {
+export function calculateKeyFigures(months: readonly MonthTotals[]) {
   const sums = {
     incomeCents: sumBy(months, (totals) => totals.incomeCents),
     expenseCents: sumBy(months, (totals) => totals.expenseCents),
@@ -44,25 +91,18 @@ export function keyFigures(months: readonly MonthTotals[]) {
   };
 }
 
-/** Average monthly fixed costs for each category or person that has any, largest first. */
-export function averageCostsBy<Owner extends { id: string }>(
-  months: readonly BookedMonth[],
+/** The monthly average of each category or person that has a sum in a `Report`, largest first. */
+export function listAverageCosts<Owner extends { id: string }>(
   owners: readonly Owner[],
-  ownerIdOf: (entry: Entry) => string,
+  centsById: ReadonlyMap<string, number>,
 ) {
-  const sums = new Map<string, number>();
-  for (const { expenses } of months) {
-    for (const entry of expenses) {
-      sums.set(ownerIdOf(entry), (sums.get(ownerIdOf(entry)) ?? 0) + entry.amountCents);
-    }
-  }
-  const total = sumBy(months, ({ expenseCents }) => expenseCents);
+  const totalCents = sumBy([...centsById.values()], (cents) => cents);
   return owners
     .flatMap((owner) => {
-      const sum = sums.get(owner.id);
-      return sum
-        ? [{ owner, cents: divideHalfUp(sum, months.length), share: percentOf(sum, total) ?? 0 }]
-        : [];
+      const sum = centsById.get(owner.id);
+      if (!sum) return [];
+      const cents = divideHalfUp(sum, REPORT_MONTH_COUNT);
+      return [{ owner, cents, share: percentOf(sum, totalCents) ?? 0 }];
     })
     .sort((a, b) => b.cents - a.cents);
 }

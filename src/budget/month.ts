@@ -51,12 +51,6 @@ export function bookMonth({ items, roundingUnit }: Ledger, month: Month): Booked
   return { month, income, expenses, deleted, incomeCents, expenseCents, availableCents };
 }
 
-/** Drops the entries, so that a caller that retains many months retains only their totals. */
-export function pickTotals(booked: BookedMonth): MonthTotals {
-  const { month, incomeCents, expenseCents, availableCents } = booked;
-  return { month, incomeCents, expenseCents, availableCents };
-}
-
 /** Percentages of income that always add up to 100. There are none without income. */
 export function incomeShares(totals: Pick<MonthTotals, 'incomeCents' | 'expenseCents'>) {
   const fixed = percentOf(totals.expenseCents, totals.incomeCents);

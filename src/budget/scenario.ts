@@ -1,8 +1,11 @@
-import { createHistory, getChangeAt } from './history';
+import { buildHistory, getChangeAt } from './history';
+import { proportionOf } from './money';
 import type { Ledger } from './month';
-import type { Month } from '../types/calendar';
-import type { RecurringItem } from '../types/item';
+import { getPaymentRate } from './rates';
+import { MAX_AMOUNT_CENTS } from '../constants/limits';
+import type { PaymentKey, RecurringItem } from '../types/item';
 import type { Scenario, ScenarioAdjustment } from '../types/scenario';
+import type { Schedule } from '../types/schedule';
 
 /** A scenario's override replaces every payment, also those that the user changed one by one. */
 const omitAmounts = <Override>(overrides: Record<string, Override> = {}) =>
@@ -13,34 +16,62 @@ const omitAmounts = <Override>(overrides: Record<string, Override> = {}) =>
     ]),
   );
 
-function adjusted(item: RecurringItem, adjustment?: ScenarioAdjustment): RecurringItem[] {
+/** The amount per payment of `to` that has the monthly value of `cents` per payment of `from`. */
+function convertAmount(cents: number, from: Schedule, to: Schedule, roundingUnit: number): number {
+  const [fromRate, toRate] = [getPaymentRate(from), getPaymentRate(to)];
+  const numerator = fromRate.paymentCount * toRate.monthCount;
+  const denominator = fromRate.monthCount * toRate.paymentCount;
+  // A one-off has no monthly value.
+  if (numerator === denominator || numerator === 0 || denominator === 0) return cents;
+  const units = Math.max(proportionOf(cents, numerator, denominator * roundingUnit), 1);
+  return Math.min(units * roundingUnit, MAX_AMOUNT_CENTS);
+}
+
+/** The override per payment of `schedule`, or `undefined` if `adjustment` has none. */
+export function findOverrideCents(
+  adjustment: ScenarioAdjustment | undefined,
+  schedule: Schedule,
+  roundingUnit: number,
+): number | undefined {
+  const { overrideAmountCents: cents, overrideSchedule = schedule } = adjustment ?? {};
+  return cents && convertAmount(cents, overrideSchedule, schedule, roundingUnit);
+}
+
+function applyAdjustment(
+  item: RecurringItem,
+  adjustment: ScenarioAdjustment | undefined,
+  roundingUnit: number,
+): RecurringItem[] {
   if (adjustment?.enabled === false) return [];
-  const amountCents = adjustment?.overrideAmountCents;
-  if (amountCents === undefined) return [item];
+  const changes = item.schedules.flatMap(({ from, value: schedule }) => {
+    const value = findOverrideCents(adjustment, schedule, roundingUnit);
+    return value ? { from, value } : [];
+  });
+  if (changes.length === 0) return [item];
   return [
     {
       ...item,
-      amounts: createHistory(amountCents),
+      amounts: buildHistory(item.amounts[0], changes),
       paymentOverrides: omitAmounts(item.paymentOverrides),
       shareOverrides: omitAmounts(item.shareOverrides),
     },
   ];
 }
 
-/** Whether `item` already has `amountCents` in `thisMonth` and in every later step. */
+/** Whether `item` already has `amountCents` at the payment `key` and at every later one. */
 export function isRedundantOverride(
   item: RecurringItem,
   amountCents: number,
-  thisMonth: Month,
+  key: PaymentKey,
 ): boolean {
-  const laterChanges = item.amounts.filter(({ from }) => from > thisMonth);
-  return [getChangeAt(item.amounts, thisMonth), ...laterChanges].every(
+  const laterChanges = item.amounts.filter(({ from }) => from > key);
+  return [getChangeAt(item.amounts, key), ...laterChanges].every(
     ({ value }) => value === amountCents,
   );
 }
 
-/** A scenario as something that the month generator can book. The real ledger is only read. */
-export function scenarioLedger(
+/** Applies the adjustments of `scenario` to a copy of `real`. */
+export function createScenarioLedger(
   real: Ledger,
   scenario: Scenario,
   allAdjustments: readonly ScenarioAdjustment[],
@@ -52,8 +83,10 @@ export function scenarioLedger(
   return {
     ...real,
     items: [
-      ...base.flatMap((item) => adjusted(item, byItem.get(item.id))),
-      ...adjustments.flatMap((own) => (own.ownItem ? adjusted(own.ownItem, own) : [])),
+      ...base.flatMap((item) => applyAdjustment(item, byItem.get(item.id), real.roundingUnit)),
+      ...adjustments.flatMap((own) =>
+        own.ownItem ? applyAdjustment(own.ownItem, own, real.roundingUnit) : [],
+      ),
     ],
   };
 }

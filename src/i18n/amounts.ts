@@ -43,6 +43,12 @@ export function createAmountFormat(language: Language, currency: string, locale:
     /** +€1,234.50 */
     signedMoney: (cents: number | undefined) =>
       cents === undefined ? NO_FIGURE : (cents > 0 ? '+' : '') + money(cents),
+    /** €1,235, for a chart's axis. */
+    wholeMoney: (cents: number) =>
+      (cents < 0 ? '-' : '') +
+      prefix +
+      groupDigits(String(Math.round(Math.abs(cents) / 100)), pattern) +
+      suffix,
     /** 1,234.50 */
     number: (cents: number) => (cents < 0 ? '-' : '') + formatMagnitude(cents),
     /** 1234.50, for a field. Without grouping, it stays valid while digits are edited. */

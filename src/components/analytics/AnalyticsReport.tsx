@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Breakdowns } from './Breakdowns';
 import { KeyFigures } from './KeyFigures';
 import { TrendCharts } from './TrendCharts';
-import { monthsFrom, shiftMonth } from '../../budget/calendar';
+import { REPORT_MONTH_COUNT } from '../../budget/analytics';
+import { shiftMonth } from '../../budget/calendar';
+import { pickLater } from '../../budget/collections';
 import { MONTH_REACH } from '../../constants/limits';
-import { useFormat, useThisMonth } from '../../hooks/store';
-import type { Timeline } from '../../store/selectors/analytics';
+import { useFormat, useRootSelector, useThisMonth } from '../../hooks/store';
+import { selectFirstReportMonth, selectReportGetter } from '../../store/selectors/analytics';
 import { MenuRow } from '../common/CardRow';
 import { DeferredContent } from '../common/DeferredContent';
 import { Note } from '../common/Note';
@@ -16,47 +18,43 @@ import { Scroll } from '../common/scrolling';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
 
-const SPAN = 12;
-const MONTHS_BACK = 5;
+const PAST_MONTH_COUNT = 5;
 
-/** Twelve months at a time, at first around this month. */
-export function AnalyticsReport({ timeline }: { timeline: Timeline }) {
-  const { firstMonth, book } = timeline;
+/** Twelve months at a time, at first around this month. None precedes the household's first month. */
+export function AnalyticsReport() {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const thisMonth = useThisMonth();
+  const firstMonth = useRootSelector(selectFirstReportMonth);
+  const getReport = useRootSelector(selectReportGetter);
   const [page, setPage] = useState(0);
 
-  const usualStart = shiftMonth(thisMonth, -MONTHS_BACK);
-  const start = shiftMonth(firstMonth > usualStart ? firstMonth : usualStart, page * SPAN);
-  const end = shiftMonth(start, SPAN - 1);
-  const months = monthsFrom(start, SPAN);
-  const covered = months.filter((month) => month >= firstMonth).map(book);
-  const caption = t('analytics.average', { span: format.span(covered[0]?.month ?? start, end) });
+  const defaultStart = pickLater(shiftMonth(thisMonth, -PAST_MONTH_COUNT), firstMonth);
+  const start = pickLater(shiftMonth(defaultStart, page * REPORT_MONTH_COUNT), firstMonth);
+  const end = shiftMonth(start, REPORT_MONTH_COUNT - 1);
+  const report = getReport(start);
+  const span = format.span(start, end);
+  const caption = t('analytics.average', { span });
 
   return (
     <Scroll>
       <Stepper
         backLabel={t('analytics.earlier')}
         forwardLabel={t('analytics.later')}
-        canGoBack={start > firstMonth && start > shiftMonth(thisMonth, -MONTH_REACH)}
+        canGoBack={start > firstMonth}
         canGoForward={end < shiftMonth(thisMonth, MONTH_REACH)}
-        onStep={(by) => setPage(page + by)}
+        onStep={(step) => setPage(page + step)}
       >
         <Text variant="strong" align="center">
-          {format.span(start, end)}
+          {span}
         </Text>
       </Stepper>
-      {covered.length > 0 && (
-        <>
-          <KeyFigures months={covered} />
-          <Note testID="average-span">{caption}</Note>
-        </>
-      )}
-      <TrendCharts timeline={timeline} months={months} />
+      <KeyFigures months={report.trends} />
+      <Note testID="average-span">{caption}</Note>
+      <TrendCharts trends={report.trends} />
       <DeferredContent>
-        <Breakdowns months={covered} caption={caption} />
+        <Breakdowns report={report} caption={caption} />
         <MenuRow
           icon="list"
           title={t('analytics.allMonths')}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { averageCostsBy } from '../../budget/analytics';
-import type { BookedMonth } from '../../budget/month';
+import { listAverageCosts, type Report } from '../../budget/analytics';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { selectCategories } from '../../store/selectors/categories';
 import { selectPeople } from '../../store/selectors/household';
@@ -10,19 +9,19 @@ import { Column } from '../common/layout';
 import { SectionTitle } from '../common/SectionTitle';
 
 interface Props {
-  months: readonly BookedMonth[];
+  report: Report;
   /** Names the months that the averages cover. */
   caption: string;
 }
 
-export function Breakdowns({ months, caption }: Props) {
+export function Breakdowns({ report, caption }: Props) {
   const { t } = useTranslation();
   const { money, percent } = useFormat();
   const categories = useRootSelector(selectCategories);
   const people = useRootSelector(selectPeople);
   const breakdowns = [
-    { by: 'category', parts: averageCostsBy(months, categories, (entry) => entry.item.categoryId) },
-    { by: 'person', parts: averageCostsBy(months, people, (entry) => entry.payment.personId) },
+    { by: 'category', parts: listAverageCosts(categories, report.centsByCategory) },
+    { by: 'person', parts: listAverageCosts(people, report.centsByPerson) },
   ] as const;
 
   return breakdowns.map(

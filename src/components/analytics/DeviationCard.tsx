@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 
 import { type MonthChartProps, useMonthColumn } from './useMonthColumn';
+import { shiftMonth } from '../../budget/calendar';
 import { useFormat } from '../../hooks/store';
 import { ColumnChart } from '../charts/ColumnChart';
 import { Card } from '../common/Card';
@@ -9,22 +10,18 @@ import { FigureLine } from '../common/FigureLine';
 import { Column } from '../common/layout';
 import { Note } from '../common/Note';
 
-export function DeviationCard({
-  timeline: { trendIn },
-  months,
-  selected,
-  onSelect,
-}: MonthChartProps) {
+export function DeviationCard({ trends, selected, onSelect }: MonthChartProps) {
   const { t } = useTranslation();
-  const { signedMoney, month: nameOf } = useFormat();
+  const format = useFormat();
   const { colors } = useTheme();
-  const columnOf = useMonthColumn();
-  const columns = months.map((month) => {
-    const { deviationCents } = trendIn(month);
+  const createColumn = useMonthColumn();
+  const columns = trends.map(({ month, deviationCents }) => {
     const bar = deviationCents ?? 0;
-    const spoken = `${nameOf(month)}: ${signedMoney(deviationCents)}`;
-    return { ...columnOf(month), bar, color: bar > 0 ? colors.expense : colors.income, spoken };
+    const spoken = `${format.month(month)}: ${format.signedMoney(deviationCents)}`;
+    return { ...createColumn(month), bar, color: bar > 0 ? colors.expense : colors.income, spoken };
   });
+  const { month, baselineMonthCount, deviationCents } = selected;
+  const span = format.span(shiftMonth(month, -baselineMonthCount), shiftMonth(month, -1));
 
   return (
     <Card>
@@ -32,16 +29,21 @@ export function DeviationCard({
         <Note>{t('analytics.deviationNote')}</Note>
         <ColumnChart
           columns={columns}
-          selectedKey={selected}
-          formatAxis={signedMoney}
+          selectedKey={month}
+          formatAxis={(cents) => (cents > 0 ? '+' : '') + format.wholeMoney(cents)}
           testID="deviation-column"
           onSelect={onSelect}
         />
-        <FigureLine
-          label={nameOf(selected)}
-          value={signedMoney(trendIn(selected).deviationCents)}
-          testID="trend-deviation"
-        />
+        <Column>
+          <FigureLine
+            label={format.month(month)}
+            value={format.signedMoney(deviationCents)}
+            testID="trend-deviation"
+          />
+          <Note testID="deviation-span">
+            {baselineMonthCount > 0 ? t('analytics.baseline', { span }) : t('analytics.noBaseline')}
+          </Note>
+        </Column>
       </Column>
     </Card>
   );

@@ -13,21 +13,19 @@ import { Column } from '../common/layout';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
 
-export function FlowCard({ timeline: { book }, months, selected, onSelect }: MonthChartProps) {
+export function FlowCard({ trends, selected, onSelect }: MonthChartProps) {
   const { t } = useTranslation();
-  const { money, signedMoney, month: nameOf } = useFormat();
+  const { money, signedMoney, wholeMoney, month: formatMonth } = useFormat();
   const { colors } = useTheme();
-  const columnOf = useMonthColumn();
-  const totals = book(selected);
-  const columns = months.map((month) => {
-    const { expenseCents, incomeCents } = book(month);
+  const createColumn = useMonthColumn();
+  const columns = trends.map(({ month, expenseCents, incomeCents }) => {
     const spoken = t('analytics.monthSpoken', {
-      month: nameOf(month),
+      month: formatMonth(month),
       expenses: money(expenseCents),
       income: money(incomeCents),
     });
     return {
-      ...columnOf(month),
+      ...createColumn(month),
       bar: expenseCents,
       line: incomeCents,
       color: colors.expense,
@@ -41,8 +39,8 @@ export function FlowCard({ timeline: { book }, months, selected, onSelect }: Mon
         <ColumnChart
           columns={columns}
           lineColor={colors.income}
-          selectedKey={selected}
-          formatAxis={money}
+          selectedKey={selected.month}
+          formatAxis={wholeMoney}
           testID="trend-column"
           onSelect={onSelect}
         />
@@ -50,28 +48,28 @@ export function FlowCard({ timeline: { book }, months, selected, onSelect }: Mon
         <Stepper
           backLabel={t('forms.previousMonth')}
           forwardLabel={t('forms.nextMonth')}
-          canGoBack={selected !== months[0]}
-          canGoForward={selected !== months[months.length - 1]}
-          onStep={(by) => onSelect(shiftMonth(selected, by))}
+          canGoBack={selected !== trends[0]}
+          canGoForward={selected !== trends.at(-1)}
+          onStep={(step) => onSelect(shiftMonth(selected.month, step))}
         >
           <Text variant="strong" align="center" testID="trend-month">
-            {nameOf(selected)}
+            {formatMonth(selected.month)}
           </Text>
         </Stepper>
         <FigureLine
           label={t('common.kinds.income')}
-          value={money(totals.incomeCents)}
+          value={money(selected.incomeCents)}
           testID="trend-income"
         />
         <FigureLine
           label={t('common.kinds.expense')}
-          value={money(totals.expenseCents)}
+          value={money(selected.expenseCents)}
           testID="trend-expenses"
         />
         <FigureLine
           label={t('common.difference')}
-          value={signedMoney(totals.availableCents)}
-          tone={getBalanceTone(totals.availableCents)}
+          value={signedMoney(selected.availableCents)}
+          tone={getBalanceTone(selected.availableCents)}
           testID="trend-difference"
         />
       </Column>

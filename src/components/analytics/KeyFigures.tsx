@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { keyFigures } from '../../budget/analytics';
+import { calculateKeyFigures } from '../../budget/analytics';
 import type { MonthTotals } from '../../budget/month';
 import { useFormat } from '../../hooks/store';
 import { Wrap } from '../common/layout';
@@ -9,7 +9,7 @@ import { Tile } from '../common/Tile';
 export function KeyFigures({ months }: { months: readonly MonthTotals[] }) {
   const { t } = useTranslation();
   const { money, percent } = useFormat();
-  const { incomeCents, expenseCents, availableCents, fixedShare } = keyFigures(months);
+  const { incomeCents, expenseCents, availableCents, fixedShare } = calculateKeyFigures(months);
   return (
     <Wrap $rowGap="sm">
       <Tile

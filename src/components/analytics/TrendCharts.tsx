@@ -3,31 +3,26 @@ import { useTranslation } from 'react-i18next';
 
 import { DeviationCard } from './DeviationCard';
 import { FlowCard } from './FlowCard';
+import type { MonthTrend } from '../../budget/analytics';
 import { useThisMonth } from '../../hooks/store';
-import type { Timeline } from '../../store/selectors/analytics';
-import type { Month } from '../../types/calendar';
 import { DeferredContent } from '../common/DeferredContent';
 import { SectionTitle } from '../common/SectionTitle';
 
-interface Props {
-  timeline: Timeline;
-  months: readonly Month[];
-}
-
-/** Income and fixed costs, then the deviation. One selected month goes for both. */
-export function TrendCharts({ timeline, months }: Props) {
+/** Income and fixed costs, then the deviation. Both charts share the selected month. */
+export function TrendCharts({ trends }: { trends: readonly MonthTrend[] }) {
   const { t } = useTranslation();
-  const [wanted, onSelect] = useState(useThisMonth());
-  const selected = months.includes(wanted) ? wanted : (months[0] ?? wanted);
-  const chart = { timeline, months, selected, onSelect };
+  const [selectedMonth, setSelectedMonth] = useState(useThisMonth());
+  const selected = trends.find(({ month }) => month === selectedMonth) ?? trends[0];
+  if (!selected) return null;
+  const chartProps = { trends, selected, onSelect: setSelectedMonth };
 
   return (
     <>
       <SectionTitle title={t('analytics.flows')} />
-      <FlowCard {...chart} />
+      <FlowCard {...chartProps} />
       <DeferredContent>
         <SectionTitle title={t('analytics.deviation')} />
-        <DeviationCard {...chart} />
+        <DeviationCard {...chartProps} />
       </DeferredContent>
     </>
   );

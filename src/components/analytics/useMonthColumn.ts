@@ -1,11 +1,10 @@
+import type { MonthTrend } from '../../budget/analytics';
 import { useFormat, useThisMonth } from '../../hooks/store';
-import type { Timeline } from '../../store/selectors/analytics';
 import type { Month } from '../../types/calendar';
 
 export interface MonthChartProps {
-  timeline: Timeline;
-  months: readonly Month[];
-  selected: Month;
+  trends: readonly MonthTrend[];
+  selected: MonthTrend;
   onSelect(month: Month): void;
 }
 

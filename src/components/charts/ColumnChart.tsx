@@ -1,21 +1,22 @@
-import { StyleSheet, View } from 'react-native';
-import Svg, { Polyline, Rect } from 'react-native-svg';
+import { View } from 'react-native';
+import Svg, { Polyline } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
+import { listAxisTicks } from './axisTicks';
 import { Hatching } from './Hatching';
-import { size } from '../../constants/tokens';
+import { size, space } from '../../constants/tokens';
+import { createThemedStyles } from '../common/createThemedStyles';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-const HEIGHT = size.plot;
-const INSET = 4;
-/** As fractions of a column. */
-const BAR = { left: 0.18, width: 0.64 };
+/** The height of an axis label. The plot is inset by half of it, which centres it on its line. */
+const TICK_HEIGHT = 20;
+const HEIGHT = size.plot + TICK_HEIGHT;
 
 interface ChartColumn {
   key: string;
   label: string;
-  /** The column as a screen reader says it. */
+  /** The column's accessibility label. */
   spoken: string;
   bar: number;
   line?: number;
@@ -28,79 +29,86 @@ interface Props {
   lineColor?: string;
   selectedKey: string;
   testID: string;
-  formatAxis(value: number): string;
+  formatAxis(cents: number): string;
   onSelect(key: string): void;
 }
 
+/** Maps an amount to its distance from the chart's top. `ticks` are descending. */
+function createScale(ticks: readonly number[]) {
+  const [max, min] = [Math.max(...ticks), Math.min(...ticks)];
+  return (cents: number) =>
+    TICK_HEIGHT / 2 + (max === min ? 0.5 : (max - cents) / (max - min)) * size.plot;
+}
+
 /** Bars from zero, upwards or downwards, with an optional line. A forecast's bars are hatched. */
-export function ColumnChart({
-  columns,
-  lineColor,
-  selectedKey,
-  testID,
-  formatAxis,
-  onSelect,
-}: Props) {
+export function ColumnChart(props: Props) {
+  const { columns, lineColor, selectedKey, testID, formatAxis, onSelect } = props;
   const { colors } = useTheme();
-  const values = columns.flatMap(({ bar, line = 0 }) => [bar, line]);
-  const [low, high] = [Math.min(0, ...values), Math.max(0, ...values)];
-  const yOf = (value: number) =>
-    high === low ? HEIGHT / 2 : INSET + ((high - value) / (high - low)) * (HEIGHT - 2 * INSET);
-  const spanOf = (bar: number) => ({
-    top: yOf(Math.max(bar, 0)),
-    height: Math.abs(yOf(bar) - yOf(0)),
-  });
+  const styles = useStyles();
+  const ticks = listAxisTicks(columns.flatMap(({ bar, line = 0 }) => [bar, line]));
+  const getY = createScale(ticks);
+
+  function renderBar({ bar, color, isForecast }: ChartColumn) {
+    if (bar === 0) return null;
+    const bounds = { top: getY(Math.max(bar, 0)), height: Math.abs(getY(bar) - getY(0)) };
+    return isForecast ? (
+      <Hatching color={color} style={[styles.bar, bounds]} />
+    ) : (
+      <View style={[styles.bar, bounds, { backgroundColor: color }]} />
+    );
+  }
 
   return (
-    <View>
-      <AxisLabel text={formatAxis(high)} />
-      <View style={styles.columns}>
-        {columns.map(({ key, label, spoken, bar, color, isForecast }, at) => (
+    <View style={styles.chart}>
+      <View aria-hidden style={ticks.length > 1 ? styles.axis : styles.singleTickAxis}>
+        {ticks.map((tick) => (
+          <View key={tick} style={styles.tick}>
+            <Text variant="small" tone="secondary" maxFontSizeMultiplier={1.2} testID="axis-label">
+              {formatAxis(tick)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <View style={styles.plot}>
+        {ticks.map((tick) => (
+          <View
+            key={tick}
+            style={[
+              styles.gridLine,
+              { top: getY(tick), backgroundColor: tick === 0 ? colors.outline : colors.divider },
+            ]}
+          />
+        ))}
+        {columns.map((column, index) => (
           <Touchable
-            key={at}
-            aria-label={spoken}
+            key={index}
+            aria-label={column.spoken}
             testID={testID}
-            style={[styles.column, key === selectedKey && { backgroundColor: colors.divider }]}
-            onPress={() => onSelect(key)}
+            style={[styles.column, column.key === selectedKey && styles.selectedColumn]}
+            onPress={() => onSelect(column.key)}
           >
-            {isForecast && bar !== 0 && (
-              <Hatching color={color} style={[styles.bar, spanOf(bar)]} />
-            )}
+            {renderBar(column)}
             <Text
-              variant={key === selectedKey ? 'tag' : 'small'}
+              variant={column.key === selectedKey ? 'tag' : 'small'}
               align="center"
               maxFontSizeMultiplier={1.3}
             >
-              {label}
+              {column.label}
             </Text>
           </Touchable>
         ))}
-        <View aria-hidden style={styles.plot}>
-          <Svg
-            width="100%"
-            height={HEIGHT}
-            viewBox={`0 0 ${columns.length} ${HEIGHT}`}
-            preserveAspectRatio="none"
-          >
-            <Rect y={yOf(0)} width={columns.length} height={1} fill={colors.outline} />
-            {columns.map(({ bar, color, isForecast }, at) => {
-              const { top, height } = spanOf(bar);
-              return (
-                !isForecast && (
-                  <Rect
-                    key={at}
-                    x={at + BAR.left}
-                    y={top}
-                    width={BAR.width}
-                    height={height}
-                    fill={color}
-                  />
-                )
-              );
-            })}
-            {lineColor !== undefined && (
+        {lineColor !== undefined && (
+          <View aria-hidden style={styles.overlay}>
+            <Svg
+              width="100%"
+              height={HEIGHT}
+              viewBox={`0 0 ${columns.length} ${HEIGHT}`}
+              preserveAspectRatio="none"
+            >
               <Polyline
-                points={columns.map(({ line = 0 }, at) => `${at + 0.5},${yOf(line)}`).join(' ')}
+                points={columns
+                  .map(({ line = 0 }, index) => `${index + 0.5},${getY(line)}`)
+                  .join(' ')}
                 fill="none"
                 stroke={lineColor}
                 strokeWidth={3}
@@ -108,26 +116,23 @@ export function ColumnChart({
                 strokeLinejoin="round"
                 vectorEffect="non-scaling-stroke"
               />
-            )}
-          </Svg>
-          <AxisLabel text={formatAxis(low)} />
-        </View>
+            </Svg>
+          </View>
+        )}
       </View>
     </View>
   );
 }
 
-function AxisLabel({ text }: { text: string }) {
-  return (
-    <Text variant="small" tone="secondary" maxFontSizeMultiplier={1.2} aria-hidden>
-      {text}
-    </Text>
-  );
-}
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row' },
-  column: { flex: 1, paddingTop: HEIGHT + 18, paddingBottom: 2, borderRadius: 6 },
-  plot: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-  bar: { position: 'absolute', left: `${BAR.left * 100}%`, width: `${BAR.width * 100}%` },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  chart: { flexDirection: 'row', gap: space.xs },
+  axis: { height: HEIGHT, justifyContent: 'space-between' },
+  singleTickAxis: { height: HEIGHT, justifyContent: 'center' },
+  tick: { height: TICK_HEIGHT, alignItems: 'flex-end', justifyContent: 'center' },
+  plot: { flex: 1, flexDirection: 'row' },
+  gridLine: { position: 'absolute', left: 0, right: 0, height: 1 },
+  column: { flex: 1, paddingTop: HEIGHT, paddingBottom: 2, borderRadius: 6 },
+  selectedColumn: { backgroundColor: colors.divider },
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  bar: { position: 'absolute', left: '18%', width: '64%' },
+}));

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { type OverrideResult, OverrideSheet } from './OverrideSheet';
-import { isRedundantOverride } from '../../budget/scenario';
-import { getTerms } from '../../budget/terms';
+import { useTimingText } from './useTimingText';
+import { findOverrideCents, isRedundantOverride } from '../../budget/scenario';
+import { getReferencePayment, getTerms } from '../../budget/terms';
 import { size } from '../../constants/tokens';
-import { useFormat, useRootDispatch, useThisMonth } from '../../hooks/store';
+import { useFormat, useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
+import { selectRoundingUnit } from '../../store/selectors/household';
 import { adjustmentSaved } from '../../store/slices/adjustmentsSlice';
 import type { RecurringItem } from '../../types/item';
 import type { ScenarioAdjustment } from '../../types/scenario';
@@ -32,10 +34,14 @@ export const AdjustmentRow = memo(function AdjustmentRow({ scenarioId, item, adj
   const dispatch = useRootDispatch();
   const present = usePresent();
   const thisMonth = useThisMonth();
-  const terms = getTerms(item, thisMonth);
-  const { enabled = true, overrideAmountCents: override, ownItem } = adjustment ?? {};
+  const roundingUnit = useRootSelector(selectRoundingUnit);
+  const timingText = useTimingText(item);
+  const { key } = getReferencePayment(item, thisMonth);
+  const terms = getTerms(item, key);
+  const { enabled = true, ownItem } = adjustment ?? {};
+  const overrideCents = findOverrideCents(adjustment, terms.schedule, roundingUnit);
 
-  function adjust(change: Partial<ScenarioAdjustment>) {
+  function saveAdjustment(change: Partial<ScenarioAdjustment>) {
     dispatch(
       adjustmentSaved({
         ...(adjustment ?? { id: newId(), scenarioId, itemId: item.id, enabled }),
@@ -54,26 +60,30 @@ export const AdjustmentRow = memo(function AdjustmentRow({ scenarioId, item, adj
       <OverrideSheet
         name={item.name}
         realCents={terms.amountCents}
-        override={override}
+        overrideCents={overrideCents}
         onClose={close}
       />
     ));
     if (result === undefined) return;
-    const removesOverride = result === 'reset' || isRedundantOverride(item, result, thisMonth);
-    adjust({ overrideAmountCents: removesOverride ? undefined : result });
+    const removesOverride = result === 'reset' || isRedundantOverride(item, result, key);
+    saveAdjustment({
+      overrideAmountCents: removesOverride ? undefined : result,
+      overrideSchedule: removesOverride ? undefined : terms.schedule,
+    });
   }
 
-  const inReality =
-    override === undefined
+  const realAmountText =
+    overrideCents === undefined
       ? undefined
       : t('scenarios.really', { amount: format.money(terms.amountCents) });
+  const details = [format.interval(terms.schedule), timingText, ownItem && t('scenarios.onlyHere')];
   return (
     <ItemCardRow
       item={item}
-      detail={format.interval(terms.schedule) + (ownItem ? ` · ${t('scenarios.onlyHere')}` : '')}
-      value={format.flow(item.kind, override ?? terms.amountCents)}
+      detail={details.filter(Boolean).join(' · ')}
+      value={format.flow(item.kind, overrideCents ?? terms.amountCents)}
       {...(!enabled && { valueTone: 'secondary' })}
-      valueDetail={enabled ? inReality : t('scenarios.off')}
+      valueDetail={enabled ? realAmountText : t('scenarios.off')}
       testID="adjustment-row"
       accessory={
         <Toggle
@@ -81,7 +91,7 @@ export const AdjustmentRow = memo(function AdjustmentRow({ scenarioId, item, adj
           aria-label={item.name}
           aria-checked={enabled}
           testID="adjustment-switch"
-          onPress={() => adjust({ enabled: !enabled })}
+          onPress={() => saveAdjustment({ enabled: !enabled })}
         >
           <SwitchIndicator isOn={enabled} />
         </Toggle>

@@ -12,15 +12,17 @@ export type OverrideResult = number | 'reset';
 interface Props {
   name: string;
   realCents: number;
-  override?: number;
+  overrideCents?: number;
   onClose(result?: OverrideResult): void;
 }
 
-export function OverrideSheet({ name, realCents, override, onClose }: Props) {
+export function OverrideSheet({ name, realCents, overrideCents, onClose }: Props) {
   const { t } = useTranslation();
   const amount = useFormat().money(realCents);
-  const { control, isDirty, submitTo } = useAmountForm(override ?? realCents);
-  const submit = submitTo(onClose);
+  const shownCents = overrideCents ?? realCents;
+  const { control, isDirty, submitTo } = useAmountForm(shownCents);
+  // An override replaces planned price changes too, so an unchanged amount must not create one.
+  const submit = submitTo((cents) => onClose(cents === shownCents ? undefined : cents));
   return (
     <FormSheet title={name} isDirty={isDirty} onSubmit={submit} onClose={onClose}>
       <FormAmount
@@ -30,7 +32,7 @@ export function OverrideSheet({ name, realCents, override, onClose }: Props) {
         testID="override-amount"
         onSubmitEditing={submit}
       />
-      {override !== undefined && (
+      {overrideCents !== undefined && (
         <LinkButton
           icon="refresh"
           label={t('entries.reset', { amount })}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScenarioNameSheet } from './ScenarioNameSheet';
 import { useFormat, useRootDispatch } from '../../hooks/store';
-import { useScenarioOutcome } from '../../hooks/useScenarioMonths';
+import { useOutcomeSpan, useScenarioOutcome } from '../../hooks/useScenarioOutcome';
 import { scenarioRenamed } from '../../store/slices/scenariosSlice';
 import type { Scenario } from '../../types/scenario';
 import { LinkButton } from '../common/Button';
@@ -18,11 +18,12 @@ export function ScenarioHeader({ scenario }: { scenario: Scenario }) {
   const navigation = useNavigation();
   const dispatch = useRootDispatch();
   const present = usePresent();
-  const { availableCents, gainCents } = useScenarioOutcome(scenario.id);
+  const { availableCents, differenceCents } = useScenarioOutcome(scenario.id);
+  const span = useOutcomeSpan();
 
-  async function rename() {
+  async function renameScenario() {
     const name = await present<string>((close) => (
-      <ScenarioNameSheet title={t('scenarios.rename')} name={scenario.name} onClose={close} />
+      <ScenarioNameSheet title={t('scenarios.rename')} scenario={scenario} onClose={close} />
     ));
     if (name) dispatch(scenarioRenamed({ scenarioId: scenario.id, name }));
   }
@@ -30,12 +31,13 @@ export function ScenarioHeader({ scenario }: { scenario: Scenario }) {
   return (
     <Column $gap="xs">
       <FigureCard
-        label={t('common.availableThisMonth')}
+        label={t('scenarios.available')}
         value={money(availableCents)}
         tone={getBalanceTone(availableCents)}
-        note={t('scenarios.againstReal', { amount: signedMoney(gainCents) })}
+        note={t('scenarios.againstReal', { amount: signedMoney(differenceCents) })}
         testID="scenario-available"
       />
+      <Note>{t('analytics.average', { span })}</Note>
       <Between>
         <LinkButton
           icon="git-compare-outline"
@@ -47,7 +49,7 @@ export function ScenarioHeader({ scenario }: { scenario: Scenario }) {
           icon="create-outline"
           label={t('scenarios.rename')}
           testID="scenario-rename"
-          onPress={rename}
+          onPress={renameScenario}
         />
       </Between>
       <Note>{t('scenarios.howTo')}</Note>

@@ -1,19 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
 import { MAX_SCENARIO_NAME_LENGTH } from '../../constants/limits';
+import { useRootSelector } from '../../hooks/store';
+import { selectScenarios } from '../../store/selectors/scenarios';
+import type { Scenario } from '../../types/scenario';
 import { FormText } from '../forms/FormFields';
 import { FormSheet } from '../forms/FormSheet';
 import { useNameForm } from '../forms/useNameForm';
 
 interface Props {
   title: string;
-  name: string;
+  /** Absent for a new scenario. */
+  scenario?: Scenario;
   onClose(name?: string): void;
 }
 
-export function ScenarioNameSheet({ title, name, onClose }: Props) {
+export function ScenarioNameSheet({ title, scenario, onClose }: Props) {
   const { t } = useTranslation();
-  const { control, isDirty, submitTo } = useNameForm(name, MAX_SCENARIO_NAME_LENGTH);
+  const takenNames = useRootSelector(selectScenarios)
+    .filter(({ id }) => id !== scenario?.id)
+    .map(({ name }) => name);
+  const { control, isDirty, submitTo } = useNameForm(
+    scenario?.name ?? '',
+    MAX_SCENARIO_NAME_LENGTH,
+    takenNames,
+  );
   const submit = submitTo(onClose);
   return (
     <FormSheet title={title} isDirty={isDirty} onSubmit={submit} onClose={onClose}>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/store';
-import { useScenarioOutcome } from '../../hooks/useScenarioMonths';
+import { useScenarioOutcome } from '../../hooks/useScenarioOutcome';
 import type { Scenario } from '../../types/scenario';
 import { CardRow } from '../common/CardRow';
 import { getBalanceTone } from '../common/FigureCard';
@@ -11,12 +11,12 @@ export function ScenarioRow({ scenario: { id, name } }: { scenario: Scenario }) 
   const { t } = useTranslation();
   const { money, signedMoney } = useFormat();
   const navigation = useNavigation();
-  const { availableCents, gainCents } = useScenarioOutcome(id);
+  const { availableCents, differenceCents } = useScenarioOutcome(id);
   return (
     <CardRow
       icon="git-branch"
       title={name}
-      detail={t('scenarios.againstReal', { amount: signedMoney(gainCents) })}
+      detail={t('scenarios.againstReal', { amount: signedMoney(differenceCents) })}
       value={money(availableCents)}
       valueTone={getBalanceTone(availableCents)}
       testID="scenario-row"

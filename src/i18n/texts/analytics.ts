@@ -9,13 +9,15 @@ export const analytics = defineTexts({
     flows: 'Month by month',
     monthSpoken: '{{month}}: fixed costs {{expenses}}, income {{income}}',
     deviation: 'Deviation',
-    deviationNote: 'Fixed costs above or below a typical month: the median of the twelve before.',
+    deviationNote: 'Fixed costs above or below a typical month: the median of up to twelve before.',
+    baseline: 'Compared with {{span}}',
+    noBaseline: 'There is no earlier month to compare with.',
     by: {
       category: 'Fixed costs by category',
       person: 'Fixed costs by person',
     },
     allMonths: 'All months',
-    allMonthsDetail: 'Income, fixed costs and deviation',
+    allMonthsDetail: 'Income, fixed costs, Available and deviation',
     empty: {
       title: 'Nothing to analyse yet',
       message: 'Add your income and fixed costs to see how they develop.',
@@ -30,13 +32,15 @@ export const analytics = defineTexts({
     monthSpoken: '{{month}}: Fixkosten {{expenses}}, Einnahmen {{income}}',
     deviation: 'Abweichung',
     deviationNote:
-      'Fixkosten über oder unter einem typischen Monat, dem Median der zwölf Monate davor.',
+      'Fixkosten über oder unter einem typischen Monat, dem Median von bis zu zwölf Monaten davor.',
+    baseline: 'Verglichen mit {{span}}',
+    noBaseline: 'Es gibt keinen früheren Monat zum Vergleich.',
     by: {
       category: 'Fixkosten nach Kategorie',
       person: 'Fixkosten nach Person',
     },
     allMonths: 'Alle Monate',
-    allMonthsDetail: 'Einnahmen, Fixkosten und Abweichung',
+    allMonthsDetail: 'Einnahmen, Fixkosten, verfügbarer Betrag und Abweichung',
     empty: {
       title: 'Noch nichts auszuwerten',
       message: 'Trag deine Einnahmen und Fixkosten ein, um ihren Verlauf zu sehen.',

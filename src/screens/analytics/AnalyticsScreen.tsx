@@ -8,17 +8,17 @@ import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { ProGate } from '../../components/pro/ProGate';
 import { useRootSelector } from '../../hooks/store';
-import { selectTimeline } from '../../store/selectors/analytics';
+import { selectItems } from '../../store/selectors/household';
 
 export function AnalyticsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const timeline = useRootSelector(selectTimeline);
+  const hasItems = useRootSelector((state) => selectItems(state).length > 0);
   return (
     <Screen title={t('common.tabs.Analytics')}>
       <ProGate>
-        {timeline ? (
-          <AnalyticsReport timeline={timeline} />
+        {hasItems ? (
+          <AnalyticsReport />
         ) : (
           <Scroll>
             <EmptyState

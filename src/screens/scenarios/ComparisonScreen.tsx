@@ -13,11 +13,13 @@ import { Scroll } from '../../components/common/scrolling';
 import { useOptionPicker } from '../../components/common/useOptionPicker';
 import { ProGate } from '../../components/pro/ProGate';
 import { useFormat, useRootSelector } from '../../hooks/store';
-import { useScenarioMonths } from '../../hooks/useScenarioMonths';
-import { selectScenarios } from '../../store/selectors/scenarios';
+import {
+  SCENARIO_MONTH_COUNT,
+  selectScenarioMonths,
+  selectScenarios,
+} from '../../store/selectors/scenarios';
 import type { ScreenProps } from '../../types/routes';
 
-const MONTHS_COMPARED = 12;
 const REAL = '';
 
 /** One column of the comparison: the real figures or a scenario. */
@@ -36,11 +38,11 @@ function useSide(label: string, initialId: string) {
   return {
     name,
     field: { label, value: name, onPress },
-    months: useScenarioMonths(id, MONTHS_COMPARED),
+    months: useRootSelector((state) => selectScenarioMonths(state, id)),
   };
 }
 
-const sumOf = (months: readonly MonthTotals[]) =>
+const sumAvailable = (months: readonly MonthTotals[]) =>
   sumBy(months, ({ availableCents }) => availableCents);
 
 export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
@@ -49,10 +51,10 @@ export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
   const left = useSide(t('scenarios.left'), REAL);
   const right = useSide(t('scenarios.right'), route.params.scenarioId ?? REAL);
 
-  const rowOf = (title: string, from: number, to: number) => {
+  const createRow = (title: string, from: number, to: number) => {
     const [before, after] = [
-      sumOf(left.months.slice(from, to)),
-      sumOf(right.months.slice(from, to)),
+      sumAvailable(left.months.slice(from, to)),
+      sumAvailable(right.months.slice(from, to)),
     ];
     const cells = [format.money(before), format.money(after)] as const;
     return {
@@ -63,8 +65,8 @@ export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
     };
   };
   const rows = [
-    ...left.months.map(({ month }, at) => rowOf(format.month(month), at, at + 1)),
-    rowOf(t('scenarios.total', { count: MONTHS_COMPARED }), 0, MONTHS_COMPARED),
+    ...left.months.map(({ month }, index) => createRow(format.month(month), index, index + 1)),
+    createRow(t('scenarios.total', { count: SCENARIO_MONTH_COUNT }), 0, SCENARIO_MONTH_COUNT),
   ];
 
   return (

@@ -36,7 +36,7 @@ export function ScenarioEditorScreen({ route, navigation }: ScreenProps<'Scenari
     adjustment: byItem.get(item.id),
   }));
 
-  const remove = () => {
+  const deleteScenario = () => {
     navigation.goBack();
     undoable(scenarioDeleted({ scenarioId }), t('common.deleted', { name: scenario.name }));
   };
@@ -44,7 +44,7 @@ export function ScenarioEditorScreen({ route, navigation }: ScreenProps<'Scenari
   return (
     <StackedScreen
       title={scenario.name}
-      right={<DeleteButton onPress={remove} />}
+      right={proOwned && <DeleteButton onPress={deleteScenario} />}
       footer={
         proOwned && (
           <Button

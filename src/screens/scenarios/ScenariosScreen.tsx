@@ -13,6 +13,7 @@ import { ProGate } from '../../components/pro/ProGate';
 import { ScenarioNameSheet } from '../../components/scenarios/ScenarioNameSheet';
 import { ScenarioRow } from '../../components/scenarios/ScenarioRow';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
+import { useOutcomeSpan } from '../../hooks/useScenarioOutcome';
 import { selectProOwned } from '../../store/selectors/household';
 import { selectScenarios } from '../../store/selectors/scenarios';
 import { createScenario } from '../../store/thunks/scenarios';
@@ -25,8 +26,9 @@ export function ScenariosScreen() {
   const present = usePresent();
   const scenarios = useRootSelector(selectScenarios);
   const proOwned = useRootSelector(selectProOwned);
+  const span = useOutcomeSpan();
 
-  async function create() {
+  async function addScenario() {
     const bases = ['real', 'blank', ...scenarios] as const;
     const options = bases.map((base, value) =>
       typeof base === 'string'
@@ -37,18 +39,20 @@ export function ScenariosScreen() {
     const name =
       base &&
       (await present<string>((close) => (
-        <ScenarioNameSheet title={t('scenarios.new')} name="" onClose={close} />
+        <ScenarioNameSheet title={t('scenarios.new')} onClose={close} />
       )));
     if (base && name)
       navigation.navigate('ScenarioEditor', { scenarioId: dispatch(createScenario(name, base)) });
   }
 
-  const hasAny = scenarios.length > 0;
+  const hasScenarios = scenarios.length > 0;
   return (
     <StackedScreen
       title={t('scenarios.title')}
       right={
-        proOwned && <AddButton label={t('scenarios.new')} testID="add-scenario" onPress={create} />
+        proOwned && (
+          <AddButton label={t('scenarios.new')} testID="add-scenario" onPress={addScenario} />
+        )
       }
     >
       <ProGate>
@@ -56,10 +60,15 @@ export function ScenariosScreen() {
           data={scenarios}
           renderItem={({ item }) => <ScenarioRow scenario={item} />}
           ListHeaderComponent={
-            hasAny ? <SectionTitle title={t('common.availableThisMonth')} /> : undefined
+            hasScenarios ? (
+              <SectionTitle
+                title={t('scenarios.available')}
+                note={t('analytics.average', { span })}
+              />
+            ) : undefined
           }
           ListFooterComponent={
-            hasAny ? (
+            hasScenarios ? (
               <LinkButton
                 icon="git-compare-outline"
                 label={t('scenarios.compare')}
@@ -73,7 +82,7 @@ export function ScenariosScreen() {
               title={t('scenarios.empty.title')}
               message={t('scenarios.empty.message')}
             >
-              <Button label={t('scenarios.empty.action')} onPress={create} />
+              <Button label={t('scenarios.empty.action')} onPress={addScenario} />
             </EmptyState>
           }
         />

@@ -1,22 +1,21 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { createSelector } from './createSelector';
-import { selectFirstMonth } from './household';
-import { selectLedger, selectMonthBooker } from './months';
-import { trendOf } from '../../budget/analytics';
-import { pickTotals } from '../../budget/month';
+import { selectFirstMonth, selectPeople, selectThisMonth } from './household';
+import { selectLedger } from './months';
+import { createReport } from '../../budget/analytics';
+import { shiftMonth } from '../../budget/calendar';
+import { pickLater } from '../../budget/collections';
+import { MONTH_REACH } from '../../constants/limits';
 import type { Month } from '../../types/calendar';
+import type { RootState } from '../rootReducer';
 
-/** The household's figures over time. Undefined if it has no items. */
-export const selectTimeline = createSelector(
-  [selectLedger, selectMonthBooker, selectFirstMonth],
-  (ledger, book, firstMonth) => {
-    if (ledger.items.length === 0) return undefined;
+export const selectFirstReportMonth = (state: RootState): Month =>
+  pickLater(selectFirstMonth(state), shiftMonth(selectThisMonth(state), -MONTH_REACH));
 
-    // Totals are small, so those of every month looked at are kept.
-    const totalsOf = weakMapMemoize((month: Month) => pickTotals(book(month)));
-    return { firstMonth, book, trendIn: (month: Month) => trendOf(month, firstMonth, totalsOf) };
-  },
+/** Returns a function, so that only the reports in view are created. They are small, and all kept. */
+export const selectReportGetter = createSelector(
+  [selectLedger, selectPeople, selectFirstMonth],
+  (ledger, people, firstMonth) =>
+    weakMapMemoize((startMonth: Month) => createReport(ledger, people, firstMonth, startMonth)),
 );
-
-export type Timeline = NonNullable<ReturnType<typeof selectTimeline>>;
