@@ -15,7 +15,7 @@ test('checks 1 and 2: from the empty Home to the available amount, also after a 
   await expect(app.get('available-amount')).toHaveText('€2,000.00');
   await expect(app.get('donut-share')).toHaveText('33 %');
   await expect(page.getByLabel(/^Available: €2,000.00 \(67\s% of income\)$/)).toBeVisible();
-  await expect(app.get('entry-row')).toHaveText([/Salary\+€3,000.00/, /Rent€1,000.00/]);
+  await expect(app.get('entry-row')).toHaveText([/Rent.*€1,000.00/, /Salary.*\+€3,000.00/]);
 });
 
 test('check 3: a yearly bill in its due month, then spread', async ({ app }) => {

@@ -41,7 +41,7 @@ function tourHousehold(isExtreme) {
       },
       cost('Car insurance', amount(1200), { ...since('03-15', 'insurance'), ...yearly }),
       cost('Electricity', 92, { ...since('01-10', 'utilities'), isShared: true }),
-      cost('Travel pass', 63, since('01-15', 'transport')),
+      cost('Travel pass', 63, { ...since('01-15', 'transport'), paidManuallyFrom: '2026-12-01' }),
       cost('Internet', 39.99, since('01-20', 'communication')),
       cost('Streaming', 13.99, since('01-22', 'subscriptions')),
       cost('Gym', 29, {
@@ -182,11 +182,11 @@ export async function tourFull(
   await look('home');
   await inSheet('month-picker', 'month-title');
   await inScreen('category-entries', 'legend-row');
+  await inScreen('upcoming', 'before-payday', () => inSheet('payday', 'choose-payday'));
   for (const insight of ['really-due', 'set-aside', 'month-changes'])
     await inScreen(insight, insight);
   await inScreen('settlement', 'settlement-row');
-  await look('home-middle');
-  await inScreen('item-entries', 'entry-row');
+  await inScreen('item-entries', app.get('entry-row', 'Salary'));
   await inScreen('entry', app.get('entry-row', rent));
   await lookAtEnd('home-end');
   await inScreen('deleted-entries', 'deleted-entries');
