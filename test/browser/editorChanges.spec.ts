@@ -26,8 +26,8 @@ test.describe('1,200 yearly, spread, paid on 15 March 2026', () => {
     await expect(app.get('scope-default')).toContainText('From 15 Mar 2027The next payment');
     await expect(app.get('edit-preview-row')).toHaveText([
       'Payment on 15 Mar€1,200.00€1,440.00',
-      'Jan 2027 – Feb 2027€100.00€100.00',
-      'From Mar 2027€100.00€120.00',
+      'Jan – Feb€100.00€100.00',
+      'From March€100.00€120.00',
     ]);
     await expect(app.get('edit-preview')).toContainText('No earlier month changes.');
   });
@@ -168,6 +168,21 @@ test.describe('rent of 1,000 on the 1st, with 1,100 planned from April', () => {
       [100_000, 105_000, 110_000],
       1,
     ]);
+  });
+
+  test('follows a price corrected in the history, and keeps a typed name', async ({ app }) => {
+    await app.startWith(household([rent]));
+    await app.openItem('Rent');
+    await app.fillItem({ name: 'Flat' });
+    await app.tap('item-history');
+    await app.tap('history-step', '€1,000.00');
+    await app.type('step-amount', '1010');
+    await app.tap('sheet-submit');
+    await app.tap('back');
+    await expect(app.get('item-amount')).toHaveValue('1010.00');
+    await app.tap('item-save');
+    await app.tap('tab-home');
+    await expect(app.get('entry-row')).toHaveText(/Flat.*€1,010.00/);
   });
 
   test('keeps its form when the save sheet is closed', async ({ app, page }) => {

@@ -82,7 +82,7 @@ test.describe('rent of 1,000 on the 1st, with 1,100 planned from April', () => {
     await openHistory(app, rent);
     await app.tap('history-step', '€1,100.00');
     await app.tap('action-remove');
-    await expect(app.get('edit-preview-row', 'Apr 2027')).toContainText('€1,100.00€1,000.00');
+    await expect(app.get('edit-preview-row', 'From April')).toContainText('€1,100.00€1,000.00');
   });
 
   test('gets a removed rise back with Undo', async ({ app }) => {

@@ -11,7 +11,7 @@ const MAX_MONTH_ROWS = 4;
 export interface EditSummary {
   /** Of the earliest differences, the first changed, the first removed and the first added one. */
   payments: PaymentDiff[];
-  /** From the first changed month, preceded by the unchanged run that leads up to it from today. */
+  /** The first changed runs, between the unchanged ones that lead up to them and follow them. */
   months: MonthRun[];
   hasLaterChanges: boolean;
   /** The number of months before the current one that book another amount. */
@@ -40,7 +40,9 @@ export function summarizeEdit(
     run.beforeCents !== run.afterCents || before.kind !== after.kind;
 
   const firstIndex = bookedRuns.findIndex(isChanged);
-  const runs = firstIndex < 0 ? [] : bookedRuns.slice(firstIndex);
+  const runs = bookedRuns.filter(isChanged);
+  const next = bookedRuns[bookedRuns.findLastIndex(isChanged) + 1];
+  if (next && runs.length > 0) runs.push(next);
   const previous = bookedRuns[firstIndex - 1];
   if (previous?.to && previous.to >= thisMonth) {
     runs.unshift({ ...previous, from: pickLater(previous.from, thisMonth) });

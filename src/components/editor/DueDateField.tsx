@@ -2,8 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { type FormState, hasFixedStart } from './buildItem';
 import type { ItemFormProps } from './useItemForm';
+import { calendarMonth, getLastDay, monthIndex } from '../../budget/calendar';
 import { setDueDate } from '../../budget/edits/anchors';
 import { isOneOff } from '../../budget/interval';
+import { LAST_MONTH_INDEX } from '../../budget/schedule';
+import { MONTH_REACH } from '../../constants/limits';
 import type { Day } from '../../types/calendar';
 import type { Schedule } from '../../types/schedule';
 import { DayField } from '../calendar/CalendarFields';
@@ -13,6 +16,13 @@ export function applyDueDate({ mode, choices: { schedule } }: FormState, date: D
   // A stored 31st stays one when 28 February is picked. A draft's 31st was only its default date.
   const keepsDay = mode === 'change' || schedule.dayRules;
   return setDueDate(keepsDay ? schedule : { ...schedule, anchorDate: date }, date);
+}
+
+/** A change can start as far ahead as the payment picker reaches. */
+function getMaxDate({ mode, shown }: FormState): Day | undefined {
+  if (mode !== 'change') return undefined;
+  const index = Math.min(monthIndex(shown.key) + MONTH_REACH, LAST_MONTH_INDEX);
+  return getLastDay(calendarMonth(index).month);
 }
 
 function getLabelKey(form: FormState) {
@@ -28,6 +38,7 @@ export function DueDateField({ form, testID }: ItemFormProps & { testID: string 
     <DayField
       label={t(getLabelKey(form))}
       value={form.choices.schedule.anchorDate}
+      max={getMaxDate(form)}
       testID={testID}
       onChange={(date) => form.choose({ schedule: applyDueDate(form, date) })}
     />

@@ -33,6 +33,18 @@ export function EditPreviewTable({ before, after }: Props) {
 
   return (
     <Panel testID="edit-preview">
+      {droppedLines.length > 0 && (
+        <View accessible testID="edit-dropped" style={styles.dropped}>
+          <Text variant="label" tone="expense">
+            {t('editPreview.dropped.title')}
+          </Text>
+          {droppedLines.map((line, index) => (
+            <Text key={index} variant="caption">
+              {line}
+            </Text>
+          ))}
+        </View>
+      )}
       {rows.length > 0 && (
         <View aria-hidden style={styles.cells}>
           {[t('editPreview.before'), t('editPreview.after')].map((heading) => (
@@ -49,18 +61,6 @@ export function EditPreviewTable({ before, after }: Props) {
         {summary.hasLaterChanges && `${t('editPreview.laterMonths')} `}
         {count > 0 ? t('editPreview.pastMonths', { count }) : t('editPreview.noPastMonths')}
       </Text>
-      {droppedLines.length > 0 && (
-        <View accessible testID="edit-dropped" style={styles.dropped}>
-          <Text variant="label" tone="expense">
-            {t('editPreview.dropped.title')}
-          </Text>
-          {droppedLines.map((line, index) => (
-            <Text key={index} variant="caption">
-              {line}
-            </Text>
-          ))}
-        </View>
-      )}
     </Panel>
   );
 }
@@ -92,7 +92,7 @@ function TableRow({ label, before, after }: PreviewRow) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  label: { flexGrow: 1, flexBasis: 110 },
+  label: { flexGrow: 1, flexBasis: 80 },
   cells: {
     maxWidth: '100%',
     marginLeft: 'auto',
@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
   },
-  cell: { minWidth: 88, paddingLeft: space.xs },
-  dropped: { marginTop: space.xs, gap: 2 },
+  cell: { minWidth: 84, paddingLeft: space.xs },
+  dropped: { marginBottom: space.xs, gap: 2 },
 });

@@ -9,10 +9,10 @@ import { listPayments } from '../../budget/payments';
 import { MAX_PAYMENT_COUNT } from '../../constants/limits';
 import { DayField } from '../calendar/CalendarFields';
 import { usePickers } from '../calendar/usePickers';
+import { ChipChoice } from '../common/Chip';
 import { Field } from '../common/Field';
 import { Column, Half, Wrap } from '../common/layout';
 import { Note } from '../common/Note';
-import { Segmented } from '../common/Segmented';
 import { FormText } from '../forms/FormFields';
 
 export function EndFields({ form }: ItemFormProps) {
@@ -30,7 +30,7 @@ export function EndFields({ form }: ItemFormProps) {
   return (
     <Column $gap="sm">
       <Field label={t('editor.end.label')}>
-        <Segmented
+        <ChipChoice
           label={t('editor.end.label')}
           options={END_TYPES.map((value) => ({
             value,

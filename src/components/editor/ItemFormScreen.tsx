@@ -12,6 +12,7 @@ import { ErrorMessage } from '../common/Note';
 import { PressGuard } from '../common/PressGuard';
 import { StackedScreen } from '../common/Screen';
 import { Scroll } from '../common/scrolling';
+import { ProGate } from '../pro/ProGate';
 
 const ScrollRefContext = createContext<RefObject<ScrollView | null>>({ current: null });
 
@@ -21,6 +22,8 @@ export const useFormScrollRef = () => use(ScrollRefContext);
 /** Each handler returns whether it went through. The user can cancel it in a sheet. */
 interface Props extends ItemFormProps {
   title: string;
+  /** Shows the form read-only behind the Pro offer. */
+  isLocked?: boolean;
   children: ReactNode;
   onSave(submission: Submission): boolean | Promise<boolean>;
   onDelete?(): boolean | Promise<boolean>;
@@ -28,7 +31,8 @@ interface Props extends ItemFormProps {
   onAddAnother?(): void;
 }
 
-export function ItemFormScreen({ form, title, children, onSave, onDelete, onAddAnother }: Props) {
+export function ItemFormScreen(props: Props) {
+  const { form, title, isLocked, children, onSave, onDelete, onAddAnother } = props;
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const { dirtyFields } = useFormState({ control: form.control });
@@ -67,16 +71,23 @@ export function ItemFormScreen({ form, title, children, onSave, onDelete, onAddA
     </>
   );
 
+  const fields = (
+    <Scroll form ref={scrollRef}>
+      <ScrollRefContext value={scrollRef}>{children}</ScrollRefContext>
+    </Scroll>
+  );
+
   return (
     <StackedScreen
       closes
       title={title}
-      right={onDelete && <DeleteButton onPress={async () => (await onDelete()) && leave()} />}
-      footer={footer}
+      right={
+        !isLocked &&
+        onDelete && <DeleteButton onPress={async () => (await onDelete()) && leave()} />
+      }
+      footer={!isLocked && footer}
     >
-      <Scroll form ref={scrollRef}>
-        <ScrollRefContext value={scrollRef}>{children}</ScrollRefContext>
-      </Scroll>
+      {isLocked ? <ProGate>{fields}</ProGate> : fields}
     </StackedScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { buildTermsEdit, buildWholeItem, getBookingMode } from './buildItem';
 import { type ItemFormProps, useItemTexts } from './useItemForm';
 import { applyTermsEdit } from '../../budget/edits/termsEdit';
-import { canSpread, isDayBased, isOneOff } from '../../budget/interval';
+import { canSpread, isDayBased, isLongerThanAMonth, isOneOff } from '../../budget/interval';
 import type { RunningOption } from '../../budget/newItem';
 import { listPayments } from '../../budget/payments';
 import { calculateMonthlyCents } from '../../budget/rates';
@@ -14,8 +14,6 @@ import { LinkButton } from '../common/Button';
 import { Panel } from '../common/layout';
 import { Text } from '../common/Text';
 
-const DUE_DATE_COUNT = 3;
-
 /** The monthly figure and the next due dates, as the form stands. */
 export function ItemPreview({ form }: ItemFormProps) {
   const { t } = useTranslation();
@@ -24,8 +22,9 @@ export function ItemPreview({ form }: ItemFormProps) {
   const whole = form.mode === 'change' ? undefined : buildWholeItem(form, texts);
   const item = whole?.item ?? applyTermsEdit(form.item, buildTermsEdit(form, texts));
   const amountCents = format.centsOf(texts.amount);
-  const days = listPayments(item, { from: today, limit: DUE_DATE_COUNT })
-    .map(({ dueDate }) => format.shortDay(dueDate, today))
+  const showsYears = isLongerThanAMonth(form.choices.schedule);
+  const days = listPayments(item, { from: today, limit: showsYears ? 2 : 3 })
+    .map(({ dueDate }) => (showsYears ? format.day(dueDate) : format.shortDay(dueDate, today)))
     .join(' · ');
 
   return (

@@ -9,10 +9,10 @@ import { shiftDay } from '../../budget/calendar';
 import { pickLater } from '../../budget/collections';
 import { LAST_DAY } from '../../constants/limits';
 import { usePickers } from '../calendar/usePickers';
+import { ChipChoice } from '../common/Chip';
 import { Field, PickerField } from '../common/Field';
 import { Column, Half, Wrap } from '../common/layout';
 import { Note } from '../common/Note';
-import { Segmented } from '../common/Segmented';
 import { FormAmount } from '../forms/FormFields';
 import { usePaymentPicker } from '../schedule/usePaymentPicker';
 
@@ -42,7 +42,7 @@ export function LaterPriceFields({ form }: ItemFormProps) {
   return (
     <Column $gap="sm">
       <Field label={t('editor.price.label')}>
-        <Segmented
+        <ChipChoice
           label={t('editor.price.label')}
           options={types.map((value) => ({
             value,

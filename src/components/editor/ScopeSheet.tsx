@@ -8,6 +8,7 @@ import { listStartPayments, type ScopeOptions } from '../../budget/edits/scopes'
 import { applyTermsEdit, getDefaultScope, type TermsEdit } from '../../budget/edits/termsEdit';
 import type { Occurrence } from '../../budget/occurrences';
 import type { RecurringItem } from '../../types/item';
+import { PressGuard } from '../common/PressGuard';
 import { RadioRow } from '../common/RadioRow';
 import { usePaymentPicker } from '../schedule/usePaymentPicker';
 
@@ -69,6 +70,8 @@ export function ScopeSheet({ stored, updated, edit, options, onClose }: Props) {
         {renderOption('postponed')}
         {options.hasOtherPayments && renderRow('other', pickStart)}
         {renderOption('correction')}
+        {/* Another preview changes the sheet's height, which moves the rows. */}
+        <PressGuard key={selection.name} />
       </View>
     </PreviewSheet>
   );

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { yearOf } from '../../budget/calendar';
 import type { DroppedChanges, MonthRun, PaymentDiff } from '../../budget/edits/preview';
 import type { Payment } from '../../budget/payments';
 import type { Format } from '../../i18n/format';
@@ -49,11 +50,21 @@ export function listPaymentRows({ before, after }: PaymentDiff, context: RowCont
   );
 }
 
-export function createMonthRow(run: MonthRun, { t, format, kinds }: RowContext): PreviewRow {
+/** Omits the year from a run within the current one. */
+function formatRun({ from, to }: MonthRun, { t, format, today }: RowContext): string {
+  const isThisYear = [from, to ?? from].every((month) => yearOf(month) === yearOf(today));
+  if (!to) {
+    const month = isThisYear ? format.monthName(from) : format.shortMonth(from);
+    return t('editPreview.fromMonth', { month });
+  }
+  if (!isThisYear) return format.span(from, to);
+  return from === to ? format.monthName(from) : [from, to].map(format.shortMonthName).join(' – ');
+}
+
+export function createMonthRow(run: MonthRun, context: RowContext): PreviewRow {
+  const { format, kinds } = context;
   return {
-    label: run.to
-      ? format.span(run.from, run.to)
-      : t('editPreview.fromMonth', { month: format.shortMonth(run.from) }),
+    label: formatRun(run, context),
     before: format.flow(kinds.before, run.beforeCents),
     after: format.flow(kinds.after, run.afterCents),
   };

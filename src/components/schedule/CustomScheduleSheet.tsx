@@ -16,7 +16,6 @@ import { INTERVAL_UNITS, type Schedule, WEEKEND_SHIFTS } from '../../types/sched
 import { ChipChoice } from '../common/Chip';
 import { Field } from '../common/Field';
 import { Column } from '../common/layout';
-import { Segmented } from '../common/Segmented';
 import { FormText } from '../forms/FormFields';
 import { FormSheet } from '../forms/FormSheet';
 import { wholeNumberRule } from '../forms/rules';
@@ -116,7 +115,7 @@ export function CustomScheduleSheet({ current, onClose }: Props) {
         onChange={months.field.onChange}
       />
       <Field label={t('schedule.custom.weekend')}>
-        <Segmented
+        <ChipChoice
           label={t('schedule.custom.weekend')}
           options={SHIFT_OPTIONS.map((value) => ({
             value,

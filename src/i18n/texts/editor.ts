@@ -42,11 +42,11 @@ export const editor = defineTexts({
       tooEarly: 'The end date is before the first due date.',
     },
     price: {
-      label: 'The amount',
+      label: 'Amount over time',
       types: {
-        constant: 'Stays the same',
+        constant: 'Constant',
         promotion: 'Changes later',
-        trial: 'Follows a free trial',
+        trial: 'Free trial',
       },
       laterAmount: 'Later amount',
       from: 'Applies from',
@@ -131,15 +131,15 @@ export const editor = defineTexts({
       tooEarly: 'Das Enddatum liegt vor der ersten Fälligkeit.',
     },
     price: {
-      label: 'Der Betrag',
+      label: 'Betrag im Lauf der Zeit',
       types: {
         constant: 'Bleibt gleich',
         promotion: 'Ändert sich später',
-        trial: 'Gilt nach Testphase',
+        trial: 'Testphase',
       },
       laterAmount: 'Späterer Betrag',
       from: 'Gilt ab',
-      choose: 'Auswählen …',
+      choose: 'Wählen …',
       noPayment: 'Wähl die erste Zahlung mit dem späteren Betrag.',
       trialEnd: 'Kostenlos bis',
       trialNote: 'Die erste Zahlung ist am {{day}}. Du wirst rechtzeitig ans Kündigen erinnert.',

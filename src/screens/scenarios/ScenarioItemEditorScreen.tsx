@@ -8,6 +8,7 @@ import { type Submission, useItemForm } from '../../components/editor/useItemFor
 import { WholeItemFields } from '../../components/editor/WholeItemFields';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
+import { selectProOwned } from '../../store/selectors/household';
 import { selectAdjustments } from '../../store/selectors/scenarios';
 import { adjustmentDeleted, adjustmentSaved } from '../../store/slices/adjustmentsSlice';
 import { draftItem } from '../../store/thunks/items';
@@ -18,6 +19,7 @@ export function ScenarioItemEditorScreen({ route }: ScreenProps<'ScenarioItemEdi
   const { t } = useTranslation();
   const dispatch = useRootDispatch();
   const dispatchWithUndo = useUndoable();
+  const proOwned = useRootSelector(selectProOwned);
   const stored = useRootSelector(selectAdjustments).find(({ id }) => id === adjustmentId);
   const [draft] = useState(() => stored?.ownItem ?? dispatch(draftItem('expense')));
   const item = stored?.ownItem ?? draft;
@@ -43,6 +45,7 @@ export function ScenarioItemEditorScreen({ route }: ScreenProps<'ScenarioItemEdi
     <ItemFormScreen
       form={form}
       title={t('scenarios.item')}
+      isLocked={!proOwned}
       onSave={saveOwnItem}
       onDelete={stored && deleteOwnItem}
     >
