@@ -11,7 +11,7 @@ export const size = {
   rowDisc: 36,
   bar: 56,
   tabBar: 60,
-  addButton: 50,
+  addButton: 48,
   plot: 132,
 } as const;
 

@@ -16,12 +16,12 @@ const HIDDEN: ViewStyle = { opacity: 0 };
  */
 export function LockGate({ children }: { children: ReactNode }) {
   const { isLocked, isCovered, unlock } = useAppLock();
-  const [wasEverOpen, setEverOpen] = useState(false);
-  if (!isLocked && !wasEverOpen) setEverOpen(true);
+  const [hasBeenUnlocked, setHasBeenUnlocked] = useState(false);
+  if (!isLocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
 
   return (
     <Page>
-      {wasEverOpen && (
+      {hasBeenUnlocked && (
         <Inert
           when={isLocked || isCovered}
           testID={isLocked ? 'locked-content' : undefined}

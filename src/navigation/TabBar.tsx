@@ -118,7 +118,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderTopColor: colors.divider,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
-  afterAddButton: { marginLeft: size.addButton },
+  afterAddButton: { marginLeft: size.tabBar },
   addButton: {
     position: 'absolute',
     top: (size.tabBar - size.addButton) / 2,

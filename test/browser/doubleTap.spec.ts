@@ -1,6 +1,8 @@
 import { cost, household } from '../builders';
+import { openItemScreen } from './support/itemScreens';
 import { expect, test } from './support/test';
 
+const FRAME_MS = 16;
 const TAP_INTERVAL_MS = 250;
 
 async function clickCenter(locator) {
@@ -17,7 +19,7 @@ async function doubleTap(app, first, revealed) {
   await first.click({ trial: true });
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
   await clickCenter(first);
-  await app.get('press-guard').first().waitFor();
+  while (!(await revealed.isVisible())) await page.clock.runFor(FRAME_MS);
   await page.clock.runFor(TAP_INTERVAL_MS);
   await page.evaluate(() => document.getAnimations().forEach((animation) => animation.finish()));
   await clickCenter(revealed);
@@ -29,9 +31,10 @@ const getSheet = (app) => app.page.getByRole('dialog');
 const getAnswer = (app, name) => getSheet(app).getByRole('button', { name });
 
 test.use({ viewport: { width: 360, height: 720 } });
-test.beforeEach(({ app }) => app.startWith(household([cost('Rent', 900), cost('Gym', 30)])));
 
 test.describe('the second tap of a double tap does not', () => {
+  test.beforeEach(({ app }) => app.startWith(household([cost('Rent', 900)])));
+
   test('delete the entry that the first one opened', async ({ app }) => {
     await doubleTap(app, app.get('entry-row', 'Rent'), app.get('entry-delete'));
     await expect(app.get('entry-delete')).toBeVisible();
@@ -84,7 +87,17 @@ test.describe('the second tap of a double tap does not', () => {
   });
 });
 
+test('a double tap on Remove does not confirm the removal of a price step', async ({ app }) => {
+  const rent = cost('Rent', 900);
+  const amounts = [...rent.amounts, { from: '2027-04', value: 95_000 }];
+  await openItemScreen(app, { ...rent, amounts }, 'item-history');
+  await app.tap('history-step', '€950.00');
+  await doubleTap(app, app.get('action-remove'), app.get('sheet-submit'));
+  await expect(app.get('sheet-submit')).toBeVisible();
+});
+
 test('repeated taps on a month arrow all count', async ({ app }) => {
+  await app.startWith(household([cost('Rent', 900)]));
   await app.waitForPressGuard();
   for (let count = 0; count < 3; count += 1) await clickCenter(app.get('month-next'));
   await expect(app.get('month-title')).toHaveText('April 2027');

@@ -2,9 +2,9 @@ import { type ReactNode, startTransition, useEffect, useState } from 'react';
 
 import { waitForNextPaint } from './waitForNextPaint';
 
-/** Draws what begins out of view just after the rest of the screen, which so opens sooner. */
+/** Mounts `children` after the first paint. For content that starts outside the viewport. */
 export function DeferredContent({ children }: { children: ReactNode }) {
-  const [isDrawn, setDrawn] = useState(false);
-  useEffect(() => void waitForNextPaint().then(() => startTransition(() => setDrawn(true))), []);
-  return isDrawn ? children : null;
+  const [isMounted, setMounted] = useState(false);
+  useEffect(() => void waitForNextPaint().then(() => startTransition(() => setMounted(true))), []);
+  return isMounted ? children : null;
 }

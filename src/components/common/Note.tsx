@@ -19,16 +19,16 @@ export function Note(props: Props) {
 export function ErrorMessage({ children, testID }: Props) {
   useAnnouncement(children);
   return (
-    <Alarm role="alert" accessible>
+    <ErrorPanel role="alert" accessible>
       <Icon name="alert-circle" size={20} tone="expense" />
       <Text variant="caption" testID={testID}>
         {children}
       </Text>
-    </Alarm>
+    </ErrorPanel>
   );
 }
 
-const Alarm = styled(Panel)`
+const ErrorPanel = styled(Panel)`
   flex-direction: row;
   gap: 10px;
   background-color: ${({ theme }) => theme.colors.expenseTint};

@@ -28,6 +28,7 @@ import { Text } from './Text';
 import { useBackButton } from './useBackButton';
 import { useDragToClose } from './useDragToClose';
 import { useFeedback } from './useFeedback';
+import { useScrollToFocusedField } from './useScrollToFocusedField';
 import { duration, MAX_TITLE_FONT_SCALE, radius, size, space } from '../../constants/tokens';
 
 const SCRIM_ENTERING = FadeIn.duration(duration.fade);
@@ -55,6 +56,7 @@ export function Sheet({ title, children, footer, onClose }: Props) {
   const isFooterFixed = useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
   const close = () => onClose();
   const { dragGesture, dragStyle } = useDragToClose(close);
+  const { scrollRef, contentRef } = useScrollToFocusedField();
   useBackButton(close);
 
   return (
@@ -82,9 +84,11 @@ export function Sheet({ title, children, footer, onClose }: Props) {
               <SheetHeaderContent title={title} onClose={close} />
             </View>
           </GestureDetector>
-          <Scroll contentContainerStyle={styles.content}>
-            <FieldSequence>{children}</FieldSequence>
-            {!isFooterFixed && footer}
+          <Scroll ref={scrollRef}>
+            <View ref={contentRef} style={styles.content}>
+              <FieldSequence>{children}</FieldSequence>
+              {!isFooterFixed && footer}
+            </View>
           </Scroll>
           {isFooterFixed && footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>

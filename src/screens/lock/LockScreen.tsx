@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
-import { styled } from 'styled-components/native';
+import { BackHandler, ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
-import { Layer } from '../../components/common/layout';
+import { createThemedStyles } from '../../components/common/createThemedStyles';
 import { Logo } from '../../components/common/Logo';
 import { Text } from '../../components/common/Text';
 import { useBackButton } from '../../components/common/useBackButton';
@@ -16,6 +15,7 @@ import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
 
 export function LockScreen({ onUnlock }: { onUnlock(): void }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dispatch = useRootDispatch();
   const verifyOwner = useVerifyOwner();
   const [lacksDeviceLock, setLacksDeviceLock] = useState(false);
@@ -31,7 +31,7 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
   useBackButton(() => BackHandler.exitApp());
 
   return (
-    <Opaque testID="lock-screen">
+    <ScrollView style={styles.cover} contentContainerStyle={styles.content} testID="lock-screen">
       <Logo size={88} />
       <Text variant="title" align="center" role="heading">
         {t('lock.locked')}
@@ -39,33 +39,36 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
       <Text tone="secondary" align="center">
         {t(lacksDeviceLock ? 'lock.deviceLockGone' : 'lock.howTo')}
       </Text>
-      <Wide
+      <Button
+        style={styles.button}
         label={t(lacksDeviceLock ? 'lock.goOnWithout' : 'lock.unlock')}
         icon="lock-open"
         testID="lock-unlock"
         onPress={showPrompt}
       />
-    </Opaque>
+    </ScrollView>
   );
 }
 
 /** What the app switcher sees. */
 export function LockCover() {
+  const styles = useStyles();
   return (
-    <Opaque testID="lock-cover">
+    <View style={[styles.cover, styles.content]} testID="lock-cover">
       <Logo size={88} />
-    </Opaque>
+    </View>
   );
 }
 
-const Opaque = styled(Layer)`
-  padding: ${space.xl}px;
-  align-items: center;
-  justify-content: center;
-  gap: ${space.md}px;
-  background-color: ${({ theme }) => theme.colors.page};
-`;
-
-const Wide = styled(Button)`
-  align-self: stretch;
-`;
+const useStyles = createThemedStyles(({ colors }) => ({
+  cover: { position: 'absolute', inset: 0, backgroundColor: colors.page },
+  content: {
+    flexGrow: 1,
+    paddingVertical: space.xxl + space.md,
+    paddingHorizontal: space.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+  },
+  button: { alignSelf: 'stretch' },
+}));
