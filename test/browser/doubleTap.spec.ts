@@ -87,13 +87,12 @@ test.describe('the second tap of a double tap does not', () => {
   });
 });
 
-test('a double tap on Remove does not confirm the removal of a price step', async ({ app }) => {
+test('a double tap on a price step does not select its removal', async ({ app }) => {
   const rent = cost('Rent', 900);
   const amounts = [...rent.amounts, { from: '2027-04', value: 95_000 }];
   await openItemScreen(app, { ...rent, amounts }, 'item-history');
-  await app.tap('history-step', '€950.00');
-  await doubleTap(app, app.get('action-remove'), app.get('sheet-submit'));
-  await expect(app.get('sheet-submit')).toBeVisible();
+  await doubleTap(app, app.get('history-step', '€950.00'), app.get('action-remove'));
+  await expect(app.get('action-remove')).not.toBeChecked();
 });
 
 test('repeated taps on a month arrow all count', async ({ app }) => {

@@ -27,6 +27,13 @@ async function tap(testID) {
   await flushTimers();
 }
 
+function emitAppState(status) {
+  const { calls, results } = AppState.addEventListener.mock;
+  calls
+    .filter((_, index) => results[index].value.remove.mock.calls.length === 0)
+    .forEach(([, listener]) => listener(status));
+}
+
 async function launchOnStoredData() {
   await AsyncStorage.multiSet(Object.entries(JSON.parse(readFixture('stored').toString())));
   render(<Root />);
@@ -102,7 +109,9 @@ test('every screen renders from the production entry', async () => {
   await visit('deleted-entries');
 
   await tap('tab-items');
-  await visit('item-row');
+  await visit('item-row', async () => {
+    for (const testID of ['item-history', 'item-contract', 'item-lifecycle']) await visit(testID);
+  });
   await visit('items-setup');
   await tap('tab-analytics');
   await visit('all-months');
@@ -113,7 +122,8 @@ test('every screen renders from the production entry', async () => {
     visit('scenario-row', () => visit('scenario-compare').then(() => visit('add-scenario-item'))),
   );
   await visit('more-licences', () => visit('licence-row'));
-  for (const testID of ['more-people', 'more-data', 'more-themes']) await visit(testID);
+  for (const testID of ['more-people', 'more-data', 'more-themes', 'more-currency'])
+    await visit(testID);
 
   const screens = readdirSync('src/screens', { recursive: true, withFileTypes: true }).filter(
     (entry) => entry.isFile(),
@@ -128,7 +138,7 @@ test('a picked file is imported and stored, and without a store nothing unlocks'
   render(<Root />);
   expect(await findElement('available-amount')).toHaveTextContent('2.720,00 CHF');
   await tap('tab-analytics');
-  expect(await findElement('unlock-offer')).toHaveTextContent(/Der Store ist nicht verfügbar/);
+  expect(await findElement('unlock-offer')).toHaveTextContent(/mit keinem Store verbunden/);
   expect(screen.queryByTestId('pro-buy')).toBeNull();
 });
 
@@ -169,9 +179,7 @@ test("Android's back button closes a sheet, and the lock hides one", async () =>
 
   authenticateAsync.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
   for (const status of ['background', 'active']) {
-    await act(async () =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(status)),
-    );
+    await act(async () => emitAppState(status));
     await act(() => jest.advanceTimersByTimeAsync(60_000));
   }
   expect(screen.queryByTestId('picker-year')).toBeNull();
