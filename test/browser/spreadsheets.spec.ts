@@ -145,3 +145,32 @@ test('the items and a year are exported', async ({ app }) => {
   await app.tap('spreadsheet-export-year');
   expect(await app.download(() => app.choose('2027'))).toContain('Available,,,1930.00');
 });
+
+test('the libraries load with the first file and not at launch', async ({ app, page }) => {
+  // A string from each of papaparse, chardet, @exodus/bytes, read-excel-file and fflate.
+  const markers = [
+    'UndetectableDelimiter',
+    'ISO-2022-KR',
+    'x-mac-cyrillic',
+    'xl/sharedStrings.xml',
+    'invalid zip data',
+  ];
+  const scripts = [];
+  page.on(
+    'response',
+    (response) => response.url().endsWith('.js') && scripts.push(response.text()),
+  );
+  async function listLoadedMarkers() {
+    const source = (await Promise.all(scripts)).join();
+    return markers.filter((marker) => source.includes(marker));
+  }
+
+  await app.open();
+  await app.get('onboarding-import').waitFor();
+  expect(await listLoadedMarkers()).toEqual([]);
+  for (const content of [LIST, buildWorkbook({ Bills: [['Garage', 60]] })]) {
+    await app.pickFile('onboarding-import', content);
+    await app.tap('back');
+  }
+  expect(await listLoadedMarkers()).toEqual(markers);
+});
