@@ -1,3 +1,4 @@
+import { cost, endOn, household } from '../builders';
 import { expect, test } from './support/test';
 
 async function startWithIncome(app, localeTag, amount) {
@@ -65,6 +66,17 @@ test.describe('the day picker', () => {
     await app.waitForPressGuard();
     await page.getByRole('radio', { name: 'August 2027' }).dblclick();
     await expect(app.get('picker-month')).toHaveText('August 2027');
+  });
+
+  test('opens at the last storable day and returns to this month', async ({ app, page }) => {
+    await app.startWith(household([cost('Rent', 900, endOn('9999-12-31'))]));
+    await app.openItem('Rent');
+    await app.press(/Pause or end/);
+    await app.press(/Ends on 31 Dec 9999/);
+    await app.press('Last day: 31 Dec 9999');
+    await expect(page.getByRole('radio', { name: '31 December 9999' })).toBeChecked();
+    await app.press('This month');
+    await expect(app.get('picker-month')).toHaveText('January 2027');
   });
 
   test('reaches a date 30 years ahead in six taps', async ({ app }) => {
