@@ -55,6 +55,7 @@ export function ListRow({
   color,
   plainIcon,
   title,
+  showsFullTitle,
   detail,
   detailTone,
   footnote,
@@ -85,6 +86,7 @@ export function ListRow({
       {plainIcon && <Icon name={plainIcon} tone="primary" />}
       <RowText
         title={title}
+        showsFullTitle={showsFullTitle}
         detail={detail}
         detailTone={detailTone}
         footnote={footnote}

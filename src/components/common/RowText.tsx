@@ -7,6 +7,8 @@ import { space } from '../../constants/tokens';
 
 export interface RowTextProps {
   title: string;
+  /** Lets the title take as many lines as it needs. */
+  showsFullTitle?: boolean;
   detail?: string;
   detailTone?: Tone;
   footnote?: string;
@@ -34,7 +36,7 @@ export function RowText(props: Props) {
     <Text
       variant={variant}
       tone={isMuted ? 'secondary' : 'text'}
-      numberOfLines={layout.titleLineCount}
+      numberOfLines={props.showsFullTitle ? undefined : layout.titleLineCount}
     >
       {props.title}
     </Text>

@@ -14,6 +14,7 @@ import { selectRoundingUnit } from '../../store/selectors/household';
 import { adjustmentSaved } from '../../store/slices/adjustmentsSlice';
 import type { RecurringItem } from '../../types/item';
 import type { ScenarioAdjustment } from '../../types/scenario';
+import type { RowPosition } from '../common/ListRow';
 import { usePresent } from '../common/OverlayHost';
 import { SwitchIndicator } from '../common/SwitchRow';
 import { Touchable } from '../common/Touchable';
@@ -23,10 +24,12 @@ interface Props {
   scenarioId: string;
   item: RecurringItem;
   adjustment?: ScenarioAdjustment;
+  position: RowPosition;
 }
 
 /** An item in a scenario: switch it off, or tap it to change it there. */
-export const AdjustmentRow = memo(function AdjustmentRow({ scenarioId, item, adjustment }: Props) {
+export const AdjustmentRow = memo(function AdjustmentRow(props: Props) {
+  const { scenarioId, item, adjustment, position } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const { newId } = useServices();
@@ -80,6 +83,7 @@ export const AdjustmentRow = memo(function AdjustmentRow({ scenarioId, item, adj
   return (
     <ItemCardRow
       item={item}
+      position={position}
       detail={details.filter(Boolean).join(' · ')}
       value={format.flow(item.kind, overrideCents ?? terms.amountCents)}
       {...(!enabled && { valueTone: 'secondary' })}

@@ -34,6 +34,7 @@ export function SettlementRow({ settlement, position }: Props) {
       position={position}
       icon="swap-horizontal"
       title={getDebtText(amountCents)}
+      showsFullTitle
       detail={t('split.settles', {
         month: format.shortMonth(month),
         day: format.shortDay(firstDayOf(shiftMonth(month, 1)), month),

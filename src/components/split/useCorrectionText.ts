@@ -12,8 +12,11 @@ export function useCorrectionText({ amountCents, calculatedCents, record }: Sett
   // Both figures are relative to the direction in which the settlement is shown.
   const sign = Math.sign(amountCents || record.calculatedCents || calculatedCents);
   const amount = format.money(Math.abs(record.calculatedCents));
+  const differenceCents = sign * (calculatedCents - record.calculatedCents);
   return t(amountCents === calculatedCents ? 'split.followed' : 'split.notFollowed', {
     amount: sign * record.calculatedCents < 0 ? t('split.reversed', { amount }) : amount,
-    difference: format.signedMoney(sign * (calculatedCents - record.calculatedCents)),
+    difference: t(differenceCents > 0 ? 'split.more' : 'split.less', {
+      amount: format.money(Math.abs(differenceCents)),
+    }),
   });
 }

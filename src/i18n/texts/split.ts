@@ -26,9 +26,10 @@ export const split = defineTexts({
     even: 'Nothing to settle',
     changed: 'Changed',
     deleted: 'Deleted',
-    followed: 'Was {{amount}}, corrected by {{difference}}',
-    notFollowed:
-      'Calculated then: {{amount}}. The month has since been corrected by {{difference}}.',
+    followed: 'Was {{amount}}, now {{difference}}',
+    notFollowed: 'The calculated amount was {{amount}} and is now {{difference}}',
+    more: '{{amount}} more',
+    less: '{{amount}} less',
     reversed: '{{amount}} the other way',
     noHistory: 'Nothing is booked yet. Each month is settled on the 1st of the next.',
     noShared: {
@@ -77,9 +78,10 @@ export const split = defineTexts({
     even: 'Nichts auszugleichen',
     changed: 'Geändert',
     deleted: 'Gelöscht',
-    followed: 'Vorher {{amount}}, korrigiert um {{difference}}',
-    notFollowed:
-      'Damals berechnet: {{amount}}. Der Monat wurde seitdem um {{difference}} korrigiert.',
+    followed: 'Vorher {{amount}}, jetzt {{difference}}',
+    notFollowed: 'Berechnet waren {{amount}}, jetzt sind es {{difference}}',
+    more: '{{amount}} mehr',
+    less: '{{amount}} weniger',
     reversed: '{{amount}} in die andere Richtung',
     noHistory: 'Noch ist nichts gebucht. Jeder Monat wird am 1. des Folgemonats ausgeglichen.',
     noShared: {

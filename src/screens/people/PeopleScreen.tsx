@@ -24,7 +24,7 @@ export function PeopleScreen() {
     <StackedScreen title={t('people.title')}>
       <Scroll form>
         <Note>{t('people.note')}</Note>
-        {people.map((person, at) => (
+        {people.map((person, index) => (
           <CardRow
             key={person.id}
             icon="person"
@@ -35,7 +35,7 @@ export function PeopleScreen() {
             })}
             testID="person-row"
             accessory={
-              at > 0 && (
+              index > 0 && (
                 <IconButton
                   icon="trash-outline"
                   label={t('people.remove.title', { name: person.name })}

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
 import { DeleteButton } from '../../components/common/DeleteButton';
+import { getRowPosition } from '../../components/common/ListRow';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
 import { ProGate } from '../../components/pro/ProGate';
 import { AdjustmentRow } from '../../components/scenarios/AdjustmentRow';
 import { ScenarioHeader } from '../../components/scenarios/ScenarioHeader';
+import { space } from '../../constants/tokens';
 import { useRootSelector } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
 import { scenarioDeleted } from '../../store/events';
@@ -14,6 +16,8 @@ import { selectProOwned } from '../../store/selectors/household';
 import { selectCurrentSummaries } from '../../store/selectors/items';
 import { selectAdjustments, selectScenario } from '../../store/selectors/scenarios';
 import type { ScreenProps } from '../../types/routes';
+
+const HEADER_STYLE = { marginBottom: space.sm };
 
 export function ScenarioEditorScreen({ route, navigation }: ScreenProps<'ScenarioEditor'>) {
   const { scenarioId } = route.params;
@@ -35,6 +39,7 @@ export function ScenarioEditorScreen({ route, navigation }: ScreenProps<'Scenari
     item,
     adjustment: byItem.get(item.id),
   }));
+  const rows = [...ownRows, ...realRows];
 
   const deleteScenario = () => {
     navigation.goBack();
@@ -59,10 +64,18 @@ export function ScenarioEditorScreen({ route, navigation }: ScreenProps<'Scenari
     >
       <ProGate>
         <List
-          data={[...ownRows, ...realRows]}
+          grouped
+          data={rows}
+          ListHeaderComponentStyle={HEADER_STYLE}
           keyExtractor={({ item }) => item.id}
           ListHeaderComponent={<ScenarioHeader scenario={scenario} />}
-          renderItem={({ item: row }) => <AdjustmentRow scenarioId={scenarioId} {...row} />}
+          renderItem={({ item: row, index }) => (
+            <AdjustmentRow
+              scenarioId={scenarioId}
+              position={getRowPosition(index, rows.length)}
+              {...row}
+            />
+          )}
         />
       </ProGate>
     </StackedScreen>
