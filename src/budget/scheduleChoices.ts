@@ -62,7 +62,7 @@ export function listScheduleChoices(date: Day): Schedule[] {
   ];
 }
 
-export interface CustomScheduleOptions extends Pick<Schedule, 'intervalCount' | 'weekendShift'> {
+interface CustomScheduleOptions extends Pick<Schedule, 'intervalCount' | 'weekendShift'> {
   intervalUnit: IntervalUnit;
   /** At least one month of the year, from 1. */
   months: readonly number[];

@@ -56,8 +56,9 @@ test.describe('reminders', () => {
 
     await app.openItem('Insurance');
     await app.fillItem({ start: '2027-06-20' });
+    await app.tap('item-extras');
     await app.type('item-remind-days', '1');
-    await app.tap('item-save');
+    await app.saveItem();
     await expect
       .poll(firstReminder(app))
       .toMatchObject({ at: '2027-06-19T07:00:00.000Z', body: 'Due tomorrow' });

@@ -8,7 +8,7 @@ import { pickEarlier, pickLater, sumBy } from '../collections';
 const MAX_PAYMENT_ROWS = 3;
 const MAX_MONTH_ROWS = 4;
 
-export interface EditSummary {
+interface EditSummary {
   /** Of the earliest differences, the first changed, the first removed and the first added one. */
   payments: PaymentDiff[];
   /** The first changed runs, between the unchanged ones that lead up to them and follow them. */

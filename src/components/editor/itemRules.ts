@@ -36,7 +36,7 @@ export function listLaterPricePayments(form: FormState, texts: ItemTexts) {
   return { payments, chosen: payments.find(({ key }) => laterPriceKey && key >= laterPriceKey) };
 }
 
-export interface ChoiceErrors {
+interface ChoiceErrors {
   endDate?: string;
   laterPriceKey?: string;
 }

@@ -47,7 +47,7 @@ export const selectCategories = createSelector(
   },
 );
 
-export const selectCategoriesById = createSelector([selectCategories], (categories) =>
+const selectCategoriesById = createSelector([selectCategories], (categories) =>
   indexById(categories),
 );
 

@@ -1,4 +1,5 @@
 import type { Driver } from './Driver';
+import { tourItemScreens } from './itemTour';
 import { tourSpreadsheet } from './spreadsheetTour';
 import {
   cost,
@@ -201,6 +202,7 @@ export async function tourFull(
     await inSheet('day-picker', 'item-start');
     await inSheet('delete-item', 'delete');
     await inSheet('category-picker', 'item-category');
+    await tourItemScreens(app, look, { inScreen, inSheet });
     await app.tap('item-extras');
     await lookAtEnd('editor-end');
     await app.type('item-amount', '1200');
