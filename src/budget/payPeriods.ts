@@ -21,7 +21,7 @@ interface PeriodBounds {
   /** Inclusive. It is the day before `nextPayday`, or without one the last day of a month. */
   to: Day;
   nextPayday?: Day;
-  /** True if the period began on an unknown payday, in which case `from` is today. */
+  /** True if the period began on an unknown day or in an incomplete month. `from` is then today. */
   isPartial: boolean;
 }
 
@@ -53,10 +53,14 @@ function getBoundsFrom(items: readonly RecurringItem[], from: Day): PeriodBounds
   return { from, to, nextPayday, isPartial: false };
 }
 
-function getCurrentBounds(items: readonly RecurringItem[], today: Day): PeriodBounds {
+function getCurrentBounds(
+  items: readonly RecurringItem[],
+  today: Day,
+  firstMonth: Month,
+): PeriodBounds {
   const bounds = getBoundsFrom(items, today);
   const from = bounds.nextPayday ? findLastPaydayDate(items, today) : firstDayOf(monthOf(today));
-  return from ? { ...bounds, from } : { ...bounds, isPartial: true };
+  return from && monthOf(from) >= firstMonth ? { ...bounds, from } : { ...bounds, isPartial: true };
 }
 
 /**
@@ -66,6 +70,7 @@ function getCurrentBounds(items: readonly RecurringItem[], today: Day): PeriodBo
 export function createPayPeriods(
   items: readonly RecurringItem[],
   today: Day,
+  firstMonth: Month,
   getMonthPayments: (month: Month) => Payment[],
 ): PayPeriods {
   function createPeriod(index: number, bounds: PeriodBounds): PayPeriod {
@@ -79,7 +84,7 @@ export function createPayPeriods(
     return { ...bounds, index, payments, incomeCents, expenseCents, balanceCents };
   }
 
-  const current = createPeriod(0, getCurrentBounds(items, today));
+  const current = createPeriod(0, getCurrentBounds(items, today, firstMonth));
   const periods = [current];
 
   function getPeriod(index: number): PayPeriod | undefined {

@@ -13,8 +13,8 @@ import { listUpcomingSections } from '../upcoming';
 const salary = income('Salary', 3000, { startDate: '2026-11-25' });
 const benefit = income('Benefit', 250, { startDate: '2026-11-10' });
 
-const createPeriods = (items, today = TODAY) =>
-  createPayPeriods(items, today, (month) => listMonthPayments(items, month));
+const createPeriods = (items, today = TODAY, firstMonth = '2025-01') =>
+  createPayPeriods(items, today, firstMonth, (month) => listMonthPayments(items, month));
 
 function listPeriods(items, today = TODAY) {
   const { getPeriod } = createPeriods(items, today);
@@ -82,6 +82,10 @@ test('an income that was entered with its next date is already the payday', () =
   expect(createPeriods(items).current).toMatchObject({ nextPayday: '2027-02-05', isPartial: true });
 });
 
+test('a period that began before the first month is partial', () => {
+  expect(createPeriods([salary], TODAY, '2027-01').current.isPartial).toBe(true);
+});
+
 test('on payday, the current period is the one that begins', () => {
   expect(createPeriods([salary], '2027-01-25').current).toMatchObject({
     from: '2027-01-25',
@@ -121,7 +125,7 @@ test('a period whose payday is unknown is no shortfall', () => {
 test('only the months of the requested rows are computed', () => {
   const items = [salary, cost('Rent', 900)];
   const getMonthPayments = jest.fn((month) => listMonthPayments(items, month));
-  const periods = createPayPeriods(items, TODAY, getMonthPayments);
+  const periods = createPayPeriods(items, TODAY, '2025-01', getMonthPayments);
   listUpcomingSections({ items, today: TODAY, periods, pendingPayments: [] }, 0, 4);
   expect(getMonthPayments).toHaveBeenLastCalledWith('2027-02');
 });

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { createSelector } from './createSelector';
-import { selectItems, selectToday } from './household';
+import { selectFirstMonth, selectItems, selectToday } from './household';
 import { selectMonthPaymentLookup } from './months';
 import { shiftDay } from '../../budget/calendar';
 import { ascending } from '../../budget/collections';
@@ -23,7 +23,7 @@ const DEADLINE_WARNING_DAYS = 30;
 const getPastManualPayments = weakMapMemoize(listPastManualPayments);
 
 export const selectPayPeriods = createSelector(
-  [selectItems, selectToday, selectMonthPaymentLookup],
+  [selectItems, selectToday, selectFirstMonth, selectMonthPaymentLookup],
   createPayPeriods,
 );
 
