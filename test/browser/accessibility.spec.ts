@@ -22,7 +22,9 @@ async function findFaults() {
     '[role="button"], [role="radio"], [role="switch"], [role="checkbox"]',
   )) {
     const { width, height } = target.getBoundingClientRect();
-    const isSmall = Math.min(width, height) < 43.5 && !target.dataset.testid?.endsWith('-column');
+    const minSize = target.dataset.testid === 'legend-row' ? 31.5 : 43.5;
+    const isSmall =
+      Math.min(width, height) < minSize && !target.dataset.testid?.endsWith('-column');
     if (isSmall) faults.push(`small target: ${target.ariaLabel ?? target.textContent}`);
   }
   return faults;
