@@ -86,3 +86,12 @@ jest.mock('expo-notifications', () => ({
     getAllScheduledNotificationsAsync: [],
   }),
 }));
+
+// With Node's Buffer present, the library would take Expo's UTF-8-only TextDecoder for a full one.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});
