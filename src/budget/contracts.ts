@@ -90,6 +90,13 @@ export function findCancelDeadline(item: RecurringItem, today: Day): CancelDeadl
   return listCancelDeadlines(item, today, LAST_DAY, 1)[0];
 }
 
+/** Returns the latest deadline of the year before `today` whose term is still running. */
+export function findPassedDeadline(item: RecurringItem, today: Day): CancelDeadline | undefined {
+  return listCancelDeadlines(item, shiftDayByMonths(today, -12), shiftDay(today, -1))
+    .filter(({ termEndDate }) => termEndDate >= today)
+    .at(-1);
+}
+
 /** Ends the item with the term of `deadline`. */
 export function cancelContract({ item, termEndDate }: CancelDeadline): RecurringItem {
   return endItem(item, { date: termEndDate, isRefunded: false });

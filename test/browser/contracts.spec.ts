@@ -44,6 +44,13 @@ test('"I have cancelled" ends the item with its term', async ({ app }) => {
   await expectCosts(app, { '2027-02': '€100.00', '2027-03': '€0.00' });
 });
 
+test('a timely cancellation can be recorded after its deadline', async ({ app }) => {
+  await openContract(app, createInsurance({ contract }));
+  await app.comeBackOn('2027-02-20');
+  await app.tap('contract-cancel-earlier', '14 Feb 2027');
+  await expect(app.get('end-row')).toContainText('Ends on 14 Mar 2027');
+});
+
 test('a cancellation in the middle of a paid year asks about a refund', async ({ app }) => {
   await openContract(
     app,

@@ -68,7 +68,7 @@ test.describe('rent of 1,000 on the 1st, with 1,100 planned from April', () => {
     await expect(app.get('history-step', 'Planned')).toContainText([
       '€1,100.00Planned from 3 Jul 2027',
       'Monthly on the 3rdPlanned from 3 Apr 2027',
-      'Paid by PartnerPlanned from 3 Apr 2027',
+      'Who pays: PartnerPlanned from 3 Apr 2027',
     ]);
   });
 

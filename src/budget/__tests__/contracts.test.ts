@@ -1,6 +1,6 @@
 import { cost, endOn, listBookedAmounts, TODAY, yearly } from '../../../test/builders';
 import { monthsFrom } from '../calendar';
-import { cancelContract, findCancelDeadline, listCancelDeadlines } from '../contracts';
+import { cancelContract, findCancelDeadline, findPassedDeadline, listCancelDeadlines } from '../contracts';
 
 function createInsurance(contract, fields = {}) {
   return cost('Insurance', 1200, {
@@ -41,6 +41,15 @@ test.each([
   ['2040-06-01', '2041-02-14'],
 ])('on %s, a yearly renewal must be cancelled by %s', (today, expected) => {
   expect(findCancelDeadline(createInsurance({}), today).date).toBe(expected);
+});
+
+test.each([
+  ['2027-02-14', undefined],
+  ['2027-02-15', '2027-02-14'],
+  ['2027-03-14', '2027-02-14'],
+  ['2027-03-15', undefined],
+])('on %s, the passed deadline of the running term is %s', (today, expected) => {
+  expect(findPassedDeadline(createInsurance({}), today)?.date).toBe(expected);
 });
 
 test('a monthly renewal keeps the end of the month', () => {

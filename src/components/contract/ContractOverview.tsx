@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getRenewal } from './contractValues';
+import { type ContractFields, getRenewal } from './contractValues';
 import { DeadlineCard } from './DeadlineCard';
 import { useContractSheet } from './useContractSheet';
-import { findCancelDeadline } from '../../budget/contracts';
+import { useCancellation } from './useCancellation';
+import { findCancelDeadline, findPassedDeadline } from '../../budget/contracts';
 import { getFirstOccurrence } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
@@ -22,14 +23,17 @@ export function ContractOverview({ item }: { item: RecurringItem }) {
   const { contract, note, trialEndDate } = item;
   const { t } = useTranslation();
   const format = useFormat();
-  const deadline = findCancelDeadline(item, useToday());
+  const today = useToday();
+  const deadline = findCancelDeadline(item, today);
+  const passedDeadline = findPassedDeadline(item, today);
+  const recordCancellation = useCancellation();
   const saveItem = useSaveItem();
   const notifications = useNotificationPermission();
   const showContractSheet = useContractSheet(notifications.refresh);
   const { pickDay } = usePickers();
 
-  async function editContract() {
-    const fields = await showContractSheet(item, t('common.save'));
+  async function editContract(field: keyof ContractFields) {
+    const fields = await showContractSheet(item, field);
     if (fields) saveItem({ ...item, ...fields }, t('contracts.saved'));
   }
 
@@ -53,6 +57,15 @@ export function ContractOverview({ item }: { item: RecurringItem }) {
     <>
       <Scroll form>
         {deadline && <DeadlineCard deadline={deadline} />}
+        {passedDeadline && (
+          <ListRow
+            plainIcon="checkmark"
+            title={t('contracts.cancelledEarlier', { day: format.day(passedDeadline.date) })}
+            detail={t('contracts.earlierEffect', { day: format.day(passedDeadline.termEndDate) })}
+            testID="contract-cancel-earlier"
+            onPress={() => recordCancellation(passedDeadline)}
+          />
+        )}
         {deadline && <PermissionHint {...notifications} />}
         {item.end && <EndRow item={item} />}
         <View>
@@ -64,7 +77,7 @@ export function ContractOverview({ item }: { item: RecurringItem }) {
             {...(contract && describeTerm(contract))}
             hasChevron
             testID="contract-term"
-            onPress={editContract}
+            onPress={() => editContract('contract')}
           />
           {trialEndDate && (
             <ListRow
@@ -83,11 +96,11 @@ export function ContractOverview({ item }: { item: RecurringItem }) {
             detail={note ?? t('contracts.noteHint')}
             hasChevron
             testID="contract-note-row"
-            onPress={editContract}
+            onPress={() => editContract('note')}
           />
         </View>
       </Scroll>
-      <PressGuard key={deadline?.date} />
+      <PressGuard key={item.updatedAt} />
     </>
   );
 }

@@ -19,11 +19,12 @@ import { FormSheet } from '../forms/FormSheet';
 
 interface Props {
   item: RecurringItem;
-  submitLabel?: string;
+  /** For a stored item, which saves each field alone. A new item's sheet has both. */
+  onlyField?: keyof ContractFields;
   onClose(fields?: ContractFields): void;
 }
 
-export function ContractSheet({ item, submitLabel, onClose }: Props) {
+export function ContractSheet({ item, onlyField, onClose }: Props) {
   const { t } = useTranslation();
   const initialChoices = getContractChoices(item);
   const [choices, setChoices] = useState(initialChoices);
@@ -43,22 +44,23 @@ export function ContractSheet({ item, submitLabel, onClose }: Props) {
 
   return (
     <FormSheet
-      title={t('contracts.title')}
+      title={onlyField ? item.name : t('contracts.title')}
       isDirty={isDirty}
-      submitLabel={submitLabel}
+      submitLabel={t(onlyField ? 'common.save' : 'common.done')}
       onSubmit={submitFields}
       onClose={onClose}
     >
-      <TermFields item={item} control={control} choices={choices} onChange={setChoices} />
-      <FormText
+      {onlyField !== 'note' && <TermFields item={item} control={control} choices={choices} onChange={setChoices} />}
+      {onlyField !== 'contract' && <FormText
         control={control}
         name="note"
         label={t('contracts.note')}
         placeholder={t('contracts.noteHint')}
         multiline
         style={styles.note}
+        autoFocus={onlyField === 'note'}
         testID="contract-note"
-      />
+      />}
     </FormSheet>
   );
 }

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { ContractSheet } from './ContractSheet';
 import type { ContractFields } from './contractValues';
 import { useRootDispatch } from '../../hooks/store';
@@ -12,13 +10,12 @@ import { usePresent } from '../common/OverlayHost';
  * It resolves to the new fields, or to `undefined` if they are unchanged.
  */
 export function useContractSheet(onPermissionAnswer?: () => void) {
-  const { t } = useTranslation();
   const present = usePresent();
   const dispatch = useRootDispatch();
 
-  return async (item: RecurringItem, submitLabel: string = t('common.done')) => {
+  return async (item: RecurringItem, onlyField?: keyof ContractFields) => {
     const fields = await present<ContractFields>((close) => (
-      <ContractSheet item={item} submitLabel={submitLabel} onClose={close} />
+      <ContractSheet item={item} onlyField={onlyField} onClose={close} />
     ));
     // The reminders of a term need the notification permission.
     if (fields?.contract && !item.contract) void dispatch(askToRemind()).then(onPermissionAnswer);

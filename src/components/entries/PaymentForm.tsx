@@ -15,7 +15,7 @@ import { useFormat } from '../../hooks/store';
 import type { Day } from '../../types/calendar';
 import { DayField } from '../calendar/CalendarFields';
 import { LinkButton } from '../common/Button';
-import { Half, Wrap } from '../common/layout';
+import { Column, Half, Wrap } from '../common/layout';
 import { ListRow } from '../common/ListRow';
 import { FormAmount } from '../forms/FormFields';
 import { amountRule } from '../forms/rules';
@@ -74,6 +74,7 @@ export function PaymentForm({ payment, ...screenProps }: EntryScreenProps & { pa
         )()
       }
     >
+<Column>
       <Wrap $rowGap="md">
         <Half>
           <FormAmount
@@ -99,6 +100,8 @@ export function PaymentForm({ payment, ...screenProps }: EntryScreenProps & { pa
           />
         </Half>
       </Wrap>
+      <ResetLink payment={payment} form={form} />
+</Column>
       {isPaidManually(payment) && (
         <Controller
           control={control}
@@ -113,7 +116,6 @@ export function PaymentForm({ payment, ...screenProps }: EntryScreenProps & { pa
           )}
         />
       )}
-      <ResetLink payment={payment} form={form} />
       <PaymentEffect payment={payment} form={form} />
     </EntryFormScreen>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isOneOff } from '../../budget/interval';
 import { getPauseEnd } from '../../budget/pauses';
 import { listMadePayments, sumPayments } from '../../budget/paymentTotals';
 import { findEndDate } from '../../budget/terms';
@@ -27,6 +28,8 @@ export const ItemLinkRows = memo(function ItemLinkRows({ item }: { item: Recurri
       ? t('history.summary', { count: made.length, amount: format.money(sumPayments(made)) })
       : t('history.noPayments');
   const pause = item.pauses.find((candidate) => getPauseEnd(candidate) >= today);
+  const repeats = !item.schedules.every(({ value }) => isOneOff(value));
+  const hasLifecycle = repeats || !!item.end || item.pauses.length > 0;
   const lifecycleParts = [pause && describePause(pause), findEndDate(item) && describeEnd(item)];
 
   return (
@@ -49,7 +52,7 @@ export const ItemLinkRows = memo(function ItemLinkRows({ item }: { item: Recurri
         testID="item-contract"
         onPress={() => navigation.navigate('ItemContract', params)}
       />
-      <ListRow
+      {hasLifecycle && <ListRow
         position="middle"
         plainIcon="pause-circle-outline"
         title={t('lifecycle.title')}
@@ -57,7 +60,7 @@ export const ItemLinkRows = memo(function ItemLinkRows({ item }: { item: Recurri
         hasChevron
         testID="item-lifecycle"
         onPress={() => navigation.navigate('ItemLifecycle', params)}
-      />
+      />}
     </>
   );
 });

@@ -9,6 +9,7 @@ import { firstDayOf } from '../../budget/calendar';
 import { canResumeItem, suggestPauseMonth } from '../../budget/edits/interruptions';
 import { unpauseItem } from '../../budget/edits/lifecycle';
 import { findPause, getPauseEnd } from '../../budget/pauses';
+import { findEndDate } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
 import { useSaveItem } from '../../hooks/useSaveItem';
 import type { Pause, RecurringItem } from '../../types/item';
@@ -65,14 +66,15 @@ function PauseSection({ item }: Props) {
         saveItem(unpauseItem(item, resumeMonth), t('lifecycle.resumed', { name: item.name, when })),
     });
   }
-  rows.push({
+  if ((findEndDate(item) ?? today) >= today) { rows.push({
     plainIcon: 'add-circle-outline',
     title: t('lifecycle.addPause'),
     detail: t('lifecycle.addPauseDetail'),
     hasChevron: true,
     testID: 'pause-add',
     onPress: () => showPauseSheet(),
-  });
+  }); }
+  if (rows.length === 0) return null;
 
   return (
     <>
