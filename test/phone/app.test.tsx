@@ -168,6 +168,17 @@ describe('before the notification permission is granted', () => {
     await tap('reminder-allow');
     expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
   });
+
+  test("setting a contract's term requests it", async () => {
+    await launchOnStoredData();
+    await tap('tab-items');
+    fireEvent.press(screen.getByText('Insurance'));
+    for (const testID of ['item-contract', 'contract-term', 'contract-end']) await tap(testID);
+    fireEvent.press(screen.getByRole('radio', { checked: true }));
+    await flushTimers();
+    await tap('sheet-submit');
+    expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  });
 });
 
 test("Android's back button closes a sheet, and the lock hides one", async () => {

@@ -29,7 +29,6 @@ export const history = defineTexts({
     actions: { change: 'Change', move: 'Move', remove: 'Remove' },
     includesPrice: 'The amount that belongs to this schedule goes with it.',
     remove: 'Remove this change',
-    saved: 'Saved',
     stepSaved: { change: 'Change saved', move: 'Change moved', remove: 'Change removed' },
     countsFrom: 'Counts from {{month}}',
     moveStart: 'Move the start',
@@ -63,7 +62,6 @@ export const history = defineTexts({
     actions: { change: 'Ändern', move: 'Verlegen', remove: 'Entfernen' },
     includesPrice: 'Das gilt auch für den Betrag, der zu diesem Rhythmus gehört.',
     remove: 'Änderung entfernen',
-    saved: 'Gespeichert',
     stepSaved: {
       change: 'Änderung gespeichert',
       move: 'Änderung verlegt',
