@@ -85,6 +85,15 @@ test.describe('rent of 1,000 on the 1st, with 1,100 planned from April', () => {
     await expect(app.get('edit-preview-row', 'From April')).toContainText('€1,100.00€1,000.00');
   });
 
+  test('names the months that a moved "shared" affects', async ({ app }) => {
+    await openHistory(app, addChange(rent, 'shared', '2026-10', true));
+    await app.tap('history-step', 'From Oct 2026');
+    await app.tap('action-move');
+    await app.tap('step-start');
+    await app.pickMonth('2027-01');
+    await expect(app.get('edit-preview')).toContainText('changes for Oct 2026 – Dec 2026');
+  });
+
   test('gets a removed rise back with Undo', async ({ app }) => {
     await openHistory(app, rent);
     await removeStep(app, '€1,100.00');

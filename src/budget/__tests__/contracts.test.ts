@@ -1,6 +1,11 @@
 import { cost, endOn, listBookedAmounts, TODAY, yearly } from '../../../test/builders';
 import { monthsFrom } from '../calendar';
-import { cancelContract, findCancelDeadline, findPassedDeadline, listCancelDeadlines } from '../contracts';
+import {
+  cancelContract,
+  findCancelDeadline,
+  findPassedDeadline,
+  listCancelDeadlines,
+} from '../contracts';
 
 function createInsurance(contract, fields = {}) {
   return cost('Insurance', 1200, {

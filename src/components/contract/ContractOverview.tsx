@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { type ContractFields, getRenewal } from './contractValues';
 import { DeadlineCard } from './DeadlineCard';
-import { useContractSheet } from './useContractSheet';
 import { useCancellation } from './useCancellation';
+import { useContractSheet } from './useContractSheet';
 import { findCancelDeadline, findPassedDeadline } from '../../budget/contracts';
 import { getFirstOccurrence } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';

@@ -50,17 +50,21 @@ export function ContractSheet({ item, onlyField, onClose }: Props) {
       onSubmit={submitFields}
       onClose={onClose}
     >
-      {onlyField !== 'note' && <TermFields item={item} control={control} choices={choices} onChange={setChoices} />}
-      {onlyField !== 'contract' && <FormText
-        control={control}
-        name="note"
-        label={t('contracts.note')}
-        placeholder={t('contracts.noteHint')}
-        multiline
-        style={styles.note}
-        autoFocus={onlyField === 'note'}
-        testID="contract-note"
-      />}
+      {onlyField !== 'note' && (
+        <TermFields item={item} control={control} choices={choices} onChange={setChoices} />
+      )}
+      {onlyField !== 'contract' && (
+        <FormText
+          control={control}
+          name="note"
+          label={t('contracts.note')}
+          placeholder={t('contracts.noteHint')}
+          multiline
+          style={styles.note}
+          autoFocus={onlyField === 'note'}
+          testID="contract-note"
+        />
+      )}
     </FormSheet>
   );
 }

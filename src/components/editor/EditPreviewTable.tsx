@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { createMonthRow, listDroppedLines, listPaymentRows, type PreviewRow } from './previewRows';
+import { monthOf } from '../../budget/calendar';
 import { summarizeEdit } from '../../budget/edits/previewSummary';
+import { findSplitChange } from '../../budget/edits/splitChanges';
 import { space } from '../../constants/tokens';
 import { useFormat, useRootSelector, useToday } from '../../hooks/store';
 import { selectPeople, selectRoundingUnit } from '../../store/selectors/household';
@@ -30,6 +32,15 @@ export function EditPreviewTable({ before, after }: Props) {
   ];
   const droppedLines = listDroppedLines(summary.dropped, context);
   const count = summary.changedPastMonthCount;
+  const split = findSplitChange(before, after, monthOf(today));
+  const changesPast = count > 0 || (!!split && split.from < monthOf(today));
+  const sentences = [
+    summary.hasLaterChanges && t('editPreview.laterMonths'),
+    split?.to && t('editPreview.splitIn', { span: format.span(split.from, split.to) }),
+    split && !split.to && t('editPreview.splitFrom', { month: format.month(split.from) }),
+    count > 0 && t('editPreview.pastMonths', { count }),
+    !changesPast && t('editPreview.noPastMonths'),
+  ];
 
   return (
     <Panel testID="edit-preview">
@@ -57,9 +68,8 @@ export function EditPreviewTable({ before, after }: Props) {
       {rows.map((row, index) => (
         <TableRow key={index} {...row} />
       ))}
-      <Text variant={count > 0 ? 'tag' : 'small'} tone={count > 0 ? 'text' : 'secondary'}>
-        {summary.hasLaterChanges && `${t('editPreview.laterMonths')} `}
-        {count > 0 ? t('editPreview.pastMonths', { count }) : t('editPreview.noPastMonths')}
+      <Text variant={changesPast ? 'tag' : 'small'} tone={changesPast ? 'text' : 'secondary'}>
+        {sentences.filter(Boolean).join(' ')}
       </Text>
     </Panel>
   );

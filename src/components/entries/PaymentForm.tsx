@@ -74,34 +74,34 @@ export function PaymentForm({ payment, ...screenProps }: EntryScreenProps & { pa
         )()
       }
     >
-<Column>
-      <Wrap $rowGap="md">
-        <Half>
-          <FormAmount
-            control={control}
-            name="amount"
-            label={t('forms.amount')}
-            selectTextOnFocus
-            testID="entry-amount"
-          />
-        </Half>
-        <Half>
-          <Controller
-            control={control}
-            name="dueDate"
-            render={({ field }) => (
-              <DayField
-                label={t('entries.dueDate')}
-                value={field.value}
-                testID="entry-date"
-                onChange={field.onChange}
-              />
-            )}
-          />
-        </Half>
-      </Wrap>
-      <ResetLink payment={payment} form={form} />
-</Column>
+      <Column>
+        <Wrap $rowGap="md">
+          <Half>
+            <FormAmount
+              control={control}
+              name="amount"
+              label={t('forms.amount')}
+              selectTextOnFocus
+              testID="entry-amount"
+            />
+          </Half>
+          <Half>
+            <Controller
+              control={control}
+              name="dueDate"
+              render={({ field }) => (
+                <DayField
+                  label={t('entries.dueDate')}
+                  value={field.value}
+                  testID="entry-date"
+                  onChange={field.onChange}
+                />
+              )}
+            />
+          </Half>
+        </Wrap>
+        <ResetLink payment={payment} form={form} />
+      </Column>
       {isPaidManually(payment) && (
         <Controller
           control={control}

@@ -52,15 +52,17 @@ export const ItemLinkRows = memo(function ItemLinkRows({ item }: { item: Recurri
         testID="item-contract"
         onPress={() => navigation.navigate('ItemContract', params)}
       />
-      {hasLifecycle && <ListRow
-        position="middle"
-        plainIcon="pause-circle-outline"
-        title={t('lifecycle.title')}
-        detail={lifecycleParts.filter(Boolean).join(' · ') || t('lifecycle.running')}
-        hasChevron
-        testID="item-lifecycle"
-        onPress={() => navigation.navigate('ItemLifecycle', params)}
-      />}
+      {hasLifecycle && (
+        <ListRow
+          position="middle"
+          plainIcon="pause-circle-outline"
+          title={t('lifecycle.title')}
+          detail={lifecycleParts.filter(Boolean).join(' · ') || t('lifecycle.running')}
+          hasChevron
+          testID="item-lifecycle"
+          onPress={() => navigation.navigate('ItemLifecycle', params)}
+        />
+      )}
     </>
   );
 });

@@ -66,14 +66,16 @@ function PauseSection({ item }: Props) {
         saveItem(unpauseItem(item, resumeMonth), t('lifecycle.resumed', { name: item.name, when })),
     });
   }
-  if ((findEndDate(item) ?? today) >= today) { rows.push({
-    plainIcon: 'add-circle-outline',
-    title: t('lifecycle.addPause'),
-    detail: t('lifecycle.addPauseDetail'),
-    hasChevron: true,
-    testID: 'pause-add',
-    onPress: () => showPauseSheet(),
-  }); }
+  if ((findEndDate(item) ?? today) >= today) {
+    rows.push({
+      plainIcon: 'add-circle-outline',
+      title: t('lifecycle.addPause'),
+      detail: t('lifecycle.addPauseDetail'),
+      hasChevron: true,
+      testID: 'pause-add',
+      onPress: () => showPauseSheet(),
+    });
+  }
   if (rows.length === 0) return null;
 
   return (

@@ -16,3 +16,14 @@ export async function tourItemScreens(app: Driver, look, { inScreen, inSheet }) 
     await inSheet('end', 'end-row');
   });
 }
+
+/** Visits, from Home, the entry of a spread bill with a contract, and then that contract. */
+export async function tourSpreadBill(app: Driver, look, { inScreen, inSheet }, name) {
+  await inScreen('entry-share', app.get('entry-row', name), async () => {
+    await app.tap('entry-bill');
+    await look('entry-bill');
+    await inScreen('editor-bill', 'entry-edit-item', () =>
+      inScreen('deadline', 'item-contract', () => inSheet('contract-term', 'contract-term')),
+    );
+  });
+}
