@@ -14,7 +14,7 @@ export interface ItemMonth {
 }
 
 const SECTION_NAMES = ['pending', 'past', 'shares'] as const;
-export type SectionName = (typeof SECTION_NAMES)[number];
+type SectionName = (typeof SECTION_NAMES)[number];
 
 interface Section {
   name: SectionName;

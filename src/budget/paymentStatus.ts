@@ -3,7 +3,7 @@ import { listPayments, type Payment } from './payments';
 import type { Day } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
 
-export type PaymentStatus = 'made' | 'open' | 'overdue';
+type PaymentStatus = 'made' | 'open' | 'overdue';
 
 /** Whether `payment` has a checkbox: it is ticked, or stays open until it is. */
 export function isPaidManually({ item, dueDate, override }: Payment): boolean {

@@ -15,7 +15,7 @@ import { findNextPayment, type Payment } from './payments';
 import type { Day, Month } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
 
-export interface Reserve {
+interface Reserve {
   bill: Payment;
   /** What should be in hand. */
   cents: number;
