@@ -109,7 +109,7 @@ function assignRolesByContent(columns: Column[]): void {
   const rowCount = Math.max(...columns.map(({ sample }) => sample.length));
 
   assignRole('kind', parseKind, ({ sample }) => sample.every((cell) => parseKind(cell)));
-  assignRole('interval', parseInterval);
+  assignRole('interval', (cell) => parseInterval(cell) && !isAmountLike(cell));
   assignRole('status', parseStatus);
   assignRole('currency', (cell) => findCurrencySignInTitle(cell) === cell);
   assignRole('due', (cell) => isDue(cell) && (!isAmountLike(cell) || /^\d\d?\.$/.test(cell)));
@@ -121,6 +121,8 @@ function assignRolesByContent(columns: Column[]): void {
   );
   assignRole('amount', isAmountLike, (column) => !isRowNumbering(column));
   assignRole('amount', isAmountLike);
+  // "3 months" is an interval only beside an amount. "950 monthly" has the same form.
+  assignRole('interval', parseInterval);
   assignRole('due', (cell) => isCount(cell) && isDue(cell), isUntitled);
   assignRole('end', (cell) => isDate(cell) && !isAmountLike(cell), isUntitled);
   assignRole(

@@ -31,7 +31,7 @@ export interface ImportTarget {
 }
 
 /** Every id of one import derives from `id`, so that building a preview has no side effect. */
-export interface ImportSession {
+interface ImportSession {
   id: string;
   now: Timestamp;
 }

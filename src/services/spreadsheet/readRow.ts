@@ -57,7 +57,7 @@ function parseIntervalCell({ text, title, dateOrder }: Cell, countText: string) 
   const splitIndex = text.search(DUE_PREPOSITION);
   if (splitIndex < 0 || countText) return undefined;
   const interval = parseInterval(text.slice(0, splitIndex));
-  const due = parseDue(text.slice(splitIndex + 1).trim(), dateOrder);
+  const due = parseDue(text.slice(splitIndex).replace(DUE_PREPOSITION, '').trim(), dateOrder);
   return interval && due && { interval, due };
 }
 

@@ -21,7 +21,7 @@ export function describeAmountColumn(index: number, title: string, decimalSign: 
   };
 }
 
-export type AmountColumn = ReturnType<typeof describeAmountColumn>;
+type AmountColumn = ReturnType<typeof describeAmountColumn>;
 
 interface RowAmount {
   /** Negative if the cell is. */

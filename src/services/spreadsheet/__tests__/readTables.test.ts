@@ -99,6 +99,8 @@ describe('column roles', () => {
       '1,Choir,12.50,quarterly,3 Feb 2027,expense\n2,Locker,5,monthly,9 Feb 2027,expense',
       'ignored name amount interval due kind',
     ],
+    ['Choir,12.50,3 months', 'name amount interval'],
+    ['Choir,12 monthly\nLocker,60 yearly', 'name amount'],
     ['15,Choir,120\n3,Locker,5', 'due name amount'],
     ['Choir,12.50,3,months\nLocker,5,1,year', 'name amount intervalCount interval'],
     ['Hobby,Choir,12\nHobby,Locker,5', 'category name amount'],
