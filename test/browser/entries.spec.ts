@@ -40,6 +40,15 @@ test.describe('one payment of a monthly rent', () => {
     await expect(app.get('expense-total')).toHaveText('€900.00');
   });
 
+  test('can be undone after a double tap on Save', async ({ app }) => {
+    await openEntry(app);
+    await app.type('entry-amount', '850');
+    await app.waitForPressGuard();
+    await app.get('entry-save').dblclick({ delay: 40 });
+    await app.press('Undo');
+    await expect(app.get('expense-total')).toHaveText('€900.00');
+  });
+
   test('is booked in the month that it is moved to', async ({ app }) => {
     await openEntry(app);
     await app.tap('entry-date');

@@ -1,5 +1,5 @@
 import type { Driver } from './Driver';
-import { tourItemScreens } from './itemTour';
+import { tourItemScreens, tourSpreadBill } from './itemTour';
 import { tourSpreadsheet } from './spreadsheetTour';
 import {
   cost,
@@ -41,7 +41,16 @@ function tourHousehold(isExtreme) {
         pauses: [{ from: '2026-08-01', to: '2026-08-31' }],
         remind: true,
       },
-      cost('Car insurance', amount(1200), { ...since('03-15', 'insurance'), ...yearly }),
+      cost('Car insurance', amount(1200), {
+        ...since('03-15', 'insurance'),
+        ...yearly,
+        contract: {
+          termEndDate: '2027-03-14',
+          renewalMonths: 12,
+          noticeCount: 1,
+          noticeUnit: 'month',
+        },
+      }),
       cost('Electricity', 92, { ...since('01-10', 'utilities'), isShared: true }),
       cost('Travel pass', 63, { ...since('01-15', 'transport'), paidManuallyFrom: '2026-12-01' }),
       cost('Internet', 39.99, since('01-20', 'communication')),
@@ -191,6 +200,7 @@ export async function tourFull(
   await inScreen('settlement', 'settlement-row');
   await inScreen('item-entries', app.get('entry-row', 'Salary'));
   await inScreen('entry', app.get('entry-row', rent));
+  await tourSpreadBill(app, look, { inScreen, inSheet }, 'Car insurance');
   await lookAtEnd('home-end');
   await inScreen('deleted-entries', 'deleted-entries');
 
