@@ -41,7 +41,7 @@ const useToneStyles = createThemedStyles(({ colors }) => ({
 
 const styles = StyleSheet.create({
   ...textStyles,
-  wraps: { flexShrink: 1, maxWidth: '100%' },
+  wraps: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   left: { textAlign: 'left' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
