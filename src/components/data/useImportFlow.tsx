@@ -21,7 +21,7 @@ import type { Settings } from '../../types/settings';
 import { usePresent } from '../common/OverlayHost';
 import { useProgress } from '../common/useProgress';
 
-export interface ImportFlowOptions {
+interface ImportFlowOptions {
   settings: Settings;
   /** Whether there is a household for the replacement to keep. */
   hasCurrentData: boolean;
