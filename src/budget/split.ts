@@ -8,7 +8,7 @@ import type { Person } from '../types/household';
 import type { RecurringItem } from '../types/item';
 import type { SplitRule, SplitSettings } from '../types/split';
 
-export type Couple = readonly [Person, Person];
+type Couple = readonly [Person, Person];
 
 interface PersonShare {
   person: Person;

@@ -39,6 +39,11 @@ describe('version 1', () => {
     );
   });
 
+  test("a scenario's override gets the schedule of its item", () => {
+    const override = expected.scenarioAdjustments.find(({ itemId }) => itemId === 'rent');
+    expect(override.overrideSchedule).toMatchObject({ intervalUnit: 'month', intervalCount: 1 });
+  });
+
   test('the first month is that of the earliest createdAt', () => {
     expect(expected.settings.firstMonth).toBe('2027-01');
   });
