@@ -197,11 +197,11 @@ export async function tourFull(
   await inScreen('upcoming', 'before-payday', () => inSheet('payday', 'choose-payday'));
   for (const insight of ['really-due', 'set-aside', 'month-changes'])
     await inScreen(insight, insight);
-  await inScreen('settlement', 'settlement-row');
-  await inScreen('item-entries', app.get('entry-row', 'Salary'));
   await inScreen('entry', app.get('entry-row', rent));
   await tourSpreadBill(app, look, { inScreen, inSheet }, 'Car insurance');
   await lookAtEnd('home-end');
+  await inScreen('item-entries', app.get('entry-row', 'Salary'));
+  await inScreen('settlement', 'settlement-row');
   await inScreen('deleted-entries', 'deleted-entries');
 
   await app.tap('tab-items');
