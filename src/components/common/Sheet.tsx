@@ -84,7 +84,7 @@ export function Sheet({ title, children, footer, onClose }: Props) {
               <SheetHeaderContent title={title} onClose={close} />
             </View>
           </GestureDetector>
-          <Scroll ref={scrollRef}>
+          <Scroll ref={scrollRef} contentContainerStyle={styles.contentContainer}>
             <View ref={contentRef} style={styles.content}>
               <FieldSequence>{children}</FieldSequence>
               {!isFooterFixed && footer}
@@ -163,6 +163,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.outline,
   },
   title: { flex: 1 },
-  content: { padding: space.md, paddingTop: space.xs, gap: 12 },
+  contentContainer: { padding: space.md, paddingTop: space.xs },
+  content: { gap: 12 },
   footer: { padding: space.md, paddingTop: space.sm, gap: space.sm },
 }));
