@@ -48,5 +48,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  text: { flex: 1, minWidth: 0 },
+  text: { flex: 1 },
 }));

@@ -97,6 +97,7 @@ function stepsFor(app: Driver, look: Look) {
     await leave();
   };
   const lookAtEnd = async (name) => {
+    await app.waitForPressGuard();
     for (const _ of [1, 2]) {
       await app.page.mouse.move(8, 300);
       await app.page.mouse.wheel(0, 5000);
