@@ -43,6 +43,9 @@ export function getIntervalName(interval: Interval): IntervalName {
 
 export const countPaymentsPerCycle = ({ dayRules }: Schedule): number => dayRules?.length ?? 1;
 
+export const isTwiceAMonth = (schedule: Schedule): boolean =>
+  countPaymentsPerCycle(schedule) === 2 && getCycleLength(schedule) === 1;
+
 /** Whether the payments of two schedules correspond one to one, so that only their days differ. */
 export function isSameFrequency(first: Schedule, second: Schedule): boolean {
   return (

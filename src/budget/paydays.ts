@@ -1,7 +1,7 @@
 import { calendarMonth, daysBetween, monthIndex, shiftDay } from './calendar';
 import { ascending } from './collections';
 import { isLongerThanAMonth, isOneOff } from './interval';
-import { findNextPayment, listPayments, type Payment } from './payments';
+import { findNextPayment, isUndated, listPayments, type Payment } from './payments';
 import { calculateMonthlyCents } from './rates';
 import type { Day } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
@@ -49,11 +49,15 @@ export function findDefaultPayday(candidates: readonly Payment[], day: Day): Pay
   return regular.find((next) => isRunning(next, day)) ?? regular.sort(compareDueDates)[0];
 }
 
-/** Returns the first payment after `day` of an income with `isPayday`, or else the default. */
+/**
+ * Returns the first payment after `day` of an income with `isPayday`, or else the default. Returns
+ * undefined if that payment is undated.
+ */
 export function findNextPayday(items: readonly RecurringItem[], day: Day): Payment | undefined {
   const candidates = listPaydayCandidates(items, day);
-  const selected = candidates.filter(({ item }) => item.isPayday);
-  return selected.sort(compareDueDates)[0] ?? findDefaultPayday(candidates, day);
+  const selected = candidates.filter((next) => next.item.isPayday && !isUndated(next));
+  const payday = selected.sort(compareDueDates)[0] ?? findDefaultPayday(candidates, day);
+  return payday && isUndated(payday) ? undefined : payday;
 }
 
 /** Lists the incomes whose payments are paydays on `day`. */
@@ -69,6 +73,7 @@ export function findLastPaydayDate(items: readonly RecurringItem[], day: Day): D
   const range = { from: shiftDay(day, -MAX_PERIOD_DAYS), to: day };
   return listPaydayIncomes(items, day)
     .flatMap((item) => listPayments(item, range))
+    .filter((payment) => !isUndated(payment))
     .sort(compareDueDates)
     .at(-1)?.dueDate;
 }

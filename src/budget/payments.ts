@@ -99,6 +99,10 @@ export function generatePayments(item: RecurringItem, calendar: CalendarMonth): 
 
 export const isCounted = ({ item, scheduledDate }: Payment) => scheduledDate >= item.startDate;
 
+/** Whether `dueDate` is only a placeholder for a day that the user has not given. */
+export const isUndated = ({ schedule, override }: Payment): boolean =>
+  !!schedule.isUndated && !override?.dueDate;
+
 const isPayable = (payment: Payment) => isCounted(payment) && !payment.isSkipped;
 
 /** Returns the payment with `key`, even if it is skipped. */

@@ -117,6 +117,7 @@ export function isSameSchedule(first: Schedule, second: Schedule): boolean {
       isDayBased(schedule) || getDayRules(schedule).map((rule) => Object.entries(rule).sort()),
       schedule.months,
       schedule.weekendShift,
+      !!schedule.isUndated,
     ]);
   return (
     isSameFrequency(first, second) &&

@@ -6,6 +6,7 @@ import { findScheduledDate, listScheduledDates, moveAnchor } from './schedule';
 import type { Day } from '../types/calendar';
 import {
   type DayRule,
+  type Interval,
   type IntervalUnit,
   type Schedule,
   WEEKDAY_ORDINALS,
@@ -59,6 +60,29 @@ export function listScheduleChoices(date: Day): Schedule[] {
     createMonthlySchedule(date, getTwiceMonthlyDays(day, calendar.length).map(createDayRule)),
     ...[quarterly, halfYearly, yearly].map((interval) => ({ ...interval, anchorDate: date })),
     { intervalUnit: 'once', intervalCount: 1, anchorDate: date },
+  ];
+}
+
+/** Marks `schedule` as undated, unless its day rules determine its days. */
+export const markUndated = (schedule: Schedule): Schedule =>
+  schedule.dayRules ? schedule : { ...schedule, isUndated: true };
+
+/** Lists the common schedules for a form that has no date yet. */
+export function listUndatedChoices(placeholderDate: Day): Schedule[] {
+  const { monthly, quarterly, halfYearly, yearly } = INTERVAL_PRESETS;
+  const fromInterval = (interval: Interval) =>
+    markUndated({ ...interval, anchorDate: placeholderDate });
+  const fromRules = (...rules: DayRule[]) => createMonthlySchedule(placeholderDate, rules);
+
+  return [
+    fromInterval(monthly),
+    fromRules(createDayRule(LAST_DAY_OF_MONTH)),
+    fromRules({ type: 'lastWorkingDay' }),
+    ...[1, 2, 4].map((intervalCount) => fromInterval({ intervalUnit: 'week', intervalCount })),
+    fromRules(createDayRule(1), createDayRule(15)),
+    fromRules(createDayRule(15), createDayRule(LAST_DAY_OF_MONTH)),
+    ...[quarterly, halfYearly, yearly].map(fromInterval),
+    fromInterval({ intervalUnit: 'once', intervalCount: 1 }),
   ];
 }
 

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { createDateFormat } from './dates';
 import { getDayRules } from '../budget/dayRules';
-import { getCycleLength, getIntervalName } from '../budget/interval';
+import { getCycleLength, getIntervalName, isTwiceAMonth } from '../budget/interval';
 import { LAST_DAY_OF_MONTH, MONTH_NUMBERS } from '../budget/scheduleChoices';
 import type { Month } from '../types/calendar';
 import type { DayRule, Interval, Schedule } from '../types/schedule';
@@ -44,13 +44,13 @@ export function createScheduleFormat(t: TFunction, dates: ReturnType<typeof crea
       : t('schedule.dayInMonth', { day, month: dates.monthName(anchorDate) });
   }
 
+  const formatFrequency = (schedule: Schedule) =>
+    isTwiceAMonth(schedule) ? t('schedule.twiceAMonth') : formatInterval(schedule);
+
   function formatRecurrence(schedule: Schedule): string {
-    if (schedule.intervalUnit === 'day') return formatInterval(schedule);
-    const isTwiceAMonth = schedule.dayRules?.length === 2 && getCycleLength(schedule) === 1;
-    return t('schedule.on', {
-      interval: isTwiceAMonth ? t('schedule.twiceAMonth') : formatInterval(schedule),
-      day: formatDueDays(schedule),
-    });
+    const interval = formatFrequency(schedule);
+    if (schedule.intervalUnit === 'day' || schedule.isUndated) return interval;
+    return t('schedule.on', { interval, day: formatDueDays(schedule) });
   }
 
   const formatMonthNumber = (number: number) => dates.monthName(createSampleMonth(number));
@@ -74,6 +74,12 @@ export function createScheduleFormat(t: TFunction, dates: ReturnType<typeof crea
   return {
     /** Quarterly, Every 2 weeks */
     interval: formatInterval,
+
+    /** Twice a month; Monthly, April to January */
+    frequency(schedule: Schedule): string {
+      const frequency = formatFrequency(schedule);
+      return schedule.months ? `${frequency}, ${formatChosenMonths(schedule.months)}` : frequency;
+    },
 
     /** Monthly on the 1st, April to January */
     schedule(schedule: Schedule): string {

@@ -32,4 +32,6 @@ export interface Schedule extends Interval {
   months?: number[];
   /** Moves a Saturday or Sunday to a working day. The payment stays booked in its month. */
   weekendShift?: WeekendShift;
+  /** The user gave no day. That of `anchorDate` is a placeholder: it is not shown, nor a payday. */
+  isUndated?: boolean;
 }

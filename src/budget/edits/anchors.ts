@@ -77,7 +77,8 @@ export function rebaseSchedule(
  * Anchors `schedule` on a typed date. Its day rules stay if they select that date. Otherwise the
  * date's day replaces the nearest rule. The date's month is added to any chosen months.
  */
-export function setDueDate(schedule: Schedule, anchorDate: Day): Schedule {
+export function setDueDate(previous: Schedule, anchorDate: Day): Schedule {
+  const schedule = { ...previous, isUndated: undefined };
   const calendar = calendarMonth(monthIndex(anchorDate));
   const months = includesMonth(schedule, calendar.index)
     ? schedule.months

@@ -38,6 +38,7 @@ export function DueDateField({ form, testID }: ItemFormProps & { testID: string 
     <DayField
       label={t(getLabelKey(form))}
       value={form.choices.schedule.anchorDate}
+      blank={form.choices.schedule.isUndated ? t('schedule.chooseDay') : undefined}
       max={getMaxDate(form)}
       testID={testID}
       onChange={(date) => form.choose({ schedule: applyDueDate(form, date) })}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Payment } from '../../budget/payments';
+import { isUndated, type Payment } from '../../budget/payments';
 import { getPaymentStatus, isPaidManually } from '../../budget/paymentStatus';
 import { useFormat, useRootDispatch, useToday } from '../../hooks/store';
 import { setPaymentPaid } from '../../store/thunks/payments';
@@ -35,6 +35,7 @@ export function usePaymentStatusProps() {
     openNote?: string,
   ): StatusProps {
     const checkbox = getCheckbox(payment);
+    if (isUndated(payment)) return { checkbox, detail: t('schedule.undated') };
     switch (getPaymentStatus(payment, today)) {
       case 'made':
         return { checkbox, detail: `✓ ${dateText}`, isMuted: true };

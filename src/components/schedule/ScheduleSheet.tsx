@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isSameSchedule } from '../../budget/schedule';
-import { listScheduleChoices } from '../../budget/scheduleChoices';
 import { useFormat } from '../../hooks/store';
 import type { Schedule } from '../../types/schedule';
 import { OptionRow } from '../common/OptionRow';
@@ -10,14 +9,15 @@ import { Sheet } from '../common/Sheet';
 
 interface Props {
   current: Schedule;
+  choices: readonly Schedule[];
   onClose(choice?: Schedule | 'custom'): void;
 }
 
-export function ScheduleSheet({ current, onClose }: Props) {
+export function ScheduleSheet({ current, choices, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const choices = listScheduleChoices(current.anchorDate);
   const selected = choices.find((choice) => isSameSchedule(choice, current));
+  const isCustom = !selected && !current.isUndated;
 
   return (
     <Sheet title={t('schedule.repeats')} onClose={onClose}>
@@ -33,8 +33,8 @@ export function ScheduleSheet({ current, onClose }: Props) {
         ))}
         <OptionRow
           label={t('schedule.custom.option')}
-          detail={selected ? undefined : format.schedule(current)}
-          isOn={!selected}
+          detail={isCustom ? format.schedule(current) : undefined}
+          isOn={isCustom}
           testID="repeat-option"
           onPress={() => onClose('custom')}
         />

@@ -58,12 +58,16 @@ export function PaydaySheet({ onSaved, onClose }: Props) {
       />
       {candidates.length > 0 && <Text variant="label">{t('upcoming.payday.manual')}</Text>}
       <View>
-        {candidates.map(({ item, dueDate, amountCents }, index) => (
+        {candidates.map(({ item, schedule, dueDate, amountCents }, index) => (
           <ItemCardRow
             key={item.id}
             item={item}
             position={getRowPosition(index, candidates.length)}
-            detail={t('upcoming.payday.next', { day: format.shortDay(dueDate, today) })}
+            detail={
+              schedule.isUndated
+                ? t('schedule.undated')
+                : t('upcoming.payday.next', { day: format.shortDay(dueDate, today) })
+            }
             value={format.flow(item.kind, amountCents)}
             isChecked={selectedIds.includes(item.id)}
             testID="payday-income"

@@ -4,6 +4,8 @@ export const schedule = defineTexts({
   en: {
     repeats: 'Repeats',
     on: '{{interval}} on {{day}}',
+    undated: 'No day set',
+    chooseDay: 'Choose…',
     twiceAMonth: 'Twice a month',
     twoDays: '{{first}} and {{second}}',
     dayInMonth: '{{day}} of {{month}}',
@@ -39,6 +41,8 @@ export const schedule = defineTexts({
   de: {
     repeats: 'Wiederholung',
     on: '{{interval}} am {{day}}',
+    undated: 'Kein Tag angegeben',
+    chooseDay: 'Wählen …',
     twiceAMonth: 'Zweimal im Monat',
     twoDays: '{{first}} und am {{second}}',
     dayInMonth: '{{day}} im {{month}}',

@@ -8,9 +8,18 @@ export const welcome = defineTexts({
     firstIncome: 'Your first income',
     salary: 'Salary',
     amount: 'Amount after tax',
+    incomeName: 'Name of income',
+    payday: 'Next payday',
+    paydayMissing: 'Choose your next payday. It decides how much comes in each month.',
     start: 'Get started',
     import: 'Import a backup',
     skip: 'Skip',
+    confirmSkip: {
+      title: 'Skip without this income?',
+      message: 'The income that you typed will not be saved.',
+      confirm: 'Discard',
+      cancel: 'Keep editing',
+    },
   },
   de: {
     promise:
@@ -19,8 +28,18 @@ export const welcome = defineTexts({
     firstIncome: 'Deine erste Einnahme',
     salary: 'Gehalt',
     amount: 'Betrag (netto)',
+    incomeName: 'Bezeichnung',
+    payday: 'Nächster Zahltag',
+    paydayMissing:
+      'Wähl deinen nächsten Zahltag. Von ihm hängt ab, wie viel in welchem Monat eingeht.',
     start: 'Los geht’s',
     import: 'Backup importieren',
     skip: 'Überspringen',
+    confirmSkip: {
+      title: 'Ohne diese Einnahme starten?',
+      message: 'Die Einnahme, die du eingetragen hast, wird nicht gespeichert.',
+      confirm: 'Verwerfen',
+      cancel: 'Weiter bearbeiten',
+    },
   },
 });

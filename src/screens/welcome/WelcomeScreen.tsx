@@ -1,64 +1,58 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countAsRunning } from '../../budget/newItem';
-import { getFirstOccurrence } from '../../budget/terms';
 import { Button, LinkButton } from '../../components/common/Button';
-import { Between, Fill, Row } from '../../components/common/layout';
+import { Between, Fill, Half, Row, Wrap } from '../../components/common/layout';
 import { Logo } from '../../components/common/Logo';
 import { Note, ErrorMessage } from '../../components/common/Note';
 import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';
+import { useConfirm } from '../../components/common/useChoiceDialog';
 import { useHouseholdImport } from '../../components/data/useHouseholdImport';
-import { buildWholeItem } from '../../components/editor/buildItem';
-import { DueDateField } from '../../components/editor/DueDateField';
-import { useItemForm } from '../../components/editor/useItemForm';
-import { FormAmount, FormText } from '../../components/forms/FormFields';
+import { FormText } from '../../components/forms/FormFields';
 import { useNameForm } from '../../components/forms/useNameForm';
-import { ScheduleField } from '../../components/schedule/ScheduleField';
 import { SpreadsheetButton } from '../../components/spreadsheet/SpreadsheetButton';
+import { IncomeFields } from '../../components/welcome/IncomeFields';
+import { useIncomeForm } from '../../components/welcome/useIncomeForm';
 import { MAX_PERSON_NAME_LENGTH } from '../../constants/limits';
-import { useRootDispatch, useRootSelector, useToday } from '../../hooks/store';
+import { useFormat, useRootDispatch, useRootSelector } from '../../hooks/store';
 import { selectFirstPerson } from '../../store/selectors/household';
-import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
-import { personSaved } from '../../store/slices/peopleSlice';
-import { draftItem, saveItem } from '../../store/thunks/items';
+import { finishOnboarding } from '../../store/thunks/setup';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
+  const format = useFormat();
   const dispatch = useRootDispatch();
-  const today = useToday();
+  const confirm = useConfirm();
   const person = useRootSelector(selectFirstPerson);
-  const [income] = useState(() => ({
-    ...dispatch(draftItem('income')),
-    name: t('welcome.salary'),
-  }));
   const personForm = useNameForm(person.name, MAX_PERSON_NAME_LENGTH);
-  const incomeForm = useItemForm({
-    item: income,
-    mode: 'create',
-    shown: getFirstOccurrence(income),
-  });
+  const incomeForm = useIncomeForm();
   const { importPicked, problem } = useHouseholdImport();
+  // A picker cannot take the focus, so its error is shown where it is always in view.
+  const paydayError = incomeForm.formState.errors.schedule?.message;
 
-  function finishOnboarding(name: string) {
-    if (name !== person.name) dispatch(personSaved({ ...person, name }));
-    dispatch(deviceSettingsChanged({ onboarded: true }));
+  const submitForms = personForm.submitTo((personName) =>
+    incomeForm.handleSubmit(({ name, amount, schedule }) => {
+      const amountCents = format.centsOf(amount);
+      dispatch(finishOnboarding(personName, { kind: 'income', name, amountCents, schedule }));
+    })(),
+  );
+
+  const submitName = personForm.submitTo(
+    (personName) => dispatch(finishOnboarding(personName)),
+    () => dispatch(finishOnboarding(person.name)),
+  );
+
+  async function skipIncome() {
+    const hasAmount = incomeForm.getValues('amount').trim() !== '';
+    if (hasAmount && !(await confirm(t('welcome.confirmSkip', { returnObjects: true })))) return;
+    await submitName();
   }
-
-  const submitForms = personForm.submitTo(async (name) => {
-    const submission = await incomeForm.validate();
-    if (!submission) return;
-    const { item } = buildWholeItem(submission.form, submission.texts);
-    dispatch(saveItem(countAsRunning(item, today)));
-    finishOnboarding(name);
-  });
-  const skipIncome = personForm.submitTo(finishOnboarding, () => finishOnboarding(person.name));
 
   const footer = (
     <>
       {problem !== undefined && <ErrorMessage testID="import-error">{problem}</ErrorMessage>}
+      {paydayError && <ErrorMessage testID="payday-error">{paydayError}</ErrorMessage>}
       <Button label={t('welcome.start')} testID="onboarding-start" onPress={submitForms} />
       <Between>
         <LinkButton label={t('welcome.import')} testID="onboarding-import" onPress={importPicked} />
@@ -76,32 +70,27 @@ export function WelcomeScreen() {
             <Note>{t('welcome.promise')}</Note>
           </Fill>
         </Row>
-        <FormText
-          control={personForm.control}
-          name="name"
-          label={t('welcome.yourName')}
-          selectTextOnFocus
-          testID="onboarding-name"
-        />
         <SectionTitle title={t('welcome.firstIncome')} />
-        <FormText
-          control={incomeForm.control}
-          name="name"
-          label={t('forms.name')}
-          selectTextOnFocus
-        />
-        <FormAmount
-          control={incomeForm.control}
-          name="amount"
-          label={t('welcome.amount')}
-          testID="onboarding-amount"
-          onSubmitEditing={submitForms}
-        />
-        <DueDateField form={incomeForm} testID="item-start" />
-        <ScheduleField
-          value={incomeForm.choices.schedule}
-          onChange={(schedule) => incomeForm.choose({ schedule })}
-        />
+        <IncomeFields control={incomeForm.control} />
+        <Wrap $rowGap="md">
+          <Half>
+            <FormText
+              control={incomeForm.control}
+              name="name"
+              label={t('welcome.incomeName')}
+              selectTextOnFocus
+            />
+          </Half>
+          <Half>
+            <FormText
+              control={personForm.control}
+              name="name"
+              label={t('welcome.yourName')}
+              selectTextOnFocus
+              testID="onboarding-name"
+            />
+          </Half>
+        </Wrap>
         <SpreadsheetButton />
       </Scroll>
     </Screen>

@@ -1,5 +1,5 @@
 import { assertCondition } from './assertions';
-import { integer, list, oneOf, optional, type Reader, record } from './readers';
+import { flag, integer, list, oneOf, optional, type Reader, record } from './readers';
 import { day } from './values';
 import { calendarMonth, monthIndex } from '../../budget/calendar';
 import { isDayBased, isOneOff } from '../../budget/interval';
@@ -38,6 +38,7 @@ const readFields = record<Schedule>({
   dayRules: optional(list(dayRule)),
   months: optional(list(integer(1, 12))),
   weekendShift: optional(oneOf(WEEKEND_SHIFTS)),
+  isUndated: optional(flag),
 });
 
 export function readSchedule(raw: unknown): Schedule {

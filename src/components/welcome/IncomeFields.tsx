@@ -1,0 +1,69 @@
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { IncomeValues } from './useIncomeForm';
+import { firstDayOf, monthOf } from '../../budget/calendar';
+import { setDueDate } from '../../budget/edits/anchors';
+import { findScheduledDate, moveAnchor } from '../../budget/schedule';
+import { useFormat, useToday } from '../../hooks/store';
+import type { Day } from '../../types/calendar';
+import { DayField } from '../calendar/CalendarFields';
+import { PickerField } from '../common/Field';
+import { Half, Wrap } from '../common/layout';
+import { FormAmount } from '../forms/FormFields';
+import { useSchedulePicker, useUndatedSchedulePicker } from '../schedule/useSchedulePicker';
+
+/** The first income's amount, next payday and interval. */
+export function IncomeFields({ control }: { control: Control<IncomeValues> }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const pickDatedSchedule = useSchedulePicker();
+  const pickUndatedSchedule = useUndatedSchedulePicker();
+  const { value: schedule, onChange } = useController({ control, name: 'schedule' }).field;
+
+  function setPayday(anchorDate: Day) {
+    onChange(setDueDate(schedule.dayRules ? schedule : { ...schedule, anchorDate }, anchorDate));
+  }
+
+  async function chooseSchedule() {
+    const pickSchedule = schedule.isUndated ? pickUndatedSchedule : pickDatedSchedule;
+    const picked = await pickSchedule(schedule);
+    if (!picked) return;
+    // A choice such as "the last working day" determines the next payday.
+    const nextPayday = schedule.isUndated && !picked.isUndated && findScheduledDate(picked, today);
+    onChange(nextPayday ? moveAnchor(picked, nextPayday) : picked);
+  }
+
+  return (
+    <>
+      <Wrap $rowGap="md">
+        <Half>
+          <FormAmount
+            control={control}
+            name="amount"
+            label={t('welcome.amount')}
+            enterKeyHint="done"
+            testID="onboarding-amount"
+          />
+        </Half>
+        <Half>
+          <DayField
+            label={t('welcome.payday')}
+            value={schedule.isUndated ? today : schedule.anchorDate}
+            blank={schedule.isUndated ? t('schedule.chooseDay') : undefined}
+            min={firstDayOf(monthOf(today))}
+            testID="item-start"
+            onChange={setPayday}
+          />
+        </Half>
+      </Wrap>
+      <PickerField
+        label={t('schedule.repeats')}
+        value={format.schedule(schedule)}
+        testID="item-repeats"
+        onPress={chooseSchedule}
+      />
+    </>
+  );
+}
