@@ -1,5 +1,5 @@
 import { sumBy } from './collections';
-import { type ItemSummary, monthlyTotal } from './itemList';
+import { type ItemSummary, sumMonthlyCents } from './itemList';
 import type { Category } from '../types/category';
 
 /** What a category's items come to in an ordinary month. Income is never netted against costs. */
@@ -25,16 +25,16 @@ export function calculateCategoryTotals(
   summariesByCategory: ReadonlyMap<string, readonly ItemSummary[]>,
 ): Map<string, CategoryTotals> {
   const groups = [...summariesByCategory];
-  const allExpenseCents = sumBy(groups, ([, summaries]) => monthlyTotal(summaries, 'expense'));
+  const allExpenseCents = sumBy(groups, ([, summaries]) => sumMonthlyCents(summaries, 'expense'));
   return new Map(
     groups.map(([categoryId, summaries]) => {
       const endedCount = summaries.filter(({ status }) => status === 'ended').length;
-      const expenseCents = monthlyTotal(summaries, 'expense');
+      const expenseCents = sumMonthlyCents(summaries, 'expense');
       const totals: CategoryTotals = {
         itemCount: summaries.length - endedCount,
         endedCount,
         expenseCents,
-        incomeCents: monthlyTotal(summaries, 'income'),
+        incomeCents: sumMonthlyCents(summaries, 'income'),
         expenseShare: allExpenseCents === 0 ? 0 : expenseCents / allExpenseCents,
       };
       return [categoryId, totals];

@@ -8,8 +8,7 @@ export const INTERVAL_PRESETS = {
 } as const satisfies Record<string, Interval>;
 
 const PRESET_NAMES = ['monthly', 'quarterly', 'halfYearly', 'yearly'] as const;
-export const INTERVAL_NAMES = [...PRESET_NAMES, 'custom'] as const;
-export type IntervalName = (typeof INTERVAL_NAMES)[number];
+type IntervalName = (typeof PRESET_NAMES)[number] | 'custom';
 
 /** Four years have 1,461 days, which makes the average month 30.4375 days long. */
 export const DAYS_IN_48_MONTHS = 1461;

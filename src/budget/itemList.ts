@@ -1,6 +1,13 @@
 import { monthOf } from './calendar';
 import { ascending, sumBy } from './collections';
-import { getIntervalName, type IntervalName, isLongerThanAMonth } from './interval';
+import {
+  getCycleLength,
+  getIntervalName,
+  isDayBased,
+  isLongerThanAMonth,
+  isOneOff,
+  isTwiceAMonth,
+} from './interval';
 import { searchKey } from './names';
 import { countAsRunning } from './newItem';
 import { findPause } from './pauses';
@@ -8,13 +15,33 @@ import { findNextPayment, type Payment } from './payments';
 import { calculateMonthlyCents, calculateYearlyCents } from './rates';
 import { findEndDate, getReferencePayment, getTerms, type Terms } from './terms';
 import type { Day } from '../types/calendar';
-import type { ItemKind, RecurringItem } from '../types/item';
+import type { Category } from '../types/category';
+import type { ItemKind, ItemSort, RecurringItem } from '../types/item';
+import type { Schedule } from '../types/schedule';
 
 export const ITEM_STATUSES = ['active', 'upcoming', 'paused', 'ended'] as const;
 export type ItemStatus = (typeof ITEM_STATUSES)[number];
 
-export const ITEM_SORTS = ['amount', 'name', 'nextDue'] as const;
-export type ItemSort = (typeof ITEM_SORTS)[number];
+/** The values of the interval filter. Day rules and chosen months do not affect them. */
+export const FREQUENCIES = [
+  'weekly',
+  'twoWeekly',
+  'fourWeekly',
+  'twiceAMonth',
+  'monthly',
+  'quarterly',
+  'halfYearly',
+  'yearly',
+  'once',
+  'custom',
+] as const;
+type Frequency = (typeof FREQUENCIES)[number];
+
+const FREQUENCIES_BY_DAY_COUNT: Record<number, Frequency> = {
+  7: 'weekly',
+  14: 'twoWeekly',
+  28: 'fourWeekly',
+};
 
 /** An item as it stands today. */
 export interface ItemSummary {
@@ -22,10 +49,14 @@ export interface ItemSummary {
   /** The terms of the next payment, or of the last one if none is left. */
   terms: Terms;
   status: ItemStatus;
+  frequency: Frequency;
   monthlyCents: number;
   yearlyCents: number;
   nextPayment?: Payment;
-  searchKey: string;
+  /** The `searchKey` of the name. */
+  nameKey: string;
+  /** The `searchKey` of the note. */
+  noteKey: string;
 }
 
 export interface ItemFilter {
@@ -33,7 +64,7 @@ export interface ItemFilter {
   kind?: ItemKind;
   categoryId?: string;
   personId?: string;
-  interval?: IntervalName;
+  interval?: Frequency;
   status?: ItemStatus;
 }
 
@@ -47,49 +78,70 @@ export function getItemStatus(item: RecurringItem, today: Day): ItemStatus {
   return isWithinOneCycle && isLongerThanAMonth(item.schedules[0].value) ? 'active' : 'upcoming';
 }
 
-export function summariseItem(item: RecurringItem, today: Day, roundingUnit: number): ItemSummary {
+export function summarizeItem(item: RecurringItem, today: Day, roundingUnit: number): ItemSummary {
   const nextPayment = findNextPayment(item, today);
   const terms = getTerms(item, (nextPayment ?? getReferencePayment(item, monthOf(today))).key);
   return {
     item,
     terms,
     status: getItemStatus(item, today),
+    frequency: getFrequency(terms.schedule),
     monthlyCents: calculateMonthlyCents(terms.amountCents, terms.schedule, roundingUnit),
     yearlyCents: calculateYearlyCents(terms.amountCents, terms.schedule, roundingUnit),
     nextPayment,
-    searchKey: searchKey(item.name),
+    nameKey: searchKey(item.name),
+    noteKey: item.note ? searchKey(item.note) : '',
   };
 }
 
-export function filterItems(summaries: readonly ItemSummary[], filter: ItemFilter): ItemSummary[] {
+function getFrequency(schedule: Schedule): Frequency {
+  if (isOneOff(schedule)) return 'once';
+  if (isTwiceAMonth(schedule)) return 'twiceAMonth';
+  if (isDayBased(schedule)) return FREQUENCIES_BY_DAY_COUNT[getCycleLength(schedule)] ?? 'custom';
+  return getIntervalName(schedule);
+}
+
+/** Each word of `filter.search` must occur in the item's name, note or category name. */
+export function filterItems(
+  summaries: readonly ItemSummary[],
+  filter: ItemFilter,
+  categories: readonly Category[],
+): ItemSummary[] {
   const words = searchKey(filter.search).split(' ');
-  const allows = (wanted: string | undefined, actual: string) => !wanted || wanted === actual;
+  const categoryKeys = new Map(categories.map(({ id, name }) => [id, searchKey(name)]));
+  const isMatch = (expected: string | undefined, actual: string) =>
+    !expected || expected === actual;
+  const containsWord = ({ item, nameKey, noteKey }: ItemSummary, word: string) =>
+    nameKey.includes(word) ||
+    noteKey.includes(word) ||
+    categoryKeys.get(item.categoryId)?.includes(word);
+
   return summaries.filter(
     (summary) =>
-      allows(filter.kind, summary.item.kind) &&
-      allows(filter.categoryId, summary.item.categoryId) &&
-      allows(filter.personId, summary.terms.personId) &&
-      allows(filter.interval, getIntervalName(summary.terms.schedule)) &&
-      allows(filter.status, summary.status) &&
-      words.every((word) => summary.searchKey.includes(word)),
+      isMatch(filter.kind, summary.item.kind) &&
+      isMatch(filter.categoryId, summary.item.categoryId) &&
+      isMatch(filter.personId, summary.terms.personId) &&
+      isMatch(filter.interval, summary.frequency) &&
+      isMatch(filter.status, summary.status) &&
+      words.every((word) => containsWord(summary, word)),
   );
 }
 
 /** Sorts after every day. */
 const NEVER = 'never';
 
-const ORDERS: Record<ItemSort, (a: ItemSummary, b: ItemSummary) => number> = {
+const COMPARATORS: Record<ItemSort, (a: ItemSummary, b: ItemSummary) => number> = {
   amount: (a, b) => b.monthlyCents - a.monthlyCents,
-  name: (a, b) => ascending(a.searchKey, b.searchKey),
+  name: (a, b) => ascending(a.nameKey, b.nameKey),
   nextDue: (a, b) => ascending(a.nextPayment?.dueDate ?? NEVER, b.nextPayment?.dueDate ?? NEVER),
 };
 
 export function sortItems(summaries: readonly ItemSummary[], sort: ItemSort): ItemSummary[] {
-  return [...summaries].sort((a, b) => ORDERS[sort](a, b) || ORDERS.name(a, b));
+  return [...summaries].sort((a, b) => COMPARATORS[sort](a, b) || COMPARATORS.name(a, b));
 }
 
-/** What the active items of one kind come to in an ordinary month. */
-export function monthlyTotal(summaries: readonly ItemSummary[], kind: ItemKind): number {
+/** Sums `monthlyCents` over the active items of `kind`. */
+export function sumMonthlyCents(summaries: readonly ItemSummary[], kind: ItemKind): number {
   return sumBy(summaries, ({ item, status, monthlyCents }) =>
     item.kind === kind && status === 'active' ? monthlyCents : 0,
   );

@@ -1,6 +1,7 @@
 const EMOJI_JOINS = /\u200D.|\uFE0F|\u20E3|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}]/gu;
 const FLAGS = /[\u{1F1E6}-\u{1F1FF}]{2}/gu;
 const ACCENTS = /[\u0300-\u036F]/g;
+const APOSTROPHES = /[‘’ʼ`´]/g;
 
 /** A name as it is stored: trimmed, on one line and in one Unicode form. */
 export function cleanName(typed: string): string {
@@ -18,7 +19,12 @@ export function sameName(first: string, second: string): boolean {
   return fold(first) === fold(second);
 }
 
-/** A name without case and accents, for searching and sorting. */
+/** A name without case and accents and with one kind of apostrophe, for searching and sorting. */
 export function searchKey(name: string): string {
-  return cleanName(name).normalize('NFKD').replace(ACCENTS, '').toLowerCase().replace(/ß/g, 'ss');
+  return cleanName(name)
+    .replace(APOSTROPHES, "'")
+    .normalize('NFKD')
+    .replace(ACCENTS, '')
+    .toLowerCase()
+    .replace(/ß/g, 'ss');
 }

@@ -1,76 +1,68 @@
 import type { StarterKey } from '../types/category';
 import type { ItemKind } from '../types/item';
-import type { Language } from '../types/settings';
 
-export interface ItemPreset {
-  kind: ItemKind;
-  name: string;
+/** ISO 3166 codes. `other` stands for every region that is not listed. */
+export const PRESET_REGIONS = ['DE', 'AT', 'CH', 'GB', 'IE', 'US', 'other'] as const;
+
+export interface PresetDefinition {
   category: StarterKey;
-  interval: 'monthly' | 'quarterly' | 'yearly';
+  /** Defaults to `expense`. */
+  kind?: ItemKind;
+  /** Defaults to monthly. */
+  interval?: 'quarterly' | 'yearly';
+  /** Defaults to all regions. */
+  regions?: readonly (typeof PRESET_REGIONS)[number][];
 }
 
-const cost = (
-  name: string,
-  category: StarterKey,
-  interval: ItemPreset['interval'] = 'monthly',
-): ItemPreset => ({
-  kind: 'expense',
-  name,
-  category,
-  interval,
-});
+/** Common items in display order, keyed by the text that names them. */
+export const PRESETS = {
+  salary: { category: 'work', kind: 'income' },
+  benefits: { category: 'family', kind: 'income', regions: ['GB', 'US', 'other'] },
+  childBenefit: { category: 'family', kind: 'income', regions: ['DE', 'IE'] },
+  familyAllowance: { category: 'family', kind: 'income', regions: ['AT'] },
+  rent: { category: 'housing' },
+  mortgage: { category: 'housing' },
+  councilTax: { category: 'housing', regions: ['GB'] },
+  propertyTax: { category: 'housing', interval: 'yearly', regions: ['IE', 'US', 'other'] },
+  electricity: { category: 'utilities' },
+  heating: { category: 'utilities', regions: ['DE', 'AT', 'IE', 'US', 'other'] },
+  gas: { category: 'utilities', regions: ['GB'] },
+  water: { category: 'utilities', regions: ['GB', 'US', 'other'] },
+  broadcastingFee: { category: 'utilities', interval: 'quarterly', regions: ['DE'] },
+  orfFee: { category: 'utilities', interval: 'yearly', regions: ['AT'] },
+  serafeFee: { category: 'utilities', interval: 'yearly', regions: ['CH'] },
+  tvLicence: { category: 'subscriptions', interval: 'yearly', regions: ['GB', 'IE'] },
+  internet: { category: 'communication' },
+  mobilePhone: { category: 'communication', regions: ['DE', 'AT', 'CH', 'GB', 'IE', 'other'] },
+  cellPhone: { category: 'communication', regions: ['US'] },
+  healthInsurance: { category: 'insurance', regions: ['CH', 'IE', 'US', 'other'] },
+  liabilityInsurance: { category: 'insurance', interval: 'yearly', regions: ['DE', 'CH'] },
+  homeInsurance: {
+    category: 'insurance',
+    interval: 'yearly',
+    regions: ['DE', 'AT', 'CH', 'GB', 'IE', 'other'],
+  },
+  rentersInsurance: { category: 'insurance', regions: ['US'] },
+  disabilityInsurance: { category: 'insurance', regions: ['DE'] },
+  carInsurance: {
+    category: 'insurance',
+    interval: 'yearly',
+    regions: ['DE', 'AT', 'CH', 'GB', 'IE', 'other'],
+  },
+  autoInsurance: { category: 'insurance', regions: ['US'] },
+  vehicleTax: { category: 'transport', interval: 'yearly', regions: ['DE', 'CH', 'GB', 'IE'] },
+  carPayment: { category: 'transport', regions: ['US'] },
+  travelPass: { category: 'transport', regions: ['AT', 'CH', 'GB', 'IE', 'other'] },
+  transitPass: { category: 'transport', regions: ['US'] },
+  germanyTicket: { category: 'transport', regions: ['DE'] },
+  streaming: { category: 'subscriptions' },
+  gym: { category: 'health' },
+  clubFee: { category: 'health', interval: 'yearly', regions: ['DE', 'AT'] },
+  childcare: { category: 'family' },
+  taxes: { category: 'finance', regions: ['CH'] },
+  studentLoan: { category: 'finance', regions: ['US'] },
+  loan: { category: 'finance', regions: ['DE', 'AT', 'CH', 'GB', 'IE', 'other'] },
+  savingsPlan: { category: 'finance' },
+} satisfies Record<string, PresetDefinition>;
 
-const income = (name: string, category: StarterKey): ItemPreset => ({
-  ...cost(name, category),
-  kind: 'income',
-});
-
-/** What households commonly have where each language is spoken. */
-export const ITEM_PRESETS: Record<Language, readonly ItemPreset[]> = {
-  en: [
-    income('Salary', 'work'),
-    income('Benefits', 'family'),
-    cost('Rent', 'housing'),
-    cost('Mortgage', 'housing'),
-    cost('Council or property tax', 'housing'),
-    cost('Electricity', 'utilities'),
-    cost('Heating', 'utilities'),
-    cost('Water', 'utilities', 'quarterly'),
-    cost('Internet', 'communication'),
-    cost('Mobile phone', 'communication'),
-    cost('Health insurance', 'insurance'),
-    cost('Home insurance', 'insurance', 'yearly'),
-    cost('Car insurance', 'insurance', 'yearly'),
-    cost('Vehicle tax', 'transport', 'yearly'),
-    cost('Travel pass', 'transport'),
-    cost('TV licence', 'subscriptions', 'yearly'),
-    cost('Streaming', 'subscriptions'),
-    cost('Gym', 'health'),
-    cost('Childcare', 'family'),
-    cost('Loan', 'finance'),
-    cost('Savings plan', 'finance'),
-  ],
-  de: [
-    income('Gehalt', 'work'),
-    income('Kindergeld', 'family'),
-    cost('Miete', 'housing'),
-    cost('Hauskredit', 'housing'),
-    cost('Strom', 'utilities'),
-    cost('Heizung', 'utilities'),
-    cost('Rundfunkbeitrag', 'utilities', 'quarterly'),
-    cost('Internet', 'communication'),
-    cost('Handy', 'communication'),
-    cost('Haftpflicht', 'insurance', 'yearly'),
-    cost('Hausrat', 'insurance', 'yearly'),
-    cost('Berufsunfähigkeit', 'insurance'),
-    cost('Kfz-Versicherung', 'insurance', 'yearly'),
-    cost('Kfz-Steuer', 'transport', 'yearly'),
-    cost('Deutschlandticket', 'transport'),
-    cost('Streaming', 'subscriptions'),
-    cost('Fitnessstudio', 'health'),
-    cost('Vereinsbeitrag', 'health', 'yearly'),
-    cost('Kita', 'family'),
-    cost('Kredit', 'finance'),
-    cost('Sparplan', 'finance'),
-  ],
-};
+export const PRESET_KEYS = Object.keys(PRESETS) as (keyof typeof PRESETS)[];

@@ -2,17 +2,26 @@ import { useState } from 'react';
 
 import { useRootSelector } from './store';
 import type { ItemFilter } from '../budget/itemList';
+import { selectCategories } from '../store/selectors/categories';
+import { selectPeople } from '../store/selectors/household';
+import { selectUsedFrequencies } from '../store/selectors/items';
 
 export const NO_FILTER: ItemFilter = { search: '' };
 
-const existing = (rows: readonly { id: string }[], wanted: string | undefined) =>
-  rows.find(({ id }) => id === wanted)?.id;
+const findId = (rows: readonly { id: string }[], expectedId: string | undefined) =>
+  rows.find(({ id }) => id === expectedId)?.id;
 
-/** A filter on a category or person lapses when that is deleted, and returns with an undo. */
+/** A filter value is ignored while its chip does not offer it, and applies again after an undo. */
 export function useItemFilter() {
   const [chosen, setChosen] = useState(NO_FILTER);
-  const categoryId = useRootSelector((state) => existing(state.categories, chosen.categoryId));
-  const personId = useRootSelector((state) => existing(state.people, chosen.personId));
-  const filter: ItemFilter = { ...chosen, categoryId, personId };
+  const categories = useRootSelector(selectCategories);
+  const people = useRootSelector(selectPeople);
+  const frequencies = useRootSelector(selectUsedFrequencies);
+  const filter: ItemFilter = {
+    ...chosen,
+    categoryId: findId(categories, chosen.categoryId),
+    personId: people.length > 1 ? findId(people, chosen.personId) : undefined,
+    interval: frequencies.find((frequency) => frequency === chosen.interval),
+  };
   return [filter, setChosen] as const;
 }

@@ -1,5 +1,6 @@
 import type { Day, Timestamp } from './calendar';
 import type { CategorySort } from './category';
+import type { ItemSort } from './item';
 
 export const BACKUP_DESTINATIONS = ['device', 'cloud', 'folder'] as const;
 export type BackupDestination = (typeof BACKUP_DESTINATIONS)[number];
@@ -27,4 +28,5 @@ export interface DeviceSettings {
   lastChangedOn?: Day;
   backupReminderSnoozedOn?: Day;
   categorySort?: CategorySort;
+  itemSort?: ItemSort;
 }

@@ -4,6 +4,9 @@ import type { Schedule } from './schedule';
 export const ITEM_KINDS = ['income', 'expense'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
 
+export const ITEM_SORTS = ['amount', 'name', 'nextDue'] as const;
+export type ItemSort = (typeof ITEM_SORTS)[number];
+
 export const BOOKING_MODES = ['due', 'spread'] as const;
 export type BookingMode = (typeof BOOKING_MODES)[number];
 

@@ -131,7 +131,7 @@ test('Items sorts, filters, searches and totals, and a swipe deletes', async ({ 
   await expect(rows).toHaveText([
     /Salary/,
     /Crèche.*€2,400.00 a year/,
-    /Veg box.*€108.71 a month.*€1,304.46 a year/,
+    /Veg box.*€108.71 a month/,
     /Tax.*€50.00 a month/,
   ]);
   await app.tap('item-sort');

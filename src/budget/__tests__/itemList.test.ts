@@ -1,5 +1,5 @@
-import { cost, endOn, fortnightly, income, TODAY, yearly } from '../../../test/builders';
-import { filterItems, monthlyTotal, sortItems, summariseItem } from '../itemList';
+import { cost, endOn, fortnightly, household, income, TODAY, yearly } from '../../../test/builders';
+import { filterItems, sumMonthlyCents, sortItems, summarizeItem } from '../itemList';
 import { cleanName, nameLength, sameName } from '../names';
 
 const summaries = [
@@ -7,8 +7,11 @@ const summaries = [
   cost('Café', 30, { ...fortnightly, personId: 'person-2' }),
   cost('Ärzte', 55, { pauses: [{ from: '2026-12-01' }] }),
   cost('Zoo', 10, { startDate: '2026-01-01', ...endOn('2027-01-06') }),
-  income('Pay', 20),
-].map((item) => summariseItem(item, TODAY, 1));
+  income('Pay', 20, {
+    note: 'Baker’s shop',
+    dayRules: [1, 15].map((day) => ({ type: 'dayOfMonth', day })),
+  }),
+].map((item) => summarizeItem(item, TODAY, 1));
 
 const namesOf = (rows) => rows.map(({ item }) => item.name).join(' ');
 
@@ -23,18 +26,24 @@ test.each([
 test.each([
   [{ search: ' CAFE ' }, 'Café'],
   [{ search: 'bahn strasse' }, 'Straßenbahn'],
+  [{ search: 'transport' }, 'Straßenbahn'],
+  [{ search: "baker's" }, 'Pay'],
   [{ search: '.*' }, ''],
   [{ kind: 'income' }, 'Pay'],
   [{ categoryId: 'transport' }, 'Straßenbahn'],
-  [{ personId: 'person-2', interval: 'custom' }, 'Café'],
+  [{ personId: 'person-2', interval: 'twoWeekly' }, 'Café'],
+  [{ interval: 'twiceAMonth' }, 'Pay'],
+  [{ interval: 'monthly' }, 'Ärzte Zoo'],
   [{ status: 'paused' }, 'Ärzte'],
   [{ status: 'ended' }, 'Zoo'],
 ])('filtering by %j', (filter, names) => {
-  expect(namesOf(filterItems(summaries, { search: '', ...filter }))).toBe(names);
+  expect(namesOf(filterItems(summaries, { search: '', ...filter }, household().categories))).toBe(
+    names,
+  );
 });
 
 test('the monthly total leaves out paused and ended items', () => {
-  expect(monthlyTotal(summaries, 'expense')).toBe(5000 + 6522);
+  expect(sumMonthlyCents(summaries, 'expense')).toBe(5000 + 6522);
 });
 
 test.each([
@@ -42,8 +51,8 @@ test.each([
   ['a yearly bill that is first due in two years', { ...yearly, startDate: '2029-03-01' }, 0],
   ['a yearly bill that is next due in March', { ...yearly, startDate: '2027-03-01' }, 5000],
 ])('the monthly total of %s', (_, fields, expectedCents) => {
-  const summary = summariseItem(cost('Flat', 600, fields), TODAY, 1);
-  expect(monthlyTotal([summary], 'expense')).toBe(expectedCents);
+  const summary = summarizeItem(cost('Flat', 600, fields), TODAY, 1);
+  expect(sumMonthlyCents([summary], 'expense')).toBe(expectedCents);
 });
 
 test('names are compared and counted as people see them', () => {

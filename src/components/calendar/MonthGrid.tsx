@@ -12,6 +12,9 @@ import type { Month } from '../../types/calendar';
 import { PressGuard } from '../common/PressGuard';
 import { Stepper } from '../common/Stepper';
 
+/** Fits this month and the same month of next year. */
+const MAX_SINGLE_PAGE_MONTH_COUNT = 13;
+
 /** Both bounds are inclusive. */
 export interface MonthRange {
   min?: Month;
@@ -23,7 +26,7 @@ interface Props extends MonthRange {
   onPick(month: Month): void;
 }
 
-/** A year's months to pick from. A range of up to twelve months is shown on one page. */
+/** A year's months to pick from. A short range is shown on one page. */
 export function MonthGrid({ value, min = FIRST_MONTH, max = LAST_MONTH, onPick }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -41,7 +44,7 @@ export function MonthGrid({ value, min = FIRST_MONTH, max = LAST_MONTH, onPick }
   }
 
   const monthCount = monthsBetween(min, max) + 1;
-  const isSinglePage = monthCount <= 12;
+  const isSinglePage = monthCount <= MAX_SINGLE_PAGE_MONTH_COUNT;
   const months = isSinglePage ? monthsFrom(min, monthCount) : monthsFrom(`${year}-01`, 12);
 
   return (

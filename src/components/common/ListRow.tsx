@@ -59,10 +59,12 @@ export function ListRow({
   detail,
   detailTone,
   footnote,
+  highlight,
+  highlightTone,
   value,
   valueTone,
   valueDetail,
-  valueFootnote,
+  hasFullWidthLines,
   isMuted,
   hasChevron,
   isChecked,
@@ -90,10 +92,12 @@ export function ListRow({
         detail={detail}
         detailTone={detailTone}
         footnote={footnote}
+        highlight={highlight}
+        highlightTone={highlightTone}
         value={value}
         valueTone={valueTone}
         valueDetail={valueDetail}
-        valueFootnote={valueFootnote}
+        hasFullWidthLines={hasFullWidthLines}
         isMuted={isMuted}
         reservedWidth={reservedWidth}
       />

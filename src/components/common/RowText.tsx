@@ -12,10 +12,14 @@ export interface RowTextProps {
   detail?: string;
   detailTone?: Tone;
   footnote?: string;
+  /** A last line in `highlightTone`, for what is about to change. */
+  highlight?: string;
+  highlightTone?: Tone;
   value?: string;
   valueTone?: Tone;
   valueDetail?: string;
-  valueFootnote?: string;
+  /** Keeps the amount beside the title whatever their lengths, so that a list's amounts line up. */
+  hasFullWidthLines?: boolean;
   /** For a row that needs no attention, such as a paid bill or an ended item. */
   isMuted?: boolean;
 }
@@ -27,7 +31,7 @@ interface Props extends RowTextProps {
 
 /** A row's texts and amounts: two columns where they fit, otherwise full-width lines. */
 export function RowText(props: Props) {
-  const { detail, detailTone, footnote, value, valueDetail, valueFootnote, isMuted } = props;
+  const { detail, detailTone, footnote, value, valueDetail, isMuted } = props;
   const { width, fontScale } = useWindowDimensions();
   const layout = chooseRowLayout(props, width - props.reservedWidth, fontScale);
   const variant = isMuted ? 'rowMuted' : 'row';
@@ -46,7 +50,7 @@ export function RowText(props: Props) {
       {value}
     </Text>
   );
-  const valueNotes = [valueDetail, valueFootnote].filter(Boolean);
+  const highlight = renderSmallText(props.highlight, props.highlightTone ?? 'primary');
 
   if (layout.valuePosition === 'ownColumn') {
     return (
@@ -55,14 +59,14 @@ export function RowText(props: Props) {
           {title}
           {renderSmallText(detail, detailTone)}
           {renderSmallText(footnote)}
+          {highlight}
         </View>
-        {valueNotes.length === 0 ? (
+        {!valueDetail ? (
           amount
         ) : (
           <View style={styles.valueColumn}>
             {amount}
             {renderSmallText(valueDetail)}
-            {renderSmallText(valueFootnote)}
           </View>
         )}
       </>
@@ -79,7 +83,8 @@ export function RowText(props: Props) {
       </View>
       {isBesideTitle && renderSmallText(detail, detailTone)}
       {renderSmallText(footnote)}
-      {renderSmallText(valueNotes.join(' · '))}
+      {renderSmallText(valueDetail)}
+      {highlight}
     </View>
   );
 }

@@ -5,6 +5,8 @@ const NARROW_WIDTH_EM = 0.35;
 const NORMAL_WIDTH_EM = 0.66;
 /** The narrowest text column in which a detail line still reads well, at a font scale of 1. */
 const MIN_COLUMN_WIDTH = 132;
+/** The narrowest space in which a truncated title is still recognisable. */
+const MIN_TITLE_WIDTH = 72;
 
 /** Estimates the width in points. Measuring would cost a second layout pass for every row. */
 function estimateTextWidth(text: string, variant: TextVariant): number {
@@ -22,7 +24,7 @@ interface RowTexts {
   title: string;
   value?: string;
   valueDetail?: string;
-  valueFootnote?: string;
+  hasFullWidthLines?: boolean;
 }
 
 interface RowLayout {
@@ -33,21 +35,20 @@ interface RowLayout {
 
 /** Places a row's amount so that it is never truncated and no word of the title breaks. */
 export function chooseRowLayout(texts: RowTexts, width: number, fontScale: number): RowLayout {
-  const { title, value = '', valueDetail = '', valueFootnote = '' } = texts;
+  const { title, value = '', valueDetail = '' } = texts;
   const unscaledWidth = width / Math.min(fontScale, MAX_FONT_SCALE);
   const wordWidth = estimateLongestWordWidth(title, 'row');
   const valueWidth = estimateTextWidth(value, 'row');
-  const valueColumnWidth = Math.max(
-    valueWidth,
-    estimateTextWidth(valueDetail, 'small'),
-    estimateTextWidth(valueFootnote, 'small'),
-  );
+  const titleWidth = unscaledWidth - valueWidth;
+  if (texts.hasFullWidthLines && titleWidth >= MIN_TITLE_WIDTH)
+    return { valuePosition: 'besideTitle', titleLineCount: wordWidth <= titleWidth ? 2 : 1 };
+
+  const valueColumnWidth = Math.max(valueWidth, estimateTextWidth(valueDetail, 'small'));
   const titleLineCount = wordWidth <= unscaledWidth ? 2 : 1;
   const columnsWidth = Math.max(wordWidth, MIN_COLUMN_WIDTH) + valueColumnWidth;
 
   if (valueColumnWidth === 0 || columnsWidth <= unscaledWidth)
     return { valuePosition: 'ownColumn', titleLineCount };
-  if (wordWidth + valueWidth <= unscaledWidth)
-    return { valuePosition: 'besideTitle', titleLineCount };
+  if (wordWidth <= titleWidth) return { valuePosition: 'besideTitle', titleLineCount };
   return { valuePosition: 'belowTitle', titleLineCount };
 }

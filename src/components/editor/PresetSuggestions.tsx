@@ -6,7 +6,8 @@ import type { ItemFormProps } from './useItemForm';
 import { INTERVAL_PRESETS } from '../../budget/interval';
 import { searchKey } from '../../budget/names';
 import { isSameSchedule } from '../../budget/schedule';
-import { ITEM_PRESETS, type ItemPreset } from '../../constants/presets';
+import { useRootSelector } from '../../hooks/store';
+import { type ItemPreset, selectPresets } from '../../store/selectors/presets';
 import { Chip } from '../common/Chip';
 import { Wrap } from '../common/layout';
 
@@ -19,10 +20,11 @@ export function PresetSuggestions({ form }: ItemFormProps) {
   const { kind, schedule } = form.choices;
   const name = useWatch({ control: form.control, name: 'name' });
   const [appliedName, setAppliedName] = useState('');
+  const presets = useRootSelector(selectPresets);
   const query = searchKey(name);
   if (query.length < MIN_QUERY_LENGTH || name === appliedName) return null;
 
-  const matches = ITEM_PRESETS[form.format.language].filter(
+  const matches = presets.filter(
     (preset) => preset.kind === kind && searchKey(preset.name).includes(query),
   );
 
@@ -32,7 +34,7 @@ export function PresetSuggestions({ form }: ItemFormProps) {
     const { anchorDate } = schedule;
     const isDefaultSchedule = isSameSchedule(schedule, { ...INTERVAL_PRESETS.monthly, anchorDate });
     if (isDefaultSchedule) {
-      form.choose({ schedule: { ...INTERVAL_PRESETS[preset.interval], anchorDate } });
+      form.choose({ schedule: { ...preset.interval, anchorDate } });
     }
   }
 

@@ -5,23 +5,26 @@ import { useTranslation } from 'react-i18next';
 import { ItemRow } from './ItemRow';
 import { useDeleteItem } from './useDeleteItem';
 import type { ItemSummary } from '../../budget/itemList';
+import type { RowPosition } from '../common/ListRow';
 import { SwipeToDelete } from '../common/SwipeToDelete';
 
-/** Tap to edit, swipe to delete. Screen readers get the swipe as an action. */
-export const DeletableItemRow = memo(function DeletableItemRow({
-  summary,
-}: {
+interface Props {
   summary: ItemSummary;
-}) {
+  position: RowPosition;
+}
+
+/** Tap to edit, swipe to delete. Screen readers get the swipe as an action. */
+export const DeletableItemRow = memo(function DeletableItemRow({ summary, position }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const remove = useDeleteItem(summary.item);
+  const deleteItem = useDeleteItem(summary.item);
   return (
-    <SwipeToDelete onDelete={remove}>
+    <SwipeToDelete onDelete={deleteItem}>
       <ItemRow
         summary={summary}
+        position={position}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-        onAccessibilityAction={remove}
+        onAccessibilityAction={deleteItem}
         onPress={() => navigation.navigate('ItemEditor', { itemId: summary.item.id })}
       />
     </SwipeToDelete>

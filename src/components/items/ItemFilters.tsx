@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { INTERVAL_NAMES } from '../../budget/interval';
 import { ITEM_STATUSES, type ItemFilter } from '../../budget/itemList';
 import { space } from '../../constants/tokens';
 import { useRootSelector } from '../../hooks/store';
 import { selectCategories } from '../../store/selectors/categories';
 import { selectPeople } from '../../store/selectors/household';
+import { selectUsedFrequencies } from '../../store/selectors/items';
 import { ITEM_KINDS } from '../../types/item';
 import { colouredOption } from '../categories/colouredOption';
 import { Chip } from '../common/Chip';
@@ -29,16 +29,18 @@ export function ItemFilters({ filter, onChange }: Props) {
   const pickOption = useOptionPicker();
   const categories = useRootSelector(selectCategories);
   const people = useRootSelector(selectPeople);
+  const frequencies = useRootSelector(selectUsedFrequencies);
+  const facets = FACETS.filter((facet) => facet !== 'personId' || people.length > 1);
 
   const options: Record<Facet, Option<string>[]> = {
     kind: ITEM_KINDS.map((value) => ({ value, label: t(`common.kinds.${value}`) })),
     categoryId: categories.map(colouredOption),
-    interval: INTERVAL_NAMES.map((value) => ({ value, label: t(`common.interval.${value}`) })),
+    interval: frequencies.map((value) => ({ value, label: t(`items.frequency.${value}`) })),
     personId: people.map(colouredOption),
     status: ITEM_STATUSES.map((value) => ({ value, label: t(`items.status.${value}`) })),
   };
 
-  async function narrow(facet: Facet) {
+  async function pickFacetValue(facet: Facet) {
     const all = { value: '', label: t('items.all') };
     const value = await pickOption(
       t(`items.facet.${facet}`),
@@ -48,7 +50,7 @@ export function ItemFilters({ filter, onChange }: Props) {
     if (value !== undefined) onChange({ ...filter, [facet]: value || undefined });
   }
 
-  const search = (text: string) => onChange({ ...filter, search: text });
+  const setSearch = (text: string) => onChange({ ...filter, search: text });
   return (
     <Column $gap="xs">
       <TextField
@@ -65,21 +67,21 @@ export function ItemFilters({ filter, onChange }: Props) {
               icon="close-circle"
               label={t('items.clearSearch')}
               tone="secondary"
-              onPress={() => search('')}
+              onPress={() => setSearch('')}
             />
           )
         }
         testID="item-search"
-        onChangeText={search}
+        onChangeText={setSearch}
       />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.toTheEdges}
+        style={styles.fullWidth}
         contentContainerStyle={styles.chips}
       >
-        {FACETS.map((facet) => {
+        {facets.map((facet) => {
           const name = t(`items.facet.${facet}`);
           const chosen = options[facet].find(({ value }) => value === filter[facet]);
           return (
@@ -90,7 +92,7 @@ export function ItemFilters({ filter, onChange }: Props) {
               isOn={!!chosen}
               icon="chevron-down"
               testID={`filter-${facet}`}
-              onPress={() => narrow(facet)}
+              onPress={() => pickFacetValue(facet)}
             />
           );
         })}
@@ -100,6 +102,6 @@ export function ItemFilters({ filter, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  toTheEdges: { marginHorizontal: -space.md },
+  fullWidth: { marginHorizontal: -space.md },
   chips: { paddingHorizontal: space.md, gap: space.sm },
 });

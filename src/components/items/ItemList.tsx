@@ -1,46 +1,65 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 
-import { type ItemSummary, monthlyTotal } from '../../budget/itemList';
+import { type ItemSummary, sumMonthlyCents } from '../../budget/itemList';
 import { useFormat } from '../../hooks/store';
 import { ITEM_KINDS, type ItemKind } from '../../types/item';
+import { getRowPosition, type RowPosition } from '../common/ListRow';
 import { List } from '../common/scrolling';
 import { SectionTitle } from '../common/SectionTitle';
+
+export type ItemListLine =
+  | { type: 'heading'; key: string; kind: ItemKind; itemCount: number; monthlyCents: number }
+  | { type: 'item'; key: string; summary: ItemSummary; position: RowPosition };
+
+function buildSection(summaries: readonly ItemSummary[], kind: ItemKind): ItemListLine[] {
+  const group = summaries.filter(({ item }) => item.kind === kind);
+  if (group.length === 0) return [];
+  const monthlyCents = sumMonthlyCents(group, kind);
+  return [
+    { type: 'heading', key: kind, kind, itemCount: group.length, monthlyCents },
+    ...group.map((summary, index): ItemListLine => ({
+      type: 'item',
+      key: `item ${summary.item.id}`,
+      summary,
+      position: getRowPosition(index, group.length),
+    })),
+  ];
+}
 
 interface Props {
   summaries: readonly ItemSummary[];
   header?: ReactElement;
   footer?: ReactElement;
   empty: ReactElement;
-  renderRow(summary: ItemSummary): ReactElement;
+  ref?: Ref<FlatList<ItemListLine>>;
+  renderRow(summary: ItemSummary, position: RowPosition): ReactElement;
 }
 
 /** Income, then fixed costs, each under its count and monthly total. */
-export function ItemList({ summaries, header, footer, empty, renderRow }: Props) {
+export function ItemList({ summaries, header, footer, empty, ref, renderRow }: Props) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const ofKind = (kind: ItemKind) => summaries.filter(({ item }) => item.kind === kind);
-  const lines = ITEM_KINDS.flatMap((kind) => {
-    const group = ofKind(kind);
-    return group.length > 0 ? [kind, ...group] : [];
-  });
 
-  const renderTotal = (kind: ItemKind) => (
-    <SectionTitle
-      title={t(`items.count.${kind}`, { count: ofKind(kind).length })}
-      note={t('common.aMonth', { amount: money(monthlyTotal(summaries, kind)) })}
-      testID={`${kind}-items-total`}
-    />
-  );
+  function renderLine(line: ItemListLine) {
+    if (line.type === 'item') return renderRow(line.summary, line.position);
+    return (
+      <SectionTitle
+        grouped
+        title={t(`items.count.${line.kind}`, { count: line.itemCount })}
+        note={t('common.aMonth', { amount: money(line.monthlyCents) })}
+        testID={`${line.kind}-items-total`}
+      />
+    );
+  }
 
   return (
     <List
-      data={lines}
-      initialNumToRender={7}
-      keyExtractor={(line) => (typeof line === 'string' ? `heading ${line}` : line.item.id)}
-      renderItem={({ item: line }) =>
-        typeof line === 'string' ? renderTotal(line) : renderRow(line)
-      }
+      grouped
+      ref={ref}
+      data={ITEM_KINDS.flatMap((kind) => buildSection(summaries, kind))}
+      renderItem={({ item: line }) => renderLine(line)}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}

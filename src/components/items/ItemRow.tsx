@@ -1,41 +1,40 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ItemCardRow } from './ItemCardRow';
+import { describeItem } from './describeItem';
 import type { ItemSummary } from '../../budget/itemList';
-import { useFormat, useToday } from '../../hooks/store';
-import type { CardRowProps } from '../common/CardRow';
+import { useFormat, useRootSelector, useToday } from '../../hooks/store';
+import { useCategory } from '../../hooks/useCategory';
+import { selectPeople } from '../../store/selectors/household';
+import { ListRow, type ListRowProps } from '../common/ListRow';
 
-interface Props extends Omit<CardRowProps, 'title'> {
+interface Props extends Omit<ListRowProps, 'title'> {
   summary: ItemSummary;
 }
 
-/** An item's amount, when it is next due, and what it costs a month and a year. */
+/** An item with the amount and date of its next payment, and what is planned after that. */
 export function ItemRow({ summary, ...rest }: Props) {
-  const { item, terms, status, nextPayment, monthlyCents, yearlyCents } = summary;
+  const { item, terms, status, nextPayment } = summary;
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-
-  const standing = [
-    format.interval(terms.schedule),
-    status !== 'active' && t(`items.status.${status}`),
-    nextPayment && t('items.next', { day: format.shortDay(nextPayment.dueDate, today) }),
-  ];
-  const costs = [
-    monthlyCents !== terms.amountCents &&
-      t('common.aMonth', { amount: format.money(monthlyCents) }),
-    yearlyCents !== terms.amountCents && t('common.aYear', { amount: format.money(yearlyCents) }),
-  ].filter((cost) => cost !== false);
+  const people = useRootSelector(selectPeople);
+  const { name: categoryName, icon, color } = useCategory(item.categoryId);
+  const lines = useMemo(
+    () => describeItem(summary, { t, format, today, people, categoryName }),
+    [summary, t, format, today, people, categoryName],
+  );
 
   return (
-    <ItemCardRow
-      item={item}
-      namesCategory
-      value={format.flow(item.kind, terms.amountCents)}
-      {...(status !== 'active' && { valueTone: 'secondary' })}
-      valueDetail={costs[0]}
-      footnote={standing.filter(Boolean).join(' · ')}
-      valueFootnote={costs[1]}
+    <ListRow
+      {...lines}
+      title={item.name}
+      icon={icon}
+      color={color}
+      value={format.flow(item.kind, (nextPayment ?? terms).amountCents)}
+      valueTone={item.kind === 'income' ? 'income' : 'text'}
+      isMuted={status === 'paused' || status === 'ended'}
+      hasFullWidthLines
       testID="item-row"
       {...rest}
     />

@@ -1,78 +1,124 @@
-import { memo } from 'react';
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { memo, useEffect } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
+import { useWindowDimensions, View } from 'react-native';
 
-import type { SetupValues } from './useSetupForm';
-import { shiftMonth } from '../../budget/calendar';
-import { canSpread, getCycleLength } from '../../budget/interval';
-import { space } from '../../constants/tokens';
-import { useFormat, useThisMonth } from '../../hooks/store';
+import { SetupField } from './SetupField';
+import { isFilled } from './setupRows';
+import { SetupTiming } from './SetupTiming';
+import type { SetupForm } from './useSetupForm';
+import { MAX_FONT_SCALE, radius, size, space } from '../../constants/tokens';
+import { useFormat, useRootSelector } from '../../hooks/store';
 import { useCategory } from '../../hooks/useCategory';
-import type { RecurringItem } from '../../types/item';
-import { MonthField } from '../calendar/CalendarFields';
-import { Card } from '../common/Card';
+import { selectDefaultCategoryId } from '../../store/selectors/categories';
+import { createThemedStyles } from '../common/createThemedStyles';
+import { Field } from '../common/Field';
 import { Disc } from '../common/Icon';
-import { Fill, Row, Wrap } from '../common/layout';
 import { Text } from '../common/Text';
-import { FormAmount } from '../forms/FormFields';
+
+/** Below this window width, at a font scale of 1, the name needs the icon's space. */
+const MIN_WIDTH_WITH_ICON = 360;
+const AMOUNT_WIDTH = 104;
+const CURRENCY_CHARACTER_WIDTH = 11;
 
 interface Props {
-  control: Control<SetupValues>;
-  draft: RecurringItem;
-  at: number;
+  form: SetupForm;
+  index: number;
 }
 
-/** Typing an amount ticks the row. */
-export const SetupRow = memo(function SetupRow({ control, draft, at }: Props) {
+/** A name and an amount. The interval and due day appear once the row is filled. */
+export const SetupRow = memo(function SetupRow({ form, index }: Props) {
+  const { control, trigger } = form;
   const { t } = useTranslation();
+  const styles = useStyles();
   const format = useFormat();
-  const thisMonth = useThisMonth();
-  const { color, icon } = useCategory(draft.categoryId);
-  const { value: schedule } = draft.schedules[0];
-  const isTicked = useWatch({ control, name: `rows.${at}.amount` }).trim() !== '';
-  const { field: dueMonth, fieldState } = useController({ control, name: `rows.${at}.dueMonth` });
+  const { width, fontScale } = useWindowDimensions();
+  const path = `rows.${index}` as const;
+  const row = useWatch({ control, name: path });
+  const errors = useFormState({ control, name: path }).errors.rows?.[index];
+  const error =
+    errors && (errors.name ?? errors.amount ?? errors.day ?? errors.month ?? errors.date);
+  const { color, icon } = useCategory(
+    useRootSelector(
+      (state) => row.presetCategoryId ?? selectDefaultCategoryId(state, row.name, row.kind),
+    ),
+  );
+
+  // The form revalidates only the changed field, but each field's rule depends on the whole row.
+  const hasError = !!error;
+  const serializedRow = JSON.stringify(row);
+  useEffect(() => {
+    if (hasError) void trigger(path);
+  }, [hasError, serializedRow, trigger, path]);
+
+  const isBlank = !row.presetCategoryId && !isFilled(row);
+  const label = row.name.trim() || t(`setup.other.${row.kind}`);
+  const amountWidth =
+    (AMOUNT_WIDTH + format.currencySign.length * CURRENCY_CHARACTER_WIDTH) *
+    Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
-    <Frame flush testID="setup-row">
-      <Wrap $rowGap="sm">
-        <Name>
-          <Disc color={color} icon={isTicked ? 'checkmark' : icon} size={36} />
-          <Fill>
-            <Text variant="strong">{draft.name}</Text>
-            <Text variant="small" tone="secondary">
-              {format.interval(schedule)}
-            </Text>
-          </Fill>
-        </Name>
-        <Amount>
-          <FormAmount control={control} name={`rows.${at}.amount`} label={draft.name} hideLabel />
-        </Amount>
-      </Wrap>
-      {isTicked && canSpread(schedule) && (
-        <MonthField
-          label={t('setup.nextDue')}
-          value={dueMonth.value || thisMonth}
-          blank={dueMonth.value ? undefined : t('forms.chooseMonth')}
-          min={thisMonth}
-          max={shiftMonth(thisMonth, Math.min(getCycleLength(schedule), 11))}
-          error={fieldState.error?.message}
-          onChange={dueMonth.onChange}
-        />
-      )}
-    </Frame>
+    <View style={styles.card} testID="setup-row">
+      <Field error={error?.message}>
+        <View style={styles.line}>
+          {width / fontScale >= MIN_WIDTH_WITH_ICON && (
+            <Disc
+              icon={isBlank ? 'add' : icon}
+              color={isBlank ? undefined : color}
+              size={size.rowDisc}
+            />
+          )}
+          <View style={styles.name}>
+            {row.presetCategoryId ? (
+              <>
+                <Text variant="row">{row.name}</Text>
+                {!isFilled(row) && (
+                  <Text variant="small" tone="secondary">
+                    {format.frequency(row.template)}
+                  </Text>
+                )}
+              </>
+            ) : (
+              <SetupField
+                control={control}
+                name={`${path}.name`}
+                label={t(`setup.other.${row.kind}`)}
+                placeholder={t('setup.otherName')}
+                testID={`setup-name-${row.kind}`}
+              />
+            )}
+          </View>
+          <View style={{ width: amountWidth }}>
+            <SetupField
+              control={control}
+              name={`${path}.amount`}
+              label={row.presetCategoryId ? label : t('setup.amountOf', { name: label })}
+              inputMode="decimal"
+              leading={
+                <Text tone="secondary" aria-hidden style={styles.currencySign}>
+                  {format.currencySign}
+                </Text>
+              }
+              testID="setup-amount"
+            />
+          </View>
+        </View>
+        {isFilled(row) && <SetupTiming form={form} index={index} row={row} label={label} />}
+      </Field>
+    </View>
   );
 });
 
-const Frame = styled(Card)`
-  padding: ${space.sm}px 10px;
-  gap: ${space.sm}px;
-`;
-
-const Name = styled(Row)`
-  flex: 3 1 190px;
-`;
-
-const Amount = styled.View`
-  flex: 1 1 112px;
-`;
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    paddingVertical: 6,
+    paddingHorizontal: 10,
+    borderWidth: 1,
+    borderColor: colors.cardEdge,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  currencySign: { flexShrink: 0 },
+}));

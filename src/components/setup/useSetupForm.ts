@@ -1,66 +1,51 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { array, object, string } from 'yup';
+import type { AnyObjectSchema } from 'yup';
 
-import { firstDayOf } from '../../budget/calendar';
-import { canSpread } from '../../budget/interval';
-import { countAsRunning, setInitialTerms } from '../../budget/newItem';
-import { getTerms } from '../../budget/terms';
-import { useFormat, useRootDispatch, useThisMonth } from '../../hooks/store';
-import { draftPresets } from '../../store/thunks/items';
-import type { RecurringItem } from '../../types/item';
-import { amountRule } from '../forms/rules';
+import { createRow, createSetupSchema, isFilled, type SetupValues } from './setupRows';
+import { useFormat, useRootStore, useToday } from '../../hooks/store';
+import { selectUnusedPresets } from '../../store/selectors/presets';
+import { ITEM_KINDS } from '../../types/item';
 
-export interface SetupValues {
-  /** One for each draft. A row without an amount is left out. */
-  rows: { amount: string; dueMonth: string }[];
-}
+export type SetupForm = UseFormReturn<SetupValues>;
 
-/** The checklist of common items, and the real items that it would add as it stands. */
+/** The presets, and one blank row of each kind. A keystroke does not render the caller. */
 export function useSetupForm() {
   const { t } = useTranslation();
   const format = useFormat();
-  const thisMonth = useThisMonth();
-  const dispatch = useRootDispatch();
-  const [drafts] = useState(() => dispatch(draftPresets()));
+  const today = useToday();
+  const store = useRootStore();
+  const [defaultValues] = useState<SetupValues>(() => ({
+    rows: [
+      ...selectUnusedPresets(store.getState()).map((preset) =>
+        createRow(preset.kind, today, preset),
+      ),
+      ...ITEM_KINDS.map((kind) => createRow(kind, today)),
+    ],
+    addsReminders: true,
+  }));
+  const schema: AnyObjectSchema = createSetupSchema(t, format);
+  const form = useForm<SetupValues>({ defaultValues, resolver: yupResolver(schema) });
+  const { control, subscribe } = form;
+  const { fields, append } = useFieldArray({ control, name: 'rows' });
 
-  const row = object({
-    amount: amountRule(format, { optional: true }),
-    dueMonth: string()
-      .defined()
-      .when('amount', {
-        is: (amount: string) => format.centsOf(amount) > 0,
-        then: (rule) => rule.required(t('setup.needsMonth')),
+  // Once the last row of a kind is filled, another blank one follows it.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values: { rows } }) {
+          for (const kind of ITEM_KINDS) {
+            const lastRow = rows.filter((row) => row.kind === kind).at(-1);
+            if (lastRow && isFilled(lastRow))
+              append(createRow(kind, today), { shouldFocus: false });
+          }
+        },
       }),
-  });
-  const { control, formState, handleSubmit } = useForm<SetupValues>({
-    defaultValues: {
-      rows: drafts.map((draft) => ({
-        amount: '',
-        dueMonth: canSpread(draft.schedules[0].value) ? '' : thisMonth,
-      })),
-    },
-    resolver: yupResolver(object({ rows: array(row).defined() })),
-  });
-  const rows = useWatch({ control, name: 'rows' });
+    [subscribe, append, today],
+  );
 
-  const items = drafts.flatMap((draft, at): RecurringItem[] => {
-    const amountCents = format.centsOf(rows[at]?.amount ?? '');
-    const dueMonth = rows[at]?.dueMonth || thisMonth;
-    const terms = getTerms(draft, thisMonth);
-    const schedule = { ...terms.schedule, anchorDate: firstDayOf(dueMonth) };
-    return amountCents > 0
-      ? [
-          countAsRunning(
-            setInitialTerms(draft, { ...terms, amountCents, schedule }),
-            firstDayOf(thisMonth),
-          ),
-        ]
-      : [];
-  });
-  const faulty = drafts.filter((_, at) => formState.errors.rows?.[at]);
-
-  return { control, drafts, items, faulty, isDirty: formState.isDirty, handleSubmit };
+  return { form, fields };
 }

@@ -20,6 +20,7 @@ import { limits } from './limits';
 import { lock } from './lock';
 import { more } from './more';
 import { people } from './people';
+import { presets } from './presets';
 import { pro } from './pro';
 import { recovery } from './recovery';
 import { reminders } from './reminders';
@@ -57,6 +58,7 @@ export const TEXTS = {
   lock,
   more,
   people,
+  presets,
   pro,
   recovery,
   reminders,

@@ -6,6 +6,7 @@ import { useChooseOtherCategory } from '../../components/categories/useChooseOth
 import { Button, LinkButton } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Column } from '../../components/common/layout';
+import type { RowPosition } from '../../components/common/ListRow';
 import { Note } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { ItemList } from '../../components/items/ItemList';
@@ -39,7 +40,7 @@ export function CategoryItemsScreen({ route, navigation }: ScreenProps<'Category
       );
   }
 
-  function renderRow(summary: ItemSummary) {
+  function renderRow(summary: ItemSummary, position: RowPosition) {
     const { id, name } = summary.item;
     const isTicked = ticks.has(id);
     const toggle = () =>
@@ -47,6 +48,7 @@ export function CategoryItemsScreen({ route, navigation }: ScreenProps<'Category
     return (
       <ItemRow
         summary={summary}
+        position={position}
         checkbox={{ label: name, isChecked: isTicked, onChange: toggle }}
         onPress={count > 0 ? toggle : () => navigation.navigate('ItemEditor', { itemId: id })}
       />

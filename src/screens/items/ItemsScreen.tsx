@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 
-import { filterItems, ITEM_SORTS, type ItemSort, sortItems } from '../../budget/itemList';
+import { filterItems } from '../../budget/itemList';
 import { Button, LinkButton } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
@@ -10,49 +11,73 @@ import { Screen } from '../../components/common/Screen';
 import { useOptionPicker } from '../../components/common/useOptionPicker';
 import { DeletableItemRow } from '../../components/items/DeletableItemRow';
 import { ItemFilters } from '../../components/items/ItemFilters';
-import { ItemList } from '../../components/items/ItemList';
-import { useRootSelector } from '../../hooks/store';
+import { ItemList, type ItemListLine } from '../../components/items/ItemList';
+import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { NO_FILTER, useItemFilter } from '../../hooks/useItemFilter';
 import { useNewItemDefaults } from '../../hooks/useNewItemDefaults';
-import { selectItemSummaries } from '../../store/selectors/items';
+import { selectCategories } from '../../store/selectors/categories';
+import { selectItemSort, selectSortedSummaries } from '../../store/selectors/items';
+import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
+import { ITEM_SORTS } from '../../types/item';
 
 export function ItemsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useRootDispatch();
   const pickOption = useOptionPicker();
-  const all = useRootSelector(selectItemSummaries);
+  const listRef = useRef<FlatList<ItemListLine>>(null);
+  const sort = useRootSelector(selectItemSort);
+  const summaries = useRootSelector(selectSortedSummaries);
+  const categories = useRootSelector(selectCategories);
   const [filter, setFilter] = useItemFilter();
-  const [sort, setSort] = useState<ItemSort>('amount');
-  const sorted = useMemo(() => sortItems(all, sort), [all, sort]);
-  const shown = filterItems(sorted, filter);
+  const matches = filterItems(summaries, filter, categories);
+  const hasItems = summaries.length > 0;
+  const hiddenCount = summaries.length - matches.length;
   useNewItemDefaults({ kind: filter.kind });
 
   async function chooseSort() {
     const options = ITEM_SORTS.map((value) => ({ value, label: t(`items.sorts.${value}`) }));
-    setSort((await pickOption(t('items.sort'), options, sort)) ?? sort);
+    const itemSort = await pickOption(t('items.sort'), options, sort);
+    if (!itemSort) return;
+    dispatch(deviceSettingsChanged({ itemSort }));
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  const setUp = () => navigation.navigate('QuickSetup');
-  const empty =
-    all.length === 0 ? (
-      <EmptyState icon="list" title={t('items.empty.title')} message={t('items.empty.message')}>
-        <Button label={t('setup.title')} onPress={setUp} />
-      </EmptyState>
+  const openQuickSetup = () => navigation.navigate('QuickSetup');
+  const clearFilter = () => setFilter(NO_FILTER);
+
+  const empty = hasItems ? (
+    <EmptyState icon="search" title={t('items.noMatch.title')} message={t('items.noMatch.message')}>
+      <Button label={t('items.showAll')} kind="secondary" onPress={clearFilter} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="list" title={t('items.empty.title')} message={t('items.empty.message')}>
+      <Button label={t('setup.title')} onPress={openQuickSetup} />
+    </EmptyState>
+  );
+
+  const footer =
+    hiddenCount > 0 ? (
+      <LinkButton
+        icon="eye-outline"
+        label={t('items.hidden', { count: hiddenCount })}
+        testID="items-hidden"
+        onPress={clearFilter}
+      />
     ) : (
-      <EmptyState
-        icon="search"
-        title={t('items.noMatch.title')}
-        message={t('items.noMatch.message')}
-      >
-        <Button label={t('items.showAll')} kind="secondary" onPress={() => setFilter(NO_FILTER)} />
-      </EmptyState>
+      <LinkButton
+        icon="flash-outline"
+        label={t('setup.title')}
+        testID="items-setup"
+        onPress={openQuickSetup}
+      />
     );
 
   return (
     <Screen
       title={t('common.tabs.Items')}
       right={
-        all.length > 0 && (
+        hasItems && (
           <IconButton
             icon="swap-vertical"
             label={t('items.sort')}
@@ -63,20 +88,14 @@ export function ItemsScreen() {
       }
     >
       <ItemList
-        summaries={shown}
-        header={all.length > 0 ? <ItemFilters filter={filter} onChange={setFilter} /> : undefined}
-        footer={
-          shown.length > 0 ? (
-            <LinkButton
-              icon="flash-outline"
-              label={t('setup.title')}
-              testID="items-setup"
-              onPress={setUp}
-            />
-          ) : undefined
-        }
+        ref={listRef}
+        summaries={matches}
+        header={hasItems ? <ItemFilters filter={filter} onChange={setFilter} /> : undefined}
+        footer={matches.length > 0 ? footer : undefined}
         empty={empty}
-        renderRow={(summary) => <DeletableItemRow summary={summary} />}
+        renderRow={(summary, position) => (
+          <DeletableItemRow summary={summary} position={position} />
+        )}
       />
     </Screen>
   );

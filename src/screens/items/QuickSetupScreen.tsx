@@ -1,86 +1,64 @@
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { bookMonth } from '../../budget/month';
-import { Button } from '../../components/common/Button';
-import { EmptyState } from '../../components/common/EmptyState';
-import { getBalanceTone } from '../../components/common/FigureCard';
-import { FigureLine } from '../../components/common/FigureLine';
-import { Column } from '../../components/common/layout';
-import { Note, ErrorMessage } from '../../components/common/Note';
+import { Note } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';
+import { SwitchRow } from '../../components/common/SwitchRow';
+import { SetupFooter } from '../../components/setup/SetupFooter';
 import { SetupRow } from '../../components/setup/SetupRow';
 import { useSetupForm } from '../../components/setup/useSetupForm';
-import { useFormat, useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useMonth } from '../../hooks/useMonth';
-import { itemsSaved } from '../../store/events';
-import { selectRoundingUnit } from '../../store/selectors/household';
+import { DEFAULT_REMINDER_DAYS } from '../../constants/defaults';
+import { space } from '../../constants/tokens';
+import { ITEM_KINDS } from '../../types/item';
 
 export function QuickSetupScreen() {
   const { t } = useTranslation();
-  const { money } = useFormat();
-  const dispatch = useRootDispatch();
-  const thisMonth = useThisMonth();
-  const { control, drafts, items, faulty, isDirty, handleSubmit } = useSetupForm();
-  const leave = useLeaveGuard(isDirty);
-  const roundingUnit = useRootSelector(selectRoundingUnit);
-  const availableCents =
-    useMonth(thisMonth).availableCents +
-    bookMonth({ items, roundingUnit }, thisMonth).availableCents;
+  const { form, fields } = useSetupForm();
+  const rows = fields.map(({ id, kind }, index) => ({ id, kind, index }));
+  const lines = ITEM_KINDS.flatMap((kind) => [kind, ...rows.filter((row) => row.kind === kind)]);
 
-  function save() {
-    dispatch(itemsSaved({ items }));
-    leave();
-  }
-
-  const footer = (
-    <>
-      {faulty.length > 0 && (
-        <ErrorMessage>
-          {t('setup.check', { names: faulty.map(({ name }) => name).join(', ') })}
-        </ErrorMessage>
+  const reminderSwitch = (
+    <Controller
+      control={form.control}
+      name="addsReminders"
+      render={({ field }) => (
+        <SwitchRow
+          plainIcon="notifications-outline"
+          title={t('setup.remind')}
+          detail={t('setup.remindDetail', { dayCount: DEFAULT_REMINDER_DAYS })}
+          isOn={field.value}
+          testID="setup-remind"
+          onChange={field.onChange}
+        />
       )}
-      <FigureLine
-        label={t('common.availableThisMonth')}
-        value={money(availableCents)}
-        tone={getBalanceTone(availableCents)}
-        testID="setup-available"
-      />
-      <Button
-        label={items.length > 0 ? t('setup.add', { count: items.length }) : t('common.done')}
-        testID="setup-save"
-        onPress={() => handleSubmit(save)()}
-      />
-    </>
+    />
   );
 
   return (
-    <StackedScreen closes title={t('setup.title')} footer={footer}>
+    <StackedScreen closes title={t('setup.title')} footer={<SetupFooter form={form} />}>
       <List
         form
-        data={drafts}
-        // Every field stays mounted, so that the keyboard stays up and an error can take the focus.
-        windowSize={21}
+        data={lines}
+        // Every field stays mounted, so that Next reaches it and an error can take the focus.
+        windowSize={51}
         removeClippedSubviews={false}
-        ListHeaderComponent={drafts.length > 0 ? <Note>{t('setup.note')}</Note> : undefined}
-        ListEmptyComponent={
-          <EmptyState
-            icon="checkmark-done"
-            title={t('setup.empty.title')}
-            message={t('setup.empty.message')}
-          />
+        keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
+        renderItem={({ item: line }) =>
+          typeof line === 'string' ? (
+            <SectionTitle title={t(`common.kinds.${line}`)} />
+          ) : (
+            <SetupRow form={form} index={line.index} />
+          )
         }
-        renderItem={({ item: draft, index }) => (
-          <Column $gap="sm">
-            {draft.kind !== drafts[index - 1]?.kind && (
-              <SectionTitle title={t(`common.kinds.${draft.kind}`)} />
-            )}
-            <SetupRow control={control} draft={draft} at={index} />
-          </Column>
-        )}
+        ListHeaderComponent={<Note>{t('setup.note')}</Note>}
+        ListFooterComponent={reminderSwitch}
+        ListFooterComponentStyle={styles.listFooter}
       />
     </StackedScreen>
   );
 }
+
+const styles = StyleSheet.create({ listFooter: { marginTop: space.lg } });

@@ -2,6 +2,7 @@ import { flag, oneOf, optional, record, text } from './readers';
 import { day, timestamp } from './values';
 import { CATEGORY_SORTS } from '../../types/category';
 import { BACKUP_DESTINATIONS, type DeviceSettings, type FolderLocation } from '../../types/device';
+import { ITEM_SORTS } from '../../types/item';
 
 const anyText = text(() => true);
 
@@ -20,4 +21,5 @@ export const readDeviceSettings = record<DeviceSettings>({
   lastChangedOn: optional(day),
   backupReminderSnoozedOn: optional(day),
   categorySort: optional(oneOf(CATEGORY_SORTS)),
+  itemSort: optional(oneOf(ITEM_SORTS)),
 });

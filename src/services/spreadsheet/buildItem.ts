@@ -1,10 +1,11 @@
-import { buildSchedule, hasKnownCycle } from './buildSchedule';
+import { buildSchedule, hasKnownCycle, isDayKnown } from './buildSchedule';
 import type { ItemDraft } from './draft';
 import { firstDayOf, monthOf } from '../../budget/calendar';
 import { pickLater } from '../../budget/collections';
 import { canSpread, isOneOff } from '../../budget/interval';
 import { countAsRunning, createItem, getDefaultMode } from '../../budget/newItem';
 import { findScheduledPayment, listPayments } from '../../budget/payments';
+import { markUndated } from '../../budget/scheduleChoices';
 import { MAX_PAYMENT_COUNT } from '../../constants/limits';
 import type { Day, Timestamp } from '../../types/calendar';
 import type { ItemEnd, RecurringItem } from '../../types/item';
@@ -57,7 +58,14 @@ export function buildItem(
   const schedule = buildSchedule(draft, today);
   if (!schedule || !amountCents) return undefined;
 
-  const terms = { amountCents, schedule, personId, isShared };
+  // An income's assumed day must not become a payday.
+  const isUndated = kind === 'income' && !isDayKnown(draft);
+  const terms = {
+    amountCents,
+    schedule: isUndated ? markUndated(schedule) : schedule,
+    personId,
+    isShared,
+  };
   const anchored = createItem({ id, kind, name, categoryId }, terms, now);
   const started = { ...anchored, startDate: findStartDate(anchored, draft, today) };
   const end = findEnd(started, draft, today);

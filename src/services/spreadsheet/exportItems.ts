@@ -58,7 +58,8 @@ function formatDayRule(rule: DayRule, format: Format): string {
 function formatScheduleCells(schedule: Schedule, format: Format): Cells {
   const t = translatorFor(format.language);
   const { months, weekendShift } = schedule;
-  const dayRules = isDayBased(schedule) || isOneOff(schedule) ? [] : getDayRules(schedule);
+  const hasDueDay = !isDayBased(schedule) && !isOneOff(schedule) && !schedule.isUndated;
+  const dayRules = hasDueDay ? getDayRules(schedule) : [];
   return {
     interval: format.interval(schedule),
     dueDay: dayRules
@@ -85,7 +86,7 @@ export function buildItemRows({ format, today, items, categories, people }: Expo
       amount: formatAmountCell(amountCents, format),
       ...formatScheduleCells(schedule, format),
       // Spreadsheet programs read an ISO date in every region.
-      nextDue: run?.first.scheduledDate,
+      nextDue: schedule.isUndated && !canSpread(schedule) ? undefined : run?.first.scheduledDate,
       start: run?.startDate,
       end: run?.endDate,
       paymentsLeft: run?.paymentsLeft?.toString(),

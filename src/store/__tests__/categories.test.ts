@@ -7,10 +7,10 @@ import { sumBy } from '../../budget/collections';
 import { categoryDeleted } from '../events';
 import { selectCategory, selectCategoryUses } from '../selectors/categories';
 import { selectLegend } from '../selectors/months';
+import { selectPresets } from '../selectors/presets';
 import { categorySaved } from '../slices/categoriesSlice';
 import { itemsMoved } from '../slices/itemsSlice';
 import { settingsChanged } from '../slices/settingsSlice';
-import { draftPresets } from '../thunks/items';
 import { runUndoable, undo } from '../thunks/undo';
 
 const MONTHS = ['2026-03', THIS_MONTH, '2027-09'];
@@ -65,7 +65,7 @@ test('a deleted starter hands on all of its items, stays deleted, and presets do
   first.dispatch(categoryDeleted({ categoryId: 'housing', replacementId: 'uncategorised' }));
   const app = await first.relaunch();
   const presetCategory = () =>
-    app.dispatch(draftPresets()).find(({ name }) => name === 'Rent').categoryId;
+    selectPresets(app.state()).find(({ name }) => name === 'Rent').categoryId;
   expect(selectCategoryUses(app.state(), 'uncategorised')).toBe(2);
   expect(presetCategory()).toBe('uncategorised');
 

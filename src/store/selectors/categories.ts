@@ -71,7 +71,7 @@ export function selectCategory(state: RootState, categoryId: string): Category {
  * A topic's category is the one with the starter's name, else the starter unless it was renamed,
  * else the first whose name has that topic. The id is irrelevant, since a rename keeps it.
  */
-const selectCategoriesByTopic = createSelector(
+export const selectCategoriesByTopic = createSelector(
   [selectCategories, selectLanguage],
   (categories, language) => {
     const categoriesByTopic = new Map<CategoryTopic | StarterKey, Category>();

@@ -4,17 +4,18 @@ import { createSelector } from './createSelector';
 import { selectThisMonth, selectToday } from './household';
 import { selectLedger } from './months';
 import { groupBy } from '../../budget/collections';
-import { sortItems, summariseItem } from '../../budget/itemList';
+import { FREQUENCIES, sortItems, summarizeItem } from '../../budget/itemList';
 import { calculateReminderThreshold } from '../../budget/reminders';
 import { findEndDate } from '../../budget/terms';
+import type { RootState } from '../rootReducer';
 
 /** Memoised, so that saving one item redraws only its row. */
-const summaryOf = weakMapMemoize(summariseItem);
+const getSummary = weakMapMemoize(summarizeItem);
 
 /** Every item as it stands today, largest first. */
 export const selectItemSummaries = createSelector([selectLedger, selectToday], (ledger, today) =>
   sortItems(
-    ledger.items.map((item) => summaryOf(item, today, ledger.roundingUnit)),
+    ledger.items.map((item) => getSummary(item, today, ledger.roundingUnit)),
     'amount',
   ),
 );
@@ -28,6 +29,18 @@ export const selectCurrentSummaries = createSelector(
 
 export const selectSummariesByCategory = createSelector([selectItemSummaries], (summaries) =>
   groupBy(summaries, ({ item }) => item.categoryId),
+);
+
+export const selectUsedFrequencies = createSelector([selectItemSummaries], (summaries) => {
+  const used = new Set(summaries.map(({ frequency }) => frequency));
+  return FREQUENCIES.filter((frequency) => used.has(frequency));
+});
+
+export const selectItemSort = (state: RootState) => state.device.itemSort ?? 'amount';
+
+export const selectSortedSummaries = createSelector(
+  [selectItemSummaries, selectItemSort],
+  sortItems,
 );
 
 export const selectReminderThreshold = createSelector(

@@ -1,16 +1,13 @@
 import type { AppThunk } from '..';
 import { INTERVAL_PRESETS } from '../../budget/interval';
-import { searchKey } from '../../budget/names';
 import { createItem, getDefaultCategoryKey, setInitialTerms } from '../../budget/newItem';
 import { moveAnchor } from '../../budget/schedule';
 import { getReferencePayment, getTerms } from '../../budget/terms';
-import { ITEM_PRESETS } from '../../constants/presets';
 import type { ItemKind, RecurringItem } from '../../types/item';
 import type { Schedule } from '../../types/schedule';
 import { itemsSaved } from '../events';
 import { selectStarterCategory } from '../selectors/categories';
 import { selectFirstPerson, selectThisMonth, selectToday } from '../selectors/household';
-import { selectItemSummaries } from '../selectors/items';
 
 /** Returns an unsaved item without a name or amount. Its schedule defaults to monthly from today. */
 export const draftItem =
@@ -46,19 +43,6 @@ export const draftCopy =
     const paidManuallyFrom = original.paidManuallyFrom && selectToday(getState());
     return { ...draft, name, categoryId, bookingMode, remind, remindDaysBefore, paidManuallyFrom };
   };
-
-/** The common items that the household does not have yet, each still without its amount. */
-export const draftPresets = (): AppThunk<RecurringItem[]> => (dispatch, getState) => {
-  const state = getState();
-  const taken = new Set(selectItemSummaries(state).map((summary) => summary.searchKey));
-  return ITEM_PRESETS[state.settings.language]
-    .filter(({ name }) => !taken.has(searchKey(name)))
-    .map(({ kind, name, category, interval }) => ({
-      ...dispatch(draftItem(kind, INTERVAL_PRESETS[interval])),
-      name,
-      categoryId: selectStarterCategory(state, category).id,
-    }));
-};
 
 export const saveItem =
   (item: RecurringItem): AppThunk =>

@@ -2,13 +2,21 @@
 import type { AppThunk } from '..';
 import { draftItem } from './items';
 import { createHistory } from '../../budget/history';
+import { summarizeItem } from '../../budget/itemList';
 import { cleanName } from '../../budget/names';
 import { countAsRunning } from '../../budget/newItem';
+import { calculateReminderThreshold } from '../../budget/reminders';
 import type { ItemKind, RecurringItem } from '../../types/item';
 import type { Schedule } from '../../types/schedule';
 import { itemsSaved } from '../events';
 import { selectDefaultCategoryId } from '../selectors/categories';
-import { selectDevice, selectFirstPerson, selectToday } from '../selectors/household';
+import {
+  selectDevice,
+  selectFirstPerson,
+  selectRoundingUnit,
+  selectToday,
+} from '../selectors/household';
+import { selectItemSummaries } from '../selectors/items';
 import { deviceSettingsChanged } from '../slices/deviceSlice';
 import { personSaved } from '../slices/peopleSlice';
 
@@ -21,7 +29,7 @@ export interface ItemInput {
   categoryId?: string;
 }
 
-const draftRunningItem =
+export const draftRunningItem =
   ({ kind, name, amountCents, schedule, categoryId }: ItemInput): AppThunk<RecurringItem> =>
   (dispatch, getState) => {
     const item = {
@@ -31,6 +39,21 @@ const draftRunningItem =
       categoryId: categoryId ?? selectDefaultCategoryId(getState(), name, kind),
     };
     return countAsRunning(item, selectToday(getState()));
+  };
+
+/** Sets `remind` on the large expenses among `newItems`. The median includes the stored items. */
+export const addDefaultReminders =
+  (newItems: readonly RecurringItem[]): AppThunk<RecurringItem[]> =>
+  (_, getState) => {
+    const state = getState();
+    const summaries = newItems.map((item) =>
+      summarizeItem(item, selectToday(state), selectRoundingUnit(state)),
+    );
+    const threshold = calculateReminderThreshold([...selectItemSummaries(state), ...summaries]);
+    return summaries.map(({ item, terms }) => ({
+      ...item,
+      remind: item.kind === 'expense' && terms.amountCents >= threshold,
+    }));
   };
 
 /** Does nothing the second time, so that a double tap adds one income. */

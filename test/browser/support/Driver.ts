@@ -112,7 +112,7 @@ export class Driver {
     const [year, number] = month.split('-').map(Number);
     const shown = Number(await this.get('picker-year').textContent());
     for (let step = 0; step < Math.abs(year - shown); step += 1) {
-      await this.press(year > shown ? 'Next year' : 'Previous year');
+      await this.press(year > shown ? /Next year|Nächstes Jahr/ : /Previous year|Vorheriges Jahr/);
     }
     await this.page
       .getByRole('dialog')
