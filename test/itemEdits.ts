@@ -13,6 +13,7 @@ import {
 } from './arbitraries';
 import { calendarMonth, monthIndex, monthOf, shiftMonth } from '../src/budget/calendar';
 import { setDueDate } from '../src/budget/edits/anchors';
+import { changePause } from '../src/budget/edits/interruptions';
 import {
   endItem,
   moveStart,
@@ -28,9 +29,18 @@ import {
   setEntryAmount,
 } from '../src/budget/edits/overrides';
 import { moveScheduleChange, removeScheduleChange } from '../src/budget/edits/schedules';
+import { listStartPayments } from '../src/budget/edits/scopes';
+import {
+  correctStep,
+  getStepOrigin,
+  getStepTargets,
+  moveStep,
+  removeStep,
+} from '../src/budget/edits/steps';
 import { applyTermsEdit, getDefaultScope } from '../src/budget/edits/termsEdit';
 import { moveValueChange, removeValueChange } from '../src/budget/edits/values';
 import { listEntries } from '../src/budget/entries';
+import { canMoveStep, getStepTerms, listHistorySteps } from '../src/budget/historySteps';
 import { isOneOff, isSameFrequency } from '../src/budget/interval';
 import { listPayments } from '../src/budget/payments';
 import { getReferencePayment } from '../src/budget/terms';
@@ -100,6 +110,37 @@ const EDITS = {
           : moveValueChange(item, step.historyName, from, to),
       };
     }),
+  historyStep(item, { pick, cents, personId, scopeName, day }) {
+    const step = picked(listHistorySteps(item), pick);
+    if (scopeName === 'correction' || !canMoveStep(step)) {
+      const { schedule, isShared } = getStepTerms(item, step);
+      const dueDate = `${monthOf(schedule.anchorDate)}-${[day.slice(8), '28'].sort()[0]}`;
+      const terms = { amountCents: cents, personId, isShared: !isShared };
+      return {
+        item: correctStep(item, step, { ...terms, schedule: setDueDate(schedule, dueDate) }),
+      };
+    }
+    if (scopeName === 'other') return { item: removeStep(item, step), from: step.from };
+    const targets = listStartPayments(getStepTargets(item, step), getStepOrigin(item, step));
+    const target = picked(
+      targets.filter(({ key }) => key < '2028-07'),
+      pick,
+    );
+    return (
+      target && {
+        item: moveStep(
+          item,
+          step,
+          step.name === 'shared' ? { ...target, key: monthOf(target.key) } : target,
+        ),
+      }
+    );
+  },
+  changePause(item, { month, pick }) {
+    const pause = picked(item.pauses, pick);
+    const from = pause && pick % 2 === 0 ? monthOf(pause.from) : month;
+    return pause && { item: changePause(item, pause, from, shiftMonth(from, pick % 5)) };
+  },
   pause: (item, { month, pick }) => ({
     item: pauseItem(item, month, pick % 5 < 4 ? shiftMonth(month, pick % 5) : undefined),
     from: month,

@@ -44,7 +44,7 @@ export function ContractSheet({ item, onlyField, onClose }: Props) {
 
   return (
     <FormSheet
-      title={onlyField ? item.name : t('contracts.title')}
+      title={t(onlyField ? `contracts.${onlyField}` : 'contracts.title')}
       isDirty={isDirty}
       submitLabel={t(onlyField ? 'common.save' : 'common.done')}
       onSubmit={submitFields}
@@ -59,6 +59,7 @@ export function ContractSheet({ item, onlyField, onClose }: Props) {
           name="note"
           label={t('contracts.note')}
           placeholder={t('contracts.noteHint')}
+          hideLabel={onlyField === 'note'}
           multiline
           style={styles.note}
           autoFocus={onlyField === 'note'}

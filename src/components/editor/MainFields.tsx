@@ -14,11 +14,9 @@ import { selectDefaultCategoryId } from '../../store/selectors/categories';
 import { CategoryField } from '../categories/CategoryField';
 import { Column, Half, Wrap } from '../common/layout';
 import { Segmented } from '../common/Segmented';
-import { FormAmount, FormText } from '../forms/FormFields';
+import { FormText } from '../forms/FormFields';
+import { HalfWidthAmount } from '../forms/HalfWidthAmount';
 import { ScheduleField } from '../schedule/ScheduleField';
-
-/** A longer amount would be cut off beside the date. */
-const MAX_HALF_WIDTH_AMOUNT_LENGTH = 10;
 
 /** The fields that every item shows. */
 export function MainFields({ form, autoFocus }: ItemFormProps & { autoFocus?: boolean }) {
@@ -37,7 +35,7 @@ export function MainFields({ form, autoFocus }: ItemFormProps & { autoFocus?: bo
         {isBlankDraft(form.item) && <PresetSuggestions form={form} />}
       </Column>
       <Wrap $rowGap="md">
-        <AmountField form={form} />
+        <HalfWidthAmount control={form.control} name="amount" testID="item-amount" />
         <Half>
           <DueDateField form={form} testID="item-start" />
         </Half>
@@ -49,16 +47,6 @@ export function MainFields({ form, autoFocus }: ItemFormProps & { autoFocus?: bo
       </Column>
       <SuggestedCategoryField form={form} />
     </>
-  );
-}
-
-function AmountField({ form: { control } }: ItemFormProps) {
-  const { t } = useTranslation();
-  const isLong = useWatch({ control, name: 'amount' }).length > MAX_HALF_WIDTH_AMOUNT_LENGTH;
-  return (
-    <Half style={isLong && { flexBasis: '100%' }}>
-      <FormAmount control={control} name="amount" label={t('forms.amount')} testID="item-amount" />
-    </Half>
   );
 }
 

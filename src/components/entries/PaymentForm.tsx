@@ -17,7 +17,7 @@ import { DayField } from '../calendar/CalendarFields';
 import { LinkButton } from '../common/Button';
 import { Column, Half, Wrap } from '../common/layout';
 import { ListRow } from '../common/ListRow';
-import { FormAmount } from '../forms/FormFields';
+import { HalfWidthAmount } from '../forms/HalfWidthAmount';
 import { amountRule } from '../forms/rules';
 import { DeferredEditPreview } from '../items/DeferredEditPreview';
 
@@ -76,15 +76,7 @@ export function PaymentForm({ payment, ...screenProps }: EntryScreenProps & { pa
     >
       <Column>
         <Wrap $rowGap="md">
-          <Half>
-            <FormAmount
-              control={control}
-              name="amount"
-              label={t('forms.amount')}
-              selectTextOnFocus
-              testID="entry-amount"
-            />
-          </Half>
+          <HalfWidthAmount control={control} name="amount" testID="entry-amount" />
           <Half>
             <Controller
               control={control}
