@@ -27,9 +27,10 @@ function isHeading(row: RowReading, layout: TableLayout): boolean {
 }
 
 function isSum(row: RowReading, section: { rowCount: number; totalCents: number }): boolean {
-  const { name, amountCents, due } = row.fields;
-  // A row with its own due date is an item, such as "Total Fitness".
-  if (isSumLabel(getLabel(row))) return !due.date && !due.dayRules;
+  const { name, amountCents, due, interval } = row.fields;
+  // These details tell an item such as "Total Fitness" from a sum.
+  const hasItemDetails = due.date ?? due.dayRules ?? (row.statedKind && interval);
+  if (isSumLabel(getLabel(row))) return !hasItemDetails;
   return name === '' && section.rowCount > 1 && amountCents === Math.abs(section.totalCents);
 }
 

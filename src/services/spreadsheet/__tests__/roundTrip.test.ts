@@ -4,6 +4,7 @@ import { cost, household, PARTNER, TODAY } from '../../../../test/builders';
 import { previewFile, runAppInRegion } from '../../../../test/spreadsheets';
 import { monthOf, shiftDay } from '../../../budget/calendar';
 import { isSpread } from '../../../budget/entries';
+import { createHistory } from '../../../budget/history';
 import { isDayBased, isOneOff } from '../../../budget/interval';
 import { listPayments } from '../../../budget/payments';
 import { findScheduledDate, moveAnchor } from '../../../budget/schedule';
@@ -100,6 +101,17 @@ const anyRescheduledItem = fc.tuple(anyItem, anySchedule).map(([item, value]) =>
   schedules: [...item.schedules, { from: monthOf(value.anchorDate), value }],
 }));
 
+const anyUndatedIncome = anyItem.map((item) => {
+  const startDate = `${monthOf(item.startDate)}-01`;
+  const schedule = {
+    intervalUnit: 'month',
+    intervalCount: 1,
+    anchorDate: startDate,
+    isUndated: true,
+  };
+  return { ...item, kind: 'income', startDate, schedules: createHistory(schedule) };
+});
+
 function listComingPayments(items, people, today) {
   const payments = items.flatMap((item) => listPayments(item, { from: today, to: '2030-12-31' }));
   const describePayment = (payment) => {
@@ -126,6 +138,7 @@ describe.each([
 ])('an export in %s on a phone set to %s', (language, localeTag) => {
   test.each([
     ['any schedule', anyItem],
+    ['an income without a day', anyUndatedIncome],
     ['a pause', anyPausedItem],
     ['a planned schedule', anyRescheduledItem],
   ])('gives the same coming payments with %s', async (_, arbitrary) => {
