@@ -98,9 +98,10 @@ function stepsFor(app: Driver, look: Look) {
   };
   const lookAtEnd = async (name) => {
     await app.waitForPressGuard();
-    for (const _ of [1, 2]) {
+    // On the web, a list hidden within 100 ms of scrolling records offset 0 until it scrolls again.
+    for (const deltaY of [-50, 5000, 5000]) {
       await app.page.mouse.move(8, 300);
-      await app.page.mouse.wheel(0, 5000);
+      await app.page.mouse.wheel(0, deltaY);
       await app.page.waitForTimeout(200);
     }
     await look(name);
