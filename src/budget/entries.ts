@@ -5,9 +5,10 @@ import { getChangeAt } from './history';
 import { canSpread, isDayBased } from './interval';
 import { memoizeByIdentity } from './memoize';
 import { proportionOf } from './money';
+import { forEachOccurrence } from './occurrences';
 import {
   findNextPayment,
-  generatePayments,
+  getPaymentFactory,
   isCounted,
   listMovedPayments,
   type Payment,
@@ -74,6 +75,8 @@ const getBookingPlan = memoizeByIdentity((item: RecurringItem) => {
   const spreadSchedules = item.bookingMode === 'spread' ? schedules.filter(canSpread) : [];
   const movedPayments = listMovedPayments(item).filter((payment) => !isSpread(payment));
   return {
+    createPayment: getPaymentFactory(item),
+    shareOverrides: item.shareOverrides && new Map(Object.entries(item.shareOverrides)),
     startIndex: monthIndex(item.startDate),
     hasDueSchedule: spreadSchedules.length < schedules.length,
     hasSpreadSchedule: spreadSchedules.length > 0,
@@ -86,7 +89,7 @@ const getBookingPlan = memoizeByIdentity((item: RecurringItem) => {
 function createSpreadEntry(
   item: RecurringItem,
   calendar: CalendarMonth,
-  { shareSchedules, hasAverage }: ReturnType<typeof getBookingPlan>,
+  { shareSchedules, shareOverrides, hasAverage }: ReturnType<typeof getBookingPlan>,
   roundingUnit: number,
 ): Entry | undefined {
   const sources = listShares(item, shareSchedules, calendar.index, roundingUnit);
@@ -100,7 +103,7 @@ function createSpreadEntry(
 
   const payment = sources[sources.length - 1]?.payment;
   if (!payment) return undefined;
-  const override = item.shareOverrides?.[calendar.month];
+  const override = shareOverrides?.get(calendar.month);
   return {
     id: item.id,
     item,
@@ -125,14 +128,12 @@ export function appendEntries(
   const { month } = calendar;
   const plan = getBookingPlan(item);
   if (plan.hasDueSchedule) {
-    const payments = generatePayments(item, calendar);
-    // Without a JIT, `for...of` costs more than the rest of this loop.
-    for (let index = 0, payment = payments[0]; payment; payment = payments[(index += 1)]) {
-      const isBookedElsewhere =
-        payment.override?.dueDate || (plan.hasSpreadSchedule && isSpread(payment));
-      if (!isBookedElsewhere && isCounted(payment))
+    forEachOccurrence(item.schedules, calendar, (key, date, schedule) => {
+      const payment = date >= item.startDate && plan.createPayment(key, date, schedule);
+      if (!payment || payment.override?.dueDate) return;
+      if (!plan.hasSpreadSchedule || !isSpread(payment))
         entries.push(createPaymentEntry(payment, month));
-    }
+    });
   }
   if (plan.movedByMonth) {
     for (const payment of plan.movedByMonth.get(month) ?? [])

@@ -35,8 +35,8 @@ export function bookMonth({ items, roundingUnit }: Ledger, month: Month): Booked
   let expenseCents = 0;
 
   const entries: Entry[] = [];
-  for (const item of items) appendEntries(entries, item, calendar, roundingUnit);
-  for (const entry of entries) {
+  items.forEach((item) => appendEntries(entries, item, calendar, roundingUnit));
+  entries.forEach((entry) => {
     if (entry.isDeleted) {
       deleted.push(entry);
     } else if (entry.item.kind === 'income') {
@@ -46,7 +46,7 @@ export function bookMonth({ items, roundingUnit }: Ledger, month: Month): Booked
       expenses.push(entry);
       expenseCents += entry.amountCents;
     }
-  }
+  });
   const availableCents = incomeCents - expenseCents;
   return { month, income, expenses, deleted, incomeCents, expenseCents, availableCents };
 }

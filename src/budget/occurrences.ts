@@ -9,7 +9,7 @@ import {
   listScheduledDates,
 } from './schedule';
 import type { Day, Month } from '../types/calendar';
-import type { History, PaymentKey, RecurringItem } from '../types/item';
+import type { History, PaymentKey } from '../types/item';
 import type { Schedule } from '../types/schedule';
 
 export interface Occurrence {
@@ -24,49 +24,38 @@ export const getSecondKey = (month: Month): PaymentKey => `${month}/2`;
 
 export const isDayKey = (key: PaymentKey): boolean => key.length === 'YYYY-MM-DD'.length;
 
-/** Calls `create` for each occurrence in one month, ascending by key, and lists its results. */
-export function mapOccurrences<Owner extends Pick<RecurringItem, 'schedules'>, Result>(
-  owner: Owner,
+/** Calls `visit` for each occurrence in one month, ascending by key. */
+export function forEachOccurrence(
+  schedules: History<Schedule>,
   calendar: CalendarMonth,
-  create: (
-    key: PaymentKey,
-    scheduledDate: Day,
-    schedule: Schedule,
-    owner: Owner,
-  ) => Result | undefined,
-): Result[] {
-  const { schedules } = owner;
+  visit: (key: PaymentKey, scheduledDate: Day, schedule: Schedule) => void,
+): void {
   const { month } = calendar;
-  const results: Result[] = [];
   let index = schedules.length === 1 ? 0 : Math.max(findIndexAt(schedules, month), 0);
 
   for (let change = schedules[index]; change; change = schedules[(index += 1)]) {
     const { from, value: schedule } = change;
     const nextFrom = schedules[index + 1]?.from;
     const dates = listScheduledDates(schedule, [calendar]);
+    // Without a JIT, `for...of` would cost more than the body of this loop.
     for (let position = 0, date = dates[0]; date; date = dates[(position += 1)]) {
       let key = isDayBased(schedule) ? date : position === 0 ? month : getSecondKey(month);
       if (index > 0 && date < schedule.anchorDate) continue;
       // A monthly schedule can take over from a weekly one in the middle of a month.
       if (index > 0 && key < from) key = from;
-      const result = !nextFrom || key < nextFrom ? create(key, date, schedule, owner) : undefined;
-      if (result) results.push(result);
+      if (!nextFrom || key < nextFrom) visit(key, date, schedule);
     }
     if (!nextFrom || nextFrom > getSecondKey(month)) break;
   }
-  return results;
 }
 
 /** Lists the occurrences in one month, ascending by key. */
-export function listOccurrences(
-  schedules: History<Schedule>,
-  calendar: CalendarMonth,
-): Occurrence[] {
-  return mapOccurrences({ schedules }, calendar, (key, scheduledDate, schedule) => ({
-    key,
-    scheduledDate,
-    schedule,
-  }));
+export function listOccurrences(schedules: History<Schedule>, calendar: CalendarMonth) {
+  const occurrences: Occurrence[] = [];
+  forEachOccurrence(schedules, calendar, (key, scheduledDate, schedule) => {
+    occurrences.push({ key, scheduledDate, schedule });
+  });
+  return occurrences;
 }
 
 /** The index of the first month from `minIndex` on that can have an occurrence. */

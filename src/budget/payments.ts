@@ -7,9 +7,9 @@ import { memoizeByIdentity } from './memoize';
 import {
   findNextCandidateIndex,
   findPreviousCandidateIndex,
+  forEachOccurrence,
   getSecondKey,
   listOccurrences,
-  mapOccurrences,
   type Occurrence,
 } from './occurrences';
 import { findPause, getPauseEnd } from './pauses';
@@ -59,42 +59,47 @@ const getLastKey = memoizeByIdentity((item: RecurringItem): PaymentKey => {
   return getSecondKey(LAST_MONTH);
 });
 
-/** Returns undefined if the occurrence is paused or after the end. */
-function createPayment(
-  key: PaymentKey,
-  scheduledDate: Day,
-  schedule: Schedule,
-  item: RecurringItem,
-): Payment | undefined {
-  const { end } = item;
-  if (end && (end.date ? scheduledDate > end.date : key > getLastKey(item))) return undefined;
-  if (findPause(item, scheduledDate)) return undefined;
+/** The result creates the payment of an occurrence, unless that is paused or after the end. */
+export const getPaymentFactory = memoizeByIdentity((item: RecurringItem) => {
+  const { end, pauses, amounts, payers } = item;
+  const overrides = item.paymentOverrides && new Map(Object.entries(item.paymentOverrides));
 
-  const override = item.paymentOverrides?.[key];
-  const plannedCents = getChangeAt(item.amounts, key).value;
-  const { weekendShift } = schedule;
-  return {
-    item,
-    key,
-    schedule,
-    scheduledDate,
-    dueDate:
-      override?.dueDate ??
-      (weekendShift ? applyWeekendShift(scheduledDate, weekendShift) : scheduledDate),
-    amountCents: override?.amountCents ?? plannedCents,
-    plannedCents,
-    personId: getChangeAt(item.payers, key).value,
-    isSkipped: override?.isSkipped ?? false,
-    override,
+  return (key: PaymentKey, scheduledDate: Day, schedule: Schedule): Payment | undefined => {
+    if (end && (end.date ? scheduledDate > end.date : key > getLastKey(item))) return undefined;
+    if (pauses.length > 0 && findPause(item, scheduledDate)) return undefined;
+
+    const override = overrides?.get(key);
+    const plannedCents = getChangeAt(amounts, key).value;
+    const { weekendShift } = schedule;
+    return {
+      item,
+      key,
+      schedule,
+      scheduledDate,
+      dueDate:
+        override?.dueDate ??
+        (weekendShift ? applyWeekendShift(scheduledDate, weekendShift) : scheduledDate),
+      amountCents: override?.amountCents ?? plannedCents,
+      plannedCents,
+      personId: (payers.length === 1 ? payers[0] : getChangeAt(payers, key)).value,
+      isSkipped: override?.isSkipped ?? false,
+      override,
+    };
   };
-}
+});
 
 /**
  * Generates the payments that are scheduled in one month. It includes those that are skipped, and
  * those before `item.startDate`, whose shares can reach into counted months.
  */
 export function generatePayments(item: RecurringItem, calendar: CalendarMonth): Payment[] {
-  return mapOccurrences(item, calendar, createPayment);
+  const createPayment = getPaymentFactory(item);
+  const payments: Payment[] = [];
+  forEachOccurrence(item.schedules, calendar, (key, scheduledDate, schedule) => {
+    const payment = createPayment(key, scheduledDate, schedule);
+    if (payment) payments.push(payment);
+  });
+  return payments;
 }
 
 export const isCounted = ({ item, scheduledDate }: Payment) => scheduledDate >= item.startDate;

@@ -3,7 +3,8 @@ import { calendarMonth, monthIndex } from './calendar';
 import { findIndexAt } from './history';
 import { getCycleLength } from './interval';
 import { divideDown, sumFirstParts } from './money';
-import { generatePayments, type Payment } from './payments';
+import { forEachOccurrence } from './occurrences';
+import { getPaymentFactory, type Payment } from './payments';
 import { findPreviousDueIndex, includesMonth } from './schedule';
 import type { DateEnd, RecurringItem } from '../types/item';
 import type { Schedule } from '../types/schedule';
@@ -20,6 +21,7 @@ const isSeasonal = (schedule: Schedule) => getCycleLength(schedule) === 1;
 /** Returns the first end of the item, current or former, on or after the date of `payment`. */
 export function findEndAfter({ item, scheduledDate }: Payment): DateEnd | undefined {
   const { pauses, end } = item;
+  if (!end && pauses.length === 0) return undefined;
   for (let index = findIndexAt(pauses, scheduledDate) + 1; index < pauses.length; index += 1) {
     const formerEnd = pauses[index]?.formerEnd;
     if (formerEnd && formerEnd.date >= scheduledDate) return formerEnd;
@@ -96,19 +98,19 @@ export function listShares(
   index: number,
   roundingUnit: number,
 ): Share[] {
+  const createPayment = getPaymentFactory(item);
   const shares: Share[] = [];
-  for (let position = 0, schedule = schedules[0]; schedule; schedule = schedules[(position += 1)]) {
-    const hasSeason = schedule.months !== undefined && isSeasonal(schedule);
-    const lastIndex = hasSeason ? index : findPreviousDueIndex(schedule, index);
-    const firstIndex = hasSeason ? getSeasonStartIndex(item, schedule, index) : lastIndex;
-    for (let dueIndex = firstIndex; dueIndex <= lastIndex; dueIndex += 1) {
-      const payments = generatePayments(item, calendarMonth(dueIndex));
-      for (let offset = 0, payment = payments[0]; payment; payment = payments[(offset += 1)]) {
-        const share =
-          payment.schedule === schedule && findShare(payment, dueIndex, index, roundingUnit);
+  schedules.forEach((spreadSchedule) => {
+    const hasSeason = spreadSchedule.months !== undefined && isSeasonal(spreadSchedule);
+    const lastIndex = hasSeason ? index : findPreviousDueIndex(spreadSchedule, index);
+    let dueIndex = hasSeason ? getSeasonStartIndex(item, spreadSchedule, index) : lastIndex;
+    for (; dueIndex <= lastIndex; dueIndex += 1) {
+      forEachOccurrence(item.schedules, calendarMonth(dueIndex), (key, date, schedule) => {
+        const payment = schedule === spreadSchedule && createPayment(key, date, schedule);
+        const share = payment && findShare(payment, dueIndex, index, roundingUnit);
         if (share) shares.push(share);
-      }
+      });
     }
-  }
+  });
   return shares;
 }
