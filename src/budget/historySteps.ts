@@ -1,10 +1,9 @@
 // The changes of an item's four histories as one list.
-import { monthOf } from './calendar';
-import { ascending, pickLater } from './collections';
+import { ascending } from './collections';
 import { isSameFrequency } from './interval';
-import { findOccurrence, type Occurrence } from './occurrences';
+import type { Occurrence } from './occurrences';
 import { moveAnchor } from './schedule';
-import { getFirstOccurrence, getTerms, type Terms } from './terms';
+import { findFirstOccurrence, getFirstOccurrence, getTerms, type Terms } from './terms';
 import type { PaymentKey, RecurringItem } from '../types/item';
 
 const HISTORY_NAMES = ['schedules', 'amounts', 'payers', 'shared'] as const;
@@ -19,14 +18,6 @@ export interface HistoryStep {
   first: Occurrence;
   /** Whether `first` is the first occurrence of another frequency, whose price it then sets. */
   startsFrequency: boolean;
-}
-
-function findFirstOccurrence({ schedules, startDate }: RecurringItem, from: PaymentKey) {
-  return findOccurrence(
-    schedules,
-    monthOf(pickLater(from, startDate)),
-    ({ key, scheduledDate }) => key >= from && scheduledDate >= startDate,
-  );
 }
 
 function listFrequencyStartKeys(item: RecurringItem) {

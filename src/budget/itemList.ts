@@ -1,5 +1,5 @@
 import { monthOf } from './calendar';
-import { ascending, sumBy } from './collections';
+import { ascending, pickLater, sumBy } from './collections';
 import {
   getCycleLength,
   getIntervalName,
@@ -68,9 +68,14 @@ export interface ItemFilter {
   status?: ItemStatus;
 }
 
-export function getItemStatus(item: RecurringItem, today: Day): ItemStatus {
+/** A cancelled trial ends before its start. A moved or shifted payment can be due after the end. */
+function hasEnded(item: RecurringItem, today: Day): boolean {
   const endDate = findEndDate(item);
-  if (endDate && endDate < today) return 'ended';
+  return !!endDate && endDate < pickLater(today, item.startDate) && !findNextPayment(item, today);
+}
+
+export function getItemStatus(item: RecurringItem, today: Day): ItemStatus {
+  if (hasEnded(item, today)) return 'ended';
   if (findPause(item, today)) return 'paused';
   if (monthOf(item.startDate) <= monthOf(today)) return 'active';
   // A yearly or quarterly bill that is due within one cycle already costs money each month.

@@ -2,6 +2,7 @@
 import { daysBetween, monthOf } from './calendar';
 import { ascending } from './collections';
 import { findOccurrence } from './occurrences';
+import { removeOpenPause } from './pauses';
 import { findNextPayment, findPayment, listPayments, type Payment } from './payments';
 import { listMadePayments, sumPayments } from './paymentTotals';
 import type { Day } from '../types/calendar';
@@ -53,11 +54,11 @@ export interface PlanProgress {
 
 /** Returns undefined unless `item` ends by count, or within a year of its start. */
 export function calculatePlanProgress(item: RecurringItem, today: Day): PlanProgress | undefined {
-  const { end, startDate, pauses } = item;
+  const { end, startDate } = item;
   if (!end || (end.date && daysBetween(startDate, end.date) >= DAYS_IN_YEAR)) return undefined;
 
   // The instalments behind an open-ended pause are still owed.
-  const owed = end.paymentCount ? { ...item, pauses: pauses.filter(({ to }) => to) } : item;
+  const owed = end.paymentCount ? removeOpenPause(item) : item;
   const payments = listPayments(owed, {});
   const madePayments = listMadePayments(item, today);
   const totalCents = sumPayments(payments);

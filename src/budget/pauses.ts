@@ -13,6 +13,11 @@ export function findPause({ pauses }: RecurringItem, day: Day): Pause | undefine
   return pause && day <= getPauseEnd(pause) ? pause : undefined;
 }
 
+/** `item` as if its open-ended pause, if it has one, had not been set. */
+export function removeOpenPause(item: RecurringItem): RecurringItem {
+  return findPause(item, LAST_DAY) ? { ...item, pauses: item.pauses.slice(0, -1) } : item;
+}
+
 /** Sorts `pauses`, and merges those that overlap or are adjacent. */
 export function mergePauses(pauses: readonly Pause[]): Pause[] {
   const merged: Pause[] = [];

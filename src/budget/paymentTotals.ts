@@ -16,9 +16,3 @@ export function listMadePayments(item: RecurringItem, today: Day): Payment[] {
     (payment) => getPaymentStatus(payment, today) === 'made',
   );
 }
-
-/** Lists the instalments that are not made yet. Empty unless `item` ends by count. */
-export function listRemainingPayments(item: RecurringItem, today: Day): Payment[] {
-  if (!item.end?.paymentCount) return [];
-  return listPayments(item, {}).filter((payment) => getPaymentStatus(payment, today) !== 'made');
-}

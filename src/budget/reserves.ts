@@ -1,7 +1,6 @@
 import {
   dayNumber,
   firstDayOf,
-  localDay,
   monthIndex,
   monthIndexOfDayNumber,
   monthOf,
@@ -12,6 +11,7 @@ import { getCycleLength, isDayBased, isLongerThanAMonth } from './interval';
 import { sumFirstParts } from './money';
 import type { Ledger } from './month';
 import { findNextPayment, type Payment } from './payments';
+import { getCreationMonth } from './terms';
 import type { Day, Month } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
 
@@ -32,9 +32,10 @@ function countCycleMonths({ schedule, scheduledDate }: Payment): number {
 }
 
 /** Saving begins with the item's start or with the month of `createdAt`, whichever is earlier. */
-function getSavingStartIndex({ startDate, createdAt }: RecurringItem): number {
-  if (monthOf(startDate) < monthOf(createdAt)) return monthIndex(startDate);
-  return Math.min(monthIndex(startDate), monthIndex(localDay(new Date(createdAt))));
+function getSavingStartIndex(item: RecurringItem): number {
+  const startIndex = monthIndex(item.startDate);
+  if (monthOf(item.startDate) < monthOf(item.createdAt)) return startIndex;
+  return Math.min(startIndex, monthIndex(getCreationMonth(item)));
 }
 
 function calculateReserve(bill: Payment, index: number, roundingUnit: number): Reserve | undefined {

@@ -1,6 +1,9 @@
-import { monthOf } from './calendar';
+import { localDay, monthOf } from './calendar';
+import { pickLater } from './collections';
 import { getChangeAt } from './history';
+import { isOneOff } from './interval';
 import { findOccurrence, type Occurrence } from './occurrences';
+import { removeOpenPause } from './pauses';
 import { findLastPayment, findScheduledPayment } from './payments';
 import type { Day, Month } from '../types/calendar';
 import type { PaymentKey, RecurringItem } from '../types/item';
@@ -24,10 +27,26 @@ export function getTerms(item: RecurringItem, key: PaymentKey): Terms {
   };
 }
 
+export const isRepeating = ({ schedules }: RecurringItem): boolean =>
+  schedules.some(({ value }) => !isOneOff(value));
+
+export const getCreationMonth = ({ createdAt }: RecurringItem): Month =>
+  monthOf(localDay(new Date(createdAt)));
+
+/** The first occurrence from the key `from` and the item's start, even if paused or after the end. */
+export function findFirstOccurrence({ schedules, startDate }: RecurringItem, from: PaymentKey) {
+  return findOccurrence(
+    schedules,
+    monthOf(pickLater(from, startDate)),
+    ({ key, scheduledDate }) => key >= from && scheduledDate >= startDate,
+  );
+}
+
 /** The first occurrence from the item's start, whether or not it is paused or after the end. */
-export function getFirstOccurrence({ schedules, startDate }: RecurringItem): Occurrence {
+export function getFirstOccurrence(item: RecurringItem): Occurrence {
+  const { schedules, startDate } = item;
   const month = monthOf(startDate);
-  const first = findOccurrence(schedules, month, ({ scheduledDate }) => scheduledDate >= startDate);
+  const first = findFirstOccurrence(item, month);
   // An imported item can start after its only date, or too late to have one by `LAST_DAY`.
   return first ?? { key: month, scheduledDate: startDate, schedule: schedules[0].value };
 }
@@ -42,8 +61,14 @@ export function findEndDate(item: RecurringItem): Day | undefined {
 
 /**
  * The payment that the editor shows and that a change starts from by default: the first one scheduled
- * in or after `month`. Falls back to the last payment, and then to the first occurrence.
+ * in or after `month`. If all of those are paused, it is the first of them, so that a change leaves
+ * the past alone. Falls back to the last payment, and then to the first occurrence.
  */
 export function getReferencePayment(item: RecurringItem, month: Month): Occurrence {
-  return findScheduledPayment(item, month) ?? findLastPayment(item) ?? getFirstOccurrence(item);
+  return (
+    findScheduledPayment(item, month) ??
+    findScheduledPayment(removeOpenPause(item), month) ??
+    findLastPayment(item) ??
+    getFirstOccurrence(item)
+  );
 }

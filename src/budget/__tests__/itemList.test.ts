@@ -47,12 +47,22 @@ test('the monthly total leaves out paused and ended items', () => {
 });
 
 test.each([
+  ['a cancelled trial', { startDate: '2027-01-21', ...endOn('2027-01-20') }, 0],
   ['a monthly cost that starts next month', { startDate: '2027-02-01' }, 0],
   ['a yearly bill that is first due in two years', { ...yearly, startDate: '2029-03-01' }, 0],
   ['a yearly bill that is next due in March', { ...yearly, startDate: '2027-03-01' }, 5000],
 ])('the monthly total of %s', (_, fields, expectedCents) => {
   const summary = summarizeItem(cost('Flat', 600, fields), TODAY, 1);
   expect(sumMonthlyCents([summary], 'expense')).toBe(expectedCents);
+});
+
+test('an item is active until a payment that a weekend moved past its end is due', () => {
+  const item = cost('Rent', 900, {
+    startDate: '2026-01-02',
+    weekendShift: 'after',
+    ...endOn('2027-01-02'),
+  });
+  expect(summarizeItem(item, '2027-01-04', 1).status).toBe('active');
 });
 
 test('names are compared and counted as people see them', () => {

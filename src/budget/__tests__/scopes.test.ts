@@ -1,5 +1,6 @@
 import {
   cost,
+  fortnightly,
   listBookedAmounts,
   listPaymentRows,
   THIS_MONTH,
@@ -7,9 +8,13 @@ import {
   yearly,
 } from '../../../test/builders';
 import { setDueDate } from '../edits/anchors';
+import { pauseItem, unpauseItem } from '../edits/lifecycle';
+import { removeSupersededPlans } from '../edits/plannedFrequencies';
 import { summarizeEdit } from '../edits/previewSummary';
 import { findScopeOptions, getCorrectionStart, listStartPayments } from '../edits/scopes';
+import { applyTermsEdit } from '../edits/termsEdit';
 import { changeAmount } from '../edits/values';
+import { listPayments } from '../payments';
 import { getReferencePayment } from '../terms';
 
 const rent = cost('Rent', 1000, { startDate: '2026-01-01' });
@@ -73,6 +78,84 @@ describe('a later start', () => {
     const item = cost('Insurance', 1200, { ...yearly, anchorDate: '2027-03-15' });
     const { postponed } = findOptions(item, { dueDate: '2028-03-15' });
     expect(listBookedAmounts(postponed, ['2027-03', '2028-02', '2028-03'])).toEqual([0, 0, 100]);
+  });
+});
+
+/** Saves the editor's form, and takes the preselected scope. */
+function saveWithDefaults(stored, fields) {
+  const edit = createEdit(stored, fields);
+  const item = removeSupersededPlans(stored, edit, TODAY);
+  const options = findScopeOptions(item, edit, TODAY);
+  return options ? options[options.preselected] : applyTermsEdit(item, edit);
+}
+
+describe('a bill that was entered today with the default date', () => {
+  const months = ['2027-01', '2027-02', '2027-03'];
+
+  test('goes on counting this month when its date is set to March', () => {
+    const item = cost('Insurance', 1200, { ...yearly, startDate: TODAY });
+    expect(listBookedAmounts(saveWithDefaults(item, { dueDate: '2027-03-15' }), months)).toEqual([
+      100, 100, 100,
+    ]);
+  });
+
+  test('keeps no monthly payment when it is corrected to yearly', () => {
+    const item = cost('Insurance', 1200, { startDate: TODAY });
+    const saved = saveWithDefaults(item, { dueDate: '2027-03-15', interval: yearly });
+    expect(listBookedAmounts(saved, months)).toEqual([100, 100, 100]);
+  });
+
+  test('books nothing during a trial that is extended to March', () => {
+    const item = cost('Video', 120, { ...yearly, startDate: TODAY, trialEndDate: '2027-01-06' });
+    expect(listBookedAmounts(saveWithDefaults(item, { dueDate: '2027-03-15' }), months)).toEqual([
+      0, 0, 10,
+    ]);
+  });
+});
+
+test.each([
+  ['2027-03-20', [12, 130, 0, 0]],
+  ['2027-05-20', [12, 12, 12, 130]],
+])('a yearly plan from %s replaces the one planned from April', (dueDate, expected) => {
+  const monthly = cost('Music', 12, { startDate: '2026-01-20', bookingMode: 'due' });
+  const planned = saveWithDefaults(monthly, {
+    dueDate: '2027-04-20',
+    interval: yearly,
+    amountCents: 12_000,
+  });
+  const saved = saveWithDefaults(planned, { dueDate, interval: yearly, amountCents: 13_000 });
+  expect(listBookedAmounts(saved, ['2027-02', '2027-03', '2027-04', '2027-05'])).toEqual(expected);
+});
+
+test('a new price during an open-ended pause applies once the item is resumed', () => {
+  const saved = saveWithDefaults(pauseItem(rent, THIS_MONTH), { amountCents: 110_000 });
+  expect(listBookedAmounts(unpauseItem(saved, '2027-03'), ['2026-12', '2027-03'])).toEqual([
+    1000, 1100,
+  ]);
+});
+
+describe('a tick under another frequency', () => {
+  const dayRules = [5, 20].map((day) => ({ type: 'dayOfMonth', day }));
+  const ticked = { paymentOverrides: { '2027-01': { isPaid: true } } };
+  const listTickedDates = (item) =>
+    listPayments(item, { to: '2027-12-31' }).flatMap(({ dueDate, override }) =>
+      override?.isPaid ? [dueDate] : [],
+    );
+
+  test.each([{ dayRules }, fortnightly])('stays on its date under %j', (interval) => {
+    const item = cost('Nanny', 200, { anchorDate: '2027-01-20', ...ticked });
+    expect(listTickedDates(saveWithDefaults(item, { dueDate: '2027-01-20', interval }))).toEqual([
+      '2027-01-20',
+    ]);
+  });
+
+  test("does not pass to the month's other payment", () => {
+    const item = cost('Nanny', 200, { anchorDate: '2027-01-05', dayRules, ...ticked });
+    const saved = saveWithDefaults(item, {
+      dueDate: '2027-01-20',
+      interval: { dayRules: undefined },
+    });
+    expect(listTickedDates(saved)).not.toContain('2027-01-20');
   });
 });
 

@@ -1,9 +1,12 @@
 import { cost, createLedger, listPaymentRows, TODAY, yearly } from '../../../test/builders';
+import { pauseItem } from '../edits/lifecycle';
 import { overridePayment } from '../edits/overrides';
 import { changePayment, listRelatedBills, skipEntryPayments } from '../edits/singlePayments';
+import { calculatePlanProgress } from '../itemOutlook';
 import { bookMonth } from '../month';
 import { findPayment } from '../payments';
-import { listMadePayments, listRemainingPayments, sumPayments } from '../paymentTotals';
+import { listMadePayments } from '../paymentTotals';
+import { getTerms } from '../terms';
 
 const getEntry = (item, month) => bookMonth(createLedger([item]), month).expenses[0];
 
@@ -29,6 +32,38 @@ test.each([
   expect(listRelatedBills(getEntry(item, month)).map(({ key }) => key)).toEqual(expected);
 });
 
+describe("a one-off's payment", () => {
+  const repair = cost('Repair', 240, { intervalUnit: 'once', startDate: '2027-03-20' });
+  const change = (values) =>
+    changePayment(findPayment(repair, '2027-03'), {
+      amountCents: 24_000,
+      dueDate: '2027-03-20',
+      isPaid: false,
+      ...values,
+    });
+
+  test.each(['2027-02-03', '2027-04-05'])(
+    'moved to %s changes the terms that the editor shows',
+    (dueDate) => {
+      expect(getTerms(change({ amountCents: 25_000, dueDate }), dueDate)).toMatchObject({
+        amountCents: 25_000,
+        schedule: { anchorDate: dueDate },
+      });
+    },
+  );
+
+  test('keeps its tick in another month', () => {
+    const item = change({ dueDate: '2027-04-05', isPaid: true });
+    expect(findPayment(item, '2027-04').override).toEqual({ isPaid: true });
+  });
+
+  test('can be 0', () => {
+    expect(listPaymentRows(change({ amountCents: 0 }), TODAY, '2027-12-31')).toEqual([
+      ['2027-03-20', 0],
+    ]);
+  });
+});
+
 describe('48 × 289 monthly from 15 June 2024', () => {
   const loan = cost('Loan', 289, { startDate: '2024-06-15', end: { paymentCount: 48 } });
 
@@ -37,7 +72,11 @@ describe('48 × 289 monthly from 15 June 2024', () => {
   });
 
   test('has 4,913 left', () => {
-    expect(sumPayments(listRemainingPayments(loan, TODAY))).toBe(491_300);
+    expect(calculatePlanProgress(loan, TODAY).remainingCents).toBe(491_300);
+  });
+
+  test('still owes the instalments of an open-ended pause', () => {
+    expect(calculatePlanProgress(pauseItem(loan, '2026-12'), TODAY).remainingCents).toBe(520_200);
   });
 
   test('counts a payment that is ticked before its due date as made', () => {

@@ -1,9 +1,18 @@
 import type { Day } from '../../types/calendar';
 import type { History, PaymentKey, RecurringItem } from '../../types/item';
-import { daysBetween, monthOf, monthsBetween, shiftDay, shiftMonth } from '../calendar';
+import type { Schedule } from '../../types/schedule';
+import {
+  calendarMonth,
+  daysBetween,
+  monthIndex,
+  monthOf,
+  monthsBetween,
+  shiftDay,
+  shiftMonth,
+} from '../calendar';
 import { buildHistory } from '../history';
-import { getCycleLength, isDayBased } from '../interval';
-import { getSecondKey, isDayKey, type Occurrence } from '../occurrences';
+import { getCycleLength, isDayBased, isOneOff } from '../interval';
+import { getSecondKey, isDayKey, listOccurrences, type Occurrence } from '../occurrences';
 import { overridePayment } from './overrides';
 
 /**
@@ -18,7 +27,7 @@ export function shiftPaymentKeys(
 ): RecurringItem {
   if (date === first.scheduledDate) return item;
   // Whole cycles add or remove payments. Only the remainder moves the existing ones.
-  const cycleLength = getCycleLength(first.schedule);
+  const cycleLength = isOneOff(first.schedule) ? Infinity : getCycleLength(first.schedule);
   const dayCount = daysBetween(first.scheduledDate, date) % cycleLength;
   const monthCount = monthsBetween(monthOf(first.key), monthOf(date)) % cycleLength;
   const isMoved = (key: PaymentKey) => key >= first.key && (!endKey || key < endKey);
@@ -49,4 +58,36 @@ export function shiftPaymentKeys(
         Object.entries(paymentOverrides).map(([key, override]) => [shiftKey(key), override]),
       ),
   };
+}
+
+/**
+ * Another frequency can give a date another key. This moves each override to the key that its date
+ * has under `schedules`. If its date is gone, it keeps its key, unless another payment takes that.
+ */
+export function rekeyOverridesByDate(
+  item: RecurringItem,
+  schedules: History<Schedule>,
+): RecurringItem {
+  if (!item.paymentOverrides) return item;
+
+  function findNewKey(key: PaymentKey): PaymentKey | undefined {
+    const calendar = calendarMonth(monthIndex(key));
+    const occurrences = listOccurrences(schedules, calendar);
+    const newKeys = new Map(
+      listOccurrences(item.schedules, calendar).map((previous) => {
+        const onSameDate = occurrences.filter(
+          (next) => next.scheduledDate === previous.scheduledDate,
+        );
+        const match = onSameDate.find((next) => next.key === previous.key) ?? onSameDate[0];
+        return [previous.key, match?.key];
+      }),
+    );
+    return newKeys.get(key) ?? ([...newKeys.values()].includes(key) ? undefined : key);
+  }
+
+  const entries = Object.entries(item.paymentOverrides).flatMap(([key, override]) => {
+    const newKey = findNewKey(key);
+    return newKey ? [[newKey, override] as const] : [];
+  });
+  return { ...item, paymentOverrides: Object.fromEntries(entries) };
 }

@@ -1,17 +1,24 @@
 // Named operations on the schedule history.
 import { rebaseSchedule } from './anchors';
 import { filterOverrides } from './overrides';
-import { shiftPaymentKeys } from './paymentKeys';
+import { rekeyOverridesByDate, shiftPaymentKeys } from './paymentKeys';
 import { FIRST_MONTH } from '../../constants/limits';
+import type { Day } from '../../types/calendar';
 import type { Change, History, PaymentKey, RecurringItem } from '../../types/item';
 import type { Schedule } from '../../types/schedule';
-import { calendarMonth, monthIndex, monthOf } from '../calendar';
+import { calendarMonth, firstDayOf, monthIndex, monthOf } from '../calendar';
 import { pickEarlier, pickLater } from '../collections';
 import { buildHistory, findIndexAt, getChangeAt } from '../history';
-import { getCycleLength, isDayBased, isOneOff, isSameFrequency } from '../interval';
+import {
+  getCycleLength,
+  isDayBased,
+  isLongerThanAMonth,
+  isOneOff,
+  isSameFrequency,
+} from '../interval';
 import { findOccurrence, getSecondKey, listOccurrences, type Occurrence } from '../occurrences';
 import { findScheduledDate, isSameSchedule, listScheduledDates, moveAnchor } from '../schedule';
-import { getFirstOccurrence } from '../terms';
+import { getCreationMonth, getFirstOccurrence } from '../terms';
 
 function getAnchorKey(schedule: Schedule): PaymentKey {
   const { anchorDate } = schedule;
@@ -95,6 +102,20 @@ export function findFrequencyEnd({ schedules }: RecurringItem, key: PaymentKey) 
 }
 
 /**
+ * The start of `item` once the anchor of `schedule` is its first payment. A bill that counted in the
+ * month of its creation goes on counting there, provided that this adds no payment.
+ */
+function getMovedStart(item: RecurringItem, schedule: Schedule): Day {
+  const { anchorDate } = schedule;
+  const creationMonth = getCreationMonth(item);
+  const hasFixedStart = !!item.trialEndDate || !!item.end?.paymentCount;
+  const isRunning = !hasFixedStart && monthOf(item.startDate) <= creationMonth;
+  if (!isRunning || !isLongerThanAMonth(schedule)) return anchorDate;
+  const startDate = pickLater(item.startDate, firstDayOf(creationMonth));
+  return findScheduledDate(schedule, startDate) === anchorDate ? startDate : anchorDate;
+}
+
+/**
  * Replaces the payments from `replaced` on with those of `schedule`, which begin on its anchor.
  * With the same frequency, each payment keeps its price, payer and override. With another, later
  * changes of the due day go with the frequency that they belong to.
@@ -122,15 +143,17 @@ export function changeSchedule(
   const earlier = isInitial ? [] : item.schedules.filter(({ from }) => from < change.from);
   const addsEarlierPayment = findScheduledDate(change.value, item.startDate) !== anchorDate;
   const movesStart = isInitial && (!hasEarlierMonths || addsEarlierPayment);
-  const startDate = movesStart ? anchorDate : pickEarlier(item.startDate, anchorDate);
+  const startDate = movesStart
+    ? getMovedStart(item, change.value)
+    : pickEarlier(item.startDate, anchorDate);
 
-  const rekeyed = keepsFrequency
-    ? shiftPaymentKeys(item, replaced, anchorDate, later[0]?.from)
-    : item;
   const schedules = insertChange(
     [...earlier, ...later],
     isInitial ? { ...change, from: FIRST_MONTH } : change,
   );
+  const rekeyed = keepsFrequency
+    ? shiftPaymentKeys(item, replaced, anchorDate, later[0]?.from)
+    : rekeyOverridesByDate(item, schedules);
   return removeOrphanedOverrides({ ...rekeyed, startDate, schedules }, change.from);
 }
 

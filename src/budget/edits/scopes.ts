@@ -60,6 +60,12 @@ function postponeStart(item: RecurringItem, edit: TermsEdit): RecurringItem | un
   return applyTermsEdit(moved, { ...edit, shown: getFirstOccurrence(moved) });
 }
 
+/** Another frequency at the same price, typed at the first payment, corrects how the item was entered. */
+function correctsFrequency(item: RecurringItem, { shown, schedule, amountCents }: TermsEdit) {
+  const isNewFrequency = !!schedule && !isSameFrequency(shown.schedule, schedule);
+  return isNewFrequency && amountCents === undefined && shown.key === getFirstOccurrence(item).key;
+}
+
 export interface ScopeOptions {
   /** The item with the edit applied from its default payment. */
   default: RecurringItem;
@@ -68,7 +74,7 @@ export interface ScopeOptions {
   /** Present if the typed date can be the item's new start. */
   postponed?: RecurringItem;
   hasOtherPayments: boolean;
-  preselected: 'default' | 'postponed';
+  preselected: 'default' | 'postponed' | 'correction';
 }
 
 /** Returns `undefined` if `edit` leaves nothing to choose. */
@@ -96,5 +102,6 @@ export function findScopeOptions(
   const correction = hasSameFigures(edited, corrected) ? undefined : corrected;
   const hasOtherPayments = listStartPayments(item, edit.shown).length > 1;
   if (!correction && !postponed && !hasOtherPayments) return undefined;
-  return { default: edited, correction, postponed, hasOtherPayments, preselected: 'default' };
+  const preselected = correction && correctsFrequency(item, edit) ? 'correction' : 'default';
+  return { default: edited, correction, postponed, hasOtherPayments, preselected };
 }

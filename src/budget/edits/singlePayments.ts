@@ -1,4 +1,8 @@
 // Applies the entry screen's form as overrides.
+import { setDueDate } from './anchors';
+import { changeSchedule } from './schedules';
+import { correctAmount } from './values';
+import { isRepeating } from '../terms';
 import { deleteEntry, overridePayment, restoreEntry } from './overrides';
 import type { Day } from '../../types/calendar';
 import type { RecurringItem } from '../../types/item';
@@ -12,11 +16,29 @@ export function getPlannedDueDate({ scheduledDate, schedule: { weekendShift } }:
   return weekendShift ? applyWeekendShift(scheduledDate, weekendShift) : scheduledDate;
 }
 
+interface PaymentValues {
+  amountCents: number;
+  dueDate: Day;
+  isPaid: boolean;
+}
+
+/** A one-off's payment is the whole item, so its terms change. Only 0 needs an override. */
+function changeOneOff(payment: Payment, { amountCents, dueDate, isPaid }: PaymentValues) {
+  const { item, key, schedule } = payment;
+  // An end or a pause that remains from a repeating schedule must not hide the new date.
+  const overridden = overridePayment({ ...item, end: undefined, pauses: [] }, key, {
+    amountCents: amountCents === 0 ? 0 : undefined,
+    dueDate: undefined,
+    isPaid,
+  });
+  const repriced = amountCents === 0 ? overridden : correctAmount(overridden, key, amountCents);
+  return changeSchedule(repriced, payment, setDueDate(schedule, dueDate));
+}
+
 /** Sets the values of `payment` alone. A value that equals the planned one removes its override. */
-export function changePayment(
-  payment: Payment,
-  { amountCents, dueDate, isPaid }: { amountCents: number; dueDate: Day; isPaid: boolean },
-): RecurringItem {
+export function changePayment(payment: Payment, values: PaymentValues): RecurringItem {
+  if (!isRepeating(payment.item)) return changeOneOff(payment, values);
+  const { amountCents, dueDate, isPaid } = values;
   return overridePayment(payment.item, payment.key, {
     amountCents: amountCents === payment.plannedCents ? undefined : amountCents,
     dueDate: dueDate === getPlannedDueDate(payment) ? undefined : dueDate,

@@ -9,9 +9,9 @@ import { firstDayOf, monthOf } from '../calendar';
 import { pickEarlier, pickLater } from '../collections';
 import { getChangeAt } from '../history';
 import { isSameFrequency } from '../interval';
-import { findOccurrence, type Occurrence } from '../occurrences';
+import type { Occurrence } from '../occurrences';
 import { findScheduledDate, moveAnchor } from '../schedule';
-import { getFirstOccurrence, type Terms } from '../terms';
+import { findFirstOccurrence, getFirstOccurrence, type Terms } from '../terms';
 
 /** The fields that the user changed while the form showed the payment `shown`. */
 export interface TermsEdit extends Partial<Terms> {
@@ -28,13 +28,7 @@ export function getDefaultScope(item: RecurringItem, { shown, schedule }: TermsE
 
 /** The first counted occurrence of the schedule that `shown` belongs to. */
 function findScheduleStart(item: RecurringItem, shown: Occurrence): Occurrence {
-  const { from } = getChangeAt(item.schedules, shown.key);
-  const first = findOccurrence(
-    item.schedules,
-    monthOf(pickLater(from, item.startDate)),
-    ({ key, scheduledDate }) => key >= from && scheduledDate >= item.startDate,
-  );
-  return first ?? shown;
+  return findFirstOccurrence(item, getChangeAt(item.schedules, shown.key).from) ?? shown;
 }
 
 /**

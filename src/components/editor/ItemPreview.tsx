@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { buildTermsEdit, buildWholeItem, getBookingMode } from './buildItem';
 import { type ItemFormProps, useItemTexts } from './useItemForm';
+import { removeSupersededPlans } from '../../budget/edits/plannedFrequencies';
 import { applyTermsEdit } from '../../budget/edits/termsEdit';
 import { canSpread, isDayBased, isLongerThanAMonth, isOneOff } from '../../budget/interval';
 import type { RunningOption } from '../../budget/newItem';
@@ -20,7 +21,8 @@ export function ItemPreview({ form }: ItemFormProps) {
   const { format, today } = form;
   const texts = useItemTexts(form);
   const whole = form.mode === 'change' ? undefined : buildWholeItem(form, texts);
-  const item = whole?.item ?? applyTermsEdit(form.item, buildTermsEdit(form, texts));
+  const edit = buildTermsEdit(form, texts);
+  const item = whole?.item ?? applyTermsEdit(removeSupersededPlans(form.item, edit, today), edit);
   const amountCents = format.centsOf(texts.amount);
   const showsYears = isLongerThanAMonth(form.choices.schedule);
   const days = listPayments(item, { from: today, limit: showsYears ? 2 : 3 })

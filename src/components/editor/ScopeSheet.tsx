@@ -23,7 +23,7 @@ interface Selection {
 
 interface Props {
   stored: RecurringItem;
-  /** `stored` with the form's whole-item fields applied. */
+  /** `stored` with the form's whole-item fields applied, and without the plans that `edit` replaces. */
   updated: RecurringItem;
   edit: TermsEdit;
   options: ScopeOptions;
@@ -38,7 +38,7 @@ export function ScopeSheet({ stored, updated, edit, options, onClose }: Props) {
     name: options.preselected,
     edited: options[options.preselected] ?? options.default,
   });
-  const { title, rows } = useScopeLabels(stored, edit, selection.start);
+  const { title, rows } = useScopeLabels(updated, edit, selection.start);
 
   async function pickStart() {
     const start = await pickPayment(

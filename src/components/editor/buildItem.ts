@@ -3,7 +3,7 @@ import type { FormContext, ItemChoices, ItemTexts } from './itemValues';
 import { firstDayOf, monthOf, shiftDay } from '../../budget/calendar';
 import { pickLater } from '../../budget/collections';
 import type { TermsEdit } from '../../budget/edits/termsEdit';
-import { changeAmount } from '../../budget/edits/values';
+import { setValue } from '../../budget/history';
 import { canSpread, isOneOff } from '../../budget/interval';
 import { cleanName } from '../../budget/names';
 import {
@@ -109,8 +109,9 @@ function buildTypedItem(form: FormState, texts: ItemTexts): RecurringItem {
     trialEndDate: priceType === 'trial' ? getTrialEndDate(schedule.anchorDate) : undefined,
   };
   const laterCents = form.format.centsOf(texts.laterAmount);
+  // The initial price stays even if the later one starts on the form's date: the item can be running.
   return priceType === 'promotion' && laterPriceKey && laterCents > 0
-    ? changeAmount(item, laterPriceKey, laterCents)
+    ? { ...item, amounts: setValue(item.amounts, laterPriceKey, laterCents) }
     : item;
 }
 

@@ -4,7 +4,6 @@ import { object, type ObjectSchema, string } from 'yup';
 import { buildWholeItem, type FormState, hasPlanFields, isReminderOn } from './buildItem';
 import type { ItemTexts } from './itemValues';
 import { listStartPayments } from '../../budget/edits/scopes';
-import type { Payment } from '../../budget/payments';
 import { getFirstOccurrence } from '../../budget/terms';
 import { MAX_ITEM_NAME_LENGTH, MAX_PAYMENT_COUNT, MAX_REMINDER_DAYS } from '../../constants/limits';
 import { amountRule, nameRule, wholeNumberRule } from '../forms/rules';
@@ -32,8 +31,10 @@ export function createTextSchema(
 export function listLaterPricePayments(form: FormState, texts: ItemTexts) {
   const { item } = buildWholeItem(form, texts);
   const { laterPriceKey } = form.choices;
-  const payments: Payment[] = listStartPayments(item, getFirstOccurrence(item)).slice(1);
-  return { payments, chosen: payments.find(({ key }) => laterPriceKey && key >= laterPriceKey) };
+  const first = getFirstOccurrence(item);
+  const payments = listStartPayments(item, first).slice(1);
+  const isAfterFirst = laterPriceKey !== undefined && laterPriceKey > first.key;
+  return { payments, chosen: payments.find(({ key }) => isAfterFirst && key >= laterPriceKey) };
 }
 
 interface ChoiceErrors {

@@ -4,6 +4,7 @@ import { applyItemFields, buildTermsEdit, getTrialEndDate } from './buildItem';
 import { PreviewSheet } from './PreviewSheet';
 import { ScopeSheet } from './ScopeSheet';
 import type { Submission } from './useItemForm';
+import { removeSupersededPlans } from '../../budget/edits/plannedFrequencies';
 import { summarizeEdit } from '../../budget/edits/previewSummary';
 import { findScopeOptions } from '../../budget/edits/scopes';
 import { applyTermsEdit } from '../../budget/edits/termsEdit';
@@ -33,8 +34,8 @@ export function useSaveChanges() {
 
   async function confirmChanges({ form, texts }: Submission): Promise<RecurringItem | undefined> {
     const { item: stored, today } = form;
-    const updated = applyItemFields(form, texts);
     const edit = buildTermsEdit(form, texts);
+    const updated = removeSupersededPlans(applyItemFields(form, texts), edit, today);
     const options = findScopeOptions(updated, edit, today);
     if (options) {
       return present<RecurringItem>((close) => (

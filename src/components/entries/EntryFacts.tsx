@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Payment } from '../../budget/payments';
+import { isRepeating } from '../../budget/terms';
 import { useFormat } from '../../hooks/store';
 import type { Month } from '../../types/calendar';
 import type { PaymentKey } from '../../types/item';
@@ -36,7 +37,7 @@ export function EntryFacts({ payment, month, paymentKey }: Props) {
         position="last"
         icon="create-outline"
         title={t('entries.editItem')}
-        detail={t('entries.editItemDetail')}
+        detail={isRepeating(item) ? t('entries.editItemDetail') : undefined}
         hasChevron
         testID="entry-edit-item"
         onPress={() => navigation.navigate('ItemEditor', { itemId: item.id, month, paymentKey })}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EntryFacts } from './EntryFacts';
 import { PaymentForm } from './PaymentForm';
 import type { Payment } from '../../budget/payments';
+import { isRepeating } from '../../budget/terms';
 import { useFormat } from '../../hooks/store';
 import type { Month } from '../../types/calendar';
 import { SectionTitle } from '../common/SectionTitle';
@@ -14,7 +15,7 @@ export function PaymentEntry({ payment, month }: { payment: Payment; month: Mont
   const header = (
     <>
       <EntryFacts payment={payment} month={month} paymentKey={payment.key} />
-      <SectionTitle title={t('entries.thisPayment')} />
+      {isRepeating(payment.item) && <SectionTitle title={t('entries.thisPayment')} />}
     </>
   );
   return <PaymentForm payment={payment} title={format.month(month)} renderHeader={() => header} />;

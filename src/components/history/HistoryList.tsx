@@ -8,8 +8,8 @@ import { StartSheet } from './StartSheet';
 import { StepRow } from './StepRow';
 import { shiftDay } from '../../budget/calendar';
 import { listHistorySteps } from '../../budget/historySteps';
-import { isOneOff } from '../../budget/interval';
 import { listPayments } from '../../budget/payments';
+import { isRepeating } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
 import type { RecurringItem } from '../../types/item';
 import { getRowPosition, ListRow } from '../common/ListRow';
@@ -33,7 +33,6 @@ export function HistoryList({ item }: Props) {
     () => listPayments(item, { to: shiftDay(today, -1), includesSkipped: true }).reverse(),
     [item, today],
   );
-  const repeats = !item.schedules.every(({ value }) => isOneOff(value));
 
   return (
     <List
@@ -43,7 +42,7 @@ export function HistoryList({ item }: Props) {
       ListHeaderComponent={
         <View>
           <HistoryTotals item={item} />
-          {repeats && <ChangeSection item={item} />}
+          {isRepeating(item) && <ChangeSection item={item} />}
           <UpcomingSection item={item} />
           {past.length > 0 && <SectionTitle grouped title={t('history.past')} />}
         </View>

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listMadePayments, listRemainingPayments, sumPayments } from '../../budget/paymentTotals';
+import { calculatePlanProgress } from '../../budget/itemOutlook';
+import { listMadePayments, sumPayments } from '../../budget/paymentTotals';
 import { useFormat, useToday } from '../../hooks/store';
 import type { RecurringItem } from '../../types/item';
 import { FigureCard } from '../common/FigureCard';
@@ -13,7 +14,7 @@ export const HistoryTotals = memo(function HistoryTotals({ item }: { item: Recur
   const format = useFormat();
   const today = useToday();
   const made = listMadePayments(item, today);
-  const remaining = listRemainingPayments(item, today);
+  const plan = item.end?.paymentCount ? calculatePlanProgress(item, today) : undefined;
   const [first] = made;
 
   return (
@@ -29,10 +30,10 @@ export const HistoryTotals = memo(function HistoryTotals({ item }: { item: Recur
         }
         testID="history-total"
       />
-      {remaining.length > 0 && (
+      {plan && plan.madeCount < plan.paymentCount && (
         <Tile
-          label={t('history.remaining', { count: remaining.length })}
-          value={format.money(sumPayments(remaining))}
+          label={t('history.remaining', { count: plan.paymentCount - plan.madeCount })}
+          value={format.money(plan.remainingCents)}
           tone="primary"
           testID="history-remaining"
         />

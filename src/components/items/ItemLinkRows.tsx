@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isOneOff } from '../../budget/interval';
 import { getPauseEnd } from '../../budget/pauses';
 import { listMadePayments, sumPayments } from '../../budget/paymentTotals';
-import { findEndDate } from '../../budget/terms';
+import { findEndDate, isRepeating } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
 import type { RecurringItem } from '../../types/item';
 import { ListRow } from '../common/ListRow';
@@ -28,8 +27,7 @@ export const ItemLinkRows = memo(function ItemLinkRows({ item }: { item: Recurri
       ? t('history.summary', { count: made.length, amount: format.money(sumPayments(made)) })
       : t('history.noPayments');
   const pause = item.pauses.find((candidate) => getPauseEnd(candidate) >= today);
-  const repeats = !item.schedules.every(({ value }) => isOneOff(value));
-  const hasLifecycle = repeats || !!item.end || item.pauses.length > 0;
+  const hasLifecycle = isRepeating(item) || !!item.end || item.pauses.length > 0;
   const lifecycleParts = [pause && describePause(pause), findEndDate(item) && describeEnd(item)];
 
   return (

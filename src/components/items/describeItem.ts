@@ -46,7 +46,7 @@ function describeTiming(summary: ItemSummary, { t, format, today }: Context): st
   if (!date) return undefined;
   const day = format.shortDay(date, today);
   if (frequency === 'once') return day;
-  if (!nextPayment) return t('items.row.ended', { day });
+  if (!nextPayment) return date < today ? t('items.row.ended', { day }) : undefined;
   return t(status === 'upcoming' ? 'items.row.first' : 'items.row.next', { day });
 }
 
@@ -58,7 +58,7 @@ function describeCost(
 ) {
   const { terms, status, frequency, monthlyCents, yearlyCents, nextPayment } = summary;
   if (frequency === 'once') return undefined;
-  if (plan) return t('items.row.total', { amount: format.money(plan.totalCents) });
+  if (plan?.totalCents) return t('items.row.total', { amount: format.money(plan.totalCents) });
   if (!nextPayment && status !== 'paused') return undefined;
   return canSpread(terms.schedule) && !terms.schedule.months
     ? t('common.aMonth', { amount: format.money(monthlyCents) })
