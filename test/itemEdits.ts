@@ -150,7 +150,7 @@ const EDITS = {
     const pause = picked(item.pauses, pick);
     return pause && { item: removePause(item, pause), from: monthOf(pause.from) };
   },
-  end: (item, { end }) => !(end?.date < item.startDate) && { item: endItem(item, end) },
+  end: (item, { end }) => ({ item: endItem(item, end) }),
   resume: (item, { day }) =>
     day > item.end?.date &&
     item.schedules.every(({ value }) => !isOneOff(value)) && {

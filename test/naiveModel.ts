@@ -165,7 +165,9 @@ export function evaluateItem(item) {
   const uncountedCount = unpaused.filter(({ isCounted }) => !isCounted).length;
   const payments = unpaused
     .slice(0, uncountedCount + (item.end?.paymentCount ?? Infinity))
-    .filter(({ day }) => day.text <= (item.end?.date ?? '9999'));
+    .filter(({ day }) =>
+      [day.text, item.startDate].every((date) => date <= (item.end?.date ?? '9999')),
+    );
 
   const bookings = payments
     .filter(({ isSkipped }) => !isSkipped)

@@ -62,9 +62,12 @@ const getLastKey = memoizeByIdentity((item: RecurringItem): PaymentKey => {
 /** The result creates the payment of an occurrence, unless that is paused or after the end. */
 export const getPaymentFactory = memoizeByIdentity((item: RecurringItem) => {
   const { end, pauses, amounts, payers } = item;
+  // Such as a cancelled trial, which must not book the shares of an earlier payment either.
+  const endsBeforeStart = end?.date !== undefined && end.date < item.startDate;
   const overrides = item.paymentOverrides && new Map(Object.entries(item.paymentOverrides));
 
   return (key: PaymentKey, scheduledDate: Day, schedule: Schedule): Payment | undefined => {
+    if (endsBeforeStart) return undefined;
     if (end && (end.date ? scheduledDate > end.date : key > getLastKey(item))) return undefined;
     if (pauses.length > 0 && findPause(item, scheduledDate)) return undefined;
 

@@ -27,6 +27,18 @@ describe('a spread bill', () => {
     ]);
   });
 
+  test('books nothing if it ends before its start', () => {
+    const fields = {
+      ...yearly,
+      startDate: '2027-01-10',
+      anchorDate: '2027-03-15',
+      ...endOn('2027-01-09'),
+    };
+    expect(
+      listBookedAmounts(cost('Insurance', 1200, { ...fields, bookingMode: 'spread' }), ['2027-01']),
+    ).toEqual([0]);
+  });
+
   test('books the remainder in the last month of its cycle', () => {
     expect(
       listBookedAmounts(cost('Insurance', 487, FROM_MARCH), monthsFrom('2027-03', 12)),
