@@ -3,9 +3,11 @@ import { readFileSync } from 'node:fs';
 
 import { readHousehold } from '..';
 import { runAppWith } from '../../../../test/runningApp';
+import { monthsFrom } from '../../../budget/calendar';
 import { overridePayment } from '../../../budget/edits/overrides';
 import { isSettlementEdited } from '../../../budget/settlements';
 import { DEFAULT_SETTINGS } from '../../../constants/defaults';
+import { MONTH_REACH } from '../../../constants/limits';
 import { selectItem } from '../../../store/selectors/household';
 import { selectSettledMonths, selectSettlementFinder } from '../../../store/selectors/split';
 import { dayBegan } from '../../../store/slices/sessionSlice';
@@ -72,4 +74,16 @@ test('the months after a refund in version 1 gain no settlement', async () => {
 test('the months from openMonth on are settled when they end', async () => {
   const app = await launchMigrated(undefined, '2027-05-01');
   expect(selectSettledMonths(app.state())[0]).toBe('2027-04');
+});
+
+test('a settlement that is ten years old follows corrections', async () => {
+  const months = monthsFrom('2017-04', MONTH_REACH);
+  const app = await launchMigrated((payload) => {
+    findRent(payload).startDate = '2017-04-01';
+    const unedited = payload.settlements.at(-1);
+    payload.settlements = months.map((month) => ({ ...unedited, id: month, month }));
+  });
+  const rent = selectItem(app.state(), 'rent');
+  app.dispatch(saveItem(overridePayment(rent, '2017-04', { amountCents: 200_000 })));
+  expect(listSettlements(app).at(-1)).toBe('2017-04 80000');
 });

@@ -2,6 +2,7 @@ import { ascending, indexById } from '../../../budget/collections';
 import { bookMonth } from '../../../budget/month';
 import { affectsSplit, findCouple, splitMonth } from '../../../budget/split';
 import { DEFAULT_CURRENCY, getRoundingUnit } from '../../../constants/currencies';
+import { MONTH_REACH } from '../../../constants/limits';
 import type { Month } from '../../../types/calendar';
 import {
   type PastSplitRule,
@@ -11,9 +12,6 @@ import {
 } from '../../../types/split';
 import type { Tables } from '../tables';
 import type { SettlementEntryV1, SettlementV1, SplitSettingsV1 } from './readers';
-
-/** Bounds the months that the migration books. Older settlements keep their amount. */
-const MAX_RECALCULATED_COUNT = 24;
 
 interface Source extends Pick<Tables, 'people' | 'recurringItems' | 'settings'> {
   splitSettings: SplitSettingsV1;
@@ -50,7 +48,8 @@ export function migrateSplit(source: Source): Pick<Tables, 'splitSettings' | 'se
     const entry = entriesById.get(entryId);
     const record: SettlementRecord = { month, calculatedCents: applySign(amountCents) };
     const shownCents = applySign(entry?.amountCents ?? amountCents);
-    const isRecent = index >= sorted.length - MAX_RECALCULATED_COUNT;
+    // Home cannot show the month of an older settlement. The bound keeps the migration fast.
+    const isRecent = index >= sorted.length - MONTH_REACH;
     const rule = isRecent ? findRule(month, record.calculatedCents) : undefined;
 
     if (!rule || shownCents !== record.calculatedCents) record.amountCents = shownCents;
