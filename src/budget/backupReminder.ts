@@ -1,4 +1,5 @@
-import { daysBetween, localDay } from './calendar';
+import { daysBetween } from './calendar';
+import { findFirstCreationDay } from './creationDates';
 import type { Day } from '../types/calendar';
 import type { DeviceSettings } from '../types/device';
 import type { RecurringItem } from '../types/item';
@@ -8,14 +9,6 @@ const UNCOPIED_CHANGE_DAYS = 90;
 const SNOOZE_DAYS = 30;
 
 export type BackupReminder = 'noCopy' | 'outdatedCopy';
-
-function findFirstCreationDay(items: readonly RecurringItem[]): Day {
-  const firstTime = items.reduce(
-    (earliest, { createdAt }) => Math.min(earliest, Date.parse(createdAt)),
-    Infinity,
-  );
-  return localDay(new Date(firstTime));
-}
 
 /** Returns why the user should make a copy outside the app, or `undefined` if none is due. */
 export function getBackupReminder(
@@ -31,7 +24,7 @@ export function getBackupReminder(
     return undefined;
   if (!externalCopyAt) {
     const firstDay = uncopiedSince ?? findFirstCreationDay(items);
-    return hasElapsed(firstDay, FIRST_COPY_DAYS) ? 'noCopy' : undefined;
+    return firstDay && hasElapsed(firstDay, FIRST_COPY_DAYS) ? 'noCopy' : undefined;
   }
   return uncopiedSince && hasElapsed(uncopiedSince, UNCOPIED_CHANGE_DAYS)
     ? 'outdatedCopy'

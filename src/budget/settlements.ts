@@ -1,5 +1,5 @@
 import { listMonths, shiftMonth } from './calendar';
-import { ascending, pickLater } from './collections';
+import { ascending, pickEarlier, pickLater } from './collections';
 import type { MonthSplit } from './split';
 import { MONTH_REACH } from '../constants/limits';
 import type { Month } from '../types/calendar';
@@ -21,8 +21,9 @@ export interface SettlementContext {
   records: readonly SettlementRecord[];
 }
 
-const isSplitOn = ({ startMonth }: SettlementContext, month: Month) =>
-  startMonth !== undefined && month >= startMonth;
+/** A wrong clock can leave `startMonth` after `thisMonth`. The split is then on from `thisMonth`. */
+const isSplitOn = ({ startMonth, thisMonth }: SettlementContext, month: Month) =>
+  startMonth !== undefined && month >= pickEarlier(startMonth, thisMonth);
 
 const isForecastMonth = (context: SettlementContext, month: Month) =>
   isSplitOn(context, month) && month >= context.thisMonth;

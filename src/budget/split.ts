@@ -35,7 +35,22 @@ export const isEverShared = ({ kind, shared }: RecurringItem): boolean =>
 export const affectsSplit = (item: RecurringItem): boolean =>
   item.kind === 'income' || isEverShared(item);
 
-function getSplitRule(settings: SplitSettings, month: Month): SplitRule {
+/**
+ * Returns the settings of a split that is on in `thisMonth`, or `settings` if nothing changes.
+ * If `thisMonth` precedes `startMonth`, the clock was ahead then or is behind now. The start moves
+ * back only once the clock has run on into another month, so neither error leaves a settlement.
+ */
+export function updateSplitStart(settings: SplitSettings, thisMonth: Month): SplitSettings {
+  const { pendingStartMonth, ...confirmed } = settings;
+  if (!settings.startMonth) return { ...confirmed, startMonth: thisMonth };
+  if (thisMonth >= settings.startMonth) return pendingStartMonth ? confirmed : settings;
+  if (!pendingStartMonth || thisMonth < pendingStartMonth) {
+    return { ...settings, pendingStartMonth: thisMonth };
+  }
+  return thisMonth > pendingStartMonth ? { ...confirmed, startMonth: pendingStartMonth } : settings;
+}
+
+export function getSplitRule(settings: SplitSettings, month: Month): SplitRule {
   const { mode, customPercentPerson1 } =
     settings.pastRules?.find(({ through }) => month <= through) ?? settings;
   return { mode, customPercentPerson1 };
@@ -52,7 +67,7 @@ export function changeSplitRule(
     ...(settings.pastRules ?? []).filter((rule) => rule.through < through),
     { ...getSplitRule(settings, through), through },
   ];
-  return { ...settings, ...change, pastRules };
+  return { ...settings, ...getSplitRule(settings, month), ...change, pastRules };
 }
 
 const sumPaidBy = (entries: readonly Entry[], person: Person) =>

@@ -7,14 +7,12 @@ import { useOnResume } from './useOnResume';
 import { useProStatusCheck } from './useProStatusCheck';
 import { useReminderSync } from './useReminderSync';
 import { useRestoreNotice } from './useRestoreNotice';
-import { useSplitStart } from './useSplitStart';
 
 /** Runs the tasks that need no user input: on launch, on resume, and when their inputs change. */
 export function useLifecycleTasks(): void {
   const [resumeCount, incrementResumeCount] = useReducer((count: number) => count + 1, 0);
   useOnResume(incrementResumeCount);
   useDayChange();
-  useSplitStart();
   useReminderSync(resumeCount);
   useRestoreNotice();
   useLimitNotice();

@@ -1,5 +1,5 @@
-import { mapRows } from './rows';
 import type { CategoryReplacement } from './slices/categoryReplacementsSlice';
+import { hasSameTables, mapAllItems } from './tables';
 import type { Household } from '../types/household';
 
 const TABLES = ['categories', 'recurringItems', 'scenarioAdjustments'] as const;
@@ -22,21 +22,13 @@ export function resolveCategoryId(state: State, categoryId: string): string {
 }
 
 /** Enforces that every item, also a scenario's own, is in a category that exists. */
-export function repairCategoryReferences<Root extends State>(state: Root, previous?: Root): Root {
-  if (TABLES.every((table) => state[table] === previous?.[table])) return state;
+export function repairCategoryReferences<Root extends State>(state: Root, previous: Root): Root {
+  if (hasSameTables(state, previous, TABLES)) return state;
 
   const categoryIds = new Set(state.categories.map(({ id }) => id));
-  const repairItem = <Item extends { categoryId: string }>(item: Item): Item =>
+  return mapAllItems(state, (item) =>
     categoryIds.has(item.categoryId)
       ? item
-      : { ...item, categoryId: resolveCategoryId(state, item.categoryId) };
-
-  return {
-    ...state,
-    recurringItems: mapRows(state.recurringItems, repairItem),
-    scenarioAdjustments: mapRows(state.scenarioAdjustments, (adjustment) => {
-      const ownItem = adjustment.ownItem && repairItem(adjustment.ownItem);
-      return ownItem === adjustment.ownItem ? adjustment : { ...adjustment, ownItem };
-    }),
-  };
+      : { ...item, categoryId: resolveCategoryId(state, item.categoryId) },
+  );
 }

@@ -1,11 +1,7 @@
-import { mapRows } from './rows';
+import { hasSameTables, mapAllItems } from './tables';
 import { assignAllPayments } from '../budget/edits/values';
 import { DEFAULT_SPLIT } from '../constants/defaults';
 import type { Household } from '../types/household';
-import type { RecurringItem } from '../types/item';
-
-const hasSameTables = (state: Household, previous: Household, tables: (keyof Household)[]) =>
-  tables.every((table) => state[table] === previous[table]);
 
 /** Gives the first person every item, also a scenario's own, that names a missing person. */
 export function repairPersonReferences<Root extends Household>(state: Root, previous: Root): Root {
@@ -18,19 +14,11 @@ export function repairPersonReferences<Root extends Household>(state: Root, prev
   if (!first || isUnchanged) return state;
 
   const personIds = state.people.map(({ id }) => id);
-  const repairItem = (item: RecurringItem) =>
+  return mapAllItems(state, (item) =>
     item.payers.every(({ value }) => personIds.includes(value))
       ? item
-      : assignAllPayments(item, first.id);
-
-  return {
-    ...state,
-    recurringItems: mapRows(state.recurringItems, repairItem),
-    scenarioAdjustments: mapRows(state.scenarioAdjustments, (adjustment) => {
-      const ownItem = adjustment.ownItem && repairItem(adjustment.ownItem);
-      return ownItem === adjustment.ownItem ? adjustment : { ...adjustment, ownItem };
-    }),
-  };
+      : assignAllPayments(item, first.id),
+  );
 }
 
 /** Removes every adjustment that names a missing scenario or item. */

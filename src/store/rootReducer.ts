@@ -20,6 +20,7 @@ import { sessionSlice } from './slices/sessionSlice';
 import { settingsSlice } from './slices/settingsSlice';
 import { settlementsSlice } from './slices/settlementsSlice';
 import { splitSlice } from './slices/splitSlice';
+import { recordFirstMonth, recordSplitStart } from './startMonths';
 
 const slices = combineReducers({
   people: peopleSlice.reducer,
@@ -44,12 +45,14 @@ const CROSS_TABLE_REDUCERS: ((state: RootState, previous: RootState) => RootStat
   repairPersonReferences,
   repairScenarioReferences,
   resetSplitForNewCouple,
+  recordFirstMonth,
+  recordSplitStart,
   recordSettlementCorrections,
 ];
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   const next = slices(state, action);
-  if (householdReplaced.match(action)) return { ...next, ...action.payload };
+  if (householdReplaced.match(action)) return recordSplitStart({ ...next, ...action.payload });
   if (!state) return next;
   return CROSS_TABLE_REDUCERS.reduce((result, reducer) => reducer(result, state), next);
 }

@@ -16,6 +16,8 @@ export interface PastSplitRule extends SplitRule {
 export interface SplitSettings extends SplitRule {
   /** The first month that is settled. Absent until the split is switched on. */
   startMonth?: Month;
+  /** A month before `startMonth` that the clock has shown since. See `updateSplitStart`. */
+  pendingStartMonth?: Month;
   /** Ascending by `through`. */
   pastRules?: PastSplitRule[];
 }

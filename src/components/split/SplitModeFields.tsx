@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getSplitRule } from '../../budget/split';
 import { useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
 import { selectFirstPerson } from '../../store/selectors/household';
 import { selectSplitSettings } from '../../store/selectors/split';
@@ -21,7 +22,7 @@ export function SplitModeFields() {
   const { t } = useTranslation();
   const dispatch = useRootDispatch();
   const month = useThisMonth();
-  const settings = useRootSelector(selectSplitSettings);
+  const currentRule = getSplitRule(useRootSelector(selectSplitSettings), month);
   const changeRule = (rule: Partial<SplitRule>) => dispatch(splitRuleChanged({ rule, month }));
 
   return (
@@ -34,13 +35,13 @@ export function SplitModeFields() {
             label: t(`split.modes.${value}`),
             testID: `split-${value}`,
           }))}
-          value={settings.mode}
+          value={currentRule.mode}
           onChange={(mode) => changeRule({ mode })}
         />
       </Field>
-      {settings.mode === 'custom' && (
+      {currentRule.mode === 'custom' && (
         <PercentField
-          percent={settings.customPercentPerson1}
+          percent={currentRule.customPercentPerson1}
           onChange={(customPercentPerson1) => changeRule({ customPercentPerson1 })}
         />
       )}

@@ -31,6 +31,7 @@ function readPastRules(raw: unknown): PastSplitRule[] {
 export const readSplitSettings = record<SplitSettings>({
   ...SPLIT_RULE_FIELDS,
   startMonth: optional(month),
+  pendingStartMonth: optional(month),
   pastRules: optional(readPastRules),
 });
 

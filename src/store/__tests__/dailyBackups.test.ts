@@ -178,7 +178,7 @@ test('the newest backup opens with a passphrase that was changed on the same day
   await app.dispatch(runDailyBackup());
   app.services.clock.time = '2027-01-07T18:05';
   await app.dispatch(setDailyBackupPassphrase('a new passphrase'));
-  expect(await decryptNewestBackup(app.services, 'a new passphrase')).toEqual(couple());
+  expect(await decryptNewestBackup(app.services, 'a new passphrase')).toEqual(app.household());
 });
 
 test('the passphrase stays unchanged if its first backup fails', async () => {

@@ -31,6 +31,7 @@ test('a refund hides the split and stops automatic backups, and changes no data 
     true,
   );
   await app.dispatch(setDailyBackupPassphrase('a long passphrase'));
+  const expected = app.household();
   const totals = app.month(THIS_MONTH);
 
   expect(await app.dispatch(callBilling('getProStatus'))).toBe('refunded');
@@ -40,7 +41,7 @@ test('a refund hides the split and stops automatic backups, and changes no data 
     false,
     null,
   ]);
-  expect(app.household()).toEqual(couple());
+  expect(app.household()).toEqual(expected);
   expect(app.month(THIS_MONTH)).toBe(totals);
 });
 

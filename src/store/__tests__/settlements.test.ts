@@ -135,6 +135,35 @@ test('a clock that was a year ahead leaves no trace', async () => {
   expect(selectSettledMonths(app.state())).toEqual([DECEMBER]);
 });
 
+test('a clock that was a year behind leaves no trace', async () => {
+  const app = await launchCouple();
+  const expected = app.household();
+  app.dispatch(dayBegan('2026-01-07'));
+  app.dispatch(dayBegan('2027-01-07'));
+  expect(app.household()).toEqual(expected);
+});
+
+describe('a split that was switched on with the clock a year ahead', () => {
+  let app;
+
+  beforeEach(async () => {
+    const firstRun = await runAppWith({ ...couple(), recurringItems: [rent, power] });
+    firstRun.dispatch(dayBegan('2028-01-07'));
+    firstRun.dispatch(deviceSettingsChanged({ proOwned: true }));
+    app = await firstRun.relaunch();
+    app.dispatch(dayBegan('2027-01-07'));
+  });
+
+  test('has a forecast for the real month', () => {
+    expect(findSettlement(app, '2027-01')).toMatchObject({ isForecast: true });
+  });
+
+  test('settles the real month when it ends', () => {
+    app.dispatch(dayBegan('2027-02-01'));
+    expect(selectSettledMonths(app.state())).toEqual(['2027-01']);
+  });
+});
+
 test('a month that ends between a refund and a new purchase is settled', async () => {
   const app = await launchCouple();
   app.dispatch(dayBegan('2027-01-28'));

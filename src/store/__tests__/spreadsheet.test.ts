@@ -26,6 +26,12 @@ describe('an import', () => {
     expect(app.household()).toEqual(before);
   });
 
+  test("sets an empty household's first month", async () => {
+    const app = await runAppInRegion('en-GB', [], { settings: { firstMonth: undefined } });
+    app.dispatch((await previewFile(app, LIST)).action);
+    expect(app.state().settings.firstMonth).toBe('2027-01');
+  });
+
   test('adds nothing when it is repeated', async () => {
     const app = await runProApp();
     app.dispatch((await previewFile(app, LIST)).action);

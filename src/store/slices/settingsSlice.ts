@@ -1,9 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { localDay, monthOf } from '../../budget/calendar';
 import { DEFAULT_SETTINGS } from '../../constants/defaults';
 import type { Settings } from '../../types/settings';
-import { itemsSaved } from '../events';
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -13,11 +11,6 @@ export const settingsSlice = createSlice({
       Object.assign(settings, payload);
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(itemsSaved, (settings, { payload }) => {
-      const [item] = payload.items;
-      if (item) settings.firstMonth ??= monthOf(localDay(new Date(item.createdAt)));
-    }),
 });
 
 export const { settingsChanged } = settingsSlice.actions;

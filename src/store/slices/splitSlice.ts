@@ -9,9 +9,6 @@ export const splitSlice = createSlice({
   name: 'split',
   initialState: DEFAULT_SPLIT,
   reducers: {
-    splitStarted(settings, { payload: month }: PayloadAction<Month>) {
-      settings.startMonth ??= month;
-    },
     /** `rule` applies from `month` on. */
     splitRuleChanged: (
       settings,
@@ -20,4 +17,4 @@ export const splitSlice = createSlice({
   },
 });
 
-export const { splitStarted, splitRuleChanged } = splitSlice.actions;
+export const { splitRuleChanged } = splitSlice.actions;

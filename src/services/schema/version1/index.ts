@@ -1,5 +1,3 @@
-import { clamp } from 'date-fns/clamp';
-
 import { migrateItem } from './migrateItem';
 import { migrateSplit } from './migrateSplit';
 import {
@@ -14,12 +12,11 @@ import {
   type SettlementV1,
   type SplitSettingsV1,
 } from './readers';
-import { localDate, localDay, monthOf } from '../../../budget/calendar';
+import { monthOf } from '../../../budget/calendar';
 import { groupBy, indexById, pickLater } from '../../../budget/collections';
+import { findFirstMonth, getTimestampDay } from '../../../budget/creationDates';
 import { getChangeAt } from '../../../budget/history';
 import { DEFAULT_SPLIT } from '../../../constants/defaults';
-import { FIRST_DAY, LAST_DAY } from '../../../constants/limits';
-import type { Month, Timestamp } from '../../../types/calendar';
 import type { RecurringItem } from '../../../types/item';
 import type { ScenarioAdjustment } from '../../../types/scenario';
 import { assertUniqueKeys } from '../assertions';
@@ -81,12 +78,6 @@ function checkReferences({ people, recurringItems, entries, settlements }: Table
   });
 }
 
-/** The time zone can move a timestamp at either end of the calendar outside it, so it is clamped. */
-function getLocalMonth(timestamp: Timestamp): Month {
-  const calendarSpan = { start: localDate(FIRST_DAY), end: localDate(LAST_DAY) };
-  return monthOf(localDay(clamp(new Date(timestamp), calendarSpan)));
-}
-
 /** An override is taken to be for the schedule that applied when its item or scenario was last saved. */
 function migrateAdjustments(tables: TablesV1, items: RecurringItem[]): ScenarioAdjustment[] {
   const itemsById = indexById(items);
@@ -96,7 +87,7 @@ function migrateAdjustments(tables: TablesV1, items: RecurringItem[]): ScenarioA
     const item = itemsById.get(adjustment.itemId ?? '');
     const scenario = scenariosById.get(adjustment.scenarioId);
     if (!item || !scenario || adjustment.overrideAmountCents === undefined) return adjustment;
-    const month = getLocalMonth(pickLater(item.updatedAt, scenario.createdAt));
+    const month = monthOf(getTimestampDay(pickLater(item.updatedAt, scenario.createdAt)));
     return { ...adjustment, overrideSchedule: getChangeAt(item.schedules, month).value };
   });
 }
@@ -114,16 +105,12 @@ export function migrateVersion1(raw: unknown): Tables {
     migrateItem(item, entriesByItem.get(item.id) ?? []),
   );
   const settlementEntries = entries.filter((entry) => entry.kind === 'settlement');
-  const [firstCreatedAt] = recurringItems.map(({ createdAt }) => createdAt).sort();
 
   return {
     ...otherTables,
     recurringItems,
     scenarioAdjustments: migrateAdjustments(tables, recurringItems),
     ...migrateSplit({ ...otherTables, recurringItems, entries: settlementEntries }),
-    settings: {
-      ...tables.settings,
-      firstMonth: firstCreatedAt && getLocalMonth(firstCreatedAt),
-    },
+    settings: { ...tables.settings, firstMonth: findFirstMonth(recurringItems) },
   };
 }
