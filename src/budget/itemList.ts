@@ -135,8 +135,10 @@ export function filterItems(
 /** Sorts after every day. */
 const NEVER = 'never';
 
+const getEndedRank = ({ status }: ItemSummary) => Number(status === 'ended');
+
 const COMPARATORS: Record<ItemSort, (a: ItemSummary, b: ItemSummary) => number> = {
-  amount: (a, b) => b.monthlyCents - a.monthlyCents,
+  amount: (a, b) => getEndedRank(a) - getEndedRank(b) || b.monthlyCents - a.monthlyCents,
   name: (a, b) => ascending(a.nameKey, b.nameKey),
   nextDue: (a, b) => ascending(a.nextPayment?.dueDate ?? NEVER, b.nextPayment?.dueDate ?? NEVER),
 };

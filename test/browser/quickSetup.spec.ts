@@ -114,3 +114,11 @@ test('closing asks before it drops a typed amount', async ({ app }) => {
   await app.tap('back');
   await expect(app.text('Discard your changes?')).toBeVisible();
 });
+
+test('Save scrolls to a row that lacks its month', async ({ app }) => {
+  await openQuickSetup(app);
+  const row = await fillSetupRow(app, { name: 'TV licence', amount: 160 });
+  await fillSetupRow(app, { name: 'Salary', amount: 3000 });
+  await app.tap('setup-save');
+  await expect(row.getByRole('alert')).toBeInViewport();
+});

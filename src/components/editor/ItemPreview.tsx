@@ -28,12 +28,13 @@ export function ItemPreview({ form }: ItemFormProps) {
   const days = listPayments(item, { from: today, limit: showsYears ? 2 : 3 })
     .map(({ dueDate }) => (showsYears ? format.day(dueDate) : format.shortDay(dueDate, today)))
     .join(' · ');
+  const dueText = days ? t('editor.preview.nextDue', { days }) : t('editor.preview.nothingDue');
 
   return (
     <Panel testID="item-preview">
       {amountCents > 0 && <MonthlyFigure form={form} amountCents={amountCents} />}
       <Text variant="small" tone="secondary">
-        {days ? t('editor.preview.nextDue', { days }) : t('editor.preview.nothingDue')}
+        {form.choices.schedule.isUndated ? t('schedule.undated') : dueText}
       </Text>
       {whole?.note && <RunningNote form={form} item={item} option={whole.note} />}
     </Panel>

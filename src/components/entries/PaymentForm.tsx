@@ -9,7 +9,7 @@ import { monthOf } from '../../budget/calendar';
 import { overridePayment } from '../../budget/edits/overrides';
 import { changePayment, getPlannedDueDate } from '../../budget/edits/singlePayments';
 import { getBookingMonth, isSpread } from '../../budget/entries';
-import type { Payment } from '../../budget/payments';
+import { isUndated, type Payment } from '../../budget/payments';
 import { isPaidManually } from '../../budget/paymentStatus';
 import { useFormat } from '../../hooks/store';
 import type { Day } from '../../types/calendar';
@@ -85,6 +85,11 @@ export function PaymentForm({ payment, ...screenProps }: EntryScreenProps & { pa
                 <DayField
                   label={t('entries.dueDate')}
                   value={field.value}
+                  blank={
+                    isUndated(payment) && field.value === payment.dueDate
+                      ? t('schedule.chooseDay')
+                      : undefined
+                  }
                   testID="entry-date"
                   onChange={field.onChange}
                 />

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSchedulePicker } from './useSchedulePicker';
-import { useFormat } from '../../hooks/store';
+import { useSchedulePicker, useUndatedSchedulePicker } from './useSchedulePicker';
+import { setDueDate } from '../../budget/edits/anchors';
+import { useFormat, useToday } from '../../hooks/store';
 import type { Schedule } from '../../types/schedule';
+import { usePickers } from '../calendar/usePickers';
 import { PickerField } from '../common/Field';
 
 interface Props {
@@ -13,10 +15,21 @@ interface Props {
 export function ScheduleField({ value, onChange }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
+  const { pickDay } = usePickers();
   const pickSchedule = useSchedulePicker();
+  const pickUndatedSchedule = useUndatedSchedulePicker();
+
+  /** Another interval must not be counted from the placeholder date of an undated `value`. */
+  async function pickScheduleAndDate() {
+    const schedule = await pickUndatedSchedule(value);
+    if (!schedule?.isUndated) return schedule;
+    const date = await pickDay(t('editor.nextDue'), today);
+    return date && setDueDate(schedule, date);
+  }
 
   async function openPicker() {
-    const schedule = await pickSchedule(value);
+    const schedule = await (value.isUndated ? pickScheduleAndDate() : pickSchedule(value));
     if (schedule) onChange(schedule);
   }
 

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { type FieldErrors, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { buildItemInput, isFilled, type RowValues, type SetupValues } from './setupRows';
@@ -27,8 +27,14 @@ import { FigureLine } from '../common/FigureLine';
 import { ErrorMessage } from '../common/Note';
 import { showNotice } from '../common/notices';
 
+interface Props {
+  form: SetupForm;
+  /** Called on Save with the index of the first row that has an error. */
+  onInvalidRow(index: number): void;
+}
+
 /** The running total, the rows to correct, and Save. */
-export function SetupFooter({ form: { control, handleSubmit } }: { form: SetupForm }) {
+export function SetupFooter({ form: { control, handleSubmit }, onInvalidRow }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -66,6 +72,10 @@ export function SetupFooter({ form: { control, handleSubmit } }: { form: SetupFo
     if (!(await dispatch(askToRemind()))) showNotice(deniedMessage);
   }
 
+  function reportFirstError({ rows: rowErrors }: FieldErrors<SetupValues>) {
+    onInvalidRow(rows.findIndex((_, index) => rowErrors?.[index]));
+  }
+
   const items = draftItems(rows);
   const availableCents = storedCents + bookMonth({ items, roundingUnit }, thisMonth).availableCents;
   const invalidNames = rows
@@ -88,7 +98,7 @@ export function SetupFooter({ form: { control, handleSubmit } }: { form: SetupFo
       <Button
         label={items.length > 0 ? t('setup.add', { count: items.length }) : t('common.done')}
         testID="setup-save"
-        onPress={() => handleSubmit(saveItems)()}
+        onPress={() => handleSubmit(saveItems, reportFirstError)()}
       />
     </>
   );

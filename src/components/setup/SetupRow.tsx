@@ -16,10 +16,21 @@ import { Field } from '../common/Field';
 import { Disc } from '../common/Icon';
 import { Text } from '../common/Text';
 
+const VALIDATED_FIELDS = ['name', 'amount', 'day', 'month', 'date'] as const;
+
 /** Below this window width, at a font scale of 1, the name needs the icon's space. */
 const MIN_WIDTH_WITH_ICON = 360;
-const AMOUNT_WIDTH = 104;
-const CURRENCY_CHARACTER_WIDTH = 11;
+/** The amount moves to its own line if the name would get less than this. */
+const MIN_NAME_WIDTH = 112;
+const AMOUNT_PADDING = 36;
+const CHARACTER_WIDTH = 10;
+const MIN_AMOUNT_LENGTH = 7;
+
+/** The field grows with a long amount, so that it is never cut off. */
+function getAmountWidth(amount: string, currencySign: string, fontScale: number): number {
+  const characterCount = currencySign.length + Math.max(amount.length, MIN_AMOUNT_LENGTH);
+  return AMOUNT_PADDING + characterCount * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+}
 
 interface Props {
   form: SetupForm;
@@ -34,10 +45,11 @@ export const SetupRow = memo(function SetupRow({ form, index }: Props) {
   const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
   const path = `rows.${index}` as const;
-  const row = useWatch({ control, name: path });
-  const errors = useFormState({ control, name: path }).errors.rows?.[index];
-  const error =
-    errors && (errors.name ?? errors.amount ?? errors.day ?? errors.month ?? errors.date);
+  // A plain subscription to `rows.1` matches by prefix, and so would also render for `rows.12`.
+  const row = useWatch({ control, name: path, compute: (values) => ({ ...values }) });
+  const fieldPaths = VALIDATED_FIELDS.map((field) => `${path}.${field}` as const);
+  const errors = useFormState({ control, name: fieldPaths, exact: true }).errors.rows?.[index];
+  const error = VALIDATED_FIELDS.map((field) => errors?.[field]).find(Boolean);
   const { color, icon } = useCategory(
     useRootSelector(
       (state) => row.presetCategoryId ?? selectDefaultCategoryId(state, row.name, row.kind),
@@ -46,16 +58,14 @@ export const SetupRow = memo(function SetupRow({ form, index }: Props) {
 
   // The form revalidates only the changed field, but each field's rule depends on the whole row.
   const hasError = !!error;
-  const serializedRow = JSON.stringify(row);
   useEffect(() => {
     if (hasError) void trigger(path);
-  }, [hasError, serializedRow, trigger, path]);
+  }, [hasError, row, trigger, path]);
 
   const isBlank = !row.presetCategoryId && !isFilled(row);
   const label = row.name.trim() || t(`setup.other.${row.kind}`);
-  const amountWidth =
-    (AMOUNT_WIDTH + format.currencySign.length * CURRENCY_CHARACTER_WIDTH) *
-    Math.min(fontScale, MAX_FONT_SCALE);
+  const nameWidth = MIN_NAME_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const amountWidth = getAmountWidth(row.amount, format.currencySign, fontScale);
 
   return (
     <View style={styles.card} testID="setup-row">
@@ -68,7 +78,7 @@ export const SetupRow = memo(function SetupRow({ form, index }: Props) {
               size={size.rowDisc}
             />
           )}
-          <View style={styles.name}>
+          <View style={[styles.name, { flexBasis: nameWidth }]}>
             {row.presetCategoryId ? (
               <>
                 <Text variant="row">{row.name}</Text>
@@ -88,7 +98,7 @@ export const SetupRow = memo(function SetupRow({ form, index }: Props) {
               />
             )}
           </View>
-          <View style={{ width: amountWidth }}>
+          <View style={[styles.amount, { width: amountWidth }]}>
             <SetupField
               control={control}
               name={`${path}.amount`}
@@ -119,6 +129,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  amount: { maxWidth: '100%', marginLeft: 'auto' },
   currencySign: { flexShrink: 0 },
 }));

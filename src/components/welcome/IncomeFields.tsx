@@ -18,6 +18,7 @@ export function IncomeFields({ control }: { control: Control<IncomeValues> }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const monthStart = firstDayOf(monthOf(today));
   const pickDatedSchedule = useSchedulePicker();
   const pickUndatedSchedule = useUndatedSchedulePicker();
   const { value: schedule, onChange } = useController({ control, name: 'schedule' }).field;
@@ -31,8 +32,9 @@ export function IncomeFields({ control }: { control: Control<IncomeValues> }) {
     const picked = await pickSchedule(schedule);
     if (!picked) return;
     // A choice such as "the last working day" determines the next payday.
-    const nextPayday = schedule.isUndated && !picked.isUndated && findScheduledDate(picked, today);
-    onChange(nextPayday ? moveAnchor(picked, nextPayday) : picked);
+    const minDate = picked.isUndated ? monthStart : today;
+    const anchorDate = schedule.isUndated && findScheduledDate(picked, minDate);
+    onChange(anchorDate ? moveAnchor(picked, anchorDate) : picked);
   }
 
   return (
@@ -52,7 +54,7 @@ export function IncomeFields({ control }: { control: Control<IncomeValues> }) {
             label={t('welcome.payday')}
             value={schedule.isUndated ? today : schedule.anchorDate}
             blank={schedule.isUndated ? t('schedule.chooseDay') : undefined}
-            min={firstDayOf(monthOf(today))}
+            min={monthStart}
             testID="item-start"
             onChange={setPayday}
           />

@@ -1,6 +1,7 @@
+import { useRef } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type FlatList, StyleSheet } from 'react-native';
 
 import { Note } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
@@ -19,6 +20,12 @@ export function QuickSetupScreen() {
   const { form, fields } = useSetupForm();
   const rows = fields.map(({ id, kind }, index) => ({ id, kind, index }));
   const lines = ITEM_KINDS.flatMap((kind) => [kind, ...rows.filter((row) => row.kind === kind)]);
+  const listRef = useRef<FlatList<(typeof lines)[number]>>(null);
+
+  function scrollToRow(index: number) {
+    const row = rows[index];
+    if (row) listRef.current?.scrollToItem({ item: row, viewOffset: space.sm });
+  }
 
   const reminderSwitch = (
     <Controller
@@ -38,9 +45,14 @@ export function QuickSetupScreen() {
   );
 
   return (
-    <StackedScreen closes title={t('setup.title')} footer={<SetupFooter form={form} />}>
+    <StackedScreen
+      closes
+      title={t('setup.title')}
+      footer={<SetupFooter form={form} onInvalidRow={scrollToRow} />}
+    >
       <List
         form
+        ref={listRef}
         data={lines}
         // Every field stays mounted, so that Next reaches it and an error can take the focus.
         windowSize={51}

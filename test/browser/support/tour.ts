@@ -146,7 +146,13 @@ export async function tourEmpty(app: Driver, look: Look) {
   });
   await look('discard');
   await sheet().getByRole('button').nth(1).click();
-  await inScreen('quick-setup', 'quick-setup');
+  await inScreen('quick-setup', 'quick-setup', async () => {
+    const amountField = app.get('setup-amount').first();
+    await amountField.fill('2500');
+    await look('quick-setup-row');
+    await inSheet('quick-setup-interval', 'setup-interval');
+    await amountField.fill('');
+  });
   for (const tab of ['items', 'analytics', 'more']) {
     await app.tap(`tab-${tab}`);
     await look(tab);
