@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSchedulePicker, useUndatedSchedulePicker } from './useSchedulePicker';
+import { firstDayOf, monthOf } from '../../budget/calendar';
+import { pickEarlier } from '../../budget/collections';
 import { setDueDate } from '../../budget/edits/anchors';
+import { findScheduledDate, moveAnchor } from '../../budget/schedule';
 import { useFormat, useToday } from '../../hooks/store';
 import type { Schedule } from '../../types/schedule';
 import { usePickers } from '../calendar/usePickers';
@@ -25,7 +28,11 @@ export function ScheduleField({ value, onChange }: Props) {
     const schedule = await pickUndatedSchedule(value);
     if (!schedule?.isUndated) return schedule;
     const date = await pickDay(t('editor.nextDue'), today);
-    return date && setDueDate(schedule, date);
+    if (!date) return undefined;
+    // The undated payment stood for its whole month, so the earlier dates in that month count too.
+    const dated = setDueDate(schedule, date);
+    const minDate = pickEarlier(date, firstDayOf(monthOf(value.anchorDate)));
+    return moveAnchor(dated, findScheduledDate(dated, minDate) ?? date);
   }
 
   async function openPicker() {

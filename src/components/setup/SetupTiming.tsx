@@ -77,36 +77,38 @@ export function SetupTiming({ form: { control, setValue }, index, row, label }: 
 
   return (
     <View style={styles.line}>
-      <Chip
-        label={intervalText}
-        aria-label={`${label}, ${t('schedule.repeats')}: ${intervalText}`}
-        icon="chevron-down"
-        style={styles.interval}
-        testID="setup-interval"
-        onPress={chooseInterval}
-      />
-      {applicable.month && (
+      <View style={styles.chips}>
         <Chip
-          label={monthText}
-          aria-label={`${label}, ${t('setup.nextDueIn')}: ${monthText}`}
+          label={intervalText}
+          aria-label={`${label}, ${t('schedule.repeats')}: ${intervalText}`}
           icon="chevron-down"
-          isOn={!row.month}
-          testID="setup-month"
-          onPress={() => chooseMonth(row.template)}
+          style={styles.interval}
+          testID="setup-interval"
+          onPress={chooseInterval}
         />
-      )}
-      {applicable.date && (
-        <Chip
-          label={dateText}
-          aria-label={`${label}, ${t('setup.nextDueOn')}: ${dateText}`}
-          icon="chevron-down"
-          isOn={!row.date}
-          testID="setup-date"
-          onPress={chooseDate}
-        />
-      )}
+        {applicable.month && (
+          <Chip
+            label={monthText}
+            aria-label={`${label}, ${t('setup.nextDueIn')}: ${monthText}`}
+            icon="chevron-down"
+            isOn={!row.month}
+            testID="setup-month"
+            onPress={() => chooseMonth(row.template)}
+          />
+        )}
+        {applicable.date && (
+          <Chip
+            label={dateText}
+            aria-label={`${label}, ${t('setup.nextDueOn')}: ${dateText}`}
+            icon="chevron-down"
+            isOn={!row.date}
+            testID="setup-date"
+            onPress={chooseDate}
+          />
+        )}
+      </View>
       {applicable.day && (
-        <View style={[styles.day, { width: DAY_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}>
+        <View style={{ width: DAY_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}>
           <SetupField
             control={control}
             name={`rows.${index}.day`}
@@ -128,8 +130,14 @@ export function SetupTiming({ form: { control, setValue }, index, row, label }: 
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  line: { flexDirection: 'row', columnGap: space.xs },
+  chips: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.xs,
+  },
   interval: { flexShrink: 1, maxWidth: '100%' },
-  day: { marginLeft: 'auto' },
   dayLabel: { flexShrink: 0 },
 });

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useState } from 'react';
-import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AnyObjectSchema } from 'yup';
 
@@ -28,8 +28,9 @@ export function useSetupForm() {
   }));
   const schema: AnyObjectSchema = createSetupSchema(t, format);
   const form = useForm<SetupValues>({ defaultValues, resolver: yupResolver(schema) });
-  const { control, subscribe } = form;
-  const { fields, append } = useFieldArray({ control, name: 'rows' });
+  const { setValue, subscribe } = form;
+  // `useFieldArray` would render every row again when one is appended.
+  const [rowKinds, setRowKinds] = useState(defaultValues.rows.map(({ kind }) => kind));
 
   // Once the last row of a kind is filled, another blank one follows it.
   useEffect(
@@ -37,15 +38,17 @@ export function useSetupForm() {
       subscribe({
         formState: { values: true },
         callback({ values: { rows } }) {
-          for (const kind of ITEM_KINDS) {
-            const lastRow = rows.filter((row) => row.kind === kind).at(-1);
-            if (lastRow && isFilled(lastRow))
-              append(createRow(kind, today), { shouldFocus: false });
-          }
+          const lastRows = ITEM_KINDS.flatMap((kind) =>
+            rows.filter((row) => row.kind === kind).slice(-1),
+          );
+          const filledRow = lastRows.find(isFilled);
+          if (!filledRow) return;
+          setValue(`rows.${rows.length}`, createRow(filledRow.kind, today));
+          setRowKinds((kinds) => [...kinds, filledRow.kind]);
         },
       }),
-    [subscribe, append, today],
+    [subscribe, setValue, today],
   );
 
-  return { form, fields };
+  return { form, rowKinds };
 }

@@ -17,8 +17,8 @@ import { ITEM_KINDS } from '../../types/item';
 
 export function QuickSetupScreen() {
   const { t } = useTranslation();
-  const { form, fields } = useSetupForm();
-  const rows = fields.map(({ id, kind }, index) => ({ id, kind, index }));
+  const { form, rowKinds } = useSetupForm();
+  const rows = rowKinds.map((kind, index) => ({ kind, index }));
   const lines = ITEM_KINDS.flatMap((kind) => [kind, ...rows.filter((row) => row.kind === kind)]);
   const listRef = useRef<FlatList<(typeof lines)[number]>>(null);
 
@@ -57,7 +57,7 @@ export function QuickSetupScreen() {
         // Every field stays mounted, so that Next reaches it and an error can take the focus.
         windowSize={51}
         removeClippedSubviews={false}
-        keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
+        keyExtractor={(line) => (typeof line === 'string' ? line : String(line.index))}
         renderItem={({ item: line }) =>
           typeof line === 'string' ? (
             <SectionTitle title={t(`common.kinds.${line}`)} />
