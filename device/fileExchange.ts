@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { getNetworkStateAsync } from 'expo-network';
+import { getNetworkStateAsync, isAirplaneModeEnabledAsync } from 'expo-network';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -42,12 +42,18 @@ export const files: FileExchange = {
   },
 };
 
+async function isOffline(): Promise<boolean> {
+  const { isConnected } = await getNetworkStateAsync();
+  if (isConnected !== false) return false;
+  // Android can hide every network from an app without the INTERNET permission, as this one is.
+  return Platform.OS === 'android' ? isAirplaneModeEnabledAsync() : true;
+}
+
 /** The user's cloud drive, through the share sheet, which cannot look into it. */
 export const cloudDrive: BackupTarget = {
   async write(name, bytes) {
     // The share sheet also opens offline, so it does not report an unreachable drive.
-    const { isConnected } = await getNetworkStateAsync();
-    if (isConnected === false) throw new Error('The device has no network connection.');
+    if (await isOffline()) throw new Error('The device has no network connection.');
     await files.share(name, bytes);
   },
   list: async () => [],
