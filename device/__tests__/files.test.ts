@@ -1,15 +1,20 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { getNetworkStateAsync } from 'expo-network';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
-import { disk, File } from '../../test/phone/memoryFileSystem';
+import { disk, File, resetDisk } from '../../test/phone/fakes/fileSystem';
+import { resetSystem, system } from '../../test/phone/fakes/system';
 import { backupFolder, marker } from '../documents';
 import { cloudDrive, files } from '../fileExchange';
 
 const BYTES = Uint8Array.of(1, 2, 3);
 const onDisk = () => [...disk.files.keys()];
 
-beforeEach(() => Object.values(disk).forEach((entries) => entries.clear()));
+beforeEach(() => {
+  resetDisk();
+  resetSystem();
+});
 
 test('the marker exists once created, however often', async () => {
   expect(await marker.exists()).toBe(false);
@@ -62,10 +67,22 @@ test('a refusing share sheet makes the cloud drive refuse', async () => {
 });
 
 test('the cloud drive rejects offline, without opening the share sheet', async () => {
-  shareAsync.mockClear();
-  getNetworkStateAsync.mockResolvedValueOnce({ isConnected: false });
+  system.isAirplaneModeOn = true;
   await expect(cloudDrive.write('a.json', BYTES)).rejects.toThrow('no network');
-  expect(shareAsync).not.toHaveBeenCalled();
+  expect(system.dialogLog).toEqual([]);
+});
+
+test('the cloud drive is available in airplane mode with Wi-Fi', async () => {
+  system.isAirplaneModeOn = true;
+  getNetworkStateAsync.mockResolvedValueOnce({ isConnected: true });
+  await cloudDrive.write('a.json', BYTES);
+  expect(system.sharedFiles).toEqual([BYTES]);
+});
+
+test('only iOS takes a missing connection for offline without airplane mode', async () => {
+  getNetworkStateAsync.mockResolvedValueOnce({ isConnected: false });
+  const [{ status }] = await Promise.allSettled([cloudDrive.write('a.json', BYTES)]);
+  expect(status).toBe(Platform.select({ ios: 'rejected', android: 'fulfilled' }));
 });
 
 test('a full disk is reported as the cause of a failed share', async () => {

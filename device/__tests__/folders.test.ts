@@ -1,4 +1,4 @@
-import { Directory, disk, File } from '../../test/phone/memoryFileSystem';
+import { Directory, disk, File } from '../../test/phone/fakes/fileSystem';
 import { folders } from '../folders';
 
 const URI = 'content://documents/tree/primary:Backups';

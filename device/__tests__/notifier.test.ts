@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { tapNotification } from '../../test/phone/fakes/notifications';
 import { notifier } from '../notifier';
 
 const date = new Date(2027, 2, 12, 9);
@@ -53,21 +54,21 @@ test('a refusal to schedule is passed on', async () => {
 });
 
 describe('subscribeToTaps', () => {
-  const response = { notification: { request: { content: { data: reminder.target } } } };
+  const request = { content: { data: reminder.target } };
 
-  test('reports the tap that launched the app, and clears it', () => {
+  test('reports the tap that launched the app to the first subscriber only', () => {
     const listener = jest.fn();
-    Notifications.getLastNotificationResponse.mockReturnValueOnce(response);
-    notifier.subscribeToTaps(listener);
+    tapNotification(request);
+    const unsubscribers = [notifier.subscribeToTaps(listener), notifier.subscribeToTaps(listener)];
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
     expect(listener.mock.calls).toEqual([[reminder.target]]);
-    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
   });
 
   test('reports a tap while the app is running', () => {
     const listener = jest.fn();
-    notifier.subscribeToTaps(listener);
-    const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
-    emitResponse(response);
+    const unsubscribe = notifier.subscribeToTaps(listener);
+    tapNotification(request);
+    unsubscribe();
     expect(listener.mock.calls).toEqual([[reminder.target]]);
   });
 });

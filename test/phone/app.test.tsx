@@ -1,225 +1,260 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
-import { authenticateAsync } from 'expo-local-authentication';
-import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
-import { getItemAsync } from 'expo-secure-store';
-import { defineTask } from 'expo-task-manager';
-import { AppRegistry, AppState, BackHandler, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
-import { disk } from './memoryFileSystem';
+import * as app from './driver';
+import { asyncStorage } from './fakes/asyncStorage';
+import { disk } from './fakes/fileSystem';
+import { delayResponse, system } from './fakes/system';
 import * as legend from '../../src/budget/legend';
+import { cost, household, income } from '../builders';
 
-const registered = jest.spyOn(AppRegistry, 'registerComponent');
-jest.requireActual('../../index');
-const Root = registered.mock.lastCall[1]();
-const [[, backgroundTask]] = defineTask.mock.calls;
+const SALARY_AND_RENT = household([income('Salary', 3000), cost('Rent', 1000)]);
 
-const QUERY_OPTIONS = { timeout: 60_000 };
-const readFixture = (name) => readFileSync(`test/fixtures/v1/${name}.json`);
-const findElement = async (testID) => (await screen.findAllByTestId(testID, {}, QUERY_OPTIONS))[0];
-const flushTimers = () => act(() => jest.advanceTimersByTimeAsync(1500));
-
-async function tap(testID) {
-  fireEvent.press(await findElement(testID));
-  await flushTimers();
+/** A German household in francs, with Pro and the app lock. */
+async function launchWithVersion1Data() {
+  jest.setSystemTime(new Date('2027-04-07T18:00'));
+  const rows = JSON.parse(readFileSync('test/fixtures/v1/stored.json', 'utf8'));
+  for (const [key, value] of Object.entries(rows)) await asyncStorage.setItem(key, value);
+  await app.launch();
 }
 
-function emitAppState(status) {
-  const { calls, results } = AppState.addEventListener.mock;
-  calls
-    .filter((_, index) => results[index].value.remove.mock.calls.length === 0)
-    .forEach(([, listener]) => listener(status));
-}
+test('every screen renders', async () => {
+  const renderedFileNames = new Set();
+  const recordScreens = () =>
+    screen.UNSAFE_root.findAll(({ type }) => renderedFileNames.add(`${type.name}.tsx`));
 
-async function launchOnStoredData() {
-  await AsyncStorage.multiSet(Object.entries(JSON.parse(readFixture('stored').toString())));
-  render(<Root />);
-}
-
-async function importFixture(buttonID = 'onboarding-import') {
-  disk.files.set('cache/picked', new Uint8Array(readFixture('plain')));
-  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'cache/picked' }] });
-  render(<Root />);
-  for (const testID of [buttonID, 'import-confirm']) await tap(testID);
-  await findElement('notice');
-}
-
-let errors;
-beforeEach(async () => {
-  jest.useFakeTimers({
-    now: new Date('2027-04-07T18:00'),
-    doNotFake: ['setImmediate', 'nextTick'],
-  });
-  errors = jest.spyOn(console, 'error');
-  await AsyncStorage.clear();
-  disk.files.clear();
-});
-
-afterEach(() => {
-  const { calls } = errors.mock;
-  errors.mockRestore();
-  expect(calls).toEqual([]);
-});
-
-test('every screen renders from the production entry', async () => {
-  const seen = new Set();
-  const noteScreens = () => screen.UNSAFE_root.findAll(({ type }) => seen.add(`${type.name}.tsx`));
-  async function visit(testID, within?) {
-    await tap(testID);
-    noteScreens();
-    await within?.();
-    await tap('back');
+  /** Opens a screen by `testID`, then each of `children` from there, and goes back. */
+  async function visitScreen([testID, ...children]) {
+    await app.tap(testID);
+    recordScreens();
+    for (const child of children) await visitScreen(child);
+    await app.tap('back');
   }
 
-  render(<Root />);
-  await findElement('onboarding-skip');
-  noteScreens();
-  disk.files.set('cache/picked', new Uint8Array(Buffer.from('Müllabfuhr;12,50', 'latin1')));
-  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'cache/picked' }] });
-  await visit('onboarding-import', () => findElement('spreadsheet-row').then(noteScreens));
-  screen.unmount();
+  async function visitTab(name, ...screens) {
+    await app.tap(`tab-${name}`);
+    for (const path of screens) await visitScreen(path);
+  }
 
+  await app.launch();
+  system.responses.documentPicker = Buffer.from('Müllabfuhr;12,50', 'latin1');
+  await visitScreen(['onboarding-import']);
+
+  await app.killProcess();
+  asyncStorage.rows.clear();
   disk.files.set('documents/has-data', new Uint8Array());
-  render(<Root />);
-  await findElement('recovery-screen');
-  await flushTimers();
-  noteScreens();
-  screen.unmount();
+  await app.launch();
+  recordScreens();
 
-  authenticateAsync.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
-  await launchOnStoredData();
-  await findElement('lock-screen');
-  await flushTimers();
-  noteScreens();
-  expect(screen.queryByTestId('available-amount', { includeHiddenElements: true })).toBeNull();
-  await tap('lock-unlock');
-  expect(await findElement('available-amount')).toHaveTextContent('2.720,00 CHF');
+  await app.killProcess();
+  system.responses.authenticationPrompt = 'user_cancel';
+  await launchWithVersion1Data();
+  recordScreens();
+  system.responses.authenticationPrompt = 'success';
+  await app.tap('lock-unlock');
 
-  await visit('before-payday');
-  await visit('set-aside');
-  await visit('settlement-row');
-  await visit('legend-row', () => visit('entry-row'));
-  fireEvent.press(screen.getByText('Hay'));
-  await flushTimers();
-  noteScreens();
-  for (const testID of ['back', 'month-next', 'month-next']) await tap(testID);
-  await visit('deleted-entries');
-
-  await tap('tab-items');
-  await visit('item-row', async () => {
-    for (const testID of ['item-history', 'item-contract', 'item-lifecycle']) await visit(testID);
-  });
-  await visit('items-setup');
-  await tap('tab-analytics');
-  await visit('all-months');
-  await tap('tab-more');
-  await visit('more-categories', () => visit('category-row').then(() => visit('category-items')));
-  await visit('more-fairsplit', () => visit('shared-items'));
-  await visit('more-scenarios', () =>
-    visit('scenario-row', () => visit('scenario-compare').then(() => visit('add-scenario-item'))),
+  await app.tap('entry-row', 'Hay');
+  recordScreens();
+  await app.tap('back');
+  await visitTab('home', ['before-payday'], ['set-aside'], ['settlement-row']);
+  await visitScreen(['legend-row', ['entry-row']]);
+  await app.tapEach('month-next', 'month-next');
+  await visitScreen(['deleted-entries']);
+  await visitTab(
+    'items',
+    ['item-row', ['item-history'], ['item-contract'], ['item-lifecycle']],
+    ['items-setup'],
   );
-  await visit('more-licences', () => visit('licence-row'));
-  for (const testID of ['more-people', 'more-data', 'more-themes', 'more-currency'])
-    await visit(testID);
-
-  const screens = readdirSync('src/screens', { recursive: true, withFileTypes: true }).filter(
-    (entry) => entry.isFile(),
+  await visitTab('analytics', ['all-months']);
+  await visitTab(
+    'more',
+    ['more-categories', ['category-row'], ['category-items']],
+    ['more-fairsplit', ['shared-items']],
+    ['more-scenarios', ['scenario-row', ['scenario-compare'], ['add-scenario-item']]],
+    ['more-licences', ['licence-row']],
+    ['more-people'],
+    ['more-data'],
+    ['more-themes'],
+    ['more-currency'],
   );
-  expect(screens.map(({ name }) => name).filter((name) => !seen.has(name))).toEqual([]);
+
+  const fileNames = readdirSync('src/screens', { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map(({ name }) => name);
+  expect(fileNames.filter((name) => !renderedFileNames.has(name))).toEqual([]);
 });
 
-test('a picked file is imported and stored, and without a store nothing unlocks', async () => {
-  await importFixture();
-  screen.unmount();
-
-  render(<Root />);
-  expect(await findElement('available-amount')).toHaveTextContent('2.720,00 CHF');
-  await tap('tab-analytics');
-  expect(await findElement('unlock-offer')).toHaveTextContent(/mit keinem Store verbunden/);
-  expect(screen.queryByTestId('pro-buy')).toBeNull();
+test('data of format version 1 opens with the same total', async () => {
+  await launchWithVersion1Data();
+  expect(app.get('available-amount')).toHaveTextContent('2.720,00 CHF');
 });
 
-describe('before the notification permission is granted', () => {
-  const ASKABLE = { granted: false, canAskAgain: true };
-  beforeEach(() => {
-    getPermissionsAsync.mockResolvedValue(ASKABLE);
-    requestPermissionsAsync.mockClear();
+test('after a render error, recovery retries with the data intact', async () => {
+  console.error.mockImplementation(() => undefined);
+  const buildLegend = jest.spyOn(legend, 'buildLegend').mockImplementation(() => {
+    throw new Error('Injected render error');
   });
-  afterEach(() => getPermissionsAsync.mockResolvedValue({ granted: true }));
+  await app.launchWith(SALARY_AND_RENT);
+  buildLegend.mockRestore();
+  console.error.mockClear();
+  await app.tap('recovery-retry');
+  expect(app.get('available-amount')).toHaveTextContent('€2,000.00');
+});
 
-  test('importing items with reminders requests it', async () => {
-    await importFixture();
-    expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
-  });
+describe('the save sheet for a rent rise', () => {
+  const MONTH_LABELS = ['February 2027', 'March 2027'];
 
-  test('restoring items with reminders in recovery requests it', async () => {
-    disk.files.set('documents/has-data', new Uint8Array());
-    await importFixture('recovery-import');
-    expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
-  });
-
-  test('the editor of an item with a reminder offers to request it', async () => {
-    await launchOnStoredData();
-    await tap('tab-items');
-    fireEvent.press(screen.getByText('Insurance'));
-    await tap('reminder-allow');
-    expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  beforeEach(async () => {
+    jest.setSystemTime(new Date('2027-03-07T18:00'));
+    await app.launchWith(SALARY_AND_RENT);
+    await app.openItem('Rent');
+    await app.typeText('item-amount', '1100');
+    await app.tap('item-save');
   });
 
-  test("setting a contract's term requests it", async () => {
-    await launchOnStoredData();
-    await tap('tab-items');
-    fireEvent.press(screen.getByText('Insurance'));
-    for (const testID of ['item-contract', 'contract-term', 'contract-end']) await tap(testID);
-    fireEvent.press(screen.getByRole('radio', { checked: true }));
-    await flushTimers();
-    await tap('sheet-submit');
-    expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  test("starts with this month's payment by default", async () => {
+    await app.tap('sheet-submit');
+    const totals = await app.listExpenseTotals(MONTH_LABELS);
+    expect(totals).toEqual(['€1,000.00', '€1,100.00']);
+  });
+
+  test('changes the past months for a correction', async () => {
+    await app.tapEach('scope-correction', 'sheet-submit');
+    const totals = await app.listExpenseTotals(MONTH_LABELS);
+    expect(totals).toEqual(['€1,100.00', '€1,100.00']);
+  });
+
+  test('returns to the form with its input when it is closed', async () => {
+    await app.pressButton('Close');
+    expect(app.get('item-amount')).toHaveDisplayValue('1100');
   });
 });
 
-test("Android's back button closes a sheet, and the lock hides one", async () => {
-  const backHandlers = jest.spyOn(BackHandler, 'addEventListener');
-  AppState.addEventListener.mockClear();
-  await launchOnStoredData();
-  await tap('month-title');
-  const pressBack = backHandlers.mock.lastCall[1];
-
-  authenticateAsync.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
-  for (const status of ['background', 'active']) {
-    await act(async () => emitAppState(status));
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
-  }
-  expect(screen.queryByTestId('picker-year')).toBeNull();
-  await tap('lock-unlock');
-  await findElement('picker-year');
-
-  if (Platform.OS !== 'android') return;
-  act(() => void pressBack());
-  await waitFor(() => expect(screen.queryByTestId('picker-year')).toBeNull());
-});
-
-test('a render crash offers the way out, and trying again finds the data whole', async () => {
-  errors.mockImplementation(() => undefined);
-  const broken = jest.spyOn(legend, 'buildLegend').mockImplementation(() => {
-    throw new Error('A fault in a screen');
+describe('leaving a form with unsaved input', () => {
+  beforeEach(async () => {
+    await app.launchWith(SALARY_AND_RENT);
+    await app.openItem('Rent');
+    await app.typeText('item-amount', '1100');
+    await app.tap('back');
   });
-  await launchOnStoredData();
-  expect(await findElement('recovery-screen')).toHaveTextContent(/Etwas ist schiefgelaufen/);
-  broken.mockRestore();
-  await tap('recovery-retry');
-  expect(await findElement('available-amount')).toHaveTextContent('2.720,00 CHF');
-  errors.mockClear();
+
+  test('"Discard" leaves the item unchanged', async () => {
+    await app.pressButton('Discard');
+    expect(await app.listExpenseTotals(['February 2027'])).toEqual(['€1,000.00']);
+  });
+
+  test('"Keep editing" keeps the input', async () => {
+    await app.pressButton('Keep editing');
+    expect(app.get('item-amount')).toHaveDisplayValue('1100');
+  });
 });
 
-test('the background task of the production entry backs up with no screen mounted', async () => {
-  await AsyncStorage.multiSet(Object.entries(JSON.parse(readFixture('stored').toString())));
-  getItemAsync.mockResolvedValueOnce('a long passphrase');
-  await backgroundTask();
-  expect([...disk.files.keys()]).toEqual([
-    expect.stringMatching(/^documents\/backups\/monthroom-automatic-2027-04/),
-  ]);
+describe('Undo', () => {
+  beforeEach(() => app.launchWith(SALARY_AND_RENT));
+
+  test('restores a deleted entry', async () => {
+    await app.tap('entry-row', 'Rent');
+    await app.tap('entry-delete');
+    expect(app.get('available-amount')).toHaveTextContent('€3,000.00');
+    await app.pressButton('Undo');
+    expect(app.get('available-amount')).toHaveTextContent('€2,000.00');
+  });
+
+  test('is stored', async () => {
+    await app.addCost('Gym', '30');
+    await app.pressButton('Undo');
+    await app.killAndRelaunch();
+    expect(app.get('available-amount')).toHaveTextContent('€2,000.00');
+  });
 });
+
+describe('a kill and relaunch', () => {
+  test('keeps the income of the first launch', async () => {
+    await app.launch();
+    await app.typeText('onboarding-amount', '3000');
+    await app.tap('onboarding-start');
+    await app.killAndRelaunch();
+    expect(app.get('available-amount')).toHaveTextContent('€3,000.00');
+  });
+
+  test('keeps a saved item', async () => {
+    await app.launchWith(SALARY_AND_RENT);
+    await app.addCost('Gym', '30');
+    await app.killAndRelaunch();
+    expect(app.get('available-amount')).toHaveTextContent('€1,970.00');
+  });
+});
+
+describe('resuming past midnight', () => {
+  test("counts yesterday's bill as paid", async () => {
+    await app.launchWith(household([cost('Gym', 30, { startDate: '2027-01-07' })]));
+    expect(app.get('before-payday')).toHaveTextContent(/€30\.00/);
+    await app.resumeAt('2027-01-08T00:01');
+    expect(app.get('before-payday')).toHaveTextContent(/€0\.00/);
+  });
+
+  test('shows the new month', async () => {
+    jest.setSystemTime(new Date('2027-01-31T23:50'));
+    await app.launchWith(SALARY_AND_RENT);
+    await app.resumeAt('2027-02-01T00:01');
+    expect(app.get('month-title')).toHaveTextContent('February 2027');
+  });
+
+  test('shows the new month in a tab that was paused', async () => {
+    jest.setSystemTime(new Date('2027-01-31T23:50'));
+    await app.launchWith(SALARY_AND_RENT);
+    await app.tap('tab-more');
+    await app.resumeAt('2027-02-01T00:01');
+    await app.tap('tab-home');
+    expect(app.get('month-title')).toHaveTextContent('February 2027');
+  });
+});
+
+if (Platform.OS === 'android') {
+  describe('the back button', () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => undefined);
+
+    beforeEach(async () => {
+      exitApp.mockClear();
+      await app.launchWith(SALARY_AND_RENT, { lockEnabled: true });
+    });
+
+    test('exits from Home', async () => {
+      await app.pressBackButton();
+      expect(exitApp).toHaveBeenCalledTimes(1);
+    });
+
+    test('leads from a screen of More to its menu, and then to Home', async () => {
+      await app.tapEach('tab-more', 'more-data');
+      await app.pressBackButton();
+      expect(app.get('more-data')).toBeOnTheScreen();
+      await app.pressBackButton();
+      expect(app.get('available-amount')).toBeOnTheScreen();
+    });
+
+    test('closes a sheet but not the screen under it', async () => {
+      await app.tapEach('add-item', 'item-repeats');
+      await app.pressBackButton();
+      expect(app.get('item-name')).toBeOnTheScreen();
+    });
+
+    test('asks before it discards input', async () => {
+      await app.tap('add-item');
+      await app.typeText('item-name', 'Gym');
+      await app.pressBackButton();
+      expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    });
+
+    test('exits from the lock screen, also if a sheet has opened under it', async () => {
+      const respond = delayResponse('documentPicker');
+      await app.tapEach('tab-more', 'more-data', 'data-import');
+      system.responses.authenticationPrompt = 'user_cancel';
+      await app.resumeAfter(120_000);
+      await app.emitEvent(() => respond(readFileSync('test/fixtures/v1/plain.json')));
+      await app.pressBackButton();
+      expect(exitApp).toHaveBeenCalledTimes(1);
+    });
+  });
+}

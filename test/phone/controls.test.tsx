@@ -1,9 +1,10 @@
 import { act, fireEvent, render, renderHook, screen, within } from '@testing-library/react-native';
 import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { I18nextProvider } from 'react-i18next';
-import { AppState, Dimensions, Platform, ScrollView } from 'react-native';
+import { Dimensions, Platform, ScrollView } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 
+import { setAppState } from './fakes/system';
 import { feedback } from '../../device/feedback';
 import { Coverable } from '../../src/components/common/Coverable';
 import { FieldSequence } from '../../src/components/common/FieldSequence';
@@ -84,7 +85,6 @@ describe('after a cancelled unlock prompt', () => {
   async function countPrompts(backgroundMs) {
     const prompt = jest.fn(async () => undefined);
     renderHook(() => useUnlockPrompt(prompt), { wrapper });
-    const [, setAppState] = AppState.addEventListener.mock.lastCall;
     setAppState('background');
     await advanceTime(backgroundMs);
     setAppState('active');

@@ -1,6 +1,17 @@
-/** As much of expo-file-system as the app uses, with the refusals that its native code makes. */
+// As much of expo-file-system as the app uses, with the errors that its native code throws.
+import { openDialog } from './system';
 
-export const disk = { files: new Map<string, Uint8Array>(), folders: new Set<string>() };
+export const disk = {
+  files: new Map<string, Uint8Array>(),
+  folders: new Set<string>(),
+  isFull: false,
+};
+
+export function resetDisk() {
+  disk.files.clear();
+  disk.folders.clear();
+  disk.isFull = false;
+}
 
 export const Paths = { document: 'documents', cache: 'cache' };
 
@@ -20,7 +31,11 @@ class Entry {
 
 export class Directory extends Entry {
   static async pickDirectoryAsync() {
-    throw Object.assign(new Error('The picker was cancelled.'), { code: 'ERR_PICKER_CANCELLED' });
+    const uri = await openDialog('folderPicker');
+    if (!uri)
+      throw Object.assign(new Error('The picker was cancelled.'), { code: 'ERR_PICKER_CANCELLED' });
+    disk.folders.add(uri);
+    return new Directory(uri);
   }
 
   createFile(name) {
@@ -67,8 +82,10 @@ export class File extends Entry {
     disk.files.set(this.uri, new Uint8Array());
   }
 
+  /** A write is not atomic, so a full disk leaves a truncated file. */
   write(bytes) {
-    disk.files.set(this.uri, bytes);
+    disk.files.set(this.uri, disk.isFull ? bytes.slice(0, 1) : bytes);
+    if (disk.isFull) throw new Error('ENOSPC (No space left on device)');
   }
 
   async bytes() {
@@ -78,7 +95,7 @@ export class File extends Entry {
 
   async move(destination) {
     destination.create();
-    destination.write(await this.bytes());
+    disk.files.set(destination.uri, await this.bytes());
     this.delete();
   }
 
