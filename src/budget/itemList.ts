@@ -74,7 +74,7 @@ function hasEnded(item: RecurringItem, today: Day): boolean {
   return !!endDate && endDate < pickLater(today, item.startDate) && !findNextPayment(item, today);
 }
 
-export function getItemStatus(item: RecurringItem, today: Day): ItemStatus {
+function getItemStatus(item: RecurringItem, today: Day): ItemStatus {
   if (hasEnded(item, today)) return 'ended';
   if (findPause(item, today)) return 'paused';
   if (monthOf(item.startDate) <= monthOf(today)) return 'active';

@@ -1,6 +1,6 @@
 // Works out a household's payments and months with plain dates. It imports nothing from the app.
 
-export interface ExpectedRow {
+interface ExpectedRow {
   name: string;
   amount: number;
   isIncome?: boolean;
