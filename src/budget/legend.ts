@@ -40,3 +40,14 @@ export function buildLegend(entries: readonly Entry[], categories: readonly Cate
     },
   };
 }
+
+export function isSameLegend(a: Legend, b: Legend): boolean {
+  const isSameTotal = ({ category, cents }: CategoryTotal, index: number) =>
+    category === b.top[index]?.category && cents === b.top[index].cents;
+  return (
+    a.top.length === b.top.length &&
+    a.top.every(isSameTotal) &&
+    a.other?.cents === b.other?.cents &&
+    a.other?.categoryIds.join() === b.other?.categoryIds.join()
+  );
+}

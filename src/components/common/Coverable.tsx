@@ -5,7 +5,8 @@ const IsCoveredRefContext = createContext({ current: false });
 
 /** Tells its descendants whether a screen, a sheet or the lock covers them. */
 export function Coverable({ isCovered, children }: { isCovered: boolean; children: ReactNode }) {
-  const isAnyLevelCovered = use(IsCoveredContext) || isCovered;
+  // In this order, a covered level does not render when an outer one changes.
+  const isAnyLevelCovered = isCovered || use(IsCoveredContext);
   const isCoveredRef = useRef(isAnyLevelCovered);
   useLayoutEffect(() => {
     isCoveredRef.current = isAnyLevelCovered;

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { hideMessage } from 'react-native-flash-message';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { useIsCovered } from './Coverable';
 import { createThemedStyles } from './createThemedStyles';
 import { type Notice, useCurrentNotice } from './notices';
 import { PressGuard } from './PressGuard';
@@ -21,10 +20,9 @@ const ENTERING = FadeIn.duration(duration.fade);
 export function NoticeOutlet({ isInSheet = false }: { isInSheet?: boolean }) {
   const styles = useStyles();
   const notice = useCurrentNotice();
-  const isCovered = useIsCovered();
   const [lastHeight, setLastHeight] = useState(0);
 
-  if (!notice || isCovered || (isInSheet && notice.action)) {
+  if (!notice || (isInSheet && notice.action)) {
     // Guards the content that takes the notice's place.
     return (
       lastHeight > 0 && (

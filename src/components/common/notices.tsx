@@ -7,6 +7,8 @@ import FlashMessage, {
   showMessage,
 } from 'react-native-flash-message';
 
+import { useIsCovered } from './Coverable';
+
 const DURATION_MS = { plain: 2500, withAction: 7000, perCharacter: 50 };
 
 interface NoticeAction {
@@ -37,7 +39,8 @@ export function showNotice(message: string, action?: NoticeAction): () => void {
 const NoticeContext = createContext<Notice | undefined>(undefined);
 const SetNoticeContext = createContext<(notice?: Notice) => void>(() => undefined);
 
-export const useCurrentNotice = () => use(NoticeContext);
+/** A covered caller gets none, and does not render when the notice changes. */
+export const useCurrentNotice = () => (useIsCovered() ? undefined : use(NoticeContext));
 
 /**
  * Provides the current notice to the `NoticeOutlet`s below it. FlashMessage replaces and times the

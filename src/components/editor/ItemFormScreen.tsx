@@ -1,11 +1,10 @@
 import { createContext, type ReactNode, type RefObject, use, useRef } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
+import { LeaveGuard, type LeaveGuardHandle } from './LeaveGuard';
 import type { ItemFormProps, Submission } from './useItemForm';
 import { space } from '../../constants/tokens';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { Button } from '../common/Button';
 import { DeleteButton } from '../common/DeleteButton';
 import { ErrorMessage } from '../common/Note';
@@ -35,14 +34,13 @@ export function ItemFormScreen(props: Props) {
   const { form, title, isLocked, children, onSave, onDelete, onAddAnother } = props;
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
-  const { dirtyFields } = useFormState({ control: form.control });
-  const isDirty = form.hasChangedChoices || Object.values(dirtyFields).some(Boolean);
-  const leave = useLeaveGuard(isDirty);
+  const guardRef = useRef<LeaveGuardHandle>(null);
+  const leave = () => guardRef.current?.leave();
   // A text field with an error gets the focus. A picker cannot, so its error is repeated here.
   const [choiceError] = Object.values(form.choiceErrors);
 
   async function save(onSaved: () => void) {
-    if (!isDirty && form.mode !== 'create') return onSaved();
+    if (!guardRef.current?.isDirty && form.mode !== 'create') return onSaved();
     const submission = await form.validate();
     if (submission && (await onSave(submission))) onSaved();
   }
@@ -88,6 +86,7 @@ export function ItemFormScreen(props: Props) {
       footer={!isLocked && footer}
     >
       {isLocked ? <ProGate>{fields}</ProGate> : fields}
+      <LeaveGuard ref={guardRef} form={form} />
     </StackedScreen>
   );
 }

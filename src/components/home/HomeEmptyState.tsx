@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useRootSelector } from '../../hooks/store';
-import { selectItems } from '../../store/selectors/household';
+import { selectHasItems } from '../../store/selectors/household';
 import type { Month } from '../../types/calendar';
 import { Button } from '../common/Button';
 import { MenuRow } from '../common/CardRow';
@@ -13,11 +13,12 @@ import { SpreadsheetButton } from '../spreadsheet/SpreadsheetButton';
 export function HomeEmptyState({ month }: { month: Month }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const items = useRootSelector(selectItems);
+  const hasIncome = useRootSelector((state) => selectHasItems(state, 'income'));
+  const hasExpenses = useRootSelector((state) => selectHasItems(state, 'expense'));
   const addIncome = () => navigation.navigate('ItemEditor', { kind: 'income', month });
   const setUp = () => navigation.navigate('QuickSetup');
 
-  if (items.length === 0) {
+  if (!hasIncome && !hasExpenses) {
     return (
       <EmptyState icon="wallet" title={t('home.empty.title')} message={t('home.empty.message')}>
         <Button label={t('home.addIncome')} onPress={addIncome} />
@@ -26,7 +27,7 @@ export function HomeEmptyState({ month }: { month: Month }) {
       </EmptyState>
     );
   }
-  if (items.every(({ kind }) => kind === 'expense')) {
+  if (!hasIncome) {
     return (
       <MenuRow
         icon="wallet"
@@ -36,7 +37,7 @@ export function HomeEmptyState({ month }: { month: Month }) {
       />
     );
   }
-  if (items.every(({ kind }) => kind === 'income')) {
+  if (!hasExpenses) {
     return (
       <MenuRow
         icon="flash"

@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import { AvailableCard } from './AvailableCard';
 import { IncompleteMonthRow } from './FirstMonthRows';
@@ -7,30 +9,38 @@ import { SpendingCard } from './SpendingCard';
 import { StillToPayCard } from './StillToPayCard';
 import type { BookedMonth } from '../../budget/month';
 import { useFormat, useRootSelector, useThisMonth } from '../../hooks/store';
-import { selectFirstMonth, selectItems } from '../../store/selectors/household';
+import { selectFirstMonth, selectHasItems } from '../../store/selectors/household';
+import { selectMonth } from '../../store/selectors/months';
+import type { Month } from '../../types/calendar';
 import { Column, Panel } from '../common/layout';
 import { Note } from '../common/Note';
 import { BackupStatusLine } from '../data/BackupStatusLine';
 import { InsightTiles } from '../insights/InsightTiles';
 
+/** Omits the entries, which are new objects after a change to any item. */
+function summarizeMonth({ income, expenses, deleted, ...totals }: BookedMonth) {
+  return { ...totals, hasIncome: income.length > 0, hasExpenses: expenses.length > 0 };
+}
+
 /** The part of Home above the month's entries. */
-export function MonthSummary({ booked }: { booked: BookedMonth }) {
-  const { month, income, expenses } = booked;
+export const MonthSummary = memo(function MonthSummary({ month }: { month: Month }) {
+  const { hasIncome, hasExpenses, ...totals } = useRootSelector(
+    (state) => summarizeMonth(selectMonth(state, month)),
+    shallowEqual,
+  );
   const { t } = useTranslation();
   const format = useFormat();
   const isThisMonth = month === useThisMonth();
   const isIncomplete = month < useRootSelector(selectFirstMonth);
-  const hasExpenseItems = useRootSelector((state) =>
-    selectItems(state).some(({ kind }) => kind === 'expense'),
-  );
+  const hasExpenseItems = useRootSelector((state) => selectHasItems(state, 'expense'));
 
   return (
     <Column $gap="sm">
-      <AvailableCard totals={booked} />
+      <AvailableCard totals={totals} />
       {isIncomplete && <IncompleteMonthRow />}
       <HomeEmptyState month={month} />
-      {expenses.length > 0 && <SpendingCard totals={booked} />}
-      {income.length + expenses.length === 0 && !isIncomplete && (
+      {hasExpenses && <SpendingCard totals={totals} />}
+      {!hasIncome && !hasExpenses && !isIncomplete && (
         <Panel>
           <Note>{t('home.nothingBooked', { month: format.month(month) })}</Note>
         </Panel>
@@ -40,4 +50,4 @@ export function MonthSummary({ booked }: { booked: BookedMonth }) {
       <BackupStatusLine />
     </Column>
   );
-}
+});

@@ -5,6 +5,7 @@ import { useTheme } from 'styled-components/native';
 
 import { LEGEND_LABEL_WIDTH, LegendRow } from './LegendRow';
 import { useOtherLabel } from './useOtherLabel';
+import { isSameLegend } from '../../budget/legend';
 import { incomeShares, type MonthTotals } from '../../budget/month';
 import { space } from '../../constants/tokens';
 import { useFormat, useRootSelector } from '../../hooks/store';
@@ -29,7 +30,7 @@ export function SpendingCard({ totals }: { totals: MonthTotals }) {
   const { width, fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const otherLabel = useOtherLabel();
-  const { top, other } = useRootSelector((state) => selectLegend(state, month));
+  const { top, other } = useRootSelector((state) => selectLegend(state, month), isSameLegend);
 
   const slices = top.map(({ category: { id, name, color }, cents }) => ({
     name,

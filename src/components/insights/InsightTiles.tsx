@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { useReserveLabel } from './useReserveLabel';
 import { shiftMonth } from '../../budget/calendar';
@@ -10,6 +11,7 @@ import { sumPayments } from '../../budget/paymentTotals';
 import type { Tone } from '../../constants/themes';
 import { radius, space } from '../../constants/tokens';
 import { useFormat, useRootSelector } from '../../hooks/store';
+import type { RootState } from '../../store/rootReducer';
 import {
   selectDueBills,
   selectMonth,
@@ -35,24 +37,34 @@ export function InsightTiles({ month }: Props) {
   return <TileRow month={useDeferredValue(month)} />;
 }
 
+/** The amount of a tile that has nothing to show is `undefined`. */
+function selectTileAmounts(state: RootState, month: Month) {
+  const dueCents = sumPayments(selectDueBills(state, month));
+  const showsDue = dueCents > 0 && dueCents !== selectMonth(state, month).expenseCents;
+  const reserves = selectReserves(state, month);
+  const changes = selectMonthChanges(state, month);
+  return {
+    dueCents: showsDue ? dueCents : undefined,
+    reserveCents: reserves.length > 0 ? sumBy(reserves, ({ cents }) => cents) : undefined,
+    effectCents: changes.length > 0 ? sumBy(changes, (change) => change.effectCents) : undefined,
+  };
+}
+
 const TileRow = memo(function TileRow({ month }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
   const navigation = useNavigation();
   const reserveLabel = useReserveLabel(month);
-  const expenseCents = useRootSelector((state) => selectMonth(state, month).expenseCents);
-  const dueCents = sumPayments(useRootSelector((state) => selectDueBills(state, month)));
-  const reserves = useRootSelector((state) => selectReserves(state, month));
-  const changes = useRootSelector((state) => selectMonthChanges(state, month));
-
-  const showsDue = dueCents > 0 && dueCents !== expenseCents;
-  if (!showsDue && reserves.length === 0 && changes.length === 0) return null;
-  const effectCents = sumBy(changes, (change) => change.effectCents);
+  const { dueCents, reserveCents, effectCents } = useRootSelector(
+    (state) => selectTileAmounts(state, month),
+    shallowEqual,
+  );
+  if ((dueCents ?? reserveCents ?? effectCents) === undefined) return null;
 
   return (
     <View style={styles.row}>
-      {showsDue && (
+      {dueCents !== undefined && (
         <InsightTile
           label={t('insights.due.title')}
           value={format.money(dueCents)}
@@ -60,15 +72,15 @@ const TileRow = memo(function TileRow({ month }: Props) {
           onPress={() => navigation.navigate('Insight', { month, topic: 'due' })}
         />
       )}
-      {reserves.length > 0 && (
+      {reserveCents !== undefined && (
         <InsightTile
           label={reserveLabel}
-          value={format.money(sumBy(reserves, ({ cents }) => cents))}
+          value={format.money(reserveCents)}
           testID="set-aside"
           onPress={() => navigation.navigate('Insight', { month, topic: 'reserve' })}
         />
       )}
-      {changes.length > 0 && (
+      {effectCents !== undefined && (
         <InsightTile
           label={t('insights.changes.since', {
             month: format.shortMonthName(shiftMonth(month, -1)),

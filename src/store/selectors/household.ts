@@ -6,6 +6,7 @@ import { getRoundingUnit } from '../../constants/currencies';
 import { LAST_MONTH } from '../../constants/limits';
 import { createFormat } from '../../i18n/format';
 import type { Household, Person, StoredState } from '../../types/household';
+import type { ItemKind } from '../../types/item';
 import type { RootState } from '../rootReducer';
 
 export const selectItems = (state: RootState) => state.recurringItems;
@@ -54,3 +55,6 @@ export const pickStored = (state: StoredState): StoredState => ({
   ...pickHousehold(state),
   device: state.device,
 });
+
+export const selectHasItems = (state: RootState, kind: ItemKind) =>
+  selectItems(state).some((item) => item.kind === kind);
