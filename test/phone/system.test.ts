@@ -224,14 +224,12 @@ describe('the app lock', () => {
 });
 
 describe('the background task', () => {
-  const NEXT_NIGHT = '2027-01-08T03:00';
-
   beforeEach(async () => {
     await launchOnDataScreen({ proOwned: true });
     await app.tap('data-automatic');
     await app.submitNewPassphrase(PASSPHRASE);
     await app.killProcess();
-    jest.setSystemTime(new Date(NEXT_NIGHT));
+    jest.setSystemTime(new Date('2027-01-08T03:00'));
   });
 
   test('creates a backup that opens with the stored passphrase', async () => {
@@ -244,6 +242,18 @@ describe('the background task', () => {
     await app.tap('sheet-submit');
     expect(app.get('import-confirm')).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'android') {
+    test('copies its backup to the picked folder', async () => {
+      system.responses.folderPicker = 'content://documents/tree/primary:Backups';
+      await app.launch();
+      await app.tapEach('tab-more', 'more-data', 'destination-folder');
+      await app.killProcess();
+      jest.setSystemTime(new Date('2027-01-09T03:00'));
+      await app.runBackgroundTasks();
+      expect(listFiles(system.responses.folderPicker)).toHaveLength(2);
+    });
+  }
 
   test('fails on a full disk and keeps the previous backup', async () => {
     const expectedUris = listFiles('documents/backups');
@@ -279,6 +289,14 @@ describe('Pro', () => {
     await app.advanceTime(30_000, 10_000);
     expect(app.get('notice')).toHaveTextContent(/The store has not answered/);
     await app.advanceTime(10_000, 5000);
+    expect(app.get('average-expenses')).toHaveTextContent('€1,000.00');
+  });
+
+  test('is unlocked by the next launch if a pending purchase completes after a kill', async () => {
+    await startPurchase(() => new Promise(() => undefined));
+    await app.killProcess();
+    await app.launch({ billing: createBilling({ getProStatus: async () => 'owned' }) });
+    await app.tap('tab-analytics');
     expect(app.get('average-expenses')).toHaveTextContent('€1,000.00');
   });
 
