@@ -27,8 +27,12 @@ export function TabNavigator() {
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} defaultsRef={newItemDefaults} />}
         screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-        // Screens read the bar's height from `tabBarStyle`.
-        screenOptions={{ headerShown: false, tabBarStyle: { height: size.tabBar + bottom } }}
+        screenOptions={{
+          headerShown: false,
+          lazy: false,
+          // Screens read the bar's height from here.
+          tabBarStyle: { height: size.tabBar + bottom },
+        }}
       >
         <Tab.Screen name="Home" component={HomeScreen} />
         <Tab.Screen name="Items" component={ItemsScreen} />

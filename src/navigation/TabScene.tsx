@@ -10,12 +10,13 @@ const PAUSE_DELAY_MS = 300;
 
 /**
  * Pauses a tab that is not in front: it keeps its state, but runs no selector and does not render.
+ * A tab that has never been opened renders once, when React is idle, so that it opens at once.
  * The navigator's `freezeOnBlur` is no alternative. With three frozen tabs, React 19.2 retries
  * their suspended renders in an endless loop.
  */
 export function TabScene({ children }: { children: ReactNode }) {
   const isInFront = useIsActiveRoute();
-  const [isPaused, setPaused] = useState(false);
+  const [isPaused, setPaused] = useState(!isInFront);
   if (isInFront && isPaused) setPaused(false);
 
   useEffect(() => {

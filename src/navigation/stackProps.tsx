@@ -1,9 +1,10 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { StackNavigationOptions } from '@react-navigation/stack';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { Coverable } from '../components/common/Coverable';
 import { PressGuard } from '../components/common/PressGuard';
+import { IsContentReadyContext } from '../components/common/Screen';
 import { useIsActiveRoute } from '../hooks/useIsActiveRoute';
 
 const screenOptions: StackNavigationOptions = {
@@ -14,7 +15,12 @@ const screenOptions: StackNavigationOptions = {
 };
 
 function StackScene({ children }: { children: ReactNode }) {
-  return <Coverable isCovered={!useIsActiveRoute()}>{children}</Coverable>;
+  const isContentReady = useDeferredValue(true, false);
+  return (
+    <Coverable isCovered={!useIsActiveRoute()}>
+      <IsContentReadyContext value={isContentReady}>{children}</IsContentReadyContext>
+    </Coverable>
+  );
 }
 
 export const STACK_PROPS = {

@@ -19,6 +19,9 @@ const BAR_PADDING = 6;
 /** Something for every screen to show below its title. */
 export const BannerContext = createContext<ReactNode>(null);
 
+/** False in the first render of a stack's route. */
+export const IsContentReadyContext = createContext(true);
+
 interface Props {
   title: ReactNode;
   left?: ReactNode;
@@ -46,7 +49,7 @@ export function Screen({ title, left, right, footer, children }: Props) {
         <View style={styles.barSide}>{right}</View>
       </View>
       {banner && <View style={styles.banner}>{banner}</View>}
-      <View style={styles.fill}>
+      <View style={styles.fill} testID="screen-content">
         <FieldSequence>{children}</FieldSequence>
       </View>
       <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
@@ -77,10 +80,14 @@ export function ScreenTitle({ children }: { children: string }) {
   );
 }
 
-/** A screen stacked over the tabs, with a back or close button. */
-export function StackedScreen({ closes, ...rest }: Props & { closes?: boolean }) {
+/**
+ * A screen stacked over the tabs, with a back or close button. Its first render holds only the
+ * title bar, so that the slide starts at once and the content renders during it.
+ */
+export function StackedScreen({ closes, footer, children, ...rest }: Props & { closes?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isContentReady = use(IsContentReadyContext);
   const back = (
     <IconButton
       icon={closes ? 'close' : 'arrow-back'}
@@ -90,7 +97,11 @@ export function StackedScreen({ closes, ...rest }: Props & { closes?: boolean })
       onPress={() => navigation.goBack()}
     />
   );
-  return <Screen left={back} {...rest} />;
+  return (
+    <Screen left={back} footer={isContentReady && footer} {...rest}>
+      {isContentReady && children}
+    </Screen>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
