@@ -116,9 +116,9 @@ function stepsFor(app: Driver, look: Look) {
 }
 
 /** Visits what a newcomer without Pro sees, and what stands before the app: lock and recovery. */
-export async function tourEmpty(app: Driver, look: Look) {
+export async function tourEmpty(app: Driver, look: Look, { query = '' } = {}) {
   const { sheet, inSheet, inScreen, lookAtEnd } = stepsFor(app, look);
-  await app.open();
+  await app.open(`?${query}`);
   await app.get('onboarding-start').waitFor();
   await look('welcome');
   await app.pickSchedule(/^(Yearly|Jährlich)/);
@@ -189,14 +189,14 @@ export async function tourEmpty(app: Driver, look: Look) {
 export async function tourFull(
   app: Driver,
   look: Look,
-  { language = 'en', isExtreme = false } = {},
+  { language = 'en', isExtreme = false, query = '' } = {},
 ) {
   const { sheet, closeSheet, inSheet, inScreen, lookAtEnd } = stepsFor(app, look);
   const data = tourHousehold(isExtreme);
   const rent = data.recurringItems[2].name;
   await app.startWith(
     { ...data, settings: { ...data.settings, language } },
-    '?pro=1&notifications=denied',
+    `?pro=1&notifications=denied&${query}`,
   );
 
   await look('home');
