@@ -22,6 +22,7 @@ export function LockRow() {
 
   return (
     <SwitchRow
+      position="last"
       icon="lock-closed"
       title={t('lock.title')}
       detail={t('lock.detail')}

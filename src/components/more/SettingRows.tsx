@@ -36,6 +36,7 @@ export function SettingRows() {
   return (
     <>
       <MenuRow
+        position="middle"
         icon="language"
         title={t('more.language')}
         detail={LANGUAGE_NAMES[settings.language]}
@@ -43,6 +44,7 @@ export function SettingRows() {
         onPress={changeLanguage}
       />
       <MenuRow
+        position="middle"
         icon="cash"
         title={t('more.currency')}
         detail={`${settings.currency} · ${getCurrencyName(settings.currency, settings.language)}`}
@@ -50,6 +52,7 @@ export function SettingRows() {
         onPress={() => navigation.navigate('Currency')}
       />
       <MenuRow
+        position="middle"
         icon="notifications"
         title={t('reminders.hour')}
         detail={format.hour(settings.reminderHour)}

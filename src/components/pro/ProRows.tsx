@@ -17,6 +17,7 @@ export function ProRows() {
   if (proOwned)
     return (
       <CardRow
+        position="first"
         icon="star"
         title={t('pro.title')}
         detail={t('pro.answer.owned')}
@@ -26,6 +27,7 @@ export function ProRows() {
   return (
     <>
       <MenuRow
+        position="first"
         icon="star"
         title={t('pro.title')}
         detail={t('pro.oneTime')}
@@ -34,6 +36,7 @@ export function ProRows() {
       />
       {billing && (
         <MenuRow
+          position="middle"
           icon="refresh"
           title={t('pro.restore')}
           detail={t(pendingMethod ? 'pro.asking' : 'pro.restoreDetail')}

@@ -3,7 +3,8 @@ import { defineTexts } from '../defineTexts';
 export const people = defineTexts({
   en: {
     title: 'People',
-    note: 'Each item belongs to the person who earns or pays it. A second person comes with Pro.',
+    note: 'Each item belongs to the person who earns or pays it.',
+    needsPro: 'A second person comes with Pro.',
     add: 'Add a second person',
     edit: 'Edit person',
     removed: '{{name}} removed',
@@ -20,14 +21,15 @@ export const people = defineTexts({
   },
   de: {
     title: 'Personen',
-    note: 'Jeder Posten gehört der Person, die ihn erhält oder bezahlt. Eine zweite Person gibt es mit Pro.',
+    note: 'Jeder Posten gehört der Person, die ihn erhält oder bezahlt.',
+    needsPro: 'Eine zweite Person gibt es mit Pro.',
     add: 'Zweite Person hinzufügen',
     edit: 'Person bearbeiten',
     removed: '{{name}} entfernt',
     remove: {
       title: '{{name}} entfernen',
       items: '{{name}} zahlt oder erhält noch: {{items}}.',
-      andMore: '{{names}} und {{otherCount}} mehr',
+      andMore: '{{names}} und {{otherCount}} weitere',
       consequences:
         'Alle bisherigen Zahlungen bleiben in ihren Monaten. Fair Split endet, und seine Ausgleichszahlungen werden entfernt.',
       handOver: 'Posten an „{{name}}“ übergeben',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '../../components/common/CardRow';
+import { getRowPosition } from '../../components/common/ListRow';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
 import licences from '../../constants/licences.json';
@@ -12,9 +13,11 @@ export function LicencesScreen() {
   return (
     <StackedScreen title={t('more.licences')}>
       <List
+        grouped
         data={licences.packages}
-        renderItem={({ item: { name, licence } }) => (
+        renderItem={({ item: { name, licence }, index }) => (
           <MenuRow
+            position={getRowPosition(index, licences.packages.length)}
             title={name}
             detail={licence}
             testID="licence-row"

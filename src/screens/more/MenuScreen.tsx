@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { CardRow, MenuRow } from '../../components/common/CardRow';
 import { DeferredContent } from '../../components/common/DeferredContent';
@@ -33,41 +34,72 @@ export function MenuScreen() {
     <Screen title={t('common.tabs.More')}>
       <Scroll>
         <SectionTitle title={t('more.household')} />
-        <MenuRow icon="pricetags" title={t('categories.title')} {...leadingTo('Categories')} />
-        <MenuRow icon="people" title={t('people.title')} {...leadingTo('People')} />
-        <MenuRow
-          icon="swap-horizontal"
-          title={t('split.title')}
-          {...leadingTo('FairSplit')}
-          {...needsPro}
-        />
-        <MenuRow
-          icon="git-branch"
-          title={t('scenarios.title')}
-          {...leadingTo('Scenarios')}
-          {...needsPro}
-        />
+        <View>
+          <MenuRow
+            position="first"
+            icon="pricetags"
+            title={t('categories.title')}
+            {...leadingTo('Categories')}
+          />
+          <MenuRow
+            position="middle"
+            icon="people"
+            title={t('people.title')}
+            {...leadingTo('People')}
+          />
+          <MenuRow
+            position="middle"
+            icon="swap-horizontal"
+            title={t('split.title')}
+            {...leadingTo('FairSplit')}
+            {...needsPro}
+          />
+          <MenuRow
+            position="last"
+            icon="git-branch"
+            title={t('scenarios.title')}
+            {...leadingTo('Scenarios')}
+            {...needsPro}
+          />
+        </View>
 
         <SectionTitle title={t('more.privacy')} />
-        <MenuRow icon="save" title={t('data.title')} {...leadingTo('Data')} />
-        <LockRow />
+        <View>
+          <MenuRow position="first" icon="save" title={t('data.title')} {...leadingTo('Data')} />
+          <LockRow />
+        </View>
 
         <SectionTitle title={t('more.settings')} />
-        <MenuRow icon="color-palette" title={t('more.appearance')} {...leadingTo('Themes')} />
-        <SettingRows />
+        <View>
+          <MenuRow
+            position="first"
+            icon="color-palette"
+            title={t('more.appearance')}
+            {...leadingTo('Themes')}
+          />
+          <SettingRows />
+          <FirstMonthMenuRow position="last" />
+        </View>
         <ReminderHint />
-        <FirstMonthMenuRow />
 
         <DeferredContent>
           <SectionTitle title={t('common.appName')} />
-          <ProRows />
-          <MenuRow icon="code-slash" title={t('more.licences')} {...leadingTo('Licences')} />
-          <CardRow
-            icon="information-circle"
-            title={t('more.version')}
-            value={appVersion}
-            valueTone="secondary"
-          />
+          <View>
+            <ProRows />
+            <MenuRow
+              position="middle"
+              icon="code-slash"
+              title={t('more.licences')}
+              {...leadingTo('Licences')}
+            />
+            <CardRow
+              position="last"
+              icon="information-circle"
+              title={t('more.version')}
+              value={appVersion}
+              valueTone="secondary"
+            />
+          </View>
         </DeferredContent>
       </Scroll>
     </Screen>

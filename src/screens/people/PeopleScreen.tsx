@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { CardRow } from '../../components/common/CardRow';
 import { IconButton } from '../../components/common/IconButton';
+import { getRowPosition, ListRow } from '../../components/common/ListRow';
 import { Note } from '../../components/common/Note';
 import { usePresent } from '../../components/common/OverlayHost';
 import { StackedScreen } from '../../components/common/Screen';
@@ -10,7 +11,7 @@ import { AddPersonButton } from '../../components/people/AddPersonButton';
 import { PersonSheet } from '../../components/people/PersonSheet';
 import { useRemovePerson } from '../../components/people/useRemovePerson';
 import { useRootSelector } from '../../hooks/store';
-import { selectPeople } from '../../store/selectors/household';
+import { selectPeople, selectProOwned } from '../../store/selectors/household';
 import { selectItemSummaries } from '../../store/selectors/items';
 
 export function PeopleScreen() {
@@ -18,41 +19,46 @@ export function PeopleScreen() {
   const present = usePresent();
   const remove = useRemovePerson();
   const people = useRootSelector(selectPeople);
+  const isProOwned = useRootSelector(selectProOwned);
   const summaries = useRootSelector(selectItemSummaries);
 
   return (
     <StackedScreen title={t('people.title')}>
       <Scroll form>
         <Note>{t('people.note')}</Note>
-        {people.map((person, index) => (
-          <CardRow
-            key={person.id}
-            icon="person"
-            color={person.color}
-            title={person.name}
-            detail={t('common.itemCount', {
-              count: summaries.filter(({ terms }) => terms.personId === person.id).length,
-            })}
-            testID="person-row"
-            accessory={
-              index > 0 && (
-                <IconButton
-                  icon="trash-outline"
-                  label={t('people.remove.title', { name: person.name })}
-                  tone="expense"
-                  testID="remove-person"
-                  onPress={() => remove(person)}
-                />
-              )
-            }
-            onPress={() =>
-              present((close) => (
-                <PersonSheet title={t('people.edit')} person={person} onClose={close} />
-              ))
-            }
-          />
-        ))}
+        <View>
+          {people.map((person, index) => (
+            <ListRow
+              key={person.id}
+              position={getRowPosition(index, people.length)}
+              icon="person"
+              color={person.color}
+              title={person.name}
+              detail={t('common.itemCount', {
+                count: summaries.filter(({ terms }) => terms.personId === person.id).length,
+              })}
+              testID="person-row"
+              accessory={
+                index > 0 && (
+                  <IconButton
+                    icon="trash-outline"
+                    label={t('people.remove.title', { name: person.name })}
+                    tone="expense"
+                    testID="remove-person"
+                    onPress={() => remove(person)}
+                  />
+                )
+              }
+              onPress={() =>
+                present((close) => (
+                  <PersonSheet title={t('people.edit')} person={person} onClose={close} />
+                ))
+              }
+            />
+          ))}
+        </View>
         {people.length === 1 && <AddPersonButton />}
+        {!isProOwned && <Note>{t('people.needsPro')}</Note>}
       </Scroll>
     </StackedScreen>
   );

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { changeShared } from '../../budget/edits/values';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
+import { getRowPosition } from '../../components/common/ListRow';
 import { Note } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { ProGate } from '../../components/pro/ProGate';
+import { space } from '../../constants/tokens';
 import { useFormat, useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
 import { usePersonName } from '../../hooks/usePersonName';
 import { selectCurrentSummaries } from '../../store/selectors/items';
@@ -29,9 +32,11 @@ export function SharedItemsScreen() {
     <StackedScreen title={t('split.shared')}>
       <ProGate>
         <List
+          grouped
           data={costs}
           keyExtractor={({ item }) => item.id}
           ListHeaderComponent={<Note>{t('split.sharedNote')}</Note>}
+          ListHeaderComponentStyle={styles.note}
           ListEmptyComponent={
             <EmptyState
               icon="list"
@@ -44,14 +49,15 @@ export function SharedItemsScreen() {
               />
             </EmptyState>
           }
-          renderItem={({ item: { item, terms } }) => (
+          renderItem={({ item: { item, terms }, index }) => (
             <SwitchRow
+              position={getRowPosition(index, costs.length)}
               title={item.name}
-              detail={t('split.paidBy', {
-                name: getPersonName(terms.personId),
-              })}
+              detail={[
+                format.interval(terms.schedule),
+                t('split.paidBy', { name: getPersonName(terms.personId) }),
+              ].join(' · ')}
               value={format.money(terms.amountCents)}
-              valueDetail={format.interval(terms.schedule)}
               isOn={terms.isShared}
               testID="shared-row"
               onChange={(shared) => dispatch(saveItem(changeShared(item, thisMonth, shared)))}
@@ -62,3 +68,7 @@ export function SharedItemsScreen() {
     </StackedScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { marginBottom: space.sm },
+});
