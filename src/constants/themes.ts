@@ -45,7 +45,7 @@ const NEUTRALS = {
   },
   dark: {
     page: '#121212',
-    panel: '#1E1E1E',
+    panel: '#282828',
     card: '#2D2D2D',
     sheet: '#1E1E1E',
     divider: '#404040',

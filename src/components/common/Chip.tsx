@@ -6,7 +6,10 @@ import { Wrap } from './layout';
 import type { ChoiceProps } from './Segmented';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useFontScale } from './useFontScale';
 import { radius, size, space } from '../../constants/tokens';
+
+const MAX_LABEL_WIDTH = 236;
 
 interface Props extends TouchableProps {
   label: string;
@@ -16,11 +19,12 @@ interface Props extends TouchableProps {
 
 export function Chip({ label, isOn = false, icon, style, ...rest }: Props) {
   const styles = useStyles();
+  const maxWidth = MAX_LABEL_WIDTH * useFontScale();
   const tone = isOn ? 'primary' : 'text';
   return (
     <Touchable {...rest} style={[styles.target, style]}>
       <View style={[styles.pill, isOn ? styles.selected : styles.unselected]}>
-        <Text variant="label" tone={tone} numberOfLines={1}>
+        <Text variant="label" tone={tone} numberOfLines={1} style={{ maxWidth }}>
           {label}
         </Text>
         {icon && <Icon name={icon} size={14} tone={tone} />}
@@ -55,7 +59,8 @@ export function ChipChoice<Value>({ label, options, value, onChange }: ChoicePro
 const useStyles = createThemedStyles(({ colors }) => ({
   target: {
     minHeight: size.target,
-    maxWidth: 280,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
     justifyContent: 'center',
     borderRadius: radius.pill,
   },

@@ -3,13 +3,14 @@ import { styled } from 'styled-components/native';
 
 import { Card } from './Card';
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
 import type { Tone } from '../../constants/themes';
-import { textStyles } from '../../constants/tokens';
+import { space, textStyles } from '../../constants/tokens';
 
 const SIZES = ['hero', 'display', 'figure'] as const;
 const CHARACTER_WIDTH_EM = 0.62;
-/** The room for the figure on the narrowest phone. */
-const ROOM = 256;
+/** The screen's margins and the card's padding. */
+const FRAME_WIDTH = 4 * space.md;
 
 interface Props {
   label: string;
@@ -23,8 +24,9 @@ interface Props {
 
 /** A screen's main figure, as large as fits on one line. */
 export function FigureCard({ label, value, tone, note, spoken, testID }: Props) {
-  const ems = value.length * CHARACTER_WIDTH_EM * useWindowDimensions().fontScale;
-  const variant = SIZES.find((size) => textStyles[size].fontSize * ems <= ROOM) ?? 'heading';
+  const ems = value.length * CHARACTER_WIDTH_EM * useFontScale();
+  const maxWidth = useWindowDimensions().width - FRAME_WIDTH;
+  const variant = SIZES.find((size) => textStyles[size].fontSize * ems <= maxWidth) ?? 'heading';
   return (
     <Card raised accessible role="summary" aria-label={spoken}>
       <Capitals variant="label" tone="secondary">

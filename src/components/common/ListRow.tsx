@@ -12,6 +12,7 @@ const PADDING = 12;
 const GAP = 10;
 /** The screen's margins, and the card's borders and padding. */
 const FRAME_WIDTH = 2 * (space.md + 1 + PADDING);
+const PLAIN_ICON_SIZE = 22;
 const CHEVRON_SIZE = 18;
 const FOOTER_HEIGHT = 22;
 
@@ -78,14 +79,15 @@ export function ListRow({
   const reservedWidth =
     FRAME_WIDTH +
     (value ? GAP : 0) +
-    (icon || plainIcon ? size.rowDisc + GAP : 0) +
+    (icon ? size.rowDisc + GAP : 0) +
+    (plainIcon ? PLAIN_ICON_SIZE + GAP : 0) +
     (hasChevron ? CHEVRON_SIZE + GAP : 0) +
     (trailing || accessory ? size.target : 0);
 
   const content = (
     <>
       {icon && <Disc icon={icon} color={color} size={size.rowDisc} />}
-      {plainIcon && <Icon name={plainIcon} tone="primary" />}
+      {plainIcon && <Icon name={plainIcon} size={PLAIN_ICON_SIZE} tone="primary" />}
       <RowText
         title={title}
         showsFullTitle={showsFullTitle}

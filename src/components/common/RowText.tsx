@@ -46,7 +46,11 @@ export function RowText(props: Props) {
     </Text>
   );
   const amount = value !== undefined && (
-    <Text variant={variant} tone={isMuted ? 'secondary' : props.valueTone} style={styles.amount}>
+    <Text
+      variant={variant}
+      tone={isMuted ? 'secondary' : props.valueTone}
+      style={layout.valuePosition !== 'ownLine' && styles.amount}
+    >
       {value}
     </Text>
   );
@@ -70,6 +74,19 @@ export function RowText(props: Props) {
           </View>
         )}
       </>
+    );
+  }
+
+  if (layout.valuePosition === 'ownLine') {
+    return (
+      <View style={styles.textColumn}>
+        {title}
+        {amount}
+        {renderSmallText(valueDetail)}
+        {renderSmallText(detail, detailTone)}
+        {renderSmallText(footnote)}
+        {highlight}
+      </View>
     );
   }
 

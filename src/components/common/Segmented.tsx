@@ -1,8 +1,10 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from './createThemedStyles';
 import { Text } from './Text';
+import { estimateLongestWordWidth } from './textFit';
 import { Touchable } from './Touchable';
+import { useFontScale } from './useFontScale';
 import { size, space } from '../../constants/tokens';
 
 export interface ChoiceProps<Value> {
@@ -12,10 +14,16 @@ export interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
+/** One choice among two or three: side by side, or stacked if a word would break. */
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const segmentWidth = (useWindowDimensions().width - 2 * space.md) / options.length;
+  const maxWordWidth = (segmentWidth - 2 * space.sm) / useFontScale();
+  const fitsInRow = options.every(
+    (option) => estimateLongestWordWidth(option.label, 'label') <= maxWordWidth,
+  );
   return (
-    <View style={styles.track} role="radiogroup" aria-label={label}>
+    <View style={[styles.track, fitsInRow && styles.row]} role="radiogroup" aria-label={label}>
       {options.map((option) => {
         const isOn = option.value === value;
         return (
@@ -23,7 +31,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             key={option.label}
             role="radio"
             aria-checked={isOn}
-            style={[styles.segment, isOn && styles.selected]}
+            style={[styles.segment, fitsInRow && styles.segmentInRow, isOn && styles.selected]}
             testID={option.testID}
             onPress={() => onChange(option.value)}
           >
@@ -39,19 +47,19 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
-    flexDirection: 'row',
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: size.target / 2 + 1,
     backgroundColor: colors.panel,
   },
+  row: { flexDirection: 'row' },
   segment: {
-    flex: 1,
     minHeight: size.target,
     paddingVertical: 2,
     paddingHorizontal: space.sm,
     justifyContent: 'center',
     borderRadius: size.target / 2,
   },
+  segmentInRow: { flex: 1 },
   selected: { backgroundColor: colors.primary },
 }));

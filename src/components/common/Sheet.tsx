@@ -162,7 +162,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.outline,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 6 },
   contentContainer: { padding: space.md, paddingTop: space.xs },
   content: { gap: 12 },
   footer: { padding: space.md, paddingTop: space.sm, gap: space.sm },

@@ -7,9 +7,13 @@ const NORMAL_WIDTH_EM = 0.66;
 const MIN_COLUMN_WIDTH = 132;
 /** The narrowest space in which a truncated title is still recognisable. */
 const MIN_TITLE_WIDTH = 72;
+/** In a narrower row only short amounts could have a column, and a list's amounts would zigzag. */
+const MIN_TWO_COLUMN_WIDTH = 220;
+/** From this font scale on, few amounts fit beside a title, so every row puts its amount below. */
+const MIN_STACKED_FONT_SCALE = 1.5;
 
 /** Estimates the width in points. Measuring would cost a second layout pass for every row. */
-function estimateTextWidth(text: string, variant: TextVariant): number {
+export function estimateTextWidth(text: string, variant: TextVariant): number {
   const normalCount = text.replace(NARROW_CHARACTERS, '').length;
   const widthEm = normalCount * NORMAL_WIDTH_EM + (text.length - normalCount) * NARROW_WIDTH_EM;
   return widthEm * textStyles[variant].fontSize;
@@ -28,9 +32,9 @@ interface RowTexts {
 }
 
 interface RowLayout {
-  valuePosition: 'ownColumn' | 'besideTitle' | 'belowTitle';
+  valuePosition: 'ownColumn' | 'besideTitle' | 'belowTitle' | 'ownLine';
   /** 1 truncates a word that is wider than the row, which would otherwise break with no hyphen. */
-  titleLineCount: 1 | 2;
+  titleLineCount: number;
 }
 
 /** Places a row's amount so that it is never truncated and no word of the title breaks. */
@@ -38,6 +42,9 @@ export function chooseRowLayout(texts: RowTexts, width: number, fontScale: numbe
   const { title, value = '', valueDetail = '' } = texts;
   const unscaledWidth = width / Math.min(fontScale, MAX_FONT_SCALE);
   const wordWidth = estimateLongestWordWidth(title, 'row');
+  if (fontScale >= MIN_STACKED_FONT_SCALE)
+    return { valuePosition: 'ownLine', titleLineCount: wordWidth <= unscaledWidth ? 4 : 1 };
+
   const valueWidth = estimateTextWidth(value, 'row');
   const titleWidth = unscaledWidth - valueWidth;
   if (texts.hasFullWidthLines && titleWidth >= MIN_TITLE_WIDTH)
@@ -47,7 +54,7 @@ export function chooseRowLayout(texts: RowTexts, width: number, fontScale: numbe
   const titleLineCount = wordWidth <= unscaledWidth ? 2 : 1;
   const columnsWidth = Math.max(wordWidth, MIN_COLUMN_WIDTH) + valueColumnWidth;
 
-  if (valueColumnWidth === 0 || columnsWidth <= unscaledWidth)
+  if (valueColumnWidth === 0 || Math.max(columnsWidth, MIN_TWO_COLUMN_WIDTH) <= unscaledWidth)
     return { valuePosition: 'ownColumn', titleLineCount };
   if (wordWidth <= titleWidth) return { valuePosition: 'besideTitle', titleLineCount };
   return { valuePosition: 'belowTitle', titleLineCount };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle, useWindowDimensions, View } from 'react-native';
 
 import { createMonthRow, listDroppedLines, listPaymentRows, type PreviewRow } from './previewRows';
 import { monthOf } from '../../budget/calendar';
@@ -11,6 +11,12 @@ import { selectPeople, selectRoundingUnit } from '../../store/selectors/househol
 import type { RecurringItem } from '../../types/item';
 import { Panel } from '../common/layout';
 import { Text } from '../common/Text';
+import { estimateTextWidth } from '../common/textFit';
+import { useFontScale } from '../common/useFontScale';
+
+/** The sheet's margins and the panel's padding. */
+const FRAME_WIDTH = 4 * space.md;
+const MIN_COLUMN_WIDTH = 84;
 
 interface Props {
   before: RecurringItem;
@@ -30,6 +36,7 @@ export function EditPreviewTable({ before, after }: Props) {
     ...summary.payments.flatMap((diff) => listPaymentRows(diff, context)),
     ...summary.months.map((run) => createMonthRow(run, context)),
   ];
+  const cellStyle = useCellStyle(rows);
   const droppedLines = listDroppedLines(summary.dropped, context);
   const count = summary.changedPastMonthCount;
   const split = findSplitChange(before, after, monthOf(today));
@@ -59,14 +66,14 @@ export function EditPreviewTable({ before, after }: Props) {
       {rows.length > 0 && (
         <View aria-hidden style={styles.cells}>
           {[t('editPreview.before'), t('editPreview.after')].map((heading) => (
-            <Text key={heading} variant="small" tone="secondary" align="right" style={styles.cell}>
+            <Text key={heading} variant="small" tone="secondary" align="right" style={cellStyle}>
               {heading}
             </Text>
           ))}
         </View>
       )}
       {rows.map((row, index) => (
-        <TableRow key={index} {...row} />
+        <TableRow key={index} {...row} cellStyle={cellStyle} />
       ))}
       <Text variant={changesPast ? 'tag' : 'small'} tone={changesPast ? 'text' : 'secondary'}>
         {sentences.filter(Boolean).join(' ')}
@@ -75,8 +82,20 @@ export function EditPreviewTable({ before, after }: Props) {
   );
 }
 
-function TableRow({ label, before, after }: PreviewRow) {
+/** Gives all cells the width of the widest, so that the columns line up and all rows wrap alike. */
+function useCellStyle(rows: readonly PreviewRow[]): TextStyle {
+  const fontScale = useFontScale();
+  const maxWidth = (useWindowDimensions().width - FRAME_WIDTH) / 2;
+  const textWidths = rows
+    .flatMap(({ before, after }) => [before, after])
+    .map((text) => estimateTextWidth(text, 'label') + space.xs);
+  const width = Math.max(MIN_COLUMN_WIDTH, ...textWidths) * fontScale;
+  return { minWidth: Math.floor(Math.min(width, maxWidth)), paddingLeft: space.xs };
+}
+
+function TableRow({ label, before, after, cellStyle }: PreviewRow & { cellStyle: TextStyle }) {
   const { t } = useTranslation();
+  const flexBasis = MIN_COLUMN_WIDTH * useFontScale();
   return (
     <View
       accessible
@@ -85,14 +104,14 @@ function TableRow({ label, before, after }: PreviewRow) {
       testID="edit-preview-row"
       style={styles.row}
     >
-      <Text variant="caption" style={styles.label}>
+      <Text variant="caption" style={[styles.label, { flexBasis }]}>
         {label}
       </Text>
       <View style={styles.cells}>
-        <Text variant="caption" align="right" style={styles.cell}>
+        <Text variant="caption" align="right" style={cellStyle}>
           {before}
         </Text>
-        <Text variant={before === after ? 'caption' : 'label'} align="right" style={styles.cell}>
+        <Text variant={before === after ? 'caption' : 'label'} align="right" style={cellStyle}>
           {after}
         </Text>
       </View>
@@ -102,7 +121,7 @@ function TableRow({ label, before, after }: PreviewRow) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  label: { flexGrow: 1, flexBasis: 80 },
+  label: { flexGrow: 1 },
   cells: {
     maxWidth: '100%',
     marginLeft: 'auto',
@@ -110,6 +129,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
   },
-  cell: { minWidth: 84, paddingLeft: space.xs },
   dropped: { marginBottom: space.xs, gap: 2 },
 });

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { listMonths, shiftMonth } from '../../budget/calendar';
 import { getMonthCardHeight, MonthCard } from '../../components/analytics/MonthCard';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
+import { useFontScale } from '../../components/common/useFontScale';
 import { ProGate } from '../../components/pro/ProGate';
 import { MONTH_REACH } from '../../constants/limits';
 import { space } from '../../constants/tokens';
@@ -17,7 +17,7 @@ export function MonthListScreen() {
   const firstMonth = useRootSelector(selectFirstReportMonth);
   const months = listMonths(firstMonth, shiftMonth(thisMonth, MONTH_REACH + 1));
   // Rows of a known height let the list open at this month.
-  const cardHeight = getMonthCardHeight(useWindowDimensions().fontScale);
+  const cardHeight = getMonthCardHeight(useFontScale());
   const rowHeight = cardHeight + space.sm;
 
   return (

@@ -13,6 +13,15 @@ test('on a narrow screen the amount shares the first line, which frees the secon
   expect(chooseRowLayout({ title: 'Miete', value }, NARROW, 1).valuePosition).toBe('besideTitle');
 });
 
+test('on a narrow screen a short amount lines up with long ones', () => {
+  const texts = { title: 'Miete', value: '€9.00' };
+  expect(chooseRowLayout(texts, NARROW, 1).valuePosition).toBe('besideTitle');
+});
+
+test('at double text size even a short amount gets a line of its own', () => {
+  expect(chooseRowLayout({ title: 'Gym', value: '€9.00' }, WIDE, 2).valuePosition).toBe('ownLine');
+});
+
 test('a long word moves the amount below the title', () => {
   expect(chooseRowLayout({ title: 'Haftpflichtversicherung', value }, NARROW, 1)).toEqual({
     valuePosition: 'belowTitle',

@@ -1,6 +1,11 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { styled } from 'styled-components/native';
 
+import { useFontScale } from './useFontScale';
 import { radius, type Space, space } from '../../constants/tokens';
+
+/** The narrowest field in which a date fits on one line, at a font scale of 1. */
+const MIN_FIELD_WIDTH = 136;
 
 export const Fill = styled.View`
   flex: 1;
@@ -23,10 +28,11 @@ export const Wrap = styled.View<{ $rowGap?: Space }>`
   row-gap: ${({ $rowGap }) => ($rowGap ? space[$rowGap] : 0)}px;
 `;
 
-/** One of two fields that share a `Wrap`. */
-export const Half = styled.View`
-  flex: 1 1 136px;
-`;
+/** One of two fields that share a `Wrap`. With large text, each takes a line of its own. */
+export function Half({ style, ...rest }: ViewProps) {
+  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
+  return <View {...rest} style={[styles.half, { flexBasis }, style]} />;
+}
 
 /** Text at the left and a figure at the right, which moves to its own line when space runs out. */
 export const Between = styled(Wrap)`
@@ -54,3 +60,7 @@ export const Layer = styled.View`
   bottom: 0;
   left: 0;
 `;
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, flexShrink: 1 },
+});
