@@ -197,6 +197,24 @@ test.describe('a later price', () => {
     await expect(page.getByRole('alert').last()).toContainText('Choose the first payment');
   });
 
+  test('needs another first payment once the due date has moved past it', async ({ app, page }) => {
+    await startPromotion(app);
+    await app.tap('item-later-from');
+    await app.pickPayment('7 February 2027');
+    await app.fillItem({ start: '2027-02-15' });
+    await app.tap('item-save');
+    await expect(page.getByRole('alert').last()).toContainText('Choose the first payment');
+  });
+
+  test("leaves the promotion on a running bill's earlier payment", async ({ app }) => {
+    await startPromotion(app);
+    await app.fillItem({ amount: '12', start: '2028-01-01', interval: 'yearly' });
+    await app.tap('item-later-from');
+    await app.pickPayment('1 January 2028');
+    await app.tap('item-save');
+    await expect(app.get('expense-total')).toHaveText('€1.00');
+  });
+
   test('follows a trial, before whose end nothing is due', async ({ app }) => {
     await startItem(app, { name: 'Video', amount: '13.99' });
     await app.tap('item-extras');

@@ -110,6 +110,15 @@ test('Home returns to this month when the app resumes in a later one', async ({ 
   await expect(app.get('month-title')).toHaveText('March 2027');
 });
 
+test('Home moves to the new month at midnight while the app is open', async ({ app, page }) => {
+  await app.startWith(household([salary]));
+  await page.clock.setSystemTime('2027-01-31T23:57:00+01:00');
+  await page.clock.fastForward('01:00');
+  await expect(app.get('month-title')).toHaveText('January 2027');
+  await page.clock.fastForward('02:00');
+  await expect(app.get('month-title')).toHaveText('February 2027');
+});
+
 test('without income, Available names no share of it', async ({ app, page }) => {
   await app.startWith(household([rent]));
   await expect(page.getByLabel('Available: -€900.00 (No income in this month)')).toBeVisible();

@@ -1,3 +1,4 @@
+import { monthsFrom } from '../../src/budget/calendar';
 import { cost, couple, PARTNER } from '../builders';
 import { expectCosts, openItemScreen } from './support/itemScreens';
 import { expect, test } from './support/test';
@@ -140,4 +141,11 @@ test('twenty years of a daily item are summed without mounting every row', async
   await openHistory(app, cost('Parking', 2, { intervalUnit: 'day', startDate: '2007-01-07' }));
   await expect(app.get('history-total')).toHaveText('€14,610.00');
   expect(await app.get('payment-row').count()).toBeLessThan(100);
+});
+
+test('an item with 1,000 price changes mounts only the rows in view', async ({ app }) => {
+  const amounts = monthsFrom('1900-01', 1000).map((from, index) => ({ from, value: 100 + index }));
+  await openItemScreen(app, cost('Rent', 1, { startDate: '1900-01-01', amounts }), 'item-history');
+  await app.get('history-step').first().waitFor();
+  expect(await app.get('history-step').count()).toBeLessThan(100);
 });

@@ -182,7 +182,7 @@ test('check 9: by income, the second person owes 250, booked next month', async 
   await app.tap('item-save');
 
   await app.expectByMonth('available-amount', { '2027-01': '€3,000.00', '2027-02': '€3,000.00' });
-  await expect(app.get('settlement-row')).toHaveText(/Owed by Partner to Me.*1 Feb€250.00Forecast/);
+  await expect(app.get('settlement-row')).toHaveText(/Partner owes you.*1 Feb€250.00Forecast/);
   await app.comeBackOn('2027-02-01');
   await expect(app.get('settlement-row')).toHaveText(/1 Feb€250.00$/);
 

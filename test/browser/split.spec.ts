@@ -21,9 +21,9 @@ test('an edited settlement is headed by its new amount and direction', async ({ 
   await app.startWith(splitCouple, '?pro=1');
   await app.tap('settlement-row');
   await app.type('entry-amount', '55');
-  await app.choose('Owed by Me to Partner');
+  await app.choose('You owe Partner');
   await app.tap('entry-save');
-  await app.tap('settlement-row', 'Owed by Me to Partner');
+  await app.tap('settlement-row', 'You owe Partner');
   await expect(app.get('settlement-amount')).toHaveText('€55.00');
 });
 

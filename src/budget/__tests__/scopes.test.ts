@@ -3,6 +3,7 @@ import {
   fortnightly,
   listBookedAmounts,
   listPaymentRows,
+  quarterly,
   THIS_MONTH,
   TODAY,
   yearly,
@@ -125,6 +126,22 @@ test.each([
   });
   const saved = saveWithDefaults(planned, { dueDate, interval: yearly, amountCents: 13_000 });
   expect(listBookedAmounts(saved, ['2027-02', '2027-03', '2027-04', '2027-05'])).toEqual(expected);
+});
+
+test('a plan whose date overwrites a later plan keeps its own price', () => {
+  const changePlan = (item, fields) => applyTermsEdit(item, createEdit(item, fields));
+  const item = cost('Water', 100, { ...yearly, startDate: '2026-03-01' });
+  const planned = changePlan(item, {
+    dueDate: '2028-09-01',
+    interval: quarterly,
+    amountCents: 3000,
+  });
+  const saved = changePlan(planned, {
+    dueDate: '2028-04-03',
+    interval: fortnightly,
+    amountCents: 500,
+  });
+  expect(listPaymentRows(saved, '2028-04-01', '2028-04-10')).toEqual([['2028-04-03', 5]]);
 });
 
 test('a new price during an open-ended pause applies once the item is resumed', () => {

@@ -95,3 +95,7 @@ export function setDueDate(previous: Schedule, anchorDate: Day): Schedule {
   const dayRules = other && schedule.dayRules?.map((rule) => (rule === other ? rule : typedRule));
   return { ...schedule, months, anchorDate, dayRules };
 }
+
+/** Like `setDueDate`, for an unsaved item. Its default date of a 31st does not mean the last day. */
+export const setDraftDueDate = (schedule: Schedule, anchorDate: Day): Schedule =>
+  setDueDate(schedule.dayRules ? schedule : { ...schedule, anchorDate }, anchorDate);

@@ -20,7 +20,7 @@ import { findOccurrence, getSecondKey, listOccurrences, type Occurrence } from '
 import { findScheduledDate, isSameSchedule, listScheduledDates, moveAnchor } from '../schedule';
 import { getCreationMonth, getFirstOccurrence } from '../terms';
 
-function getAnchorKey(schedule: Schedule): PaymentKey {
+export function getAnchorKey(schedule: Schedule): PaymentKey {
   const { anchorDate } = schedule;
   if (isDayBased(schedule)) return anchorDate;
   const [firstDate] = listScheduledDates(schedule, [calendarMonth(monthIndex(anchorDate))]);
@@ -128,8 +128,8 @@ export function changeSchedule(
   const keepsFrequency = isSameFrequency(replaced.schedule, schedule);
   const change = createScheduleChange(replaced.key, schedule);
   const { anchorDate } = change.value;
-  const overwrittenThrough = pickLater(replaced.key, getAnchorKey(change.value));
-  const frequencyEnd = findFrequencyEnd(item, replaced.key);
+  const overwrittenThrough = pickLater(replaced.key, getAnchorKey(schedule));
+  const frequencyEnd = findFrequencyEnd(item, overwrittenThrough);
   const isLater = ({ from }: Change<Schedule>) =>
     from > overwrittenThrough && (keepsFrequency || (!!frequencyEnd && from >= frequencyEnd));
   const later = item.schedules.filter(isLater);

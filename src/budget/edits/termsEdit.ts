@@ -1,7 +1,7 @@
 // Applies the editor's form as named operations.
 import { findReplacedOccurrence, rebaseSchedule } from './anchors';
 import { resetOverrides } from './overrides';
-import { changeSchedule, createScheduleChange, findFrequencyEnd } from './schedules';
+import { changeSchedule, createScheduleChange, findFrequencyEnd, getAnchorKey } from './schedules';
 import { changeAmount, changePayer, changeShared } from './values';
 import type { History, PaymentKey, RecurringItem } from '../../types/item';
 import type { Schedule } from '../../types/schedule';
@@ -42,7 +42,7 @@ export function changePlan(
   cents: number,
 ) {
   const { from } = createScheduleChange(replaced.key, schedule);
-  const endKey = findFrequencyEnd(item, replaced.key);
+  const endKey = findFrequencyEnd(item, pickLater(replaced.key, getAnchorKey(schedule)));
   const isKept = (key: PaymentKey) => key < from || (!!endKey && key >= endKey);
   const [initial, ...later] = item.amounts;
   const amounts: History<number> = [initial, ...later.filter((change) => isKept(change.from))];

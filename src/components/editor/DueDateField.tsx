@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type FormState, hasFixedStart } from './buildItem';
 import type { ItemFormProps } from './useItemForm';
 import { calendarMonth, getLastDay, monthIndex } from '../../budget/calendar';
-import { setDueDate } from '../../budget/edits/anchors';
+import { setDraftDueDate, setDueDate } from '../../budget/edits/anchors';
 import { isOneOff } from '../../budget/interval';
 import { LAST_MONTH_INDEX } from '../../budget/schedule';
 import { MONTH_REACH } from '../../constants/limits';
@@ -13,9 +13,7 @@ import { DayField } from '../calendar/CalendarFields';
 
 /** Returns the form's schedule with `date` as its due date. */
 export function applyDueDate({ mode, choices: { schedule } }: FormState, date: Day): Schedule {
-  // A stored 31st stays one when 28 February is picked. A draft's 31st was only its default date.
-  const keepsDay = mode === 'change' || schedule.dayRules;
-  return setDueDate(keepsDay ? schedule : { ...schedule, anchorDate: date }, date);
+  return mode === 'change' ? setDueDate(schedule, date) : setDraftDueDate(schedule, date);
 }
 
 /** A change can start as far ahead as the payment picker reaches. */

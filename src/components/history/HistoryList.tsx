@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { HistoryTotals } from './HistoryTotals';
 import { PriceSheet } from './PriceSheet';
 import { StartSheet } from './StartSheet';
 import { StepRow } from './StepRow';
 import { shiftDay } from '../../budget/calendar';
-import { listHistorySteps } from '../../budget/historySteps';
-import { listPayments } from '../../budget/payments';
+import { type HistoryStep, listHistorySteps } from '../../budget/historySteps';
+import { isUndated, listPayments, type Payment } from '../../budget/payments';
 import { isRepeating } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
+import type { Day } from '../../types/calendar';
 import type { RecurringItem } from '../../types/item';
-import { getRowPosition, ListRow } from '../common/ListRow';
+import { getRowPosition, ListRow, type RowPosition } from '../common/ListRow';
 import { usePresent } from '../common/OverlayHost';
 import { List } from '../common/scrolling';
 import { SectionTitle } from '../common/SectionTitle';
@@ -24,92 +24,113 @@ interface Props {
   item: RecurringItem;
 }
 
-/** An item's totals, changes and next payments, above its past payments, latest first. */
-export function HistoryList({ item }: Props) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const today = useToday();
-  const past = useMemo(
-    () => listPayments(item, { to: shiftDay(today, -1), includesSkipped: true }).reverse(),
-    [item, today],
-  );
+type Row =
+  | { type: 'heading'; section: 'changes' | 'upcoming' | 'past' }
+  | { type: 'addPrice' | 'start' }
+  | { type: 'step'; step: HistoryStep }
+  | { type: 'payment'; payment: Payment; position: RowPosition };
 
-  return (
-    <List
-      grouped
-      data={past}
-      initialNumToRender={6}
-      ListHeaderComponent={
-        <View>
-          <HistoryTotals item={item} />
-          {isRepeating(item) && <ChangeSection item={item} />}
-          <UpcomingSection item={item} />
-          {past.length > 0 && <SectionTitle grouped title={t('history.past')} />}
-        </View>
-      }
-      renderItem={({ item: payment, index }) => (
-        <PaymentLinkRow
-          payment={payment}
-          title={format.day(payment.dueDate)}
-          position={getRowPosition(index, past.length)}
-        />
-      )}
-    />
-  );
+function listChangeRows(item: RecurringItem): Row[] {
+  if (!isRepeating(item)) return [];
+  return [
+    { type: 'heading', section: 'changes' },
+    { type: 'addPrice' },
+    ...listHistorySteps(item).map((step): Row => ({ type: 'step', step })),
+    { type: 'start' },
+  ];
 }
 
-function ChangeSection({ item }: Props) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const present = usePresent();
-  return (
-    <>
-      <SectionTitle grouped title={t('history.changes')} />
-      <ListRow
-        position="first"
-        plainIcon="add-circle-outline"
-        title={t(`history.addPrice.${item.kind}`)}
-        hasChevron
-        testID="price-add"
-        onPress={() => present<boolean>((close) => <PriceSheet item={item} onClose={close} />)}
-      />
-      {listHistorySteps(item).map((step) => (
-        <StepRow key={`${step.name} ${step.from}`} item={item} step={step} position="middle" />
-      ))}
-      <ListRow
-        position="last"
-        plainIcon="flag-outline"
-        title={t('history.countsFrom', { month: format.month(item.startDate) })}
-        detail={t('history.moveStart')}
-        hasChevron
-        testID="history-start"
-        onPress={() => present<boolean>((close) => <StartSheet item={item} onClose={close} />)}
-      />
-    </>
-  );
+function listPaymentRows(section: 'upcoming' | 'past', payments: readonly Payment[]): Row[] {
+  if (payments.length === 0) return [];
+  return [
+    { type: 'heading', section },
+    ...payments.map((payment, index): Row => ({
+      type: 'payment',
+      payment,
+      position: getRowPosition(index, payments.length),
+    })),
+  ];
 }
 
-function UpcomingSection({ item }: Props) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const today = useToday();
+function listRows(item: RecurringItem, today: Day): Row[] {
   const upcoming = listPayments(item, {
     from: today,
     limit: UPCOMING_COUNT,
     includesSkipped: true,
   });
-  if (upcoming.length === 0) return null;
+  const past = listPayments(item, { to: shiftDay(today, -1), includesSkipped: true }).reverse();
+  return listChangeRows(item).concat(
+    listPaymentRows('upcoming', upcoming),
+    listPaymentRows('past', past),
+  );
+}
+
+/** An item's totals, changes and next payments, above its past payments, latest first. */
+export function HistoryList({ item }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const rows = useMemo(() => listRows(item, today), [item, today]);
+
+  function renderRow({ item: row }: { item: Row }) {
+    switch (row.type) {
+      case 'heading':
+        return <SectionTitle grouped title={t(`history.${row.section}`)} />;
+      case 'addPrice':
+        return <AddPriceRow item={item} />;
+      case 'step':
+        return <StepRow item={item} step={row.step} position="middle" />;
+      case 'start':
+        return <StartRow item={item} />;
+      case 'payment': {
+        const { payment, position } = row;
+        const title = isUndated(payment)
+          ? format.month(payment.dueDate)
+          : format.day(payment.dueDate);
+        return <PaymentLinkRow payment={payment} title={title} position={position} />;
+      }
+    }
+  }
+
   return (
-    <>
-      <SectionTitle grouped title={t('history.upcoming')} />
-      {upcoming.map((payment, index) => (
-        <PaymentLinkRow
-          key={payment.key}
-          payment={payment}
-          title={format.day(payment.dueDate)}
-          position={getRowPosition(index, upcoming.length)}
-        />
-      ))}
-    </>
+    <List
+      grouped
+      data={rows}
+      initialNumToRender={14}
+      ListHeaderComponent={<HistoryTotals item={item} />}
+      renderItem={renderRow}
+    />
+  );
+}
+
+function AddPriceRow({ item }: Props) {
+  const { t } = useTranslation();
+  const present = usePresent();
+  return (
+    <ListRow
+      position="first"
+      plainIcon="add-circle-outline"
+      title={t(`history.addPrice.${item.kind}`)}
+      hasChevron
+      testID="price-add"
+      onPress={() => present<boolean>((close) => <PriceSheet item={item} onClose={close} />)}
+    />
+  );
+}
+
+function StartRow({ item }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const present = usePresent();
+  return (
+    <ListRow
+      position="last"
+      plainIcon="flag-outline"
+      title={t('history.countsFrom', { month: format.month(item.startDate) })}
+      detail={t('history.moveStart')}
+      hasChevron
+      testID="history-start"
+      onPress={() => present<boolean>((close) => <StartSheet item={item} onClose={close} />)}
+    />
   );
 }

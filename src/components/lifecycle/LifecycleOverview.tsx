@@ -16,7 +16,7 @@ import type { Pause, RecurringItem } from '../../types/item';
 import { getRowPosition, ListRow, type ListRowProps } from '../common/ListRow';
 import { usePresent } from '../common/OverlayHost';
 import { PressGuard } from '../common/PressGuard';
-import { Scroll } from '../common/scrolling';
+import { List } from '../common/scrolling';
 import { SectionTitle } from '../common/SectionTitle';
 
 interface Props {
@@ -24,18 +24,28 @@ interface Props {
 }
 
 export function LifecycleOverview({ item }: Props) {
+  const { t } = useTranslation();
+  const rows = usePauseRows(item);
   return (
     <>
-      <Scroll>
-        <PauseSection item={item} />
-        <EndSection item={item} />
-      </Scroll>
+      <List
+        grouped
+        data={rows}
+        ListHeaderComponent={
+          rows.length > 0 ? <SectionTitle grouped title={t('lifecycle.pauses')} /> : undefined
+        }
+        renderItem={({ item: row, index }) => (
+          <ListRow position={getRowPosition(index, rows.length)} {...row} />
+        )}
+        ListFooterComponent={<EndSection item={item} />}
+      />
       <PressGuard key={item.updatedAt} />
     </>
   );
 }
 
-function PauseSection({ item }: Props) {
+/** One row for each pause, followed by the actions that apply today. */
+function usePauseRows(item: RecurringItem): ListRowProps[] {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -76,18 +86,7 @@ function PauseSection({ item }: Props) {
       onPress: () => showPauseSheet(),
     });
   }
-  if (rows.length === 0) return null;
-
-  return (
-    <>
-      <SectionTitle title={t('lifecycle.pauses')} />
-      <View>
-        {rows.map((row, index) => (
-          <ListRow key={index} position={getRowPosition(index, rows.length)} {...row} />
-        ))}
-      </View>
-    </>
-  );
+  return rows;
 }
 
 function EndSection({ item }: Props) {
@@ -98,7 +97,7 @@ function EndSection({ item }: Props) {
 
   return (
     <>
-      <SectionTitle title={t('lifecycle.end')} />
+      <SectionTitle grouped title={t('lifecycle.end')} />
       <View>
         <EndRow item={item} position={canResume ? 'first' : 'only'} />
         {canResume && (

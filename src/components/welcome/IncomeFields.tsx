@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { IncomeValues } from './useIncomeForm';
 import { firstDayOf, monthOf } from '../../budget/calendar';
-import { setDueDate } from '../../budget/edits/anchors';
+import { setDraftDueDate } from '../../budget/edits/anchors';
 import { findScheduledDate, moveAnchor } from '../../budget/schedule';
 import { useFormat, useToday } from '../../hooks/store';
-import type { Day } from '../../types/calendar';
 import { DayField } from '../calendar/CalendarFields';
 import { PickerField } from '../common/Field';
 import { Half, Wrap } from '../common/layout';
@@ -22,10 +21,6 @@ export function IncomeFields({ control }: { control: Control<IncomeValues> }) {
   const pickDatedSchedule = useSchedulePicker();
   const pickUndatedSchedule = useUndatedSchedulePicker();
   const { value: schedule, onChange } = useController({ control, name: 'schedule' }).field;
-
-  function setPayday(anchorDate: Day) {
-    onChange(setDueDate(schedule.dayRules ? schedule : { ...schedule, anchorDate }, anchorDate));
-  }
 
   async function chooseSchedule() {
     const pickSchedule = schedule.isUndated ? pickUndatedSchedule : pickDatedSchedule;
@@ -56,7 +51,7 @@ export function IncomeFields({ control }: { control: Control<IncomeValues> }) {
             blank={schedule.isUndated ? t('schedule.chooseDay') : undefined}
             min={monthStart}
             testID="item-start"
-            onChange={setPayday}
+            onChange={(day) => onChange(setDraftDueDate(schedule, day))}
           />
         </Half>
       </Wrap>
