@@ -11,11 +11,12 @@ import {
   picked,
   sometimes,
 } from './arbitraries';
+import { TODAY } from './builders';
 import { calendarMonth, monthIndex, monthOf, shiftMonth } from '../src/budget/calendar';
 import { setDueDate } from '../src/budget/edits/anchors';
 import { changePause } from '../src/budget/edits/interruptions';
 import {
-  endItem,
+  endItemWithDefaultMode,
   moveStart,
   pauseItem,
   removePause,
@@ -28,8 +29,10 @@ import {
   restoreEntry,
   setEntryAmount,
 } from '../src/budget/edits/overrides';
+import { removeSupersededPlans } from '../src/budget/edits/plannedFrequencies';
 import { moveScheduleChange, removeScheduleChange } from '../src/budget/edits/schedules';
 import { listStartPayments } from '../src/budget/edits/scopes';
+import { changePayment } from '../src/budget/edits/singlePayments';
 import {
   correctStep,
   getStepOrigin,
@@ -89,6 +92,11 @@ const EDITS = {
   schedule: (item, step) => editTerms(item, step, 'schedules', () => ({ schedule: step.schedule })),
   plan: (item, step) =>
     editTerms(item, step, undefined, () => ({ schedule: step.schedule, amountCents: step.cents })),
+  replacePlans(item, { month, schedule, cents }) {
+    const edit = { shown: getReferencePayment(item, month), schedule, amountCents: cents };
+    const edited = applyTermsEdit(removeSupersededPlans(item, edit, TODAY), edit);
+    return { item: edited, typedDate: schedule.anchorDate };
+  },
   removeChange: (item, step) =>
     editChange(item, step, ({ from }) => ({
       from,
@@ -150,7 +158,7 @@ const EDITS = {
     const pause = picked(item.pauses, pick);
     return pause && { item: removePause(item, pause), from: monthOf(pause.from) };
   },
-  end: (item, { end }) => ({ item: endItem(item, end) }),
+  end: (item, { end }) => ({ item: endItemWithDefaultMode(item, end, TODAY) }),
   resume: (item, { day }) =>
     day > item.end?.date &&
     item.schedules.every(({ value }) => !isOneOff(value)) && {
@@ -166,6 +174,14 @@ const EDITS = {
   payment(item, { pick, override }) {
     const payment = pickPayment(item, pick);
     return payment && { item: overridePayment(item, payment.key, override), from: payment.key };
+  },
+  paymentForm(item, { pick, cents, day }) {
+    const payment = pickPayment(item, pick);
+    return (
+      payment && {
+        item: changePayment(payment, { amountCents: cents, dueDate: day, isPaid: false }),
+      }
+    );
   },
   entry(item, step) {
     const entry = pickEntry(item, step);

@@ -30,6 +30,10 @@ export function getTerms(item: RecurringItem, key: PaymentKey): Terms {
 export const isRepeating = ({ schedules }: RecurringItem): boolean =>
   schedules.some(({ value }) => !isOneOff(value));
 
+/** A trial and a plan of instalments cannot have been running before their first payment. */
+export const startsWithFirstPayment = ({ trialEndDate, end }: RecurringItem): boolean =>
+  !!trialEndDate || !!end?.paymentCount;
+
 export const getCreationMonth = ({ createdAt }: RecurringItem): Month =>
   monthOf(localDay(new Date(createdAt)));
 

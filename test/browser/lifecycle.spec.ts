@@ -1,4 +1,4 @@
-import { cost, endOn, household, yearly } from '../builders';
+import { cost, endOn, fortnightly, household, yearly } from '../builders';
 import { expectCosts, openItemScreen } from './support/itemScreens';
 import { expect, test } from './support/test';
 
@@ -112,4 +112,22 @@ test.describe('12 monthly on the 20th since January 2026', () => {
     await app.tap('sheet-submit');
     await expectCosts(app, { '2026-12': '€12.00' });
   });
+});
+
+test('100 every 2 weeks books 400 if it is ended after four payments once it is saved', async ({
+  app,
+}) => {
+  await openLifecycle(app, cost('Sofa', 100, { ...fortnightly, startDate: '2027-01-25' }));
+  await app.tap('end-row');
+  await app.tap('end-type-count');
+  await app.type('end-count', '4');
+  await app.tap('sheet-submit');
+  await expectCosts(app, { '2027-01': '€100.00', '2027-02': '€200.00', '2027-03': '€100.00' });
+});
+
+test('instalments that are paused until further notice name no last payment', async ({ app }) => {
+  await openLifecycle(app, createStreaming({ end: { paymentCount: 48 } }));
+  await app.tap('pause-add');
+  await app.tap('sheet-submit');
+  await expect(app.get('end-row')).toContainText('The remaining payments follow the pause');
 });

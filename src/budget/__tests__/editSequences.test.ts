@@ -162,7 +162,9 @@ test('an edit of one history leaves the others', () => {
 
 test('a monthly item has exactly one payment in each running month', () => {
   const anyMonthlyItem = anyDay.map((startDate) => cost('Rent', 900, { startDate }));
-  const anyMonthlyEdit = anyItemEdit.filter(({ name }) => name !== 'schedule' && name !== 'plan');
+  const anyMonthlyEdit = anyItemEdit.filter(
+    ({ name }) => !['schedule', 'plan', 'replacePlans'].includes(name),
+  );
   assertAfterEachEdit(
     (_, { item }) => {
       const { payments } = evaluateItem({ ...item, pauses: [], end: undefined });

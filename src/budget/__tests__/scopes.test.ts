@@ -144,6 +144,23 @@ test('a plan whose date overwrites a later plan keeps its own price', () => {
   expect(listPaymentRows(saved, '2028-04-01', '2028-04-10')).toEqual([['2028-04-03', 5]]);
 });
 
+test('a trial that is extended into the next month has no payment before it', () => {
+  const item = cost('Video', 12, { startDate: '2027-01-21', trialEndDate: '2027-01-20' });
+  const saved = saveWithDefaults(item, { dueDate: '2027-02-05' });
+  expect(listPaymentRows(saved, '2027-01-01', '2027-02-28')).toEqual([['2027-02-05', 12]]);
+});
+
+test('leaving out the shown month and the next removes their payments this year too', () => {
+  const months = [3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+  const saved = saveWithDefaults(
+    { ...rent, bookingMode: 'due' },
+    { dueDate: '2027-03-01', interval: { months } },
+  );
+  expect(listBookedAmounts(saved, ['2026-12', '2027-01', '2027-02', '2027-03'])).toEqual([
+    1000, 0, 0, 1000,
+  ]);
+});
+
 test('a new price during an open-ended pause applies once the item is resumed', () => {
   const saved = saveWithDefaults(pauseItem(rent, THIS_MONTH), { amountCents: 110_000 });
   expect(listBookedAmounts(unpauseItem(saved, '2027-03'), ['2026-12', '2027-03'])).toEqual([

@@ -6,6 +6,7 @@ import type { ItemEnd, Pause, RecurringItem } from '../../types/item';
 import { calendarMonth, firstDayOf, getLastDay, monthIndex, monthOf, shiftDay } from '../calendar';
 import { pickEarlier, pickLater, sumBy } from '../collections';
 import { listEntries } from '../entries';
+import { isDayBased } from '../interval';
 import { findOccurrence, listOccurrences, type Occurrence } from '../occurrences';
 import { getPauseEnd, mergePauses } from '../pauses';
 import { findNextPayment } from '../payments';
@@ -42,6 +43,20 @@ export function unpauseItem(item: RecurringItem, month: Month): RecurringItem {
 /** Sets or corrects the end. Without `end`, the item is as if it had never ended. */
 export function endItem(item: RecurringItem, end: ItemEnd | undefined): RecurringItem {
   return { ...item, end };
+}
+
+/**
+ * Like `endItem`. An item without past months also changes from averages to its real payments, as
+ * if it had been entered with `end`, because a few averages do not add up to what is paid.
+ */
+export function endItemWithDefaultMode(
+  item: RecurringItem,
+  end: ItemEnd | undefined,
+  today: Day,
+): RecurringItem {
+  const isNew = !item.end && monthOf(item.startDate) >= monthOf(today);
+  const booksPayments = end && isNew && item.schedules.every(({ value }) => isDayBased(value));
+  return endItem(booksPayments ? { ...item, bookingMode: 'due' } : item, end);
 }
 
 /** The day before the first payment after `today`, so that the paid cycle runs out in full. */

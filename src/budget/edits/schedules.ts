@@ -18,7 +18,7 @@ import {
 } from '../interval';
 import { findOccurrence, getSecondKey, listOccurrences, type Occurrence } from '../occurrences';
 import { findScheduledDate, isSameSchedule, listScheduledDates, moveAnchor } from '../schedule';
-import { getCreationMonth, getFirstOccurrence } from '../terms';
+import { getCreationMonth, getFirstOccurrence, startsWithFirstPayment } from '../terms';
 
 export function getAnchorKey(schedule: Schedule): PaymentKey {
   const { anchorDate } = schedule;
@@ -108,9 +108,9 @@ export function findFrequencyEnd({ schedules }: RecurringItem, key: PaymentKey) 
 function getMovedStart(item: RecurringItem, schedule: Schedule): Day {
   const { anchorDate } = schedule;
   const creationMonth = getCreationMonth(item);
-  const hasFixedStart = !!item.trialEndDate || !!item.end?.paymentCount;
-  const isRunning = !hasFixedStart && monthOf(item.startDate) <= creationMonth;
-  if (!isRunning || !isLongerThanAMonth(schedule)) return anchorDate;
+  const isRunning = !startsWithFirstPayment(item) && monthOf(item.startDate) <= creationMonth;
+  const skipsMonths = isLongerThanAMonth(schedule) || !!schedule.months;
+  if (!isRunning || !skipsMonths) return anchorDate;
   const startDate = pickLater(item.startDate, firstDayOf(creationMonth));
   return findScheduledDate(schedule, startDate) === anchorDate ? startDate : anchorDate;
 }

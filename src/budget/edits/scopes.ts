@@ -13,7 +13,7 @@ import { isSameFrequency } from '../interval';
 import type { Occurrence } from '../occurrences';
 import { generatePayments, isCounted, type Payment } from '../payments';
 import { LAST_MONTH_INDEX } from '../schedule';
-import { getFirstOccurrence } from '../terms';
+import { getFirstOccurrence, startsWithFirstPayment } from '../terms';
 
 /**
  * Lists the payments within `MONTH_REACH` of `shown` from which a change can start. They have its
@@ -102,6 +102,11 @@ export function findScopeOptions(
   const correction = hasSameFigures(edited, corrected) ? undefined : corrected;
   const hasOtherPayments = listStartPayments(item, edit.shown).length > 1;
   if (!correction && !postponed && !hasOtherPayments) return undefined;
-  const preselected = correction && correctsFrequency(item, edit) ? 'correction' : 'default';
+
+  let preselected: ScopeOptions['preselected'] = 'default';
+  if (correction && correctsFrequency(item, edit)) preselected = 'correction';
+  if (postponed && startsWithFirstPayment(item) && edit.shown.scheduledDate >= today) {
+    preselected = 'postponed';
+  }
   return { default: edited, correction, postponed, hasOtherPayments, preselected };
 }

@@ -5,12 +5,12 @@ import { changeSchedule, createScheduleChange, findFrequencyEnd, getAnchorKey } 
 import { changeAmount, changePayer, changeShared } from './values';
 import type { History, PaymentKey, RecurringItem } from '../../types/item';
 import type { Schedule } from '../../types/schedule';
-import { firstDayOf, monthOf } from '../calendar';
+import { firstDayOf, monthIndex, monthOf } from '../calendar';
 import { pickEarlier, pickLater } from '../collections';
 import { getChangeAt } from '../history';
 import { isSameFrequency } from '../interval';
 import type { Occurrence } from '../occurrences';
-import { findScheduledDate, moveAnchor } from '../schedule';
+import { findScheduledDate, includesMonth, moveAnchor } from '../schedule';
 import { findFirstOccurrence, getFirstOccurrence, type Terms } from '../terms';
 
 /** The fields that the user changed while the form showed the payment `shown`. */
@@ -23,7 +23,12 @@ export type EditScope = Occurrence | 'correction';
 
 /** The shown payment, or the one that an edited due date replaces. */
 export function getDefaultScope(item: RecurringItem, { shown, schedule }: TermsEdit): Occurrence {
-  return schedule ? findReplacedOccurrence(item, shown, schedule.anchorDate) : shown;
+  if (!schedule) return shown;
+  // Leaving out the shown month moves the date to the next chosen one. The payments between must go.
+  const omitsShown =
+    !includesMonth(schedule, monthIndex(shown.key)) &&
+    findScheduledDate(schedule, shown.scheduledDate) === schedule.anchorDate;
+  return omitsShown ? shown : findReplacedOccurrence(item, shown, schedule.anchorDate);
 }
 
 /** The first counted occurrence of the schedule that `shown` belongs to. */

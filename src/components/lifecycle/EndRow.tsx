@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useEndSheet } from './useEndSheet';
 import { useLifecycleTexts } from './useLifecycleTexts';
+import { removeOpenPause } from '../../budget/pauses';
 import { findLastPayment } from '../../budget/payments';
 import { useFormat } from '../../hooks/store';
 import type { RecurringItem } from '../../types/item';
@@ -16,6 +17,9 @@ export function EndRow({ item, position }: { item: RecurringItem; position?: Row
 
   function describeLastPayment() {
     const last = findLastPayment(item);
+    const hasPausedInstalments =
+      item.end?.paymentCount && last?.key !== findLastPayment(removeOpenPause(item))?.key;
+    if (hasPausedInstalments) return t('lifecycle.restAfterPause');
     return last
       ? t('lifecycle.lastPayment', { day: format.day(last.dueDate) })
       : t('lifecycle.beforeFirstPayment');

@@ -8,7 +8,11 @@ import { object } from 'yup';
 import { RefundQuestion } from './RefundQuestion';
 import { useLifecycleTexts } from './useLifecycleTexts';
 import { pickEarlier } from '../../budget/collections';
-import { calculateUnusedCents, endItem, suggestEndDate } from '../../budget/edits/lifecycle';
+import {
+  calculateUnusedCents,
+  endItemWithDefaultMode,
+  suggestEndDate,
+} from '../../budget/edits/lifecycle';
 import { listPayments } from '../../budget/payments';
 import { getFirstOccurrence } from '../../budget/terms';
 import { MAX_PAYMENT_COUNT } from '../../constants/limits';
@@ -62,7 +66,7 @@ export function EndSheet({ item, offeredDate, onClose }: ItemSheetProps & { offe
     date: { date, isRefunded: isRefunded && unusedCents > 0 },
     count: paymentCount ? { paymentCount } : item.end,
   }[type];
-  const edited = shallowEqual(end, item.end) ? item : endItem(item, end);
+  const edited = shallowEqual(end, item.end) ? item : endItemWithDefaultMode(item, end, today);
 
   return (
     <ItemEditSheet

@@ -32,6 +32,7 @@ export const lifecycle = defineTexts({
     endsAfter_one: 'Ends after {{count}} payment',
     endsAfter_other: 'Ends after {{count}} payments',
     lastPayment: 'Last payment on {{day}}',
+    restAfterPause: 'The remaining payments follow the pause',
     beforeFirstPayment: 'Before its first payment',
     refund: {
       question: '{{amount}} of the last payment is for the time after that. Is it refunded?',
@@ -75,6 +76,7 @@ export const lifecycle = defineTexts({
     endsAfter_one: 'Endet nach {{count}} Zahlung',
     endsAfter_other: 'Endet nach {{count}} Zahlungen',
     lastPayment: 'Letzte Zahlung am {{day}}',
+    restAfterPause: 'Die restlichen Zahlungen folgen nach der Pause',
     beforeFirstPayment: 'Vor der ersten Zahlung',
     refund: {
       question: '{{amount}} der letzten Zahlung entfallen auf die Zeit danach. Wird das erstattet?',
