@@ -182,7 +182,7 @@ test.describe('recovery', () => {
 
   test('a refused authentication shows a message', async ({ app }) => {
     await openRecovery(app, '?auth=fail');
-    await app.press('Go on with that save');
+    await app.press('Continue with that save');
     await expect(app.get('import-error')).toContainText('did not confirm that it is you');
   });
 

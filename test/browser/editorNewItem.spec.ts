@@ -49,7 +49,7 @@ test.describe('a household that is already running', () => {
 
   test('a spread bill says that it counts this month, and asks nothing', async ({ app }) => {
     await startItem(app, insurance);
-    await expect(app.get('item-preview')).toContainText('Counted from January 2027 on.');
+    await expect(app.get('item-preview')).toContainText('Counts from January 2027.');
     await app.tap('item-save');
     await expect(app.get('expense-total')).toHaveText('€100.00');
   });
@@ -155,7 +155,7 @@ test.describe('ends', () => {
     await startItem(app, { name: 'Car', amount: '289', start: '2024-06-15' });
     await setPaymentCount(app, '48');
     await expect(app.get('item-total')).toHaveText(
-      '48 payments, €13,872.00 in all. The last is on 15 May 2028.',
+      '48 payments, €13,872.00 in total. The last is on 15 May 2028.',
     );
   });
 

@@ -74,7 +74,7 @@ test('a phone without a lock of its own lets the user in with a notice, and cann
 }) => {
   await startLocked(app);
   await app.relaunch('?auth=none');
-  await app.press('Go on without the lock');
+  await app.press('Continue without the lock');
   await app.tap('tab-more');
   await app.tap('lock-toggle');
   await expect(app.get('notice')).toContainText('Set up a passcode or biometrics');

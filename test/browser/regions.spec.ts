@@ -73,7 +73,7 @@ test.describe('the day picker', () => {
     await app.openItem('Rent');
     await app.press(/Pause or end/);
     await app.press(/Ends on 31 Dec 9999/);
-    await app.press('Last day: 31 Dec 9999');
+    await app.press('End date: 31 Dec 9999');
     await expect(page.getByRole('radio', { name: '31 December 9999' })).toBeChecked();
     await app.press('This month');
     await expect(app.get('picker-month')).toHaveText('January 2027');

@@ -202,7 +202,7 @@ describe('the app lock', () => {
   test('can be switched off once the phone has no passcode', async () => {
     system.hasPasscode = false;
     await launchLocked();
-    await app.pressButton('Go on without the lock');
+    await app.pressButton('Continue without the lock');
     expect(app.get('available-amount')).toBeOnTheScreen();
   });
 
@@ -306,7 +306,7 @@ describe('Pro', () => {
     await app.tap('tab-analytics');
     billing.getProStatus.mockResolvedValue('notOwned');
     await app.resumeAfter(3_600_000);
-    expect(app.get('notice')).toHaveTextContent(/Pro is no longer owned/);
+    expect(app.get('notice')).toHaveTextContent(/Pro is no longer unlocked/);
     expect(app.get('unlock-offer')).toBeOnTheScreen();
   });
 });

@@ -78,7 +78,7 @@ export const AdjustmentRow = memo(function AdjustmentRow(props: Props) {
   const realAmountText =
     overrideCents === undefined
       ? undefined
-      : t('scenarios.really', { amount: format.money(terms.amountCents) });
+      : t('scenarios.insteadOf', { amount: format.money(terms.amountCents) });
   const details = [format.interval(terms.schedule), timingText, ownItem && t('scenarios.onlyHere')];
   return (
     <ItemCardRow

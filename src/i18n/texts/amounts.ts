@@ -13,7 +13,7 @@ export const amounts = defineTexts({
       otherCurrency: 'This amount is in {{typed}}, but your household counts in {{household}}.',
     },
     searchCurrencies: 'Search by name or code',
-    noConversion: 'Changing the currency converts no amounts.',
+    noConversion: 'Changing the currency does not convert amounts.',
     noCurrency: { title: 'No currency found', message: 'Try its three-letter code, such as USD.' },
   },
   de: {
@@ -23,7 +23,7 @@ export const amounts = defineTexts({
       negative: 'Gib den Betrag ohne Minuszeichen ein.',
       notANumber: 'Verwende nur Ziffern, etwa {{example}}.',
       separators:
-        'Ein Punkt, Komma oder Leerzeichen steht falsch. Schreib es wie {{groupedExample}}.',
+        'Ein Punkt, Komma oder Leerzeichen steht falsch. Richtig ist etwa {{groupedExample}}.',
       decimals: 'Verwende höchstens zwei Nachkommastellen.',
       tooLarge: 'Der höchste Betrag ist {{max}}.',
       otherCurrency: 'Dieser Betrag ist in {{typed}}, dein Haushalt rechnet aber in {{household}}.',

@@ -9,7 +9,8 @@ export const analytics = defineTexts({
     flows: 'Month by month',
     monthSpoken: '{{month}}: fixed costs {{expenses}}, income {{income}}',
     deviation: 'Deviation',
-    deviationNote: 'Fixed costs above or below a typical month: the median of up to twelve before.',
+    deviationNote:
+      'Fixed costs above or below a typical month: the median of up to twelve earlier months.',
     baseline: 'Compared with {{span}}',
     noBaseline: 'There is no earlier month to compare with.',
     by: {
@@ -17,7 +18,7 @@ export const analytics = defineTexts({
       person: 'Fixed costs by person',
     },
     allMonths: 'All months',
-    allMonthsDetail: 'Income, fixed costs, Available and deviation',
+    allMonthsDetail: 'The figures of each month as a list',
     empty: {
       title: 'Nothing to analyse yet',
       message: 'Add your income and fixed costs to see how they develop.',
@@ -40,7 +41,7 @@ export const analytics = defineTexts({
       person: 'Fixkosten nach Person',
     },
     allMonths: 'Alle Monate',
-    allMonthsDetail: 'Einnahmen, Fixkosten, verfügbarer Betrag und Abweichung',
+    allMonthsDetail: 'Die Zahlen jedes Monats als Liste',
     empty: {
       title: 'Noch nichts auszuwerten',
       message: 'Trag deine Einnahmen und Fixkosten ein, um ihren Verlauf zu sehen.',

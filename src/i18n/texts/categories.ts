@@ -86,15 +86,15 @@ export const categories = defineTexts({
     income: '{{amount}} Einnahmen',
     itemsOf: 'Posten in {{name}}',
     deleteMessage_one:
-      '{{count}} Posten kommt nach „{{target}}“. Du kannst ihn auch in eine andere Kategorie verschieben und so beide zusammenführen.',
+      '{{count}} Posten wechselt zu „{{target}}“. Du kannst ihn auch in eine andere Kategorie verschieben und so beide zusammenführen.',
     deleteMessage_other:
-      '{{count}} Posten kommen nach „{{target}}“. Du kannst sie auch in eine andere Kategorie verschieben und so beide zusammenführen.',
+      '{{count}} Posten wechseln zu „{{target}}“. Du kannst sie auch in eine andere Kategorie verschieben und so beide zusammenführen.',
     mergeInstead: 'Andere Kategorie wählen',
     mergeWith: 'Mit „{{name}}“ zusammenführen',
     useExisting: 'Stattdessen „{{name}}“ verwenden',
     merged: '„{{name}}“ mit „{{target}}“ zusammengeführt',
-    merge: 'Mit anderer Kategorie zusammenführen',
-    mergeDetail: 'Verschiebt die Posten dorthin und entfernt diese Kategorie',
+    merge: 'Zusammenführen',
+    mergeDetail: 'Verschiebt alle Posten in eine andere Kategorie und entfernt diese',
     mergeTitle: '„{{name}}“ zusammenführen mit',
     saved: '„{{name}}“ gespeichert',
     moveItemsTo: 'Diese Posten nach „{{name}}“ verschieben',
@@ -103,13 +103,13 @@ export const categories = defineTexts({
     move_other: '{{count}} Posten verschieben',
     moved_one: '{{count}} Posten nach „{{name}}“ verschoben',
     moved_other: '{{count}} Posten nach „{{name}}“ verschoben',
-    tickToMove: 'Hak Posten an, um sie in eine andere Kategorie zu verschieben.',
+    tickToMove: 'Hake Posten an, um sie in eine andere Kategorie zu verschieben.',
     tickAll: 'Alle auswählen',
     tickNone: 'Auswahl aufheben',
     empty: {
       title: 'Keine Posten in dieser Kategorie',
       message:
-        'Wähl sie beim Bearbeiten eines Postens aus oder verschieb Posten aus einer anderen Kategorie hierher.',
+        'Wähle sie beim Bearbeiten eines Postens aus oder verschiebe Posten aus einer anderen Kategorie hierher.',
     },
     icons: {
       home: 'Haus',

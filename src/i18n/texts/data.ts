@@ -4,7 +4,7 @@ export const data = defineTexts({
   en: {
     title: 'Backup & data',
     lastBackup: 'Last backup',
-    lastSent: 'Last copy sent out',
+    lastSent: 'Copy outside the app',
     never: 'None yet',
     futureDated: 'Dated in the future',
     onlyHere:
@@ -15,7 +15,7 @@ export const data = defineTexts({
       cloud:
         'The backup is kept on this device first. Then you choose your drive in the share sheet.',
       folder:
-        'Daily backups go there too. Only a folder that is synced or copied elsewhere outlasts a lost phone.',
+        'Daily backups go there too. Only a folder that is synced or copied elsewhere survives a lost phone.',
     },
     saveToFolder: 'Save to a folder',
     backUp: 'Back up now',
@@ -54,7 +54,7 @@ export const data = defineTexts({
       action: 'Send',
       named: 'Send {{name}}',
       title: 'Send this backup',
-      message: 'It stays encrypted, and opens only with the passphrase that it was made with.',
+      message: 'It stays encrypted, and opens only with the passphrase it was made with.',
       share: 'Share',
       savedInFolder: 'Backup saved in “{{name}}”.',
     },
@@ -120,7 +120,7 @@ export const data = defineTexts({
       writeFailed:
         'Not saved yet. Keep the app open and free some storage: Monthroom keeps trying.',
       invalidState:
-        'Not saved: Monthroom cannot store your last change. Take it back, or restart the app to return to the last save.',
+        'Not saved: Monthroom cannot store your last change. Undo it, or restart the app to return to the last save.',
     },
     passphrase: {
       choose: 'Choose a passphrase',
@@ -129,7 +129,7 @@ export const data = defineTexts({
       label: 'Passphrase',
       again: 'Passphrase again',
       tooShort: 'The passphrase needs at least {{min}} characters.',
-      differs: 'The two passphrases differ.',
+      differs: 'The passphrases do not match.',
       show: 'Show',
       hide: 'Hide',
     },
@@ -141,7 +141,7 @@ export const data = defineTexts({
     never: 'Noch nie',
     futureDated: 'Datum liegt in der Zukunft',
     onlyHere:
-      'Wenn du dein Handy verlierst oder Monthroom deinstallierst, sind deine Daten und die Backups auf diesem Gerät weg. Bewahr eine Kopie woanders auf.',
+      'Wenn du dein Handy verlierst oder Monthroom deinstallierst, sind deine Daten und die Backups auf diesem Gerät weg. Bewahre eine Kopie woanders auf.',
     destination: 'Speicherort',
     targets: { device: 'Gerät', cloud: 'Cloud', folder: 'Ordner' },
     destinationNotes: {
@@ -155,7 +155,7 @@ export const data = defineTexts({
     outcome: {
       onDevice: 'Backup auf diesem Gerät gespeichert.',
       offered:
-        'Backup auf diesem Gerät gespeichert. Prüf in deinem Cloud-Speicher, ob die Kopie angekommen ist.',
+        'Backup auf diesem Gerät gespeichert. Prüfe in deinem Cloud-Speicher, ob die Kopie angekommen ist.',
       cloudUnavailable:
         'Der Cloud-Speicher ist nicht erreichbar, deshalb liegt das Backup auf diesem Gerät.',
       inFolder: 'Backup auf diesem Gerät und in deinem Ordner gespeichert.',
@@ -181,8 +181,8 @@ export const data = defineTexts({
       snooze: 'Nicht jetzt',
       failed: 'Tägliches Backup fehlgeschlagen',
       remedies: {
-        passphraseUnavailable: 'Leg die Passphrase neu fest',
-        folderUnavailable: 'Es liegt nur auf diesem Gerät. Wähl den Ordner neu',
+        passphraseUnavailable: 'Lege die Passphrase neu fest',
+        folderUnavailable: 'Es liegt nur auf diesem Gerät. Wähle den Ordner neu',
         retry: 'Tippe, um es noch einmal zu versuchen',
       },
       resolved: 'Das heutige Backup ist gespeichert.',
@@ -239,7 +239,7 @@ export const data = defineTexts({
     },
     errors: {
       writeFailed:
-        'Das Handy konnte nichts speichern, deine Daten sind unverändert. Schaff Speicherplatz und versuch es noch einmal.',
+        'Das Handy konnte nichts speichern, deine Daten sind unverändert. Schaffe Speicherplatz und versuch es noch einmal.',
       deleteFailed:
         'Das Löschen hat nicht geklappt. Starte die App neu und versuch es noch einmal.',
       fileUnreadable:
@@ -247,9 +247,9 @@ export const data = defineTexts({
       shareFailed:
         'Das Teilen-Menü ließ sich nicht öffnen, deshalb wurde nichts gesendet. Versuch es noch einmal.',
       folderUnavailable:
-        'Monthroom kann nicht in den Ordner schreiben. Wähl ihn unter „Speicherort“ neu.',
+        'Monthroom kann nicht in den Ordner schreiben. Wähle ihn unter „Speicherort“ neu.',
       passphraseUnavailable:
-        'Die Passphrase lässt sich nicht aus dem sicheren Speicher des Handys lesen. Leg sie neu fest.',
+        'Die Passphrase lässt sich nicht aus dem sicheren Speicher des Handys lesen. Lege sie neu fest.',
       passphraseNotStored:
         'Ein Backup mit dieser Passphrase ist erstellt, aber das Handy konnte sie nicht für die nächsten aufbewahren. Versuch es noch einmal.',
       snapshotUnreadable:
@@ -264,14 +264,14 @@ export const data = defineTexts({
     notSaved: {
       slow: 'Noch nicht gespeichert. Das Speichern dauert länger als sonst, also lass die App offen.',
       writeFailed:
-        'Noch nicht gespeichert. Lass die App offen und schaff Speicherplatz: Monthroom versucht es weiter.',
+        'Noch nicht gespeichert. Lass die App offen und schaffe Speicherplatz: Monthroom versucht es weiter.',
       invalidState:
         'Nicht gespeichert: Monthroom kann deine letzte Änderung nicht ablegen. Nimm sie zurück oder starte die App neu, um zum letzten Stand zurückzukehren.',
     },
     passphrase: {
       choose: 'Passphrase festlegen',
       advice:
-        'Nimm mindestens {{min}} Zeichen und bewahr sie gut auf. Ohne die Passphrase kann niemand die Datei öffnen.',
+        'Nimm mindestens {{min}} Zeichen und bewahre sie gut auf. Ohne die Passphrase kann niemand die Datei öffnen.',
       label: 'Passphrase',
       again: 'Passphrase wiederholen',
       tooShort: 'Die Passphrase braucht mindestens {{min}} Zeichen.',

@@ -5,7 +5,7 @@ export const forms = defineTexts({
     name: 'Name',
     amount: 'Amount',
     nameEmpty: 'Enter a name.',
-    nameTaken: '“{{name}}” exists already.',
+    nameTaken: '“{{name}}” already exists.',
     nameTooLong: 'Use at most {{max}} characters.',
     wholeNumber: 'Enter a whole number from {{min}} to {{max}}.',
     unsaved: {

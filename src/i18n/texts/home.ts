@@ -13,8 +13,8 @@ export const home = defineTexts({
     remaining: 'Other categories',
     toThisMonth: 'Back to this month',
     addIncome: 'Add income',
-    noIncome: 'Then you see what is left each month',
-    nothingBooked: 'Nothing is booked in {{month}}.',
+    noIncome: 'To see what is left each month',
+    nothingBooked: 'There are no entries in {{month}}.',
     firstMonth: {
       title: 'First complete month',
       incomplete: 'This month is incomplete',

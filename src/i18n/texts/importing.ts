@@ -5,7 +5,7 @@ export const importing = defineTexts({
     checking: 'Checking the file…',
     restoring: 'Restoring your data…',
     encrypted: 'This file is encrypted',
-    enterPassphrase: 'Enter the passphrase that it was made with.',
+    enterPassphrase: 'Enter the passphrase it was made with.',
     open: 'Open the file',
     sources: {
       file: { title: 'Import this file?', confirm: 'Import and replace' },
@@ -20,8 +20,8 @@ export const importing = defineTexts({
     },
     currencyChange: 'The currency changes from {{from}} to {{to}}.',
     keepsCurrentData:
-      'It replaces all that is in Monthroom now. That is kept under Earlier data, so you can go back.',
-    evicts: 'Earlier data holds five, so the oldest, from {{time}}, is deleted.',
+      'This replaces everything in Monthroom. Your current data is kept under Earlier data, so you can go back.',
+    evicts: 'Only five earlier versions are kept, so the oldest, from {{time}}, is deleted.',
     done: 'Your data is restored.',
     doneWithoutReminders:
       'Your data is restored. For its reminders, allow notifications in your phone’s settings.',
@@ -64,7 +64,7 @@ export const importing = defineTexts({
     },
     currencyChange: 'Die Währung wechselt von {{from}} zu {{to}}.',
     keepsCurrentData:
-      'Das ersetzt alles, was jetzt in Monthroom steht. Es bleibt unter „Frühere Stände“, du kannst also zurück.',
+      'Das ersetzt alles, was jetzt in Monthroom steht. Über „Frühere Stände“ kommst du zum jetzigen Stand zurück.',
     evicts:
       'Es gibt Platz für fünf frühere Stände, deshalb wird der älteste vom {{time}} gelöscht.',
     done: 'Deine Daten sind wiederhergestellt.',

@@ -43,7 +43,7 @@ export const items = defineTexts({
     row: {
       next: 'next {{day}}',
       first: 'starts {{day}}',
-      total: '{{amount}} in all',
+      total: '{{amount}} in total',
       progress: '{{madeCount}} of {{paymentCount}} · {{amount}} left',
       usualPrice: 'Usually {{amount}}',
       previousPrice: 'New price, was {{amount}}',
@@ -59,12 +59,11 @@ export const items = defineTexts({
       expense_one: '{{count}} fixed cost',
       expense_other: '{{count}} fixed costs',
     },
-    ends: '“{{name}}” ends on {{day}}',
     delete: {
       message:
         'It has entries in earlier months. If you end it, those months stay as they were. If you delete it, they change too.',
       messageEnded:
-        'It has ended already. Deleting it also takes its entries out of earlier months.',
+        'It has already ended. Deleting it also takes its entries out of earlier months.',
       end: 'End it instead',
       everywhere: 'Delete from all months',
     },
@@ -86,7 +85,7 @@ export const items = defineTexts({
     facet: {
       kind: 'Art',
       categoryId: 'Kategorie',
-      interval: 'Intervall',
+      interval: 'Wiederholung',
       personId: 'Person',
       status: 'Status',
     },
@@ -100,7 +99,7 @@ export const items = defineTexts({
     sorts: {
       amount: 'Betrag im Monat',
       name: 'Name',
-      nextDue: 'Nächster Fälligkeit',
+      nextDue: 'Fälligkeit',
     },
     hidden_one: '{{count}} ausgeblendeten Posten anzeigen',
     hidden_other: '{{count}} ausgeblendete Posten anzeigen',
@@ -121,9 +120,9 @@ export const items = defineTexts({
       first: 'ab {{day}}',
       total: 'insgesamt {{amount}}',
       progress: '{{madeCount}} von {{paymentCount}} · noch {{amount}}',
-      usualPrice: 'Sonst {{amount}}',
-      previousPrice: 'Neuer Preis, bisher {{amount}}',
-      previousIncome: 'Bisher {{amount}}',
+      usualPrice: 'Regulär {{amount}}',
+      previousPrice: 'Neuer Preis, vorher {{amount}}',
+      previousIncome: 'Vorher {{amount}}',
       change: '{{value}} ab {{day}}',
       pausedUntil: 'Pausiert bis {{day}}',
       end: 'Endet am {{day}}',
@@ -135,7 +134,6 @@ export const items = defineTexts({
       expense_one: '{{count}} Ausgabe',
       expense_other: '{{count}} Ausgaben',
     },
-    ends: '„{{name}}“ endet am {{day}}',
     delete: {
       message:
         'Der Posten hat Buchungen in früheren Monaten. Beendest du ihn, bleiben diese Monate, wie sie waren. Löschst du ihn, ändern sie sich mit.',

@@ -10,7 +10,7 @@ export const lock = defineTexts({
     unlock: 'Unlock',
     deviceLockGone:
       'This phone no longer has a passcode or biometrics, so the app lock cannot work.',
-    goOnWithout: 'Go on without the lock',
+    goOnWithout: 'Continue without the lock',
     refused: 'Not confirmed, so the app lock stays as it was.',
     noDeviceLock: 'Set up a passcode or biometrics in your phone’s settings first.',
   },

@@ -9,10 +9,10 @@ export const more = defineTexts({
       Categories: 'Names, colours and icons',
       People: 'Who earns and who pays',
       FairSplit: 'Share costs between two',
-      Scenarios: 'Try out a change in life',
+      Scenarios: 'Try out a move or a new job',
       Data: 'Back up, export and import',
       Themes: 'Colour theme, light and dark',
-      Licences: 'The open source in this app',
+      Licences: 'Open-source software in this app',
     },
     appearance: 'Appearance',
     appearances: {

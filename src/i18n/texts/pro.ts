@@ -14,15 +14,15 @@ export const pro = defineTexts({
     buy: 'Unlock Pro',
     restore: 'Restore purchase',
     restoreDetail: 'If you have bought Pro before',
-    asking: 'Asking the store…',
+    asking: 'Contacting the store…',
     noStore:
       'This version of Monthroom is not connected to a store, so Pro cannot be bought in it.',
     notBought: 'The purchase was not completed.',
     answer: {
       owned: 'Pro is unlocked. Thank you!',
-      notOwned: 'The store knows of no Pro purchase for this account.',
+      notOwned: 'The store found no Pro purchase for this account.',
       refunded:
-        'Pro is no longer owned. Fair Split is hidden and daily backups have stopped. All your data stays.',
+        'Pro is no longer unlocked. Fair Split is hidden and daily backups have stopped. All your data stays.',
       timeout:
         'The store has not answered. If a purchase still goes through, Pro unlocks by itself.',
       unavailable: 'The store is unavailable or has refused. Try again later.',

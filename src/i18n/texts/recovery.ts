@@ -5,7 +5,7 @@ export const recovery = defineTexts({
     unreadable: {
       title: 'Your data could not be read',
       message:
-        'Nothing has been changed or deleted. Try again, or close the app fully and open it anew.',
+        'Nothing has been changed or deleted. Try again, or close the app fully and open it again.',
     },
     damaged: {
       title: 'Your data is damaged',
@@ -29,11 +29,11 @@ export const recovery = defineTexts({
       message: 'A screen could not be shown. Your saved data is untouched.',
     },
     fallback:
-      'The save from {{savedAt}} is whole. If you go on with it, check whether your last change is there.',
+      'The save from {{savedAt}} is intact. If you continue with it, check whether your last change is there.',
     switchOnAgain:
       'After a restore, check that the app lock and daily backups are on if you used them.',
     retry: 'Try again',
-    goOn: 'Go on with that save',
+    goOn: 'Continue with that save',
     stillFails: 'It still does not work.',
     restore: 'Restore a backup file',
     saveRaw: 'Save the raw data',
@@ -55,17 +55,17 @@ export const recovery = defineTexts({
     unreadable: {
       title: 'Deine Daten ließen sich nicht lesen',
       message:
-        'Es wurde nichts geändert oder gelöscht. Versuch es noch einmal oder schließ die App ganz und öffne sie neu.',
+        'Es wurde nichts geändert oder gelöscht. Versuch es noch einmal oder schließe die App ganz und öffne sie neu.',
     },
     damaged: {
       title: 'Deine Daten sind beschädigt',
       message:
-        'Monthroom hat sie nicht angerührt. Sichere die Rohdaten und stell dann ein Backup wieder her.',
+        'Monthroom hat sie nicht angerührt. Sichere die Rohdaten und stelle dann ein Backup wieder her.',
     },
     vanished: {
       title: 'Deine Daten fehlen',
       message:
-        'Monthroom wurde schon genutzt, aber der Speicher ist leer. Das passiert auch auf einem neuen Handy. Versuch es noch einmal oder stell ein Backup wieder her.',
+        'Monthroom wurde schon genutzt, aber der Speicher ist leer. Das passiert auch auf einem neuen Handy. Versuch es noch einmal oder stelle ein Backup wieder her.',
     },
     newer: {
       title: 'Deine Daten stammen aus einer neueren Version',
@@ -82,7 +82,7 @@ export const recovery = defineTexts({
     fallback:
       'Der Stand vom {{savedAt}} ist vollständig. Wenn du damit weitermachst, prüf, ob deine letzte Änderung noch da ist.',
     switchOnAgain:
-      'Prüf nach dem Wiederherstellen, ob die App-Sperre und das tägliche Backup an sind, falls du sie genutzt hast.',
+      'Prüfe nach dem Wiederherstellen, ob die App-Sperre und das tägliche Backup an sind, falls du sie genutzt hast.',
     retry: 'Noch einmal versuchen',
     goOn: 'Mit diesem Stand weitermachen',
     stillFails: 'Es klappt immer noch nicht.',

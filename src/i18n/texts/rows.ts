@@ -26,7 +26,7 @@ export const rows = defineTexts({
     average: 'im Schnitt',
     changed: 'Einmalig geändert',
     overdue: 'überfällig',
-    byHand: 'von Hand',
+    byHand: 'manuell',
     newPrice: 'neuer Preis',
     previousPrice: 'vorher {{amount}}',
     paidSpoken: 'Bezahlt: {{name}}, fällig am {{day}}',

@@ -7,7 +7,7 @@ export const scenarios = defineTexts({
     rename: 'Rename',
     compare: 'Compare',
     comparison: 'Comparison',
-    comparisonNote: 'What is available each month, and how much more or less that is on the right.',
+    comparisonNote: 'What is available each month, and the difference between the two.',
     left: 'Compare',
     right: 'With',
     real: 'Real figures',
@@ -24,11 +24,11 @@ export const scenarios = defineTexts({
     },
     copyOf: 'Copy of “{{name}}”',
     available: 'Available a month',
-    againstReal: '{{amount}} against your real figures',
+    againstReal: '{{amount}} compared with your real figures',
     howTo:
       'Switch items off, tap one to change it, or add new ones. Your real items stay as they are.',
     item: 'Scenario item',
-    addItem: 'Add an item to this scenario',
+    addItem: 'Add an item',
     onlyHere: 'only here',
     timing: {
       starts: 'from {{day}}',
@@ -37,7 +37,7 @@ export const scenarios = defineTexts({
       pausedFrom: 'paused from {{month}}',
     },
     off: 'Off',
-    really: 'really {{amount}}',
+    insteadOf: 'instead of {{amount}}',
     amount: 'Amount in this scenario',
     empty: {
       title: 'What if?',
@@ -51,7 +51,7 @@ export const scenarios = defineTexts({
     rename: 'Umbenennen',
     compare: 'Vergleichen',
     comparison: 'Vergleich',
-    comparisonNote: 'Was jeden Monat verfügbar ist und wie viel mehr oder weniger es rechts ist.',
+    comparisonNote: 'Was jeden Monat verfügbar ist und wie groß der Unterschied ist.',
     left: 'Vergleiche',
     right: 'Mit',
     real: 'Echte Zahlen',
@@ -70,9 +70,9 @@ export const scenarios = defineTexts({
     available: 'Verfügbar pro Monat',
     againstReal: '{{amount}} gegenüber den echten Zahlen',
     howTo:
-      'Schalte Posten aus, tipp einen zum Ändern an oder füg neue hinzu. Deine echten Posten bleiben, wie sie sind.',
+      'Schalte Posten aus, tippe einen zum Ändern an oder füge neue hinzu. Deine echten Posten bleiben, wie sie sind.',
     item: 'Szenario-Posten',
-    addItem: 'Posten zu diesem Szenario hinzufügen',
+    addItem: 'Posten hinzufügen',
     onlyHere: 'nur hier',
     timing: {
       starts: 'ab {{day}}',
@@ -81,12 +81,12 @@ export const scenarios = defineTexts({
       pausedFrom: 'pausiert ab {{month}}',
     },
     off: 'Aus',
-    really: 'statt {{amount}}',
+    insteadOf: 'statt {{amount}}',
     amount: 'Betrag in diesem Szenario',
     empty: {
       title: 'Was wäre, wenn?',
       message:
-        'Spiel eine neue Wohnung, einen neuen Job oder ein Leben ohne Auto durch und sieh, was bliebe.',
+        'Spiele eine neue Wohnung, einen neuen Job oder ein Leben ohne Auto durch und sieh, was bliebe.',
       action: 'Szenario anlegen',
     },
   },

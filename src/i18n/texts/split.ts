@@ -33,7 +33,7 @@ export const split = defineTexts({
     more: '{{amount}} more',
     less: '{{amount}} less',
     reversed: '{{amount}} the other way',
-    noHistory: 'Nothing is booked yet. Each month is settled on the 1st of the next.',
+    noHistory: 'No settlements yet. Each month is settled on the 1st of the next.',
     noShared: {
       title: 'Which costs do you share?',
       message: 'Choose them, and Monthroom works out who owes whom.',
@@ -87,7 +87,8 @@ export const split = defineTexts({
     more: '{{amount}} mehr',
     less: '{{amount}} weniger',
     reversed: '{{amount}} in die andere Richtung',
-    noHistory: 'Noch ist nichts gebucht. Jeder Monat wird am 1. des Folgemonats ausgeglichen.',
+    noHistory:
+      'Noch gibt es keinen Ausgleich. Jeder Monat wird am 1. des Folgemonats ausgeglichen.',
     noShared: {
       title: 'Welche Kosten teilt ihr?',
       message: 'Wähle sie aus, und Monthroom rechnet aus, wer wem etwas schuldet.',

@@ -57,7 +57,7 @@ export const upcoming = defineTexts({
     payday: {
       choose: 'Zahltag wählen',
       title: 'Welche Einnahme ist dein Zahltag?',
-      automatic: 'Die größte regelmäßige Einnahme',
+      automatic: 'Größte regelmäßige Einnahme',
       noRegularIncome: 'Es gibt keine, darum gilt der Kalendermonat',
       manual: 'Oder wähle eine oder mehrere',
       next: 'Wieder am {{day}}',

@@ -31,7 +31,7 @@ export const welcome = defineTexts({
     incomeName: 'Bezeichnung',
     payday: 'Nächster Zahltag',
     paydayMissing:
-      'Wähl deinen nächsten Zahltag. Von ihm hängt ab, wie viel in welchem Monat eingeht.',
+      'Wähle deinen nächsten Zahltag. Von ihm hängt ab, wie viel in welchem Monat eingeht.',
     start: 'Los geht’s',
     import: 'Backup importieren',
     skip: 'Überspringen',

@@ -48,12 +48,12 @@ test.each([
   [
     'four instalments',
     cost('Plan', 100, { ...planFields, end: { paymentCount: 4 } }),
-    'Home · €400.00 in all',
+    'Home · €400.00 in total',
   ],
   [
     'a short plan with an end date',
     cost('Plan', 100, { ...planFields, ...endOn('2027-03-08') }),
-    'Home · €400.00 in all',
+    'Home · €400.00 in total',
   ],
 ])('the cost line of %s', (_, item, expected) => {
   expect(getLines(item).footnote).toBe(expected);
