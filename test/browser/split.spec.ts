@@ -70,6 +70,25 @@ test('without a shared cost, Fair Split asks for them', async ({ app }) => {
   await expect(app.get('settlement-row')).toContainText('€250.00');
 });
 
+test('without a shared cost, the history asks for them too', async ({ app }) => {
+  const { splitSettings } = splitCouple;
+  await app.startWith({ ...couple({ isShared: false }), splitSettings }, '?pro=1');
+  await app.more('fairsplit');
+  await app.tap('split-history');
+  await expect(app.text('Which costs do you share?')).toBeVisible();
+});
+
+test('a mode chosen with the clock a year ahead is not shown as the current one', async ({
+  app,
+}) => {
+  await app.startWith(splitCouple, '?pro=1');
+  await app.more('fairsplit');
+  await app.comeBackOn('2028-01-07');
+  await app.tap('split-equal');
+  await app.comeBackOn('2027-01-07');
+  await expect(app.get('split-percent')).toHaveValue('60');
+});
+
 for (const [answer, expected] of [
   ['Give the items to Me', '€3,000.00'],
   ['End the items', '€2,000.00'],

@@ -38,10 +38,12 @@ export function SplitOverview({ getSplit }: Props) {
   const findSettlement = useRootSelector(selectSettlementFinder);
   const current = getSplit(useThisMonth());
   const [view, setView] = useState<(typeof VIEWS)[number]>('now');
+  const hasRecords = useRootSelector((state) => state.settlements.length > 0);
+  const showsHistory = view === 'history' && (hasSharedCost || hasRecords);
   const openSharedItems = () => navigation.navigate('SharedItems');
 
   function renderView() {
-    if (view === 'history') {
+    if (showsHistory) {
       return settledMonths.length === 0 && <Note>{t('split.noHistory')}</Note>;
     }
     if (!hasSharedCost) {
@@ -91,7 +93,7 @@ export function SplitOverview({ getSplit }: Props) {
     <List
       form
       grouped
-      data={view === 'history' ? settledMonths : []}
+      data={showsHistory ? settledMonths : []}
       keyExtractor={(month) => month}
       renderItem={({ item: month, index }) => {
         const settlement = findSettlement(month);
