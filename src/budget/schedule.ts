@@ -92,7 +92,10 @@ export function findPreviousDueIndex(schedule: Schedule, maxIndex: number): numb
 /** Returns the first scheduled date on or after `minDate`, if there is one. */
 export function findScheduledDate(schedule: Schedule, minDate: Day): Day | undefined {
   let index = findNextDueIndex(schedule, monthIndex(minDate));
-  for (; index <= LAST_MONTH_INDEX; index = findNextDueIndex(schedule, index + 1)) {
+  const { usesDays, step } = getGrid(schedule);
+  // After 12 steps in months, the months of the year repeat, so no later step can hit `months`.
+  const lastIndex = usesDays ? LAST_MONTH_INDEX : Math.min(index + 12 * step, LAST_MONTH_INDEX);
+  for (; index <= lastIndex; index = findNextDueIndex(schedule, index + 1)) {
     const date = listScheduledDates(schedule, [calendarMonth(index)]).find((day) => day >= minDate);
     if (date) return date;
   }

@@ -17,6 +17,7 @@ import { pauseItem } from '../edits/lifecycle';
 import { overridePayment } from '../edits/overrides';
 import { listPayments } from '../payments';
 import { calculateMonthlyCents, calculateYearlyCents } from '../rates';
+import { findScheduledDate } from '../schedule';
 import { findEndDate } from '../terms';
 
 const LAST_DAY_RULE = { type: 'dayOfMonth', day: 31 };
@@ -201,4 +202,18 @@ test('due dates equal those of rrule', () => {
     }),
     { numRuns: 400 },
   );
+});
+
+describe('findScheduledDate with chosen months', () => {
+  const schedule = { intervalUnit: 'month', anchorDate: '2027-01-15' };
+
+  test('finds a date that is 12 steps away', () => {
+    const everyFifthJanuary = { ...schedule, intervalCount: 5, months: [1] };
+    expect(findScheduledDate(everyFifthJanuary, '2027-01-16')).toBe('2032-01-15');
+  });
+
+  test('returns undefined if the interval never hits them', () => {
+    const neverDue = { ...schedule, intervalCount: 3, months: [2] };
+    expect(findScheduledDate(neverDue, '2027-01-01')).toBeUndefined();
+  });
 });
