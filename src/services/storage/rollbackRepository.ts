@@ -47,7 +47,7 @@ const readSummary = record<RollbackSummary>({
   firstItemNames: list(textReader(() => true)),
 });
 
-function summariseItems(household: Household | undefined) {
+function summarizeItems(household: Household | undefined) {
   const items = household?.recurringItems;
   const firstItemNames = items?.slice(0, SUMMARY_NAME_COUNT).map(({ name }) => name) ?? [];
   return { itemCount: items?.length, firstItemNames };
@@ -74,7 +74,7 @@ export function createRollbackRepository({ storage, crypto, queue, clock }: Stor
 
     const snapshot = tryDecode(await slots.read(slot), decodeSnapshot);
     if (!snapshot || isEmptyHousehold(snapshot.state)) return undefined;
-    return { slot, sequence: 0, replacedAt: snapshot.savedAt, ...summariseItems(snapshot.state) };
+    return { slot, sequence: 0, replacedAt: snapshot.savedAt, ...summarizeItems(snapshot.state) };
   }
 
   /** `snapshots` are newest first. A slot whose read fails is in neither list, so it is kept. */
@@ -111,7 +111,7 @@ export function createRollbackRepository({ storage, crypto, queue, clock }: Stor
     const summary: RollbackSummary = {
       sequence: (snapshots[0]?.sequence ?? 0) + 1,
       replacedAt: clock.now().toISOString(),
-      ...summariseItems(household),
+      ...summarizeItems(household),
     };
 
     await clearSlot(slot);
@@ -126,14 +126,14 @@ export function createRollbackRepository({ storage, crypto, queue, clock }: Stor
     return slot;
   }
 
-  /** Deletes the oldest beyond the limit. `restoredSlot` goes first, as its data is now current. */
+  /**
+   * Deletes `restoredSlot`, then the oldest beyond the limit. Its data is now current, so the next
+   * replacement would store it a second time and displace another household.
+   */
   async function pruneSnapshots(restoredSlot: string | undefined): Promise<void> {
-    const usedSlots = (await inspectSlots()).snapshots.map(({ slot }) => slot);
-    const slotsByPriority = [
-      ...usedSlots.filter((slot) => slot !== restoredSlot),
-      ...usedSlots.filter((slot) => slot === restoredSlot),
-    ];
-    for (const slot of slotsByPriority.slice(MAX_ROLLBACK_SNAPSHOTS)) await clearSlot(slot);
+    if (restoredSlot) await clearSlot(restoredSlot);
+    const { snapshots } = await inspectSlots();
+    for (const { slot } of snapshots.slice(MAX_ROLLBACK_SNAPSHOTS)) await clearSlot(slot);
   }
 
   /** Frees the chunks of snapshots whose write was interrupted. */

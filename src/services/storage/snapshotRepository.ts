@@ -24,7 +24,7 @@ type OpenResult =
   // Here `snapshot` is the newest valid generation, which the user can fall back on.
   | { outcome: 'firstLaunch' | OpenFailure; snapshot?: Snapshot };
 
-const serialiseHousehold = (state: StoredState) => JSON.stringify({ ...state, device: undefined });
+const serializeHousehold = (state: StoredState) => JSON.stringify({ ...state, device: undefined });
 
 /**
  * The stored household. A commit writes a new generation beside the current one and switches the
@@ -97,7 +97,7 @@ export function createSnapshotRepository(services: StorageServices) {
     const snapshot = latest ?? (await open()).snapshot;
     if (snapshot) {
       const { state } = snapshot;
-      const isUnchanged = serialiseHousehold(state) === serialiseHousehold(replacement);
+      const isUnchanged = serializeHousehold(state) === serializeHousehold(replacement);
       if (isUnchanged || isEmptyHousehold(state)) return undefined;
       return { text: encodeSnapshot(snapshot), household: state };
     }
@@ -119,7 +119,10 @@ export function createSnapshotRepository(services: StorageServices) {
       if (rollbackSlot && isPointerUnchanged) await rollbacks.clearSlot(rollbackSlot);
       throw error;
     }
-    if (rollbackSlot) await Promise.allSettled([rollbacks.pruneSnapshots(restoredSlot)]);
+    if (!rollbackSlot) return;
+    // Without a free slot, the new snapshot can have overwritten `restoredSlot`.
+    const obsoleteSlot = restoredSlot === rollbackSlot ? undefined : restoredSlot;
+    await Promise.allSettled([rollbacks.pruneSnapshots(obsoleteSlot)]);
   }
 
   async function deletePreviousGenerations(): Promise<void> {

@@ -27,7 +27,15 @@ test('going back keeps the household that it replaces, with its pending changes'
   await importFiles(app, 'A');
   app.dispatch(saveItem(cost('Phone', 20)));
   await restoreRollbackSnapshot(app, 0);
-  expect(await listRollbackContents(app.services)).toEqual(['A,Phone', 'Gym']);
+  expect(await listRollbackContents(app.services)).toEqual(['A,Phone']);
+});
+
+test('going back and forth stores no household twice', async () => {
+  const app = await runAppWith(mine);
+  await importFiles(app, 'A', 'B');
+  for (let count = 0; count < 4; count += 1) await restoreRollbackSnapshot(app, 0);
+  await importFiles(app, 'C');
+  expect(await listRollbackContents(app.services)).toEqual(['B', 'A', 'Gym']);
 });
 
 test('the last five households are kept', async () => {

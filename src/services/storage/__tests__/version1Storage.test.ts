@@ -30,7 +30,7 @@ test('a version 1 rollback snapshot can be restored', async () => {
   const app = await launchOnFixture('v1-rollback/undone-import');
   await restoreRollbackSnapshot(app, 0);
   expect(joinItemNames((await app.relaunch()).state())).toBe('Imported');
-  expect(await listRollbackContents(app.services)).toEqual(['Rent', 'Imported']);
+  expect(await listRollbackContents(app.services)).toEqual(['Rent']);
 });
 
 test('version 1 device settings are kept', async () => {
