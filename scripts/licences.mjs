@@ -43,6 +43,8 @@ const described = [
   })),
   // The icon font ships inside @expo/vector-icons, without its own licence file.
   { name: 'Ionicons', licence: 'MIT', text: textFor('MIT', '2015-present Ionic') },
+  // The source of src/i18n/currencyNames.ts and of the currencies' fraction digits.
+  { name: 'Unicode CLDR', licence: 'Unicode-3.0', text: textFor('Unicode-3.0') },
 ];
 const byName = new Map(described.map((entry) => [entry.name, entry]));
 const sortKey = (name) => name.replace('@', '').toLowerCase();

@@ -25,8 +25,10 @@ export const NATIVE_LIBRARIES = [
   { name: 'Firebase Messaging', licence: 'Apache-2.0' },
   { name: 'Kotlin and kotlinx.coroutines', licence: 'Apache-2.0' },
   { name: 'Material Components for Android', licence: 'Apache-2.0' },
+  { name: 'Pika', licence: 'MIT', holder: 'the Pika authors' },
   { name: 'ShortcutBadger', licence: 'Apache-2.0' },
   { name: 'Zstandard', licence: 'BSD-3-Clause', holder: META },
+  { name: 'zstd-kmp', licence: 'Apache-2.0' },
   // react-native-quick-crypto
   { name: 'BLAKE3', licence: 'Apache-2.0' },
   { name: 'fastpbkdf2', licence: 'CC0-1.0' },
