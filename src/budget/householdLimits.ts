@@ -1,12 +1,11 @@
 import { indexById, sumBy } from './collections';
 import { countPaymentsPerCycle, getCycleLength, isDayBased } from './interval';
 import { memoizeByIdentity } from './memoize';
-import { HOUSEHOLD_LIMITS, type LimitName } from '../constants/limits';
+import { HOUSEHOLD_LIMITS, LIMIT_NAMES, type LimitName } from '../constants/limits';
 import type { Household } from '../types/household';
 import type { RecurringItem } from '../types/item';
 import type { Schedule } from '../types/schedule';
 
-const LIMIT_NAMES = Object.keys(HOUSEHOLD_LIMITS) as LimitName[];
 const MAX_MONTH_LENGTH = 31;
 
 const maxBy = <Row>(rows: readonly Row[], getValue: (row: Row) => number) =>
@@ -68,4 +67,12 @@ function measureHousehold(household: Household): Record<LimitName, number> {
 export function listExceededLimits(household: Household): LimitName[] {
   const usage = measureHousehold(household);
   return LIMIT_NAMES.filter((name) => usage[name] > HOUSEHOLD_LIMITS[name]);
+}
+
+/** A limit that `previous` already exceeds is ignored, so that older stored data stays editable. */
+export function findNewlyExceededLimit(
+  previous: Household,
+  next: Household,
+): LimitName | undefined {
+  return listExceededLimits(next).find((limit) => !listExceededLimits(previous).includes(limit));
 }

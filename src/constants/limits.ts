@@ -34,6 +34,7 @@ export const HOUSEHOLD_LIMITS = {
 } as const;
 
 export type LimitName = keyof typeof HOUSEHOLD_LIMITS;
+export const LIMIT_NAMES = Object.keys(HOUSEHOLD_LIMITS) as LimitName[];
 
 export const MIN_PASSPHRASE_LENGTH = 8;
 export const MAX_FILE_BYTES = 25_000_000;

@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES, MAX_KEY_ITERATIONS } from '../../constants/limits';
+import { type LimitName, MAX_FILE_BYTES, MAX_KEY_ITERATIONS } from '../../constants/limits';
 import type { Timestamp } from '../../types/calendar';
 import type { Household } from '../../types/household';
 import type { Settings } from '../../types/settings';
@@ -8,14 +8,20 @@ import { withErrorCode } from '../OperationError';
 import { readHousehold, readVersioned } from '../schema';
 import { KEY_DERIVATION, encryptPayload, type EncryptedFile, decryptPayload } from './encryption';
 import { DataError } from '../schema/DataError';
-import { assertTableLengths, assertWithinLimits } from '../schema/fileLimits';
+import {
+  assertTableLengths,
+  assertWithinLimits,
+  createLimitHeader,
+  readWaivedLimits,
+} from '../schema/fileLimits';
 import { FORMAT, FORMAT_VERSION } from '../schema/migrations';
 import { flag, integer, isRecord, oneOf, optional, record } from '../schema/readers';
 import { id as nonEmptyText, timestamp } from '../schema/values';
 
-const readHeader = record<{ encrypted: boolean; savedAt?: Timestamp }>({
+const readHeader = record<{ encrypted: boolean; savedAt?: Timestamp; waivedLimits: LimitName[] }>({
   encrypted: flag,
   savedAt: optional(timestamp),
+  waivedLimits: readWaivedLimits,
 });
 
 const readEncryptedFile = record<EncryptedFile>({
@@ -28,7 +34,10 @@ const readEncryptedFile = record<EncryptedFile>({
   payload: nonEmptyText,
 });
 
-/** Returns a backup file, which is encrypted if `passphrase` is given. */
+/**
+ * Returns a backup file, which is encrypted if `passphrase` is given. It throws a `DataError` if the
+ * file exceeds `MAX_FILE_BYTES`, because it could not be imported.
+ */
 export async function encodeBackup(
   crypto: Cryptography,
   household: Household,
@@ -36,13 +45,21 @@ export async function encodeBackup(
   savedAt?: Timestamp,
 ): Promise<Bytes> {
   const encrypted = passphrase !== undefined;
-  const header = { format: FORMAT, version: FORMAT_VERSION, encrypted, savedAt };
+  const header = {
+    format: FORMAT,
+    version: FORMAT_VERSION,
+    encrypted,
+    savedAt,
+    ...createLimitHeader(household),
+  };
   const file = encrypted
     ? await encryptPayload(crypto, header, toBytes(JSON.stringify(household)), passphrase)
     : { ...header, payload: household };
   const indented = toBytes(`${JSON.stringify(file, null, 2)}\n`);
   // Indentation can double the size, which must not make a file too large to import.
-  return indented.length <= MAX_FILE_BYTES ? indented : toBytes(JSON.stringify(file));
+  const bytes = indented.length <= MAX_FILE_BYTES ? indented : toBytes(JSON.stringify(file));
+  if (bytes.length > MAX_FILE_BYTES) throw new DataError('tooLarge');
+  return bytes;
 }
 
 function decodeUtf8(bytes: Bytes): string {
@@ -83,14 +100,14 @@ export async function openBackup(
   if (!isRecord(document) || document.format !== FORMAT) throw new DataError('foreign');
   const { version, payload } = readVersioned(document);
   if (version > FORMAT_VERSION) throw new DataError('newer', version);
-  const { encrypted, savedAt } = readHeader(document);
+  const { encrypted, savedAt, waivedLimits } = readHeader(document);
   if (payload === undefined || payload === null) throw new DataError('noPayload');
 
   function readPayload(tables: unknown): Household {
     if (!isRecord(tables)) throw new DataError('invalid', tables, ['payload']);
-    assertTableLengths(tables);
+    assertTableLengths(tables, waivedLimits);
     const household = readHousehold({ version, payload: tables }, settings);
-    assertWithinLimits(household);
+    assertWithinLimits(household, waivedLimits);
     return household;
   }
 

@@ -4,6 +4,7 @@ import { createSlots } from './slots';
 import { encodeSnapshot } from './snapshot';
 import { MAX_FILE_BYTES } from '../../constants/limits';
 import { type Bytes, toBytes } from '../cryptography';
+import { createLimitHeader } from '../schema/fileLimits';
 
 async function readRawTexts({ storage, crypto }: StorageServices, slotNames: string[]) {
   const slots = createSlots(storage, crypto);
@@ -39,7 +40,8 @@ export function createRescueFile(services: StorageServices): Promise<Bytes | und
     // The following generation is first, because it can hold changes that `snapshot` lacks.
     const otherSlots = [1, 2].map((offset) => getGenerationSlot(snapshot.generation + offset));
     const texts = await readRawTexts(services, [...otherSlots, ...ROLLBACK_SLOTS]);
-    const availableBytes = MAX_FILE_BYTES - toBytes(encodeSnapshot(snapshot, { raw: [] })).length;
-    return toBytes(encodeSnapshot(snapshot, { raw: selectFittingTexts(texts, availableBytes) }));
+    const header = createLimitHeader(snapshot.state);
+    const encodeFile = (raw: string[]) => toBytes(encodeSnapshot(snapshot, { ...header, raw }));
+    return encodeFile(selectFittingTexts(texts, MAX_FILE_BYTES - encodeFile([]).length));
   });
 }

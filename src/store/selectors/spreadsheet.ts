@@ -1,6 +1,7 @@
 import { selectCategories, selectCategorySuggester, selectStarterCategory } from './categories';
 import { createSelector } from './createSelector';
 import {
+  pickHousehold,
   selectFirstPerson,
   selectFormat,
   selectItems,
@@ -8,7 +9,7 @@ import {
   selectProOwned,
   selectToday,
 } from './household';
-import { listExceededLimits } from '../../budget/householdLimits';
+import { findNewlyExceededLimit } from '../../budget/householdLimits';
 import { getDefaultCategoryKey } from '../../budget/newItem';
 import type { ExportSource } from '../../services/spreadsheet/exportItems';
 import type { Additions, ImportTarget } from '../../services/spreadsheet/preview';
@@ -27,12 +28,12 @@ export const selectExportSource = createSelector(
 
 /** The first limit that the household would exceed with `additions`. */
 export function findExceededLimit(state: RootState, { items, categories }: Additions) {
-  const [limit] = listExceededLimits({
-    ...state,
+  const household = pickHousehold(state);
+  return findNewlyExceededLimit(household, {
+    ...household,
     recurringItems: [...state.recurringItems, ...items],
     categories: [...state.categories, ...categories],
   });
-  return limit;
 }
 
 export const selectImportTarget = createSelector(

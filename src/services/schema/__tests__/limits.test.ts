@@ -4,13 +4,19 @@ import { ACCEPTED_PAYLOADS, encodeVersion1, REFUSED_PAYLOADS } from '../../../..
 import { createFastCrypto, fakeServices, fileOf } from '../../../../test/fakes/services';
 import { runApp, runAppWith } from '../../../../test/runningApp';
 import { DEFAULT_DEVICE_SETTINGS, DEFAULT_SETTINGS } from '../../../constants/defaults';
-import { HOUSEHOLD_LIMITS, MAX_AMOUNT_CENTS, MONTH_REACH } from '../../../constants/limits';
+import {
+  HOUSEHOLD_LIMITS,
+  MAX_AMOUNT_CENTS,
+  MAX_FILE_BYTES,
+  MONTH_REACH,
+} from '../../../constants/limits';
 import { translatorFor } from '../../../i18n';
 import { describeLimit } from '../../../i18n/limits';
 import { selectItemSummaries } from '../../../store/selectors/items';
 import { saveItem } from '../../../store/thunks/items';
 import { waitUntilSaved } from '../../../store/thunks/saving';
 import { encodeBackup, openBackup } from '../../backup/backupFile';
+import { createRescueFile } from '../../storage/rescueFile';
 import { createSlots } from '../../storage/slots';
 
 const crypto = createFastCrypto();
@@ -40,6 +46,38 @@ describe.each(REFUSED_PAYLOADS)('with %s', (_, limit, createPayload) => {
     expect(await app.saver.flush()).toBe(true);
     expect(app.state().recurringItems.at(-1).name).toBe('Gym');
   });
+
+  test('stored data exports to a file that imports', async () => {
+    const app = await launchOnVersion1(createPayload());
+    const { household: imported } = await openFile(await encodeBackup(crypto, app.household()));
+    expect(imported.recurringItems.length).toBe(app.state().recurringItems.length);
+  });
+});
+
+describe('stored data beyond scenarioCount', () => {
+  const [, , createPayload] = REFUSED_PAYLOADS.find(([, limit]) => limit === 'scenarioCount');
+
+  test('is restored from its encrypted backup', async () => {
+    const app = await launchOnVersion1(createPayload());
+    const opened = await openFile(await encodeBackup(crypto, app.household(), 'a passphrase'));
+    expect((await opened.unlock('a passphrase')).scenarios).toHaveLength(2000);
+  });
+
+  test('is restored from its rescue file', async () => {
+    const app = await launchOnVersion1(createPayload());
+    const opened = await openFile(await createRescueFile(app.services));
+    expect(opened.household.scenarios).toHaveLength(2000);
+  });
+
+  test('is refused in a file that waives another limit', async () => {
+    const file = encodeVersion1(createPayload(), { waivedLimits: ['itemCount'] });
+    await expect(openFile(file)).rejects.toMatchObject({ limit: 'scenarioCount' });
+  });
+});
+
+test('a backup that would be too large to import is not created', async () => {
+  const oversized = household([cost('Rent', 900, { id: 'x'.repeat(MAX_FILE_BYTES) })]);
+  await expect(encodeBackup(crypto, oversized)).rejects.toMatchObject({ problem: 'tooLarge' });
 });
 
 test.each(Object.entries(ACCEPTED_PAYLOADS))(
