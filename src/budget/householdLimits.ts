@@ -47,18 +47,23 @@ function sumScenarioOverrides({ recurringItems, scenarioAdjustments }: Household
   });
 }
 
+/** An upper bound of the payments that `items` have in one month. */
+export const countMonthlyPayments = (items: readonly RecurringItem[]): number =>
+  sumBy(items, (item) => measureItem(item).monthlyPaymentCount);
+
 function measureHousehold(household: Household): Record<LimitName, number> {
   const { recurringItems, categories, scenarios, scenarioAdjustments } = household;
   const scenarioItems = scenarioAdjustments.flatMap(({ ownItem }) => ownItem ?? []);
-  const items = [...recurringItems, ...scenarioItems].map((item) => measureItem(item));
+  const items = [...recurringItems, ...scenarioItems];
   const rows = Object.values<object | object[]>({ ...household }).flat();
   return {
     itemCount: items.length,
     categoryCount: categories.length,
     scenarioCount: scenarios.length,
-    itemChangeCount: maxBy(items, ({ changeCount }) => changeCount),
-    monthlyPaymentCount: sumBy(items, ({ monthlyPaymentCount }) => monthlyPaymentCount),
-    yearlyCents: sumBy(items, ({ yearlyCents }) => yearlyCents) + sumScenarioOverrides(household),
+    itemChangeCount: maxBy(items, (item) => measureItem(item).changeCount),
+    monthlyPaymentCount: countMonthlyPayments(items),
+    yearlyCents:
+      sumBy(items, (item) => measureItem(item).yearlyCents) + sumScenarioOverrides(household),
     byteCount: sumBy(rows, (row) => measureRow(row).byteCount),
   };
 }

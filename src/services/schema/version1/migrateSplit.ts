@@ -1,8 +1,8 @@
 import { ascending, indexById } from '../../../budget/collections';
+import { countMonthlyPayments } from '../../../budget/householdLimits';
 import { bookMonth } from '../../../budget/month';
 import { affectsSplit, findCouple, splitMonth } from '../../../budget/split';
 import { DEFAULT_CURRENCY, getRoundingUnit } from '../../../constants/currencies';
-import { MONTH_REACH } from '../../../constants/limits';
 import type { Month } from '../../../types/calendar';
 import {
   type PastSplitRule,
@@ -12,6 +12,9 @@ import {
 } from '../../../types/split';
 import type { Tables } from '../tables';
 import type { SettlementEntryV1, SettlementV1, SplitSettingsV1 } from './readers';
+
+/** Bounds the migration's time. It covers ten years of 4,000 monthly items. */
+const MAX_BOOKED_PAYMENT_COUNT = 500_000;
 
 interface Source extends Pick<Tables, 'people' | 'recurringItems' | 'settings'> {
   splitSettings: SplitSettingsV1;
@@ -31,6 +34,7 @@ export function migrateSplit(source: Source): Pick<Tables, 'splitSettings' | 'se
 
   const roundingUnit = getRoundingUnit(source.settings.currency ?? DEFAULT_CURRENCY);
   const ledger = { items: source.recurringItems.filter(affectsSplit), roundingUnit };
+  const maxBookedMonthCount = MAX_BOOKED_PAYMENT_COUNT / countMonthlyPayments(ledger.items);
   const candidates = [currentRule, ...SPLIT_MODES.map((mode) => ({ ...currentRule, mode }))];
   const findRule = (month: Month, balanceCents: number): SplitRule | undefined => {
     const booked = bookMonth(ledger, month);
@@ -48,8 +52,7 @@ export function migrateSplit(source: Source): Pick<Tables, 'splitSettings' | 'se
     const entry = entriesById.get(entryId);
     const record: SettlementRecord = { month, calculatedCents: applySign(amountCents) };
     const shownCents = applySign(entry?.amountCents ?? amountCents);
-    // Home cannot show the month of an older settlement. The bound keeps the migration fast.
-    const isRecent = index >= sorted.length - MONTH_REACH;
+    const isRecent = sorted.length - index <= maxBookedMonthCount;
     const rule = isRecent ? findRule(month, record.calculatedCents) : undefined;
 
     if (!rule || shownCents !== record.calculatedCents) record.amountCents = shownCents;
