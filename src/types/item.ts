@@ -41,6 +41,9 @@ export interface CountEnd {
 
 export type ItemEnd = DateEnd | CountEnd;
 
+export const END_TYPES = ['never', 'date', 'count'] as const;
+export type EndType = (typeof END_TYPES)[number];
+
 /** Skips the payments scheduled from `from` through `to`. Without `to`, it is open-ended. */
 export interface Pause {
   from: Day;

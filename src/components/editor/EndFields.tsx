@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { buildWholeItem } from './buildItem';
 import { DueDateField } from './DueDateField';
-import { END_TYPES, type ItemChoices } from './itemValues';
 import { type ItemFormProps, useItemTexts } from './useItemForm';
 import { sumBy } from '../../budget/collections';
 import { listPayments } from '../../budget/payments';
 import { MAX_PAYMENT_COUNT } from '../../constants/limits';
+import { END_TYPES, type EndType } from '../../types/item';
 import { DayField } from '../calendar/CalendarFields';
 import { usePickers } from '../calendar/usePickers';
 import { ChipChoice } from '../common/Chip';
@@ -21,7 +21,7 @@ export function EndFields({ form }: ItemFormProps) {
   const { anchorDate } = form.choices.schedule;
   const { endType, endDate = anchorDate } = form.choices;
 
-  async function chooseEndType(type: ItemChoices['endType']) {
+  async function chooseEndType(type: EndType) {
     if (type !== 'date') return form.choose({ endType: type });
     const date = await pickDay(t('editor.end.date'), endDate, anchorDate);
     if (date) form.choose({ endType: type, endDate: date });

@@ -5,10 +5,9 @@ import { moveAnchor } from '../../budget/schedule';
 import { getTerms } from '../../budget/terms';
 import type { Format } from '../../i18n/format';
 import type { Day, Month } from '../../types/calendar';
-import type { BookingMode, ItemKind, PaymentKey, RecurringItem } from '../../types/item';
+import type { BookingMode, EndType, ItemKind, PaymentKey, RecurringItem } from '../../types/item';
 import type { Schedule } from '../../types/schedule';
 
-export const END_TYPES = ['never', 'date', 'count'] as const;
 export const PRICE_TYPES = ['constant', 'promotion', 'trial'] as const;
 
 export interface FormSource {
@@ -48,7 +47,7 @@ export interface ItemChoices extends Pick<RecurringItem, 'note' | 'contract'> {
   personId: string;
   isShared: boolean;
   isPaidManually: boolean;
-  endType: (typeof END_TYPES)[number];
+  endType: EndType;
   endDate?: Day;
   priceType: (typeof PRICE_TYPES)[number];
   /** The first payment after a promotion. */

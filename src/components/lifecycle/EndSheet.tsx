@@ -19,7 +19,7 @@ import { MAX_PAYMENT_COUNT } from '../../constants/limits';
 import { useFormat, useRootSelector, useToday } from '../../hooks/store';
 import { selectRoundingUnit } from '../../store/selectors/household';
 import type { Day } from '../../types/calendar';
-import type { ItemEnd, RecurringItem } from '../../types/item';
+import { END_TYPES, type EndType, type ItemEnd, type RecurringItem } from '../../types/item';
 import { DayField } from '../calendar/CalendarFields';
 import { ChipChoice } from '../common/Chip';
 import { Note } from '../common/Note';
@@ -27,13 +27,11 @@ import { FormText } from '../forms/FormFields';
 import { parseWholeNumber, wholeNumberRule } from '../forms/rules';
 import { ItemEditSheet, type ItemSheetProps } from '../items/ItemEditSheet';
 
-const END_TYPES = ['never', 'date', 'count'] as const;
-
 function getInitialChoices(item: RecurringItem, today: Day, offeredDate: Day | undefined) {
   const { end } = item;
   const type = end?.paymentCount && !offeredDate ? 'count' : 'date';
   return {
-    type: type as (typeof END_TYPES)[number],
+    type: type as EndType,
     date: offeredDate ?? end?.date ?? suggestEndDate(item, today),
     isRefunded: !!end?.date && end.isRefunded,
   };
