@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 import { chooseRowLayout } from './textFit';
 import type { Tone } from '../../constants/themes';
-import { space } from '../../constants/tokens';
+import { MAX_FONT_SCALE, space } from '../../constants/tokens';
 
 export interface RowTextProps {
   title: string;
@@ -41,6 +41,7 @@ export function RowText(props: Props) {
       variant={variant}
       tone={isMuted ? 'secondary' : 'text'}
       numberOfLines={props.showsFullTitle ? undefined : layout.titleLineCount}
+      maxFontSizeMultiplier={layout.maxTitleFontScale ?? MAX_FONT_SCALE}
     >
       {props.title}
     </Text>

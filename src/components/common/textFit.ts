@@ -35,6 +35,8 @@ interface RowLayout {
   valuePosition: 'ownColumn' | 'besideTitle' | 'belowTitle' | 'ownLine';
   /** 1 truncates a word that is wider than the row, which would otherwise break with no hyphen. */
   titleLineCount: number;
+  /** Keeps a large title small enough for its longest word. */
+  maxTitleFontScale?: number;
 }
 
 /** Places a row's amount so that it is never truncated and no word of the title breaks. */
@@ -42,8 +44,13 @@ export function chooseRowLayout(texts: RowTexts, width: number, fontScale: numbe
   const { title, value = '', valueDetail = '' } = texts;
   const unscaledWidth = width / Math.min(fontScale, MAX_FONT_SCALE);
   const wordWidth = estimateLongestWordWidth(title, 'row');
-  if (fontScale >= MIN_STACKED_FONT_SCALE)
-    return { valuePosition: 'ownLine', titleLineCount: wordWidth <= unscaledWidth ? 4 : 1 };
+  if (fontScale >= MIN_STACKED_FONT_SCALE) {
+    return {
+      valuePosition: 'ownLine',
+      titleLineCount: wordWidth <= width ? 4 : 1,
+      maxTitleFontScale: Math.max(1, Math.min(width / wordWidth, MAX_FONT_SCALE)),
+    };
+  }
 
   const valueWidth = estimateTextWidth(value, 'row');
   const titleWidth = unscaledWidth - valueWidth;

@@ -8,13 +8,18 @@ import { settingsChanged } from '../../store/slices/settingsSlice';
 import { Disc } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { useFontScale } from '../common/useFontScale';
 import { useRequirePro } from '../pro/useRequirePro';
+
+/** Above this font scale, a theme's name is wider than a quarter of the narrowest phone. */
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
 
 export function ThemeGrid() {
   const { t } = useTranslation();
   const { scheme } = useTheme();
   const dispatch = useRootDispatch();
   const requirePro = useRequirePro();
+  const columnCount = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE ? 2 : 4;
   const current = useRootSelector(({ settings, device }) =>
     accentOf(settings.themeId, device.proOwned),
   );
@@ -26,6 +31,7 @@ export function ThemeGrid() {
           key={accent.id}
           role="radio"
           aria-checked={accent === current}
+          style={{ width: `${100 / columnCount}%` }}
           testID={`theme-${accent.id}`}
           onPress={async () =>
             (!accent.isPro || (await requirePro())) &&
@@ -56,7 +62,6 @@ const Grid = styled.View`
 `;
 
 const Cell = styled(Touchable)`
-  width: 25%;
   padding: ${space.sm}px 0;
   align-items: center;
   gap: ${space.xs}px;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SetupField } from './SetupField';
 import { parseDay, type RowValues } from './setupRows';
@@ -14,15 +14,18 @@ import {
 } from '../../budget/calendar';
 import { getCycleLength } from '../../budget/interval';
 import { getApplicableParts } from '../../budget/undatedSchedule';
-import { MAX_FONT_SCALE, space } from '../../constants/tokens';
+import { space } from '../../constants/tokens';
 import { useFormat, useToday } from '../../hooks/store';
 import type { Schedule } from '../../types/schedule';
 import { usePickers } from '../calendar/usePickers';
 import { Chip } from '../common/Chip';
 import { Text } from '../common/Text';
+import { useFontScale } from '../common/useFontScale';
 import { useUndatedSchedulePicker } from '../schedule/useSchedulePicker';
 
 const DAY_WIDTH = 88;
+/** The day moves to its own line if the chips would get less than this. */
+const MIN_CHIPS_WIDTH = 128;
 
 interface Props {
   form: SetupForm;
@@ -44,7 +47,7 @@ export function SetupTiming({ form: { control, setValue }, index, row, label }: 
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { pickDay, pickMonth } = usePickers();
   const pickSchedule = useUndatedSchedulePicker();
   const thisMonth = monthOf(today);
@@ -77,12 +80,11 @@ export function SetupTiming({ form: { control, setValue }, index, row, label }: 
 
   return (
     <View style={styles.line}>
-      <View style={styles.chips}>
+      <View style={[styles.chips, { flexBasis: MIN_CHIPS_WIDTH * fontScale }]}>
         <Chip
           label={intervalText}
           aria-label={`${label}, ${t('schedule.repeats')}: ${intervalText}`}
           icon="chevron-down"
-          style={styles.interval}
           testID="setup-interval"
           onPress={chooseInterval}
         />
@@ -108,7 +110,7 @@ export function SetupTiming({ form: { control, setValue }, index, row, label }: 
         )}
       </View>
       {applicable.day && (
-        <View style={{ width: DAY_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}>
+        <View style={[styles.day, { width: DAY_WIDTH * fontScale }]}>
           <SetupField
             control={control}
             name={`rows.${index}.day`}
@@ -130,14 +132,15 @@ export function SetupTiming({ form: { control, setValue }, index, row, label }: 
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', columnGap: space.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   chips: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
     columnGap: space.xs,
   },
-  interval: { flexShrink: 1, maxWidth: '100%' },
+  day: { marginLeft: 'auto' },
   dayLabel: { flexShrink: 0 },
 });

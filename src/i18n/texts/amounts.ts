@@ -28,7 +28,7 @@ export const amounts = defineTexts({
       tooLarge: 'Der höchste Betrag ist {{max}}.',
       otherCurrency: 'Dieser Betrag ist in {{typed}}, dein Haushalt rechnet aber in {{household}}.',
     },
-    searchCurrencies: 'Name oder Kürzel suchen',
+    searchCurrencies: 'Währung suchen',
     noConversion: 'Ein Wechsel rechnet keine Beträge um.',
     noCurrency: {
       title: 'Keine Währung gefunden',

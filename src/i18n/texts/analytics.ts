@@ -44,7 +44,7 @@ export const analytics = defineTexts({
     allMonthsDetail: 'Die Zahlen jedes Monats als Liste',
     empty: {
       title: 'Noch nichts auszuwerten',
-      message: 'Trag deine Einnahmen und Fixkosten ein, um ihren Verlauf zu sehen.',
+      message: 'Trage deine Einnahmen und Fixkosten ein, um ihren Verlauf zu sehen.',
     },
   },
 });

@@ -52,7 +52,7 @@ export const home = defineTexts({
     empty: {
       title: 'Was bleibt dir jeden Monat?',
       message:
-        'Trag deine Einnahmen und Fixkosten einmal ein. Danach füllt Monthroom jeden Monat von selbst.',
+        'Trage deine Einnahmen und Fixkosten einmal ein. Danach füllt Monthroom jeden Monat von selbst.',
     },
   },
 });

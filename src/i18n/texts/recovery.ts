@@ -80,7 +80,7 @@ export const recovery = defineTexts({
       message: 'Eine Ansicht ließ sich nicht anzeigen. Deine gespeicherten Daten sind unberührt.',
     },
     fallback:
-      'Der Stand vom {{savedAt}} ist vollständig. Wenn du damit weitermachst, prüf, ob deine letzte Änderung noch da ist.',
+      'Der Stand vom {{savedAt}} ist vollständig. Wenn du damit weitermachst, prüfe, ob deine letzte Änderung noch da ist.',
     switchOnAgain:
       'Prüfe nach dem Wiederherstellen, ob die App-Sperre und das tägliche Backup an sind, falls du sie genutzt hast.',
     retry: 'Noch einmal versuchen',

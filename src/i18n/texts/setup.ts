@@ -27,8 +27,8 @@ export const setup = defineTexts({
   },
   de: {
     title: 'Schnellstart',
-    teaser: 'Trag deine Fixkosten per Checkliste ein',
-    note: 'Trag bei allem, was du hast, Betrag und Fälligkeitstag ein. Lass den Rest leer und ergänze Eigenes am Ende.',
+    teaser: 'Trage deine Fixkosten per Checkliste ein',
+    note: 'Trage bei allem, was du hast, Betrag und Fälligkeitstag ein. Lass den Rest leer und ergänze Eigenes am Ende.',
     other: { income: 'Weitere Einnahme', expense: 'Weitere Ausgabe' },
     otherName: 'Eigenes …',
     amountOf: 'Betrag: {{name}}',

@@ -29,8 +29,12 @@ test('a long word moves the amount below the title', () => {
   });
 });
 
-test('a word that is wider than the row at double text size is truncated', () => {
-  expect(chooseRowLayout({ title: 'Haftpflichtversicherung', value }, WIDE, 2).titleLineCount).toBe(
-    1,
-  );
+test('a title grows only until its longest word fills the row', () => {
+  const layout = chooseRowLayout({ title: 'Haftpflichtversicherung', value }, WIDE, 2);
+  expect(layout.maxTitleFontScale).toBeCloseTo(1.5, 1);
+});
+
+test('a word that is wider than the row at the default size is truncated', () => {
+  const title = 'Wohngebäudeversicherungsbeitrag';
+  expect(chooseRowLayout({ title, value }, NARROW, 1).titleLineCount).toBe(1);
 });
