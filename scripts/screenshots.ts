@@ -1,7 +1,7 @@
 // Pictures of every screen, sheet and dialog in dist/screenshots, and the README's in docs/images.
 
 import { test } from '../test/browser/support/test';
-import { tourEmpty, tourFull } from '../test/browser/support/tour';
+import { startWithTourHousehold, TAB_TOURS, tourEmpty } from '../test/browser/support/tour';
 
 const LOCALES = { en: 'en-IE', de: 'de-DE' };
 const DISPLAYS = {
@@ -21,7 +21,7 @@ for (const [language, locale] of Object.entries(LOCALES)) {
           const folder = `${language}-${colorScheme}-${display}-${content}`;
           test(folder, async ({ app, page }) => {
             let count = 0;
-            const look = async (name) => {
+            const saveScreenshot = async (name) => {
               count += 1;
               await page.waitForTimeout(120);
               await app.waitForPressGuard();
@@ -29,9 +29,13 @@ for (const [language, locale] of Object.entries(LOCALES)) {
                 path: `dist/screenshots/${folder}/${String(count).padStart(2, '0')}-${name}.png`,
               });
             };
-            await (content === 'empty'
-              ? tourEmpty(app, look, { query })
-              : tourFull(app, look, { language, isExtreme: content === 'extreme', query }));
+            if (content === 'empty') return tourEmpty(app, saveScreenshot, { query });
+            await startWithTourHousehold(app, {
+              language,
+              isExtreme: content === 'extreme',
+              query,
+            });
+            for (const tourTab of Object.values(TAB_TOURS)) await tourTab(app, saveScreenshot);
           });
         }
       });
@@ -61,7 +65,7 @@ test.describe(() => {
 
     await page.emulateMedia({ colorScheme: 'light' });
     await app.openItem('Car insurance');
-    await app.fillItem({ amount: '1440' });
+    await app.fillItem({ amount: '720' });
     await app.tap('item-save');
     await saveScreenshot('save');
   });

@@ -1,45 +1,64 @@
 import { source as axeSource } from 'axe-core';
 
-import { expect, test } from './support/test';
-import { tourEmpty, tourFull } from './support/tour';
+import { test as base, expect } from './support/test';
+import { startWithTourHousehold, TAB_TOURS, tourEmpty } from './support/tour';
+
+/** Longer than the press guard of a new screen or sheet. */
+const SKIPPED_MS = 400;
+
+/** A tour opens some hundred screens, so it advances the clock instead of waiting for each guard. */
+const test = base.extend({
+  app: async ({ app, page }, provide) => {
+    const waitForPressGuard = app.waitForPressGuard.bind(app);
+    app.waitForPressGuard = () => page.clock.fastForward(SKIPPED_MS).then(waitForPressGuard);
+    await page.addInitScript(axeSource);
+    await provide(app);
+  },
+});
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 /** Runs in the page. Axe's serious findings, text that leaves the screen, and small targets. */
 async function findFaults() {
-  const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+  const { violations } = await window.axe.run({ resultTypes: ['violations'], selectors: false });
   const faults = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 
-  const inReach = (selector) => [
+  const listReachable = (selector) => [
     ...document.querySelectorAll(`:is(${selector}):not([aria-hidden="true"] *)`),
   ];
-  for (const text of inReach('[dir="auto"]:not([data-testid^="filter-"] *)')) {
+  for (const text of listReachable('[dir="auto"]:not([data-testid^="filter-"] *)')) {
     if (text.getBoundingClientRect().right > window.innerWidth)
       faults.push(`cut off: ${text.textContent}`);
   }
-  // A chart's twelve columns are narrower, and have full-size arrows beneath them.
-  for (const target of inReach(
+
+  const getMinSize = (testId = '') => {
+    if (testId === 'legend-row') return { width: 44, height: 32 };
+    // Twelve months share a chart, and have full-size arrows beneath them.
+    if (testId.endsWith('-column')) return { width: 0, height: 44 };
+    return { width: 44, height: 44 };
+  };
+  for (const target of listReachable(
     '[role="button"], [role="radio"], [role="switch"], [role="checkbox"]',
   )) {
     const { width, height } = target.getBoundingClientRect();
-    const minSize = target.dataset.testid === 'legend-row' ? 31.5 : 43.5;
-    const isSmall =
-      Math.min(width, height) < minSize && !target.dataset.testid?.endsWith('-column');
-    if (isSmall) faults.push(`small target: ${target.ariaLabel ?? target.textContent}`);
+    const minSize = getMinSize(target.dataset.testid);
+    if (Math.round(width) < minSize.width || Math.round(height) < minSize.height)
+      faults.push(`small target: ${target.ariaLabel ?? target.textContent}`);
   }
   return faults;
 }
 
-const scanner = (page) => async (name) => {
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axeSource);
+const createScanner = (app) => async (name) => {
+  await app.waitForPressGuard();
   // A control that was just pressed is faded for a moment.
   await expect
     .configure({ soft: true })
-    .poll(() => page.evaluate(findFaults), { message: name })
+    .poll(() => app.page.evaluate(findFaults), { message: name })
     .toEqual([]);
 };
 
-const LOOKS = [
+const VARIANTS = [
   { language: 'en', isExtreme: false, use: { colorScheme: 'light' } },
   {
     language: 'de',
@@ -48,11 +67,18 @@ const LOOKS = [
   },
 ];
 
-for (const { use, ...content } of LOOKS) {
+for (const { use, ...content } of VARIANTS) {
   test.describe(`every screen is accessible in ${content.language}, ${use.colorScheme}`, () => {
     test.use(use);
-    test.describe.configure({ timeout: 600_000 });
-    test('when empty', ({ app, page }) => tourEmpty(app, scanner(page)));
-    test('when full', ({ app, page }) => tourFull(app, scanner(page), content));
+    test.describe.configure({ timeout: 300_000 });
+
+    test('without items', ({ app }) => tourEmpty(app, createScanner(app)));
+
+    for (const [tab, tourTab] of Object.entries(TAB_TOURS)) {
+      test(`from ${tab}`, async ({ app }) => {
+        await startWithTourHousehold(app, content);
+        await tourTab(app, createScanner(app));
+      });
+    }
   });
 }

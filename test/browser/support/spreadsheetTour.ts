@@ -1,4 +1,5 @@
 import type { Driver } from './Driver';
+import { createTourSteps, type Inspect } from './tourSteps';
 
 const LIST = [
   'Bill;Cost;How often;Due;Category',
@@ -13,25 +14,27 @@ const LIST = [
 ].join('\n');
 
 /** Starts and ends on a screen that has the `spreadsheet-start` button. */
-export async function tourSpreadsheet(app: Driver, look) {
+export async function tourSpreadsheet(app: Driver, inspect: Inspect) {
+  const { closeSheet, confirmDiscard, visitSheet } = createTourSteps(app, inspect);
   await app.tap('spreadsheet-start');
-  await look('spreadsheet-source');
+  await inspect('spreadsheet-source');
   await app.tap('spreadsheet-paste');
-  await look('spreadsheet-paste');
-  await app.page.getByRole('dialog').getByRole('button').first().click();
+  await inspect('spreadsheet-paste');
+  await closeSheet();
 
   await app.tap('spreadsheet-start');
   await app.pickFile('spreadsheet-import', LIST);
   await app.get('spreadsheet-confirm').waitFor();
-  await look('spreadsheet-preview');
-  await app.tap('spreadsheet-columns');
-  await look('spreadsheet-columns');
-  await app.tap('sheet-submit');
+  await inspect('spreadsheet-preview');
+  await visitSheet('spreadsheet-columns', 'spreadsheet-columns', () =>
+    visitSheet('spreadsheet-column', 'spreadsheet-column'),
+  );
+  await visitSheet('spreadsheet-date-order', 'spreadsheet-date-order');
   await app.tap('spreadsheet-row', 'Car insurance');
-  await look('spreadsheet-row');
+  await inspect('spreadsheet-row');
   await app.tap('sheet-submit');
   await app.get('spreadsheet-left-out', 'Total').scrollIntoViewIfNeeded();
-  await look('spreadsheet-left-out');
+  await inspect('spreadsheet-left-out');
   await app.tap('back');
-  await app.page.getByRole('button', { name: /^(Discard|Verwerfen)$/ }).click();
+  await confirmDiscard();
 }
