@@ -46,9 +46,6 @@ export const shiftMonth = (month: Month, by: number): Month => monthAt(monthInde
 
 export const monthsBetween = (from: Month, to: Month): number => monthIndex(to) - monthIndex(from);
 
-export const getLaterMonth = (first: Month, second: Month): Month =>
-  first > second ? first : second;
-
 /** `count` months in a row. */
 export function monthsFrom(first: Month, count: number): Month[] {
   return Array.from({ length: count }, (_, offset) => shiftMonth(first, offset));
@@ -73,7 +70,7 @@ export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNu
 /** 0 for Sunday through 6 for Saturday. Day number 0 is a Thursday. */
 export const getWeekday = (number: number): number => (((number + 4) % 7) + 7) % 7;
 
-export const formatDayNumber = (number: number): Day =>
+const formatDayNumber = (number: number): Day =>
   new Date(number * MS_PER_DAY).toISOString().slice(0, 10);
 
 export const shiftDay = (day: Day, dayCount: number): Day =>

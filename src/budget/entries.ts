@@ -13,6 +13,7 @@ import {
   listMovedPayments,
   type Payment,
 } from './payments';
+import { getPaymentId } from './paymentStatus';
 import { listShares, type Share } from './shares';
 import type { Day, Month } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
@@ -43,8 +44,6 @@ export function getBookingMonth(payment: Payment): Month {
   const movedDate = isSpread(payment) ? undefined : payment.override?.dueDate;
   return monthOf(movedDate ?? payment.scheduledDate);
 }
-
-const getPaymentId = ({ item, key }: Payment) => item.id + '@' + key;
 
 /** The id of the entry that holds `payment` in its booking month. */
 export const getEntryId = (payment: Payment): string =>

@@ -34,7 +34,7 @@ export interface DroppedChanges {
   shares: Entry[];
 }
 
-export interface EditPreview {
+interface EditPreview {
   /** Ascending by date. */
   payments: PaymentDiff[];
   /** Ascending. They cover every month from the item's start, unchanged ones included. */

@@ -19,7 +19,7 @@ export interface TermsEdit extends Partial<Terms> {
 }
 
 /** The first payment that an edit applies to, or all payments that have the shown values. */
-export type EditScope = Occurrence | 'correction';
+type EditScope = Occurrence | 'correction';
 
 /** The shown payment, or the one that an edited due date replaces. */
 export function getDefaultScope(item: RecurringItem, { shown, schedule }: TermsEdit): Occurrence {

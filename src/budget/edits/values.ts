@@ -38,7 +38,7 @@ export function correctAmount(item: RecurringItem, key: PaymentKey, cents: numbe
   return changeAmount(item, getChangeAt(item.amounts, key).from, cents);
 }
 
-export type ValueHistoryName = 'amounts' | 'payers' | 'shared';
+type ValueHistoryName = 'amounts' | 'payers' | 'shared';
 
 export function removeValueChange(
   item: RecurringItem,
