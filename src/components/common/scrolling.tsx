@@ -53,13 +53,24 @@ export function List<Row>({ grouped, form, ...rest }: ListProps<Row>) {
       initialNumToRender={9}
       maxToRenderPerBatch={5}
       windowSize={3}
-      renderScrollComponent={form ? renderFormScrollView : undefined}
+      renderScrollComponent={(props) => renderListScrollView(props, form)}
       ItemSeparatorComponent={grouped ? undefined : Gap}
       ListHeaderComponentStyle={grouped ? undefined : styles.header}
       contentContainerStyle={styles.listContent}
       {...rest}
     />
   );
+}
+
+/** A covered list reports a height and an offset of 0, for which it would unmount its rows. */
+function renderListScrollView({ onScroll, ...rest }: ScrollViewProps, form?: boolean) {
+  const props: ScrollViewProps = {
+    ...rest,
+    onScroll(event) {
+      if (event.nativeEvent.layoutMeasurement.height > 0) onScroll?.(event);
+    },
+  };
+  return form ? renderFormScrollView(props) : <ScrollView {...props} />;
 }
 
 function renderFormScrollView(props: ScrollViewProps) {
