@@ -65,3 +65,35 @@ test('a paused tab shows the changes that it missed', async ({ app, page }) => {
   await app.tap('tab-items');
   await expect(app.get('item-row')).toHaveCount(2);
 });
+
+test('a list that is covered while it scrolls keeps its rows', async ({ app }) => {
+  const names = Array.from({ length: 60 }, (_, index) => `Cost ${100 + index}`);
+  await app.startWith(household(names.map((name) => cost(name, 10))));
+  const list = app.get('screen-content').locator('[tabindex="0"]').first();
+  await expect(async () => {
+    await list.evaluate((element) => (element.scrollTop += element.clientHeight));
+    await expect(app.get('entry-row', 'Cost 150')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+
+  await list.evaluate(async (element) => {
+    element.scrollTop += 1;
+    await new Promise((resolve) => element.addEventListener('scroll', resolve));
+    document.querySelector('[data-testid="add-item"]').click();
+  });
+  await app.tap('back');
+  await app.waitForPressGuard();
+  await expect(app.get('entry-row', 'Cost 150')).toBeInViewport();
+});
+
+test('a short swipe shows Delete, but keeps the item', async ({ app, page }) => {
+  await app.startWith(household([cost('Rent', 900)]));
+  await app.tap('tab-items');
+  await app.get('item-row').hover();
+  const { x, y, width, height } = await app.get('item-row').boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 - 70, y + height / 2, { steps: 10 });
+  await expect(page.getByText('Delete', { exact: true })).toBeVisible();
+  await page.mouse.up();
+  await expect(page.getByText('Delete', { exact: true })).toHaveCount(0);
+  await expect(page.getByTestId('item-row')).toHaveCount(1);
+});
