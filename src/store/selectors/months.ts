@@ -5,11 +5,13 @@ import { createSelector } from './createSelector';
 import { selectFirstMonth, selectItems, selectRoundingUnit, selectToday } from './household';
 import { shiftMonth } from '../../budget/calendar';
 import { buildLegend } from '../../budget/legend';
+import { memoizeByIdentity } from '../../budget/memoize';
 import { bookMonth, type Ledger } from '../../budget/month';
 import { listMonthChanges } from '../../budget/monthChanges';
 import { listMonthPayments } from '../../budget/monthPayments';
 import { calculateReserves } from '../../budget/reserves';
 import type { Month } from '../../types/calendar';
+import type { RecurringItem } from '../../types/item';
 import type { RootState } from '../rootReducer';
 
 /** Enough for the screens that are open at once. Paging through months must not grow the heap. */
@@ -33,9 +35,15 @@ export const selectLegend = createSelector([selectMonth, selectCategories], (boo
   buildLegend(booked.expenses, categories),
 );
 
+/** Memoised by month and item, so that a change to one item lists only its payments again. */
+const getItemPaymentLookup = lruMemoize(
+  (month: Month) => memoizeByIdentity((item: RecurringItem) => listMonthPayments([item], month)),
+  MONTH_CACHE_OPTIONS,
+);
+
 /** Returns a cached `listMonthPayments` for the household's items. */
 export const selectMonthPaymentLookup = createSelector([selectItems], (items) =>
-  lruMemoize((month: Month) => listMonthPayments(items, month), MONTH_CACHE_OPTIONS),
+  lruMemoize((month: Month) => items.flatMap(getItemPaymentLookup(month)), MONTH_CACHE_OPTIONS),
 );
 
 /** The expenses that are due in a month, in full and unsorted. */
