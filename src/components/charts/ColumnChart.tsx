@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
@@ -48,16 +49,6 @@ export function ColumnChart(props: Props) {
   const ticks = listAxisTicks(columns.flatMap(({ bar, line = 0 }) => [bar, line]));
   const getY = createScale(ticks);
 
-  function renderBar({ bar, color, isForecast }: ChartColumn) {
-    if (bar === 0) return null;
-    const bounds = { top: getY(Math.max(bar, 0)), height: Math.abs(getY(bar) - getY(0)) };
-    return isForecast ? (
-      <Hatching color={color} style={[styles.bar, bounds]} />
-    ) : (
-      <View style={[styles.bar, bounds, { backgroundColor: color }]} />
-    );
-  }
-
   return (
     <View style={styles.chart}>
       <View aria-hidden style={ticks.length > 1 ? styles.axis : styles.singleTickAxis}>
@@ -79,23 +70,17 @@ export function ColumnChart(props: Props) {
             ]}
           />
         ))}
-        {columns.map((column, index) => (
-          <Touchable
+        {columns.map(({ key, bar, line, ...column }, index) => (
+          <ColumnButton
             key={index}
-            aria-label={column.spoken}
+            {...column}
+            columnKey={key}
+            barTop={getY(Math.max(bar, 0))}
+            barHeight={Math.abs(getY(bar) - getY(0))}
+            isSelected={key === selectedKey}
             testID={testID}
-            style={[styles.column, column.key === selectedKey && styles.selectedColumn]}
-            onPress={() => onSelect(column.key)}
-          >
-            {renderBar(column)}
-            <Text
-              variant={column.key === selectedKey ? 'tag' : 'small'}
-              align="center"
-              maxFontSizeMultiplier={1.3}
-            >
-              {column.label}
-            </Text>
-          </Touchable>
+            onSelect={onSelect}
+          />
         ))}
         {lineColor !== undefined && (
           <View aria-hidden style={styles.overlay}>
@@ -123,6 +108,43 @@ export function ColumnChart(props: Props) {
     </View>
   );
 }
+
+interface ColumnButtonProps
+  extends Omit<ChartColumn, 'key' | 'bar' | 'line'>, Pick<Props, 'testID' | 'onSelect'> {
+  columnKey: string;
+  barTop: number;
+  barHeight: number;
+  isSelected: boolean;
+}
+
+const ColumnButton = memo(function ColumnButton(props: ColumnButtonProps) {
+  const { columnKey, label, spoken, color, isForecast, isSelected, testID, onSelect } = props;
+  const styles = useStyles();
+
+  function renderBar() {
+    if (props.barHeight === 0) return null;
+    const bounds = { top: props.barTop, height: props.barHeight };
+    return isForecast ? (
+      <Hatching color={color} style={[styles.bar, bounds]} />
+    ) : (
+      <View style={[styles.bar, bounds, { backgroundColor: color }]} />
+    );
+  }
+
+  return (
+    <Touchable
+      aria-label={spoken}
+      testID={testID}
+      style={[styles.column, isSelected && styles.selectedColumn]}
+      onPress={() => onSelect(columnKey)}
+    >
+      {renderBar()}
+      <Text variant={isSelected ? 'tag' : 'small'} align="center" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chart: { flexDirection: 'row', gap: space.xs },
