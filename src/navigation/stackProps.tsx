@@ -1,6 +1,7 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { StackNavigationOptions } from '@react-navigation/stack';
 import { type ReactNode, useDeferredValue } from 'react';
+import { ThemeContext, useTheme } from 'styled-components/native';
 
 import { Coverable } from '../components/common/Coverable';
 import { PressGuard } from '../components/common/PressGuard';
@@ -15,10 +16,17 @@ const screenOptions: StackNavigationOptions = {
 };
 
 function StackScene({ children }: { children: ReactNode }) {
+  const isActive = useIsActiveRoute();
   const isContentReady = useDeferredValue(true, false);
+  // A covered screen follows a theme switch after the visible one has painted.
+  const theme = useTheme();
+  const deferredTheme = useDeferredValue(theme);
+
   return (
-    <Coverable isCovered={!useIsActiveRoute()}>
-      <IsContentReadyContext value={isContentReady}>{children}</IsContentReadyContext>
+    <Coverable isCovered={!isActive}>
+      <ThemeContext value={isActive ? theme : deferredTheme}>
+        <IsContentReadyContext value={isContentReady}>{children}</IsContentReadyContext>
+      </ThemeContext>
     </Coverable>
   );
 }
