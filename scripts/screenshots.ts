@@ -2,6 +2,7 @@
 
 import { test } from '../test/browser/support/test';
 import { startWithTourHousehold, TAB_TOURS, tourEmpty } from '../test/browser/support/tour';
+import { cost, household, income, quarterly, yearly } from '../test/builders';
 
 const LOCALES = { en: 'en-IE', de: 'de-DE' };
 const DISPLAYS = {
@@ -43,15 +44,33 @@ for (const [language, locale] of Object.entries(LOCALES)) {
   }
 }
 
+const README_HOUSEHOLD = household([
+  income('Salary', 3200, { startDate: '2026-01-25', categoryId: 'work' }),
+  cost('Rent', 1050, { startDate: '2026-01-01', categoryId: 'housing' }),
+  cost('Gym', 29, { startDate: '2026-01-03', categoryId: 'health' }),
+  cost('Electricity', 92, { startDate: '2026-01-10', categoryId: 'utilities' }),
+  cost('Water', 90, {
+    ...quarterly,
+    startDate: '2026-01-12',
+    categoryId: 'utilities',
+    paidManuallyFrom: '2027-01-01',
+  }),
+  cost('Travel pass', 63, { startDate: '2026-01-15', categoryId: 'transport' }),
+  cost('Internet', 39.99, { startDate: '2026-01-20', categoryId: 'communication' }),
+  cost('Streaming', 13.99, { startDate: '2026-01-22', categoryId: 'subscriptions' }),
+  cost('Childcare', 240, { startDate: '2026-01-05', categoryId: 'family' }),
+  cost('Car insurance', 1200, { ...yearly, startDate: '2026-03-15', categoryId: 'insurance' }),
+]);
+
 test.describe(() => {
-  test.use({ deviceScaleFactor: 1.5 });
+  test.use({ deviceScaleFactor: 2 });
 
   test('readme', async ({ app, page }) => {
     const saveScreenshot = async (name) => {
       await page.waitForTimeout(1000);
       await page.screenshot({ path: `docs/images/${name}.png` });
     };
-    await app.open('?sample=usual&pro=1');
+    await app.startWith(README_HOUSEHOLD);
     await app.get('before-payday').waitFor();
     await saveScreenshot('home');
 
@@ -65,7 +84,7 @@ test.describe(() => {
 
     await page.emulateMedia({ colorScheme: 'light' });
     await app.openItem('Car insurance');
-    await app.fillItem({ amount: '720' });
+    await app.fillItem({ amount: '1440' });
     await app.tap('item-save');
     await saveScreenshot('save');
   });

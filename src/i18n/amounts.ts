@@ -58,5 +58,7 @@ export function createAmountFormat(language: Language, currency: string, locale:
     /** Returns 0 if `typed` is not a valid amount. */
     centsOf: (typed: string) => parseAmount(typed, parserDefaults).cents ?? 0,
     percent: (value: number | undefined) => (value === undefined ? NO_FIGURE : `${value}\u00A0%`),
+    /** The whole percent of a part that is greater than zero. */
+    share: (percent: number) => `${percent === 0 ? '<1' : percent}\u00A0%`,
   };
 }

@@ -16,7 +16,7 @@ interface Props {
 
 export function Breakdowns({ report, caption }: Props) {
   const { t } = useTranslation();
-  const { money, percent } = useFormat();
+  const format = useFormat();
   const categories = useRootSelector(selectCategories);
   const people = useRootSelector(selectPeople);
   const breakdowns = [
@@ -35,7 +35,7 @@ export function Breakdowns({ report, caption }: Props) {
               key: owner.id,
               label: owner.name,
               color: owner.color,
-              text: `${money(cents)} · ${percent(share)}`,
+              text: `${format.money(cents)} · ${format.share(share)}`,
               fraction: share / 100,
             }))}
           />

@@ -53,8 +53,7 @@ function describeItemCounts(t: TFunction, { itemCount, endedCount }: CategoryTot
 
 function ShareBar({ share, color }: { share: number; color: string }) {
   const styles = useStyles();
-  const { percent } = useFormat();
-  const roundedPercent = Math.round(share * 100);
+  const format = useFormat();
   return (
     <View style={styles.line}>
       <View style={styles.track}>
@@ -67,7 +66,7 @@ function ShareBar({ share, color }: { share: number; color: string }) {
         maxFontSizeMultiplier={1.2}
         style={styles.percent}
       >
-        {roundedPercent === 0 ? `<${percent(1)}` : percent(roundedPercent)}
+        {format.share(Math.round(share * 100))}
       </Text>
     </View>
   );

@@ -1,7 +1,7 @@
 import { styled } from 'styled-components/native';
 
 import { Card } from './Card';
-import { Between, Wrap } from './layout';
+import { Between } from './layout';
 import { Text } from './Text';
 import type { Tone } from '../../constants/themes';
 import { space } from '../../constants/tokens';
@@ -21,27 +21,24 @@ interface Props {
 export function FigureTable({ headings, rows, rowID }: Props) {
   return (
     <Card>
-      <Wrap aria-hidden>
-        {headings.map((heading, at) => (
-          <Heading
-            key={at}
-            variant="label"
-            tone="secondary"
-            align={at ? 'right' : 'left'}
-            numberOfLines={2}
-          >
-            {heading}
-          </Heading>
-        ))}
-      </Wrap>
+      <Between aria-hidden>
+        <Text variant="label" tone="secondary" numberOfLines={1}>
+          {headings[0]}
+        </Text>
+        <RightCell variant="label" tone="secondary" numberOfLines={1}>
+          {headings[1]}
+        </RightCell>
+      </Between>
       {rows.map(({ title, note, noteTone = 'secondary', cells }) => (
         <Ruled
           key={title}
           accessible
           role="group"
-          aria-label={[title, ...cells.map((cell, at) => `${headings[at]}: ${cell}`), note].join(
-            ', ',
-          )}
+          aria-label={[
+            title,
+            ...cells.map((cell, index) => `${headings[index]}: ${cell}`),
+            note,
+          ].join(', ')}
           testID={rowID}
         >
           <Between>
@@ -61,11 +58,6 @@ export function FigureTable({ headings, rows, rowID }: Props) {
     </Card>
   );
 }
-
-const Heading = styled(Text)`
-  flex: 1;
-  min-width: 0;
-`;
 
 const RightCell = styled(Text)`
   margin-left: auto;

@@ -6,7 +6,6 @@ import type { MonthTotals } from '../../budget/month';
 import { PickerField } from '../../components/common/Field';
 import { getBalanceTone } from '../../components/common/FigureCard';
 import { FigureTable } from '../../components/common/FigureTable';
-import { Half, Wrap } from '../../components/common/layout';
 import { Note } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
@@ -73,14 +72,8 @@ export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
     <StackedScreen title={t('scenarios.comparison')}>
       <ProGate>
         <Scroll form>
-          <Wrap $rowGap="md">
-            <Half>
-              <PickerField {...left.field} testID="compare-left" />
-            </Half>
-            <Half>
-              <PickerField {...right.field} testID="compare-right" />
-            </Half>
-          </Wrap>
+          <PickerField {...left.field} testID="compare-left" />
+          <PickerField {...right.field} testID="compare-right" />
           <Note>{t('scenarios.comparisonNote')}</Note>
           <FigureTable headings={[left.name, right.name]} rows={rows} rowID="comparison-row" />
         </Scroll>
