@@ -132,7 +132,11 @@ describe('income is told from costs', () => {
   });
 
   test('a negative amount among positive costs is a refund', async () => {
-    expect(listKinds(await preview('Name,Cost\nChoir,12\nClay,5\nRebate,-3'))).toEqual(['Choir: expense', 'Clay: expense', 'Rebate: income']);
+    expect(listKinds(await preview('Name,Cost\nChoir,12\nClay,5\nRebate,-3'))).toEqual([
+      'Choir: expense',
+      'Clay: expense',
+      'Rebate: income',
+    ]);
   });
 
   test('a row without an amount stays a cost among mixed signs', async () => {
@@ -273,4 +277,9 @@ describe('people', () => {
   test('without Pro, every item goes to the first person', async () => {
     expect(listPayers(await preview(text))).toEqual(['Me', 'Me']);
   });
+});
+
+test.each(['Nanny wages', 'Lohn Putzhilfe'])('%s is a cost', async (name) => {
+  const { items } = await preview(`Name,Amount\n${name},400`);
+  expect(items[0].kind).toBe('expense');
 });

@@ -25,10 +25,12 @@ export function parseKind(cell: string): ItemKind | undefined {
 const INCOME_NAME =
   /\b(salary|wages?|pay ?che(ck|que)s?|income|(child )?benefits?|state pension|side job|(netto|monats)?(gehalt|lohn|einkommen)|(kinder|eltern|wohn|weihnachts|urlaubs|arbeitslosen)geld|(neben|mini)job|(miet)?einnahmen?)\b|^(pay|rente)$/;
 const COST_NAME = /tax|insurance|protection|sacrifice|fee|steuer|versicherung|gebue?hr/;
+/** The household pays these people's wages. */
+const EMPLOYEE_NAME = /nanny|cleaner|carer|au pair|babysit|putz|haushaltshilfe|tagesmutter/;
 
 export function isIncomeName(name: string): boolean {
   const words = normalizeWords(name);
-  return INCOME_NAME.test(words) && !COST_NAME.test(words);
+  return INCOME_NAME.test(words) && !COST_NAME.test(words) && !EMPLOYEE_NAME.test(words);
 }
 
 const SUM_WORD =
