@@ -12,6 +12,7 @@ export interface CalendarMonth {
   index: number;
   /** The `dayNumber` of its 1st. */
   firstDay: number;
+  firstWeekday: number;
   length: number;
   /** Caches its dates by day of the month, so that all schedules share them. */
   dates: Day[];
@@ -87,13 +88,8 @@ export function calendarMonth(index: number): CalendarMonth {
     const year = Math.floor(index / 12);
     const month = monthAt(index);
     const length = getDaysInMonth(new Date(year, index % 12, 15));
-    calendar = {
-      month,
-      index,
-      firstDay: Date.UTC(year, index % 12) / MS_PER_DAY,
-      length,
-      dates: [],
-    };
+    const firstDay = Date.UTC(year, index % 12) / MS_PER_DAY;
+    calendar = { month, index, firstDay, firstWeekday: getWeekday(firstDay), length, dates: [] };
     if (calendarMonths.size >= MAX_CACHED_MONTHS) calendarMonths.clear();
     calendarMonths.set(index, calendar);
   }

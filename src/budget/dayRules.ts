@@ -15,11 +15,8 @@ const WORKING_DAY_OFFSETS: Record<WeekendShift, readonly number[]> = {
   after: [1, 0, 0, 0, 0, 0, 2],
 };
 
-const getWorkingDayOffset = (number: number, shift: WeekendShift) =>
-  WORKING_DAY_OFFSETS[shift][getWeekday(number)] ?? 0;
-
 export function applyWeekendShift(day: Day, shift: WeekendShift): Day {
-  const offset = getWorkingDayOffset(dayNumber(day), shift);
+  const offset = WORKING_DAY_OFFSETS[shift][getWeekday(dayNumber(day))] ?? 0;
   return offset === 0 ? day : shiftDay(day, offset);
 }
 
@@ -28,16 +25,28 @@ export const getDayRules = ({ dayRules, anchorDate }: Schedule): DayRule[] =>
   dayRules ?? [{ type: 'dayOfMonth', day: dayOfMonth(anchorDate) }];
 
 /** Returns the day of the month, from 1, that `rule` selects. */
-export function resolveDayRule(rule: DayRule, { firstDay, length }: CalendarMonth): number {
+export function resolveDayRule(rule: DayRule, { firstWeekday, length }: CalendarMonth): number {
   if (rule.type === 'dayOfMonth') return rule.day < length ? rule.day : length;
-  const lastDay = firstDay + length - 1;
-  if (rule.type === 'lastWorkingDay') return length + getWorkingDayOffset(lastDay, 'before');
-  if (rule.ordinal === -1) return length - ((getWeekday(lastDay) - rule.weekday + 7) % 7);
-  return 1 + ((rule.weekday - getWeekday(firstDay) + 7) % 7) + (rule.ordinal - 1) * 7;
+  const lastWeekday = (firstWeekday + length - 1) % 7;
+  if (rule.type === 'lastWorkingDay')
+    return length + (WORKING_DAY_OFFSETS.before[lastWeekday] ?? 0);
+  if (rule.ordinal === -1) return length - ((lastWeekday - rule.weekday + 7) % 7);
+  return 1 + ((rule.weekday - firstWeekday + 7) % 7) + (rule.ordinal - 1) * 7;
 }
 
-/** The dates that `rules` select in one month, ascending. */
-export function listRuleDates(rules: readonly DayRule[], calendar: CalendarMonth): Day[] {
-  const dates = rules.map((rule) => getDate(calendar, resolveDayRule(rule, calendar)));
-  return dates.length > 1 ? dates.sort() : dates;
+/** Appends the one or two dates that `rules` select in one month to `dates`, ascending. */
+export function appendRuleDates(
+  dates: Day[],
+  rules: readonly DayRule[],
+  calendar: CalendarMonth,
+): void {
+  const firstRule = rules[0];
+  const secondRule = rules[1];
+  if (!firstRule) return;
+  const firstDay = resolveDayRule(firstRule, calendar);
+  const secondDay = secondRule ? resolveDayRule(secondRule, calendar) : firstDay;
+  const earlierDay = firstDay < secondDay ? firstDay : secondDay;
+  const laterDay = firstDay < secondDay ? secondDay : firstDay;
+  dates.push(calendar.dates[earlierDay] ?? getDate(calendar, earlierDay));
+  if (secondRule) dates.push(calendar.dates[laterDay] ?? getDate(calendar, laterDay));
 }

@@ -8,7 +8,7 @@ import {
   monthIndex,
   monthIndexOfDayNumber,
 } from './calendar';
-import { getDayRules, listRuleDates } from './dayRules';
+import { appendRuleDates, getDayRules } from './dayRules';
 import { getCycleLength, isDayBased, isOneOff, isSameFrequency } from './interval';
 import { memoizeByIdentity } from './memoize';
 import { LAST_MONTH } from '../constants/limits';
@@ -65,7 +65,7 @@ export function listScheduledDates(schedule: Schedule, calendars: readonly Calen
   let offset = roundUpToStep(0, anchor - first.index, step);
   for (let calendar = calendars[offset]; calendar; calendar = calendars[(offset += step)]) {
     if (months && !includesMonth(schedule, calendar.index)) continue;
-    if (dayRules) dates.push(...listRuleDates(dayRules, calendar));
+    if (dayRules) appendRuleDates(dates, dayRules, calendar);
     else dates.push(calendar.dates[anchorDay] ?? getDate(calendar, anchorDay));
   }
   return dates;

@@ -1,6 +1,6 @@
 // Completes a schedule that was picked without a date.
-import { calendarMonth, firstDayOf, monthIndex, monthOf } from './calendar';
-import { listRuleDates } from './dayRules';
+import { calendarMonth, firstDayOf, getDate, monthIndex, monthOf } from './calendar';
+import { resolveDayRule } from './dayRules';
 import { setDueDate } from './edits/anchors';
 import { getCycleLength, isDayBased, isOneOff } from './interval';
 import { findScheduledDate } from './schedule';
@@ -31,6 +31,10 @@ export function completeSchedule(template: Schedule, parts: DueParts, today: Day
     ? (parts.month ?? thisMonth)
     : monthOf(findScheduledDate(template, firstDayOf(thisMonth)) ?? today);
   const dayRules: DayRule[] = template.dayRules ?? [{ type: 'dayOfMonth', day: parts.day ?? 1 }];
-  const [anchorDate = today] = listRuleDates(dayRules, calendarMonth(monthIndex(month)));
+  const calendar = calendarMonth(monthIndex(month));
+  const anchorDate = getDate(
+    calendar,
+    Math.min(...dayRules.map((rule) => resolveDayRule(rule, calendar))),
+  );
   return setDueDate({ ...template, dayRules }, anchorDate);
 }
