@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, memo, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -10,6 +10,7 @@ import { createThemedStyles } from './createThemedStyles';
 import { FieldSequence } from './FieldSequence';
 import { IconButton } from './IconButton';
 import { NoticeOutlet } from './NoticeOutlet';
+import { useCurrentNotice } from './notices';
 import { Text } from './Text';
 import { estimateLongestWordWidth } from './textFit';
 import { MAX_TITLE_FONT_SCALE, size, space } from '../../constants/tokens';
@@ -52,13 +53,31 @@ export function Screen({ title, left, right, footer, children }: Props) {
       <View style={styles.fill} testID="screen-content">
         <FieldSequence>{children}</FieldSequence>
       </View>
-      <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
-        <NoticeOutlet />
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </KeyboardStickyView>
+      <ScreenBottom footer={footer} keyboardOffset={tabBarHeight ?? insets.bottom} />
     </View>
   );
 }
+
+interface BottomProps {
+  footer: ReactNode;
+  keyboardOffset: number;
+}
+
+/** The notice and the footer. Their animated view mounts once there is one of them to show. */
+const ScreenBottom = memo(function ScreenBottom({ footer, keyboardOffset }: BottomProps) {
+  const styles = useStyles();
+  const notice = useCurrentNotice();
+  const [isNeeded, setNeeded] = useState(false);
+  if (!isNeeded && (footer || notice)) setNeeded(true);
+  if (!isNeeded) return null;
+
+  return (
+    <KeyboardStickyView offset={{ opened: keyboardOffset }}>
+      <NoticeOutlet />
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </KeyboardStickyView>
+  );
+});
 
 /** A title whose longest word does not fit is set smaller, and then truncated rather than broken. */
 export function ScreenTitle({ children }: { children: string }) {
