@@ -1,4 +1,13 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import {
+  createContext,
+  Fragment,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useDeferredValue,
+  useMemo,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -57,14 +66,7 @@ function listRows(
 /** Rows hold no state, so with index keys another month updates the mounted views in place. */
 const getRowKey = (_: Row, index: number) => String(index);
 
-function renderCell({ item: row, index }: { item: Row; index: number }) {
-  return index < IMMEDIATE_ROW_COUNT ? renderRow(row) : <DeferredRow row={row} />;
-}
-
-/** Keeps its previous content until the top of the screen has been painted. */
-function DeferredRow({ row }: { row: Row }) {
-  return renderRow(useDeferredValue(row));
-}
+const renderCell = ({ item: row }: { item: Row }) => renderRow(row);
 
 function renderRow(row: Row) {
   switch (row.type) {
@@ -77,20 +79,45 @@ function renderRow(row: Row) {
   }
 }
 
-/** Entries under headings, with the pending ones first. A group without entries is omitted. */
+/** Lets the top of the list update without a render of the list and its cells. */
+const ListTopContext = createContext<ReactNode>(null);
+
+function ListTop() {
+  return use(ListTopContext);
+}
+
+/**
+ * Entries under headings, with the pending ones first. A group without entries is omitted. The
+ * header and the first rows update at once, and the rest after they have been painted.
+ */
 export function EntryList({ groups, header, footer, empty }: Props) {
   const isPending = useRootSelector(selectPendingPredicate);
-  return (
+  const rows = useMemo(
+    () => groups.flatMap((group) => listRows(group, isPending)),
+    [groups, isPending],
+  );
+
+  const top = (
+    <>
+      {header}
+      {rows.slice(0, IMMEDIATE_ROW_COUNT).map((row, index) => (
+        <Fragment key={index}>{renderRow(row)}</Fragment>
+      ))}
+      {rows.length === 0 && empty}
+    </>
+  );
+  const deferredList = useDeferredValue(
     <List
       grouped
-      data={groups.flatMap((group) => listRows(group, isPending))}
+      data={rows.slice(IMMEDIATE_ROW_COUNT)}
+      initialNumToRender={3}
       keyExtractor={getRowKey}
       renderItem={renderCell}
-      ListHeaderComponent={header}
+      ListHeaderComponent={ListTop}
       ListFooterComponent={footer}
-      ListEmptyComponent={empty}
-    />
+    />,
   );
+  return <ListTopContext value={top}>{deferredList}</ListTopContext>;
 }
 
 const SectionLabel = memo(function SectionLabel({ section, kind }: LabelProps) {
