@@ -11,10 +11,12 @@ import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
 import { createManualBackup, pickBackupFolder } from '../../store/thunks/backups';
 import { runDailyBackup, setDailyBackupPassphrase } from '../../store/thunks/dailyBackups';
 import { LinkButton } from '../common/Button';
+import { IconButton } from '../common/IconButton';
 import { Inert } from '../common/Inert';
 import { ListRow } from '../common/ListRow';
 import { showNotice } from '../common/notices';
 import { PRESS_GUARD_MS } from '../common/PressGuard';
+import { useHasLargeText } from '../common/useFontScale';
 
 function showError(errorMessage: string | undefined): void {
   if (errorMessage) showNotice(errorMessage);
@@ -94,16 +96,20 @@ function BackupReminderRow({ reminder, onSnooze }: { reminder: BackupReminder; o
       title={t(`data.status.${reminder}.title`)}
       detail={t(`data.status.${reminder}.detail`)}
       testID="backup-reminder"
-      accessory={
-        <LinkButton
-          label={t('data.status.snooze')}
-          style={styles.snoozeButton}
-          testID="backup-snooze"
-          onPress={onSnooze}
-        />
-      }
+      accessory={<SnoozeButton onPress={onSnooze} />}
       onPress={() => runWithPassphrase(t('data.backUp'), createExternalCopy)}
     />
+  );
+}
+
+function SnoozeButton({ onPress }: { onPress(): void }) {
+  const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const buttonProps = { label: t('data.status.snooze'), testID: 'backup-snooze', onPress };
+  return hasLargeText ? (
+    <IconButton icon="close" {...buttonProps} />
+  ) : (
+    <LinkButton style={styles.snoozeButton} {...buttonProps} />
   );
 }
 

@@ -11,6 +11,7 @@ import { ErrorMessage } from '../common/Note';
 import { PressGuard } from '../common/PressGuard';
 import { StackedScreen } from '../common/Screen';
 import { Scroll } from '../common/scrolling';
+import { useHasLargeText } from '../common/useFontScale';
 import { ProGate } from '../pro/ProGate';
 
 const ScrollRefContext = createContext<RefObject<ScrollView | null>>({ current: null });
@@ -33,6 +34,7 @@ interface Props extends ItemFormProps {
 export function ItemFormScreen(props: Props) {
   const { form, title, isLocked, children, onSave, onDelete, onAddAnother } = props;
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const scrollRef = useRef<ScrollView>(null);
   const guardRef = useRef<LeaveGuardHandle>(null);
   const leave = () => guardRef.current?.leave();
@@ -45,19 +47,21 @@ export function ItemFormScreen(props: Props) {
     if (submission && (await onSave(submission))) onSaved();
   }
 
+  const addAnotherButton = onAddAnother && (
+    <Button
+      kind="secondary"
+      label={t('editor.addAnother')}
+      testID="item-save-another"
+      style={styles.secondaryButton}
+      onPress={() => save(onAddAnother)}
+    />
+  );
+
   const footer = (
     <>
       {choiceError && <ErrorMessage>{choiceError}</ErrorMessage>}
       <View style={styles.buttons}>
-        {onAddAnother && (
-          <Button
-            kind="secondary"
-            label={t('editor.addAnother')}
-            testID="item-save-another"
-            style={styles.secondaryButton}
-            onPress={() => save(onAddAnother)}
-          />
-        )}
+        {!hasLargeText && addAnotherButton}
         <Button
           label={t('common.save')}
           testID="item-save"
@@ -72,6 +76,7 @@ export function ItemFormScreen(props: Props) {
   const fields = (
     <Scroll form ref={scrollRef}>
       <ScrollRefContext value={scrollRef}>{children}</ScrollRefContext>
+      {hasLargeText && addAnotherButton}
     </Scroll>
   );
 

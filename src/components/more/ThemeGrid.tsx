@@ -8,18 +8,15 @@ import { settingsChanged } from '../../store/slices/settingsSlice';
 import { Disc } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { useFontScale } from '../common/useFontScale';
+import { useHasLargeText } from '../common/useFontScale';
 import { useRequirePro } from '../pro/useRequirePro';
-
-/** Above this font scale, a theme's name is wider than a quarter of the narrowest phone. */
-const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
 
 export function ThemeGrid() {
   const { t } = useTranslation();
   const { scheme } = useTheme();
   const dispatch = useRootDispatch();
   const requirePro = useRequirePro();
-  const columnCount = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE ? 2 : 4;
+  const columnCount = useHasLargeText() ? 2 : 4;
   const current = useRootSelector(({ settings, device }) =>
     accentOf(settings.themeId, device.proOwned),
   );

@@ -7,7 +7,7 @@ import { SetupField } from './SetupField';
 import { isFilled } from './setupRows';
 import { SetupTiming } from './SetupTiming';
 import type { SetupForm } from './useSetupForm';
-import { MAX_FONT_SCALE, radius, size, space } from '../../constants/tokens';
+import { radius, size, space } from '../../constants/tokens';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { useCategory } from '../../hooks/useCategory';
 import { selectDefaultCategoryId } from '../../store/selectors/categories';
@@ -15,6 +15,7 @@ import { createThemedStyles } from '../common/createThemedStyles';
 import { Field } from '../common/Field';
 import { Disc } from '../common/Icon';
 import { Text } from '../common/Text';
+import { useFontScale } from '../common/useFontScale';
 
 const VALIDATED_FIELDS = ['name', 'amount', 'day', 'month', 'date'] as const;
 
@@ -29,7 +30,7 @@ const MIN_AMOUNT_LENGTH = 7;
 /** The field grows with a long amount, so that it is never cut off. */
 function getAmountWidth(amount: string, currencySign: string, fontScale: number): number {
   const characterCount = currencySign.length + Math.max(amount.length, MIN_AMOUNT_LENGTH);
-  return AMOUNT_PADDING + characterCount * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  return AMOUNT_PADDING + characterCount * CHARACTER_WIDTH * fontScale;
 }
 
 interface Props {
@@ -43,7 +44,8 @@ export const SetupRow = memo(function SetupRow({ form, index }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const path = `rows.${index}` as const;
   // A plain subscription to `rows.1` matches by prefix, and so would also render for `rows.12`.
   const row = useWatch({ control, name: path, compute: (values) => ({ ...values }) });
@@ -64,7 +66,7 @@ export const SetupRow = memo(function SetupRow({ form, index }: Props) {
 
   const isBlank = !row.presetCategoryId && !isFilled(row);
   const label = row.name.trim() || t(`setup.other.${row.kind}`);
-  const nameWidth = MIN_NAME_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const nameWidth = MIN_NAME_WIDTH * fontScale;
   const amountWidth = getAmountWidth(row.amount, format.currencySign, fontScale);
 
   return (

@@ -172,7 +172,7 @@ export const spreadsheet = defineTexts({
     summary_one: 'Du übernimmst {{selected}} von {{count}} Zeile',
     summary_other: 'Du übernimmst {{selected}} von {{count}} Zeilen',
     keepsItems: 'Deine bisherigen Posten bleiben, wie sie sind.',
-    tapToCorrect: 'Tippe auf eine Zeile, um sie zu ändern.',
+    tapToCorrect: 'Tippe zum Ändern auf eine Zeile.',
     newCategories_one: 'Neue Kategorie: {{names}}',
     newCategories_other: 'Neue Kategorien: {{names}}',
     newPerson: 'Neue Person: {{name}}',
