@@ -120,7 +120,7 @@ test('check 9: split by income, the second person owes 250, booked next month', 
   await app.launchWith(couple(), { proOwned: true });
   expect(app.queryAll('settlement-row')).toHaveLength(0);
   await app.resumeAt('2027-02-01T08:00');
-  expect(app.getText(app.get('settlement-row'))).toMatch(/^Partner owes you .*1 Feb €250\.00$/);
+  expect(app.get('settlement-row', '1 Feb')).toHaveTextContent(/Partner owes you.*€250\.00/);
 });
 
 test('check 10: after two minutes in the background, the lock covers the figures', async () => {

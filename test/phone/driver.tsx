@@ -19,6 +19,9 @@ const TIME_STEP_MS = 100;
 /** Longer than a screen transition and the press guard, and shorter than any notice. */
 const SETTLE_MS = 800;
 
+// React's development build captures a stack for each element, and Jest allows 100 frames.
+Error.stackTraceLimit = 10;
+
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('../../index');
 const ProductionRoot = registerComponent.mock.lastCall[1]();
