@@ -24,7 +24,7 @@ export const insights = defineTexts({
       catchUpExplanation: 'Catching up covers the months before you entered a bill.',
     },
     changes: {
-      title: 'Since the month before',
+      title: 'What changed',
       since: 'Since {{month}}',
       effect: 'Effect on Available',
       months: 'From {{before}} to {{after}}',

@@ -23,7 +23,7 @@ export const scenarios = defineTexts({
       },
     },
     copyOf: 'Copy of “{{name}}”',
-    available: 'Available a month',
+    available: 'Available per month',
     againstReal: '{{amount}} compared with your real figures',
     howTo:
       'Switch items off, tap one to change it, or add new ones. Your real items stay as they are.',
