@@ -7,16 +7,49 @@ import { DEFAULT_SETTINGS } from '../../../constants/defaults';
 import { openBackup } from '../../backup/backupFile';
 import { migrate } from '../migrations';
 
-// The fixtures are what version 1 wrote. They never change: a later version must still open them.
+// The fixtures are what each version wrote. They never change: a later version must still open them.
+const readFixture = (name) => readFileSync(`test/fixtures/${name}.json`, 'utf8');
+const openFile = (name) =>
+  openBackup(fakeServices().crypto, fileOf(readFixture(name)), DEFAULT_SETTINGS);
+
+function launchOnStorage(name) {
+  const rows = Object.entries(JSON.parse(readFixture(name))).map(([key, value]) => [
+    key,
+    Buffer.from(value),
+  ]);
+  return runApp(fakeServices({ storage: memoryStorage(new Map(rows)) }));
+}
+
+describe('version 2', () => {
+  const expected = migrate(JSON.parse(readFixture('v2/plain')).payload, 2);
+
+  test('a plain file opens whole', async () => {
+    expect((await openFile('v2/plain')).household).toEqual(expected);
+  });
+
+  test('an encrypted file opens whole', async () => {
+    expect(await (await openFile('v2/encrypted')).unlock('fixture passphrase')).toEqual(expected);
+  });
+
+  test('stored data opens whole', async () => {
+    expect((await launchOnStorage('v2/stored')).household()).toEqual(expected);
+  });
+
+  test('stored data gives the same figures', async () => {
+    const app = await launchOnStorage('v2/stored');
+    expect(
+      ['2027-01', '2027-04', '2027-06'].map((month) => app.month(month).availableCents),
+    ).toEqual([285_200, 257_000, 391_000]);
+  });
+});
+
 describe('version 1', () => {
-  const fixture = (name) => readFileSync(`test/fixtures/v1/${name}.json`, 'utf8');
-  const open = (name) => openBackup(fakeServices().crypto, fileOf(fixture(name)), DEFAULT_SETTINGS);
-  const { payload } = JSON.parse(fixture('plain'));
+  const { payload } = JSON.parse(readFixture('v1/plain'));
   const expected = migrate(payload, 1);
 
   test('a plain file opens whole', async () => {
     expect(Object.values(payload).filter((table) => table.length === 0)).toEqual([]);
-    expect((await open('plain')).household).toEqual(expected);
+    expect((await openFile('v1/plain')).household).toEqual(expected);
   });
 
   test.each(['people', 'categories', 'scenarios', 'settings'])(
@@ -49,15 +82,11 @@ describe('version 1', () => {
   });
 
   test('an encrypted file opens whole', async () => {
-    expect(await (await open('encrypted')).unlock('fixture passphrase')).toEqual(expected);
+    expect(await (await openFile('v1/encrypted')).unlock('fixture passphrase')).toEqual(expected);
   });
 
   test('stored data opens whole, with the same figures', async () => {
-    const rows = Object.entries(JSON.parse(fixture('stored'))).map(([key, value]) => [
-      key,
-      Buffer.from(value),
-    ]);
-    const app = await runApp(fakeServices({ storage: memoryStorage(new Map(rows)) }));
+    const app = await launchOnStorage('v1/stored');
     expect(app.household()).toEqual(expected);
     expect(app.state().device).toMatchObject({
       lockEnabled: true,
