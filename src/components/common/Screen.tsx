@@ -20,7 +20,7 @@ const BAR_PADDING = 6;
 /** Something for every screen to show below its title. */
 export const BannerContext = createContext<ReactNode>(null);
 
-/** False in the first render of a stack's route. */
+/** False until a stack's route has been painted once. */
 export const IsContentReadyContext = createContext(true);
 
 interface Props {
