@@ -7,6 +7,7 @@ import { useOnResume } from './useOnResume';
 import { useProStatusCheck } from './useProStatusCheck';
 import { useReminderSync } from './useReminderSync';
 import { useRestoreNotice } from './useRestoreNotice';
+import { useStoreWarmUp } from './useStoreWarmUp';
 
 /** Runs the tasks that need no user input: on launch, on resume, and when their inputs change. */
 export function useLifecycleTasks(): void {
@@ -18,4 +19,5 @@ export function useLifecycleTasks(): void {
   useLimitNotice();
   useProStatusCheck(resumeCount);
   useAutomaticBackups(resumeCount);
+  useStoreWarmUp();
 }
