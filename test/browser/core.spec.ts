@@ -162,6 +162,7 @@ test('a long list draws only the rows near the viewport, and keeps its place und
 }) => {
   await app.open('?sample=large');
   await app.tap('tab-items');
+  await app.waitForPressGuard();
   const row = app.get('item-row').nth(11);
   await row.scrollIntoViewIfNeeded();
   const place = await row.boundingBox();
