@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { cost, THIS_MONTH } from './builders';
-import { calendarMonth, monthIndex, shiftMonth } from '../src/budget/calendar';
+import { getCalendarMonth, getMonthIndex, shiftMonth } from '../src/budget/calendar';
 import { isDayBased } from '../src/budget/interval';
 import { listScheduledDates } from '../src/budget/schedule';
 import { MAX_AMOUNT_CENTS } from '../src/constants/limits';
@@ -79,7 +79,9 @@ function createScheduleArbitrary(intervals) {
       if (months)
         schedule.months = [...new Set([...months, Number(day.slice(5, 7))])].sort((a, b) => a - b);
       if (!dayRules || isDayBased(interval)) return schedule;
-      const dates = listScheduledDates({ ...schedule, dayRules }, [calendarMonth(monthIndex(day))]);
+      const dates = listScheduledDates({ ...schedule, dayRules }, [
+        getCalendarMonth(getMonthIndex(day)),
+      ]);
       return { ...schedule, dayRules, anchorDate: dates.find((date) => date >= day) ?? dates[0] };
     });
 }

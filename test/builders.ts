@@ -2,7 +2,7 @@ import { INTERVAL_PRESETS } from '../src/budget/interval';
 import { bookMonth } from '../src/budget/month';
 import { createItem } from '../src/budget/newItem';
 import { listPayments } from '../src/budget/payments';
-import { firstLaunchState } from '../src/store/firstLaunch';
+import { createFirstLaunchState } from '../src/store/firstLaunch';
 
 export const TODAY = '2027-01-07';
 export const THIS_MONTH = '2027-01';
@@ -44,7 +44,7 @@ export const income = (name, amount, fields = {}) =>
   cost(name, amount, { kind: 'income', ...fields });
 
 export function household(recurringItems = [], tables = {}) {
-  const { device, ...empty } = firstLaunchState({ languageCode: 'en', currencyCode: 'EUR' });
+  const { device, ...empty } = createFirstLaunchState({ languageCode: 'en', currencyCode: 'EUR' });
   const [firstMonth] = recurringItems.map(({ startDate }) => startDate.slice(0, 7)).sort();
   return { ...empty, settings: { ...empty.settings, firstMonth }, recurringItems, ...tables };
 }

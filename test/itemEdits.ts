@@ -12,7 +12,7 @@ import {
   sometimes,
 } from './arbitraries';
 import { TODAY } from './builders';
-import { calendarMonth, monthIndex, monthOf, shiftMonth } from '../src/budget/calendar';
+import { getCalendarMonth, getMonthIndex, getMonth, shiftMonth } from '../src/budget/calendar';
 import { setDueDate } from '../src/budget/edits/anchors';
 import { changePause } from '../src/budget/edits/interruptions';
 import {
@@ -50,7 +50,7 @@ import { getReferencePayment } from '../src/budget/terms';
 
 const pickPayment = (item, pick) => picked(listPayments(item, { to: '2028-06-30' }), pick);
 const pickEntry = (item, { month, pick }) =>
-  picked(listEntries(item, calendarMonth(monthIndex(month)), 1), pick);
+  picked(listEntries(item, getCalendarMonth(getMonthIndex(month)), 1), pick);
 
 /** An edit in the editor, saved with one of the save sheet's three choices. */
 function editTerms(item, { month, pick, scopeName }, history, getFields) {
@@ -110,7 +110,7 @@ const EDITS = {
       const isSchedule = step.historyName === 'schedules';
       const target = pickPayment(isSchedule ? removeScheduleChange(item, from) : item, step.pick);
       if (!target) return { item };
-      const to = step.historyName === 'shared' ? monthOf(target.key) : target.key;
+      const to = step.historyName === 'shared' ? getMonth(target.key) : target.key;
       return {
         from: [from, to].sort()[0],
         item: isSchedule
@@ -122,7 +122,7 @@ const EDITS = {
     const step = picked(listHistorySteps(item), pick);
     if (scopeName === 'correction' || !canMoveStep(step)) {
       const { schedule, isShared } = getStepTerms(item, step);
-      const dueDate = `${monthOf(schedule.anchorDate)}-${[day.slice(8), '28'].sort()[0]}`;
+      const dueDate = `${getMonth(schedule.anchorDate)}-${[day.slice(8), '28'].sort()[0]}`;
       const terms = { amountCents: cents, personId, isShared: !isShared };
       return {
         item: correctStep(item, step, { ...terms, schedule: setDueDate(schedule, dueDate) }),
@@ -139,14 +139,14 @@ const EDITS = {
         item: moveStep(
           item,
           step,
-          step.name === 'shared' ? { ...target, key: monthOf(target.key) } : target,
+          step.name === 'shared' ? { ...target, key: getMonth(target.key) } : target,
         ),
       }
     );
   },
   changePause(item, { month, pick }) {
     const pause = picked(item.pauses, pick);
-    const from = pause && pick % 2 === 0 ? monthOf(pause.from) : month;
+    const from = pause && pick % 2 === 0 ? getMonth(pause.from) : month;
     return pause && { item: changePause(item, pause, from, shiftMonth(from, pick % 5)) };
   },
   pause: (item, { month, pick }) => ({
@@ -156,14 +156,14 @@ const EDITS = {
   unpause: (item, { month }) => ({ item: unpauseItem(item, month), from: month }),
   removePause(item, { pick }) {
     const pause = picked(item.pauses, pick);
-    return pause && { item: removePause(item, pause), from: monthOf(pause.from) };
+    return pause && { item: removePause(item, pause), from: getMonth(pause.from) };
   },
   end: (item, { end }) => ({ item: endItemWithDefaultMode(item, end, TODAY) }),
   resume: (item, { day }) =>
     day > item.end?.date &&
     item.schedules.every(({ value }) => !isOneOff(value)) && {
       item: resumeItem(item, day),
-      from: monthOf(item.end.date),
+      from: getMonth(item.end.date),
       typedDate: day,
     },
   start: (item, { month }) => ({ item: moveStart(item, month) }),

@@ -1,9 +1,9 @@
 import { CATALOGUE } from './catalogue';
 import { createSampleItem } from './item';
 import { createRandom } from './random';
-import { monthOf, shiftMonth } from '../../src/budget/calendar';
+import { getMonth, shiftMonth } from '../../src/budget/calendar';
 import { PALETTE } from '../../src/constants/palette';
-import { firstLaunchState } from '../../src/store/firstLaunch';
+import { createFirstLaunchState } from '../../src/store/firstLaunch';
 import type { Day } from '../../src/types/calendar';
 import type { StoredState } from '../../src/types/household';
 import type { DeviceLocale } from '../../src/types/locale';
@@ -16,10 +16,10 @@ interface Options {
 }
 
 /** A couple's household with ten years of history. The same options give the same household. */
-export function sampleHousehold({ itemCount, seed, today, locale }: Options): StoredState {
+export function createSampleHousehold({ itemCount, seed, today, locale }: Options): StoredState {
   const random = createRandom(seed);
-  const thisMonth = monthOf(today);
-  const empty = firstLaunchState(locale ?? { languageCode: 'en', currencyCode: 'EUR' });
+  const thisMonth = getMonth(today);
+  const empty = createFirstLaunchState(locale ?? { languageCode: 'en', currencyCode: 'EUR' });
   const isGerman = empty.settings.language === 'de';
   const partner = { id: 'person-2', name: 'Partner', color: PALETTE.purple, order: 2 };
 

@@ -1,10 +1,10 @@
 import type { CatalogueRow } from './catalogue';
 import type { Random } from './random';
 import {
-  calendarMonth,
-  firstDayOf,
+  getCalendarMonth,
+  getFirstDay,
   getLastDay,
-  monthIndex,
+  getMonthIndex,
   shiftMonth,
 } from '../../src/budget/calendar';
 import { endItem, pauseItem } from '../../src/budget/edits/lifecycle';
@@ -38,7 +38,7 @@ function addHistory(initial: RecurringItem, thisMonth: Month, random: Random): R
 function addOverride(item: RecurringItem, thisMonth: Month, random: Random): RecurringItem {
   const [entry] = listEntries(
     item,
-    calendarMonth(monthIndex(thisMonth) - random.between(0, 108)),
+    getCalendarMonth(getMonthIndex(thisMonth) - random.between(0, 108)),
     1,
   );
   if (!entry) return item;
@@ -83,7 +83,7 @@ export function createSampleItem(
 
   let item = addHistory(createFrom(-random.between(110, 120)), thisMonth, random);
   item = addOverride(addOverride(item, thisMonth, random), thisMonth, random);
-  if (englishName === 'Garage') return { ...item, paidManuallyFrom: firstDayOf(thisMonth) };
+  if (englishName === 'Garage') return { ...item, paidManuallyFrom: getFirstDay(thisMonth) };
   if (englishName !== 'Internet') return item;
   const termEndDate = getLastDay(shiftMonth(thisMonth, 3));
   return {

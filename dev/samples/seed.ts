@@ -1,5 +1,5 @@
-import { sampleHousehold } from './household';
-import { localDay } from '../../src/budget/calendar';
+import { createSampleHousehold } from './household';
+import { getLocalDay } from '../../src/budget/calendar';
 import type { Services } from '../../src/services';
 import { createSnapshotRepository } from '../../src/services/storage/snapshotRepository';
 
@@ -11,10 +11,10 @@ export async function seedSample(services: Services, sample: string | null): Pro
   const repository = createSnapshotRepository(services);
   if (!itemCount || (await repository.open()).outcome !== 'firstLaunch') return;
   await repository.commit(
-    sampleHousehold({
+    createSampleHousehold({
       itemCount,
       seed: 1,
-      today: localDay(services.clock.now()),
+      today: getLocalDay(services.clock.now()),
       locale: services.locale,
     }),
   );

@@ -1,8 +1,8 @@
-import { monthsBetween, shiftMonth } from './calendar';
+import { countMonthsBetween, shiftMonth } from './calendar';
 import { pickLater, sumBy } from './collections';
 import { type Entry, getCentsPaidBy } from './entries';
-import { divideHalfUp, median, percentOf } from './money';
-import { incomeShares, type Ledger, type MonthTotals } from './month';
+import { divideHalfUp, calculateMedian, calculatePercent } from './money';
+import { calculateIncomeShares, type Ledger, type MonthTotals } from './month';
 import { addToTotals, createEmptyTotals, mapItemMonths, sumEntries } from './monthSeries';
 import type { Month } from '../types/calendar';
 import type { Person } from '../types/household';
@@ -27,7 +27,7 @@ export interface Report {
 
 function createTrend(totals: MonthTotals, index: number, months: MonthTotals[]): MonthTrend {
   const baseline = months.slice(Math.max(index - BASELINE_MONTH_COUNT, 0), index);
-  const medianCents = median(baseline.map(({ expenseCents }) => expenseCents));
+  const medianCents = calculateMedian(baseline.map(({ expenseCents }) => expenseCents));
   return {
     ...totals,
     baselineMonthCount: baseline.length,
@@ -49,7 +49,7 @@ export function createReport(
   startMonth: Month,
 ): Report {
   const baselineStart = pickLater(shiftMonth(startMonth, -BASELINE_MONTH_COUNT), firstMonth);
-  const startIndex = monthsBetween(baselineStart, startMonth);
+  const startIndex = countMonthsBetween(baselineStart, startMonth);
   const range = { firstMonth: baselineStart, monthCount: startIndex + REPORT_MONTH_COUNT };
   const months = createEmptyTotals(range);
   const centsByCategory = new Map<string, number>();
@@ -87,7 +87,7 @@ export function calculateKeyFigures(months: readonly MonthTotals[]) {
     incomeCents,
     expenseCents,
     availableCents: incomeCents - expenseCents,
-    fixedShare: incomeShares(sums)?.fixed,
+    fixedShare: calculateIncomeShares(sums)?.fixed,
   };
 }
 
@@ -102,7 +102,7 @@ export function listAverageCosts<Owner extends { id: string }>(
       const sum = centsById.get(owner.id);
       if (!sum) return [];
       const cents = divideHalfUp(sum, REPORT_MONTH_COUNT);
-      return [{ owner, cents, share: percentOf(sum, totalCents) ?? 0 }];
+      return [{ owner, cents, share: calculatePercent(sum, totalCents) ?? 0 }];
     })
     .sort((a, b) => b.cents - a.cents);
 }

@@ -1,5 +1,5 @@
 // Books a spread item with a day or week unit as its monthly average.
-import { type CalendarMonth, calendarMonth, monthIndex, monthOf } from './calendar';
+import { type CalendarMonth, getCalendarMonth, getMonthIndex, getMonth } from './calendar';
 import { DAYS_IN_48_MONTHS, getCycleLength, isDayBased } from './interval';
 import { divideHalfUp } from './money';
 import { findOccurrence } from './occurrences';
@@ -25,15 +25,15 @@ function findSpanningPayment(item: RecurringItem, calendar: CalendarMonth): Paym
   for (const { value: schedule } of item.schedules) {
     if (!isDayBased(schedule) || !includesMonth(schedule, calendar.index)) continue;
     const dueIndex = findPreviousDueIndex(schedule, calendar.index);
-    const candidate = generatePayments(item, calendarMonth(dueIndex)).at(-1);
+    const candidate = generatePayments(item, getCalendarMonth(dueIndex)).at(-1);
     if (candidate?.schedule === schedule) payment = candidate;
   }
   if (!payment || payment.isSkipped) return undefined;
   const end = findEndAfter(payment);
-  if (end && monthIndex(end.date) < calendar.index) return undefined;
+  if (end && getMonthIndex(end.date) < calendar.index) return undefined;
   const { key } = payment;
-  const next = findOccurrence(item.schedules, monthOf(key), (other) => other.key > key);
-  return next && monthOf(next.key) <= calendar.month ? undefined : payment;
+  const next = findOccurrence(item.schedules, getMonth(key), (other) => other.key > key);
+  return next && getMonth(next.key) <= calendar.month ? undefined : payment;
 }
 
 const hasDayUnit = ({ schedule }: Payment) => isDayBased(schedule);

@@ -1,4 +1,4 @@
-import { daysBetween } from './calendar';
+import { countDaysBetween } from './calendar';
 import { findFirstCreationDay } from './creationDates';
 import type { Day } from '../types/calendar';
 import type { DeviceSettings } from '../types/device';
@@ -17,7 +17,8 @@ export function getBackupReminder(
   today: Day,
 ): BackupReminder | undefined {
   // The absolute value stops a day that a wrong clock recorded from suppressing the reminder.
-  const hasElapsed = (day: Day, dayCount: number) => Math.abs(daysBetween(day, today)) >= dayCount;
+  const hasElapsed = (day: Day, dayCount: number) =>
+    Math.abs(countDaysBetween(day, today)) >= dayCount;
 
   if (items.length === 0) return undefined;
   if (backupReminderSnoozedOn && !hasElapsed(backupReminderSnoozedOn, SNOOZE_DAYS))

@@ -10,7 +10,7 @@ const MS_PER_DAY = 86_400_000;
 export interface CalendarMonth {
   month: Month;
   index: number;
-  /** The `dayNumber` of its 1st. */
+  /** The day number of its 1st. */
   firstDay: number;
   firstWeekday: number;
   length: number;
@@ -19,54 +19,57 @@ export interface CalendarMonth {
 }
 
 /** The day that the device's clock shows at an instant. */
-export const localDay = (instant: Date): Day => lightFormat(instant, 'yyyy-MM-dd');
+export const getLocalDay = (instant: Date): Day => lightFormat(instant, 'yyyy-MM-dd');
 
 /** The local midnight with which a day or month begins. */
-export const localDate = (dayOrMonth: Day | Month): Date => parseISO(dayOrMonth);
+export const toLocalDate = (dayOrMonth: Day | Month): Date => parseISO(dayOrMonth);
 
-export const monthOf = (day: Day): Month => day.slice(0, 7);
+export const getMonth = (day: Day): Month => day.slice(0, 7);
 
-export const firstDayOf = (month: Month): Day => `${month}-01`;
+export const getFirstDay = (month: Month): Day => `${month}-01`;
 
-export const yearOf = (dayOrMonth: Day | Month): number => +dayOrMonth.slice(0, 4);
+export const getYear = (dayOrMonth: Day | Month): number => +dayOrMonth.slice(0, 4);
 
-export const dayOfMonth = (day: Day): number => +day.slice(8);
+export const getDayOfMonth = (day: Day): number => +day.slice(8);
 
 /** Months since January of the year 0. */
-export function monthIndex(dayOrMonth: Day | Month): number {
-  return yearOf(dayOrMonth) * 12 + +dayOrMonth.slice(5, 7) - 1;
+export function getMonthIndex(dayOrMonth: Day | Month): number {
+  return getYear(dayOrMonth) * 12 + +dayOrMonth.slice(5, 7) - 1;
 }
 
-function monthAt(index: number): Month {
+function formatMonthIndex(index: number): Month {
   const number = (index % 12) + 1;
   // The payment before a first one can precede the year 1000, and must still sort as text.
   return `${Math.floor(index / 12)}${number < 10 ? '-0' : '-'}${number}`.padStart(7, '0');
 }
 
-export const shiftMonth = (month: Month, by: number): Month => monthAt(monthIndex(month) + by);
+export const shiftMonth = (month: Month, by: number): Month =>
+  formatMonthIndex(getMonthIndex(month) + by);
 
-export const monthsBetween = (from: Month, to: Month): number => monthIndex(to) - monthIndex(from);
+export const countMonthsBetween = (from: Month, to: Month): number =>
+  getMonthIndex(to) - getMonthIndex(from);
 
 /** `count` months in a row. */
-export function monthsFrom(first: Month, count: number): Month[] {
+export function listMonthsFrom(first: Month, count: number): Month[] {
   return Array.from({ length: count }, (_, offset) => shiftMonth(first, offset));
 }
 
 /** `from` is inclusive and `end` is exclusive. */
 export const listMonths = (from: Month, end: Month): Month[] =>
-  monthsFrom(from, monthsBetween(from, end));
+  listMonthsFrom(from, countMonthsBetween(from, end));
 
 /** Days since 1 January 1970. */
-export function dayNumber(day: Day): number {
+export function getDayNumber(day: Day): number {
   return Date.parse(day) / MS_PER_DAY;
 }
 
-export function monthIndexOfDayNumber(number: number): number {
+export function getMonthIndexOfDayNumber(number: number): number {
   const date = new Date(number * MS_PER_DAY);
   return date.getUTCFullYear() * 12 + date.getUTCMonth();
 }
 
-export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
+export const countDaysBetween = (from: Day, to: Day): number =>
+  getDayNumber(to) - getDayNumber(from);
 
 /** 0 for Sunday through 6 for Saturday. Day number 0 is a Thursday. */
 export const getWeekday = (number: number): number => (((number + 4) % 7) + 7) % 7;
@@ -75,18 +78,18 @@ const formatDayNumber = (number: number): Day =>
   new Date(number * MS_PER_DAY).toISOString().slice(0, 10);
 
 export const shiftDay = (day: Day, dayCount: number): Day =>
-  formatDayNumber(dayNumber(day) + dayCount);
+  formatDayNumber(getDayNumber(day) + dayCount);
 
 const MAX_CACHED_MONTHS = 2400;
 
 /** Every payment lookup needs a few of these. */
 const calendarMonths = new Map<number, CalendarMonth>();
 
-export function calendarMonth(index: number): CalendarMonth {
+export function getCalendarMonth(index: number): CalendarMonth {
   let calendar = calendarMonths.get(index);
   if (!calendar) {
     const year = Math.floor(index / 12);
-    const month = monthAt(index);
+    const month = formatMonthIndex(index);
     const length = getDaysInMonth(new Date(year, index % 12, 15));
     const firstDay = Date.UTC(year, index % 12) / MS_PER_DAY;
     calendar = { month, index, firstDay, firstWeekday: getWeekday(firstDay), length, dates: [] };
@@ -96,7 +99,8 @@ export function calendarMonth(index: number): CalendarMonth {
   return calendar;
 }
 
-export const getLastDay = (month: Month): Day => getDate(calendarMonth(monthIndex(month)), 31);
+export const getLastDay = (month: Month): Day =>
+  getDate(getCalendarMonth(getMonthIndex(month)), 31);
 
 /** The date of `day`, from 1, clamped to the month's length. */
 export function getDate({ month, length, dates }: CalendarMonth, day: number): Day {

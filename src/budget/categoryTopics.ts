@@ -1,4 +1,4 @@
-import { searchKey } from './names';
+import { toSearchKey } from './names';
 import {
   CATEGORY_KEYWORDS,
   type CategoryTopic,
@@ -16,7 +16,7 @@ const indexesByKind: Partial<Record<ItemKind, KeywordIndex[]>> = {};
 
 /** The words of `name`, without case, accents or punctuation. "ü", "ue" and "u" are equal. */
 export function splitWords(name: string): string[] {
-  return searchKey(name)
+  return toSearchKey(name)
     .replace(/([aou])e/g, '$1')
     .split(/[\s!-/:-@[-`{-~‐-‟]+/)
     .filter(Boolean);

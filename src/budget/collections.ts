@@ -21,7 +21,7 @@ export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map
 }
 
 /** Orders days, months, ids and other text that sorts by code unit. */
-export function ascending(first: string, second: string): number {
+export function compareText(first: string, second: string): number {
   return first < second ? -1 : first > second ? 1 : 0;
 }
 

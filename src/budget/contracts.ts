@@ -1,8 +1,8 @@
 // The last days on which an item's contract or trial can be cancelled.
 import { addMonths } from 'date-fns/addMonths';
 
-import { localDate, localDay, monthIndex, shiftDay, yearOf } from './calendar';
-import { ascending, pickEarlier } from './collections';
+import { toLocalDate, getLocalDay, getMonthIndex, shiftDay, getYear } from './calendar';
+import { compareText, pickEarlier } from './collections';
 import { endItem, suggestEndDate } from './edits/lifecycle';
 import { isLongerThanAMonth } from './interval';
 import { LAST_MONTH_INDEX } from './schedule';
@@ -25,7 +25,7 @@ export interface CancelDeadline extends Term {
 
 /** A day that the target month lacks becomes its last day. */
 const shiftDayByMonths = (day: Day, monthCount: number): Day =>
-  localDay(addMonths(localDate(day), monthCount));
+  getLocalDay(addMonths(toLocalDate(day), monthCount));
 
 /** Returns the term that ends `monthCount` months after `contract.termEndDate`. */
 function getTerm({ termEndDate, noticeCount, noticeUnit }: Contract, monthCount: number): Term {
@@ -40,8 +40,8 @@ function getTerm({ termEndDate, noticeCount, noticeUnit }: Contract, monthCount:
 /** Lists up to `limit` terms whose last day to cancel is in `from` through `to`. */
 function listTerms(contract: Contract, from: Day, to: Day, limit: number): Term[] {
   const { termEndDate, renewalMonths } = contract;
-  const firstIndex = monthIndex(termEndDate);
-  const elapsedMonths = Math.max(monthIndex(from) - firstIndex - 1, 0);
+  const firstIndex = getMonthIndex(termEndDate);
+  const elapsedMonths = Math.max(getMonthIndex(from) - firstIndex - 1, 0);
   const terms: Term[] = [];
   let monthCount = renewalMonths ? elapsedMonths - (elapsedMonths % renewalMonths) : 0;
   while (terms.length < limit && firstIndex + monthCount < LAST_MONTH_INDEX) {
@@ -81,7 +81,7 @@ export function listCancelDeadlines(
   const endDate = findEndDate(item) ?? LAST_DAY;
   return deadlines
     .filter(({ termEndDate }) => termEndDate < endDate)
-    .sort((a, b) => ascending(a.date, b.date))
+    .sort((a, b) => compareText(a.date, b.date))
     .slice(0, limit);
 }
 
@@ -106,5 +106,5 @@ export function cancelContract({ item, termEndDate }: CancelDeadline): Recurring
 export function suggestTermEndDate(item: RecurringItem, today: Day): Day {
   return isLongerThanAMonth(getTerms(item, today).schedule)
     ? suggestEndDate(item, today)
-    : `${yearOf(today)}-12-31`;
+    : `${getYear(today)}-12-31`;
 }

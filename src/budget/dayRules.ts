@@ -1,7 +1,7 @@
 import {
   type CalendarMonth,
-  dayNumber,
-  dayOfMonth,
+  getDayNumber,
+  getDayOfMonth,
   getDate,
   getWeekday,
   shiftDay,
@@ -16,13 +16,13 @@ const WORKING_DAY_OFFSETS: Record<WeekendShift, readonly number[]> = {
 };
 
 export function applyWeekendShift(day: Day, shift: WeekendShift): Day {
-  const offset = WORKING_DAY_OFFSETS[shift][getWeekday(dayNumber(day))] ?? 0;
+  const offset = WORKING_DAY_OFFSETS[shift][getWeekday(getDayNumber(day))] ?? 0;
   return offset === 0 ? day : shiftDay(day, offset);
 }
 
 /** The rules of a schedule with a month or year unit, the default included. */
 export const getDayRules = ({ dayRules, anchorDate }: Schedule): DayRule[] =>
-  dayRules ?? [{ type: 'dayOfMonth', day: dayOfMonth(anchorDate) }];
+  dayRules ?? [{ type: 'dayOfMonth', day: getDayOfMonth(anchorDate) }];
 
 /** Returns the day of the month, from 1, that `rule` selects. */
 export function resolveDayRule(rule: DayRule, { firstWeekday, length }: CalendarMonth): number {

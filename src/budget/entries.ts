@@ -1,10 +1,10 @@
 import { calculateAverage } from './averages';
-import { type CalendarMonth, firstDayOf, monthIndex, monthOf } from './calendar';
+import { type CalendarMonth, getFirstDay, getMonthIndex, getMonth } from './calendar';
 import { groupBy, sumBy } from './collections';
 import { getChangeAt } from './history';
 import { canSpread, isDayBased } from './interval';
 import { memoizeByIdentity } from './memoize';
-import { proportionOf } from './money';
+import { calculateProportion } from './money';
 import { forEachOccurrence } from './occurrences';
 import {
   findNextPayment,
@@ -42,7 +42,7 @@ export const isSpread = ({ item, schedule }: Payment): boolean =>
 /** The month whose entry holds `payment`. Only a manual move in due mode changes it. */
 export function getBookingMonth(payment: Payment): Month {
   const movedDate = isSpread(payment) ? undefined : payment.override?.dueDate;
-  return monthOf(movedDate ?? payment.scheduledDate);
+  return getMonth(movedDate ?? payment.scheduledDate);
 }
 
 /** The id of the entry that holds `payment` in its booking month. */
@@ -76,7 +76,7 @@ const getBookingPlan = memoizeByIdentity((item: RecurringItem) => {
   return {
     createPayment: getPaymentFactory(item),
     shareOverrides: item.shareOverrides && new Map(Object.entries(item.shareOverrides)),
-    startIndex: monthIndex(item.startDate),
+    startIndex: getMonthIndex(item.startDate),
     hasDueSchedule: spreadSchedules.length < schedules.length,
     hasSpreadSchedule: spreadSchedules.length > 0,
     hasAverage: spreadSchedules.some(isDayBased),
@@ -155,7 +155,7 @@ export function listEntryPayments({ payment, sources, month }: Entry): Payment[]
   if (!sources) return [payment];
   return sources
     .map((source) => source.payment)
-    .filter((source) => isCounted(source) && monthOf(source.scheduledDate) === month);
+    .filter((source) => isCounted(source) && getMonth(source.scheduledDate) === month);
 }
 
 export const isEntryShared = ({ item, month }: Entry): boolean =>
@@ -169,11 +169,11 @@ export function getCentsPaidBy({ amountCents, payment, sources }: Entry, personI
   const weight = sumBy(sources, (source) =>
     source.payment.personId === personId ? source.cents : 0,
   );
-  return proportionOf(amountCents, weight, totalWeight);
+  return calculateProportion(amountCents, weight, totalWeight);
 }
 
 /** The due date of the entry's first payment, or for a later share that of the next bill. */
 export function findBillDueDate(entry: Entry): Day | undefined {
-  return (listEntryPayments(entry)[0] ?? findNextPayment(entry.item, firstDayOf(entry.month)))
+  return (listEntryPayments(entry)[0] ?? findNextPayment(entry.item, getFirstDay(entry.month)))
     ?.dueDate;
 }

@@ -1,4 +1,4 @@
-import { ascending } from './collections';
+import { compareText } from './collections';
 import { FIRST_MONTH } from '../constants/limits';
 import type { Change, History, PaymentKey } from '../types/item';
 
@@ -32,7 +32,7 @@ export function buildHistory<Value>(
   changes: readonly Change<Value>[],
 ): History<Value> {
   const changesByKey = new Map([initial, ...changes].map((change) => [change.from, change]));
-  const sorted = [...changesByKey.values()].sort((a, b) => ascending(a.from, b.from));
+  const sorted = [...changesByKey.values()].sort((a, b) => compareText(a.from, b.from));
   const [first = initial, ...later] = sorted.filter(
     ({ value }, index) => value !== sorted[index - 1]?.value,
   );

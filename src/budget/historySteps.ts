@@ -1,5 +1,5 @@
 // The changes of an item's four histories as one list.
-import { ascending } from './collections';
+import { compareText } from './collections';
 import { isSameFrequency } from './interval';
 import type { Occurrence } from './occurrences';
 import { moveAnchor } from './schedule';
@@ -44,7 +44,7 @@ export function listHistorySteps(item: RecurringItem): HistoryStep[] {
       }),
     )
     .filter((step) => step.name !== 'schedules' || hasOwnOccurrence(item, step))
-    .sort((a, b) => ascending(b.from, a.from));
+    .sort((a, b) => compareText(b.from, a.from));
 }
 
 /** False for an initial value, and for the first price of a frequency, which follows its schedule. */

@@ -1,5 +1,5 @@
-import { monthOf } from './calendar';
-import { ascending, pickLater, sumBy } from './collections';
+import { getMonth } from './calendar';
+import { compareText, pickLater, sumBy } from './collections';
 import {
   getCycleLength,
   getIntervalName,
@@ -8,7 +8,7 @@ import {
   isOneOff,
   isTwiceAMonth,
 } from './interval';
-import { searchKey } from './names';
+import { toSearchKey } from './names';
 import { countAsRunning } from './newItem';
 import { findPause } from './pauses';
 import { findNextPayment, type Payment } from './payments';
@@ -77,7 +77,7 @@ function hasEnded(item: RecurringItem, today: Day): boolean {
 function getItemStatus(item: RecurringItem, today: Day): ItemStatus {
   if (hasEnded(item, today)) return 'ended';
   if (findPause(item, today)) return 'paused';
-  if (monthOf(item.startDate) <= monthOf(today)) return 'active';
+  if (getMonth(item.startDate) <= getMonth(today)) return 'active';
   // A yearly or quarterly bill that is due within one cycle already costs money each month.
   const isWithinOneCycle = countAsRunning(item, today) !== item;
   return isWithinOneCycle && isLongerThanAMonth(item.schedules[0].value) ? 'active' : 'upcoming';
@@ -85,7 +85,7 @@ function getItemStatus(item: RecurringItem, today: Day): ItemStatus {
 
 export function summarizeItem(item: RecurringItem, today: Day, roundingUnit: number): ItemSummary {
   const nextPayment = findNextPayment(item, today);
-  const terms = getTerms(item, (nextPayment ?? getReferencePayment(item, monthOf(today))).key);
+  const terms = getTerms(item, (nextPayment ?? getReferencePayment(item, getMonth(today))).key);
   return {
     item,
     terms,
@@ -94,8 +94,8 @@ export function summarizeItem(item: RecurringItem, today: Day, roundingUnit: num
     monthlyCents: calculateMonthlyCents(terms.amountCents, terms.schedule, roundingUnit),
     yearlyCents: calculateYearlyCents(terms.amountCents, terms.schedule, roundingUnit),
     nextPayment,
-    nameKey: searchKey(item.name),
-    noteKey: item.note ? searchKey(item.note) : '',
+    nameKey: toSearchKey(item.name),
+    noteKey: item.note ? toSearchKey(item.note) : '',
   };
 }
 
@@ -112,8 +112,8 @@ export function filterItems(
   filter: ItemFilter,
   categories: readonly Category[],
 ): ItemSummary[] {
-  const words = searchKey(filter.search).split(' ');
-  const categoryKeys = new Map(categories.map(({ id, name }) => [id, searchKey(name)]));
+  const words = toSearchKey(filter.search).split(' ');
+  const categoryKeys = new Map(categories.map(({ id, name }) => [id, toSearchKey(name)]));
   const isMatch = (expected: string | undefined, actual: string) =>
     !expected || expected === actual;
   const containsWord = ({ item, nameKey, noteKey }: ItemSummary, word: string) =>
@@ -139,8 +139,8 @@ const getEndedRank = ({ status }: ItemSummary) => Number(status === 'ended');
 
 const COMPARATORS: Record<ItemSort, (a: ItemSummary, b: ItemSummary) => number> = {
   amount: (a, b) => getEndedRank(a) - getEndedRank(b) || b.monthlyCents - a.monthlyCents,
-  name: (a, b) => ascending(a.nameKey, b.nameKey),
-  nextDue: (a, b) => ascending(a.nextPayment?.dueDate ?? NEVER, b.nextPayment?.dueDate ?? NEVER),
+  name: (a, b) => compareText(a.nameKey, b.nameKey),
+  nextDue: (a, b) => compareText(a.nextPayment?.dueDate ?? NEVER, b.nextPayment?.dueDate ?? NEVER),
 };
 
 export function sortItems(summaries: readonly ItemSummary[], sort: ItemSort): ItemSummary[] {

@@ -1,4 +1,4 @@
-import { ascending, groupBy, type NonEmpty, sumBy } from './collections';
+import { compareText, groupBy, type NonEmpty, sumBy } from './collections';
 import { type Entry, listEntryPayments } from './entries';
 import type { Payment } from './payments';
 import type { Day } from '../types/calendar';
@@ -23,7 +23,7 @@ interface Section {
 
 export function createItemMonth(entries: NonEmpty<Entry>): ItemMonth {
   const payments = entries.flatMap(listEntryPayments).filter(({ isSkipped }) => !isSkipped);
-  if (payments.length > 1) payments.sort((a, b) => ascending(a.dueDate, b.dueDate));
+  if (payments.length > 1) payments.sort((a, b) => compareText(a.dueDate, b.dueDate));
   const cents = sumBy(entries, ({ amountCents }) => amountCents);
   return { item: entries[0].item, entries, payments, cents };
 }
@@ -53,7 +53,7 @@ export function listSections(
   return SECTION_NAMES.map((name) => ({
     name,
     itemMonths: rowsBySection[name]
-      .sort((a, b) => ascending(a.date, b.date) || b.itemMonth.cents - a.itemMonth.cents)
+      .sort((a, b) => compareText(a.date, b.date) || b.itemMonth.cents - a.itemMonth.cents)
       .map(({ itemMonth }) => itemMonth),
   })).filter(({ itemMonths }) => itemMonths.length > 0);
 }

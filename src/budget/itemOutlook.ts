@@ -1,6 +1,6 @@
 // What lies ahead for an item beyond its next payment.
-import { daysBetween, monthOf } from './calendar';
-import { ascending } from './collections';
+import { countDaysBetween, getMonth } from './calendar';
+import { compareText } from './collections';
 import { findOccurrence } from './occurrences';
 import { removeOpenPause } from './pauses';
 import { findNextPayment, findPayment, listPayments, type Payment } from './payments';
@@ -17,7 +17,7 @@ export type PlannedChange =
 /** Returns the first payment to which a change of `history` after `next` applies. */
 function findChangedPayment({ item, key: nextKey }: Payment, history: History<unknown>) {
   const from = history.find((change) => change.from > nextKey)?.from;
-  const first = from && findOccurrence(item.schedules, monthOf(from), ({ key }) => key >= from);
+  const first = from && findOccurrence(item.schedules, getMonth(from), ({ key }) => key >= from);
   if (!first) return undefined;
   return findPayment(item, first.key) ?? findNextPayment(item, first.scheduledDate);
 }
@@ -42,7 +42,7 @@ export function listPlannedChanges(
   const pause = item.pauses.find(({ from }) => from > today);
   if (pause) changes.push({ type: 'pause', date: pause.from });
   if (item.end?.date && item.end.date >= today) changes.push({ type: 'end', date: item.end.date });
-  return changes.sort((a, b) => ascending(a.date, b.date));
+  return changes.sort((a, b) => compareText(a.date, b.date));
 }
 
 export interface PlanProgress {
@@ -55,7 +55,7 @@ export interface PlanProgress {
 /** Returns undefined unless `item` ends by count, or within a year of its start. */
 export function calculatePlanProgress(item: RecurringItem, today: Day): PlanProgress | undefined {
   const { end, startDate } = item;
-  if (!end || (end.date && daysBetween(startDate, end.date) >= DAYS_IN_YEAR)) return undefined;
+  if (!end || (end.date && countDaysBetween(startDate, end.date) >= DAYS_IN_YEAR)) return undefined;
 
   // The instalments behind an open-ended pause are still owed.
   const owed = end.paymentCount ? removeOpenPause(item) : item;

@@ -20,16 +20,16 @@ export function sumFirstParts(
 }
 
 /** An integer percentage, which can exceed 100. Returns `undefined` if `whole` is 0. */
-export function percentOf(part: number, whole: number): number | undefined {
+export function calculatePercent(part: number, whole: number): number | undefined {
   return whole > 0 ? divideHalfUp(part * 100, whole) : undefined;
 }
 
 /** `cents × part ÷ whole`, rounded half up. The product of two amounts outgrows a double. */
-export function proportionOf(cents: number, part: number, whole: number): number {
+export function calculateProportion(cents: number, part: number, whole: number): number {
   return Number((2n * BigInt(cents) * BigInt(part) + BigInt(whole)) / (2n * BigInt(whole)));
 }
 
-export function median(amounts: readonly number[]): number | undefined {
+export function calculateMedian(amounts: readonly number[]): number | undefined {
   const sorted = [...amounts].sort((a, b) => a - b);
   const [low, high] = [sorted[(sorted.length - 1) >> 1], sorted[sorted.length >> 1]];
   return low === undefined || high === undefined ? undefined : divideHalfUp(low + high, 2);

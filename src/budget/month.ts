@@ -1,6 +1,6 @@
-import { calendarMonth, monthIndex } from './calendar';
+import { getCalendarMonth, getMonthIndex } from './calendar';
 import { appendEntries, type Entry } from './entries';
-import { percentOf } from './money';
+import { calculatePercent } from './money';
 import type { Month } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
 
@@ -27,7 +27,7 @@ export interface BookedMonth extends MonthTotals {
 
 /** The month generator. */
 export function bookMonth({ items, roundingUnit }: Ledger, month: Month): BookedMonth {
-  const calendar = calendarMonth(monthIndex(month));
+  const calendar = getCalendarMonth(getMonthIndex(month));
   const income: Entry[] = [];
   const expenses: Entry[] = [];
   const deleted: Entry[] = [];
@@ -52,7 +52,7 @@ export function bookMonth({ items, roundingUnit }: Ledger, month: Month): Booked
 }
 
 /** Percentages of income that always add up to 100. There are none without income. */
-export function incomeShares(totals: Pick<MonthTotals, 'incomeCents' | 'expenseCents'>) {
-  const fixed = percentOf(totals.expenseCents, totals.incomeCents);
+export function calculateIncomeShares(totals: Pick<MonthTotals, 'incomeCents' | 'expenseCents'>) {
+  const fixed = calculatePercent(totals.expenseCents, totals.incomeCents);
   return fixed === undefined ? undefined : { fixed, available: 100 - fixed };
 }

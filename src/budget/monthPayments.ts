@@ -1,4 +1,4 @@
-import { firstDayOf, getLastDay } from './calendar';
+import { getFirstDay, getLastDay } from './calendar';
 import { groupBy } from './collections';
 import { listPayments, type Payment } from './payments';
 import type { Month } from '../types/calendar';
@@ -19,6 +19,6 @@ export function sortPayments(payments: readonly Payment[]): Payment[] {
 
 /** Lists every payment that is due in `month`, in full whatever its booking mode. */
 export function listMonthPayments(items: readonly RecurringItem[], month: Month): Payment[] {
-  const range = { from: firstDayOf(month), to: getLastDay(month) };
+  const range = { from: getFirstDay(month), to: getLastDay(month) };
   return items.flatMap((item) => listPayments(item, range));
 }

@@ -1,5 +1,5 @@
 // Books a range of months faster than `bookMonth` would, by reusing the months that repeat.
-import { calendarMonth, monthIndex, monthsFrom } from './calendar';
+import { getCalendarMonth, getMonthIndex, listMonthsFrom } from './calendar';
 import { sumBy } from './collections';
 import { type Entry, listEntries } from './entries';
 import { getCycleLength, isDayBased, isOneOff } from './interval';
@@ -35,7 +35,7 @@ function listEventIndexes(item: RecurringItem, minMonth: Month): number[] {
   for (const [key, { dueDate }] of Object.entries(item.paymentOverrides ?? {})) {
     dates.push(key, dueDate);
   }
-  return dates.flatMap((date) => (date && date >= minMonth ? monthIndex(date) : []));
+  return dates.flatMap((date) => (date && date >= minMonth ? getMonthIndex(date) : []));
 }
 
 /**
@@ -49,17 +49,17 @@ export function mapItemMonths<Result extends number | object>(
   roundingUnit: number,
   summarize: (entries: Entry[]) => Result,
 ): Result[] {
-  const firstIndex = monthIndex(firstMonth);
+  const firstIndex = getMonthIndex(firstMonth);
   const period = Math.min(getItemPeriod(item) ?? monthCount, monthCount);
   const isRepeated = new Array<boolean>(monthCount).fill(false).fill(true, period);
-  for (const index of listEventIndexes(item, calendarMonth(firstIndex - period).month)) {
+  for (const index of listEventIndexes(item, getCalendarMonth(firstIndex - period).month)) {
     const offset = index - firstIndex;
     isRepeated.fill(false, Math.max(offset, 0), offset + 2 * period);
   }
 
   const summarizeMonth = (index: number) =>
     summarize(
-      listEntries(item, calendarMonth(index), roundingUnit).filter((entry) => !entry.isDeleted),
+      listEntries(item, getCalendarMonth(index), roundingUnit).filter((entry) => !entry.isDeleted),
     );
   const results: Result[] = [];
   for (let offset = 0; offset < monthCount; offset += 1) {
@@ -70,7 +70,7 @@ export function mapItemMonths<Result extends number | object>(
 }
 
 export function createEmptyTotals({ firstMonth, monthCount }: MonthRange): MonthTotals[] {
-  return monthsFrom(firstMonth, monthCount).map((month) => ({
+  return listMonthsFrom(firstMonth, monthCount).map((month) => ({
     month,
     incomeCents: 0,
     expenseCents: 0,

@@ -9,18 +9,18 @@ export function cleanName(typed: string): string {
 }
 
 /** Counts characters as people see them, so that an emoji is one. Hermes has no `Intl.Segmenter`. */
-export function nameLength(name: string): number {
+export function countCharacters(name: string): number {
   return [...cleanName(name).replace(EMOJI_JOINS, '').replace(FLAGS, '.')].length;
 }
 
 /** Whether two names differ only in case, spacing or Unicode form. */
-export function sameName(first: string, second: string): boolean {
+export function isSameName(first: string, second: string): boolean {
   const fold = (name: string) => cleanName(name).normalize('NFKC').toLowerCase().toUpperCase();
   return fold(first) === fold(second);
 }
 
 /** A name without case and accents and with one kind of apostrophe, for searching and sorting. */
-export function searchKey(name: string): string {
+export function toSearchKey(name: string): string {
   return cleanName(name)
     .replace(APOSTROPHES, "'")
     .normalize('NFKD')

@@ -1,4 +1,11 @@
-import { calendarMonth, firstDayOf, getLastDay, monthIndex, monthOf, shiftDay } from './calendar';
+import {
+  getCalendarMonth,
+  getFirstDay,
+  getLastDay,
+  getMonthIndex,
+  getMonth,
+  shiftDay,
+} from './calendar';
 import { pickEarlier } from './collections';
 import { createHistory } from './history';
 import { canSpread, isDayBased, isLongerThanAMonth, isOneOff } from './interval';
@@ -53,8 +60,8 @@ export function createItem(fields: ItemFields, terms: Terms, now: Timestamp): Re
  */
 export function countAsRunning(item: RecurringItem, today: Day): RecurringItem {
   const { value: schedule } = item.schedules[0];
-  const thisMonth = monthOf(today);
-  const startDate = pickEarlier(item.startDate, firstDayOf(thisMonth));
+  const thisMonth = getMonth(today);
+  const startDate = pickEarlier(item.startDate, getFirstDay(thisMonth));
   const nextDate = findScheduledDate(schedule, shiftDay(getLastDay(thisMonth), 1));
   const startsLater = nextDate !== undefined && nextDate < item.startDate;
   if (isOneOff(schedule) || startsLater || startDate === item.startDate) return item;
@@ -67,7 +74,7 @@ export function countAsRunning(item: RecurringItem, today: Day): RecurringItem {
 }
 
 function listAddedPayments(item: RecurringItem, running: RecurringItem): Payment[] {
-  return generatePayments(running, calendarMonth(monthIndex(running.startDate))).filter(
+  return generatePayments(running, getCalendarMonth(getMonthIndex(running.startDate))).filter(
     ({ scheduledDate }) => scheduledDate < item.startDate,
   );
 }
@@ -85,7 +92,7 @@ export interface RunningOption {
 export function findRunningOption(item: RecurringItem, today: Day): RunningOption | undefined {
   const running = countAsRunning(item, today);
   const [typedCents, runningCents] = [item, running].map(
-    (variant) => bookMonth({ items: [variant], roundingUnit: 1 }, monthOf(today)).availableCents,
+    (variant) => bookMonth({ items: [variant], roundingUnit: 1 }, getMonth(today)).availableCents,
   );
   if (typedCents === runningCents) return undefined;
 

@@ -1,5 +1,5 @@
 // The keyed dates of a schedule history, without the item's start, end and pauses.
-import { type CalendarMonth, calendarMonth, monthIndex } from './calendar';
+import { type CalendarMonth, getCalendarMonth, getMonthIndex } from './calendar';
 import { findIndexAt } from './history';
 import { isDayBased, isOneOff } from './interval';
 import {
@@ -61,23 +61,23 @@ export function listOccurrences(schedules: History<Schedule>, calendar: Calendar
 /** The index of the first month from `minIndex` on that can have an occurrence. */
 export function findNextCandidateIndex(schedules: History<Schedule>, minIndex: number): number {
   if (minIndex > LAST_MONTH_INDEX) return Infinity;
-  const index = findIndexAt(schedules, calendarMonth(minIndex).month);
+  const index = findIndexAt(schedules, getCalendarMonth(minIndex).month);
   const { value: schedule } = schedules[index] ?? schedules[0];
   // A changed schedule has no occurrence before its anchor.
-  const firstIndex = index > 0 ? Math.max(minIndex, monthIndex(schedule.anchorDate)) : minIndex;
+  const firstIndex = index > 0 ? Math.max(minIndex, getMonthIndex(schedule.anchorDate)) : minIndex;
   const dueIndex = findNextDueIndex(schedule, firstIndex);
   const next = schedules[index + 1];
-  return next ? Math.min(dueIndex, monthIndex(next.from)) : dueIndex;
+  return next ? Math.min(dueIndex, getMonthIndex(next.from)) : dueIndex;
 }
 
 /** The index of the last month up to `maxIndex` that can have an occurrence, or -Infinity. */
 export function findPreviousCandidateIndex(schedules: History<Schedule>, maxIndex: number): number {
-  const index = findIndexAt(schedules, getSecondKey(calendarMonth(maxIndex).month));
+  const index = findIndexAt(schedules, getSecondKey(getCalendarMonth(maxIndex).month));
   const { from, value: schedule } = schedules[index] ?? schedules[0];
-  const anchorIndex = monthIndex(schedule.anchorDate);
+  const anchorIndex = getMonthIndex(schedule.anchorDate);
   const dueIndex = isOneOff(schedule) ? anchorIndex : findPreviousDueIndex(schedule, maxIndex);
   const isDue = dueIndex <= maxIndex && (index <= 0 || dueIndex >= anchorIndex);
-  return Math.max(isDue ? dueIndex : -Infinity, index > 0 ? monthIndex(from) : -Infinity);
+  return Math.max(isDue ? dueIndex : -Infinity, index > 0 ? getMonthIndex(from) : -Infinity);
 }
 
 /** Returns the first occurrence that matches, searching from the month of `minMonth`. */
@@ -86,9 +86,9 @@ export function findOccurrence(
   minMonth: Month,
   matches: (occurrence: Occurrence) => boolean,
 ): Occurrence | undefined {
-  let index = findNextCandidateIndex(schedules, monthIndex(minMonth));
+  let index = findNextCandidateIndex(schedules, getMonthIndex(minMonth));
   for (; index <= LAST_MONTH_INDEX; index = findNextCandidateIndex(schedules, index + 1)) {
-    const occurrence = listOccurrences(schedules, calendarMonth(index)).find(matches);
+    const occurrence = listOccurrences(schedules, getCalendarMonth(index)).find(matches);
     if (occurrence) return occurrence;
   }
   return undefined;

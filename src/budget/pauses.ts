@@ -1,5 +1,5 @@
-import { daysBetween } from './calendar';
-import { ascending } from './collections';
+import { countDaysBetween } from './calendar';
+import { compareText } from './collections';
 import { findIndexAt } from './history';
 import { LAST_DAY } from '../constants/limits';
 import type { Day } from '../types/calendar';
@@ -21,9 +21,9 @@ export function removeOpenPause(item: RecurringItem): RecurringItem {
 /** Sorts `pauses`, and merges those that overlap or are adjacent. */
 export function mergePauses(pauses: readonly Pause[]): Pause[] {
   const merged: Pause[] = [];
-  for (const pause of [...pauses].sort((a, b) => ascending(a.from, b.from))) {
+  for (const pause of [...pauses].sort((a, b) => compareText(a.from, b.from))) {
     const last = merged.at(-1);
-    if (!last || daysBetween(getPauseEnd(last), pause.from) > 1) {
+    if (!last || countDaysBetween(getPauseEnd(last), pause.from) > 1) {
       merged.push({ ...pause });
     } else {
       if (getPauseEnd(pause) > getPauseEnd(last)) last.to = pause.to;

@@ -1,9 +1,9 @@
 import {
-  dayOfMonth,
-  firstDayOf,
+  getDayOfMonth,
+  getFirstDay,
   getLastDay,
   listMonths,
-  monthOf,
+  getMonth,
   shiftDay,
   shiftMonth,
 } from './calendar';
@@ -43,13 +43,13 @@ export interface PayPeriods {
 
 /** Whether `day` is at most `monthCount` months after `today`. */
 function isWithinMonths(day: Day, today: Day, monthCount: number): boolean {
-  const lastMonth = shiftMonth(monthOf(today), monthCount);
-  return monthOf(day) === lastMonth ? dayOfMonth(day) <= dayOfMonth(today) : day < lastMonth;
+  const lastMonth = shiftMonth(getMonth(today), monthCount);
+  return getMonth(day) === lastMonth ? getDayOfMonth(day) <= getDayOfMonth(today) : day < lastMonth;
 }
 
 function getBoundsFrom(items: readonly RecurringItem[], from: Day): PeriodBounds {
   const nextPayday = findNextPayday(items, from)?.dueDate;
-  const to = nextPayday ? shiftDay(nextPayday, -1) : getLastDay(monthOf(from));
+  const to = nextPayday ? shiftDay(nextPayday, -1) : getLastDay(getMonth(from));
   return { from, to, nextPayday, isPartial: false };
 }
 
@@ -59,8 +59,10 @@ function getCurrentBounds(
   firstMonth: Month,
 ): PeriodBounds {
   const bounds = getBoundsFrom(items, today);
-  const from = bounds.nextPayday ? findLastPaydayDate(items, today) : firstDayOf(monthOf(today));
-  return from && monthOf(from) >= firstMonth ? { ...bounds, from } : { ...bounds, isPartial: true };
+  const from = bounds.nextPayday ? findLastPaydayDate(items, today) : getFirstDay(getMonth(today));
+  return from && getMonth(from) >= firstMonth
+    ? { ...bounds, from }
+    : { ...bounds, isPartial: true };
 }
 
 /**
@@ -75,7 +77,7 @@ export function createPayPeriods(
 ): PayPeriods {
   function createPeriod(index: number, bounds: PeriodBounds): PayPeriod {
     const { from, to } = bounds;
-    const payments = listMonths(monthOf(from), shiftMonth(monthOf(to), 1)).flatMap((month) =>
+    const payments = listMonths(getMonth(from), shiftMonth(getMonth(to), 1)).flatMap((month) =>
       getMonthPayments(month).filter(({ dueDate }) => dueDate >= from && dueDate <= to),
     );
     const incomeCents = sumPayments(payments.filter(({ item }) => item.kind === 'income'));

@@ -1,5 +1,5 @@
-import { calendarMonth, daysBetween, monthIndex, shiftDay } from './calendar';
-import { ascending } from './collections';
+import { getCalendarMonth, countDaysBetween, getMonthIndex, shiftDay } from './calendar';
+import { compareText } from './collections';
 import { isLongerThanAMonth, isOneOff } from './interval';
 import { findNextPayment, isUndated, listPayments, type Payment } from './payments';
 import { calculateMonthlyCents } from './rates';
@@ -12,7 +12,7 @@ const MAX_GAP_DAYS = 42;
 const MAX_PERIOD_DAYS = 375;
 
 const compareDueDates = (first: Payment, second: Payment) =>
-  ascending(first.dueDate, second.dueDate);
+  compareText(first.dueDate, second.dueDate);
 
 function sortByMonthlyAmount(payments: readonly Payment[]): Payment[] {
   return payments
@@ -39,8 +39,8 @@ export function listPaydayCandidates(items: readonly RecurringItem[], day: Day):
 /** False if the income of `next` is interrupted after `day`, or starts over a month after it. */
 function isRunning(next: Payment, day: Day): boolean {
   const hasStarted = next.item.startDate <= day;
-  const maxGapDays = hasStarted ? MAX_GAP_DAYS : calendarMonth(monthIndex(day)).length;
-  return daysBetween(day, next.dueDate) <= maxGapDays;
+  const maxGapDays = hasStarted ? MAX_GAP_DAYS : getCalendarMonth(getMonthIndex(day)).length;
+  return countDaysBetween(day, next.dueDate) <= maxGapDays;
 }
 
 /** Returns the candidate of the largest running income that is paid at least monthly. */

@@ -1,5 +1,11 @@
-import { type CalendarMonth, calendarMonth, firstDayOf, getLastDay, monthIndex } from './calendar';
-import { ascending, pickLater } from './collections';
+import {
+  type CalendarMonth,
+  getCalendarMonth,
+  getFirstDay,
+  getLastDay,
+  getMonthIndex,
+} from './calendar';
+import { compareText, pickLater } from './collections';
 import { applyWeekendShift } from './dayRules';
 import { getChangeAt } from './history';
 import { isOneOff } from './interval';
@@ -34,24 +40,25 @@ export interface Payment extends Occurrence {
 
 /** The index of the first month after `index` that can have a payment. */
 function findNextMonthIndex(item: RecurringItem, index: number): number {
-  const pause = item.pauses.length > 0 && findPause(item, getLastDay(calendarMonth(index).month));
-  const minIndex = Math.max(index + 1, pause ? monthIndex(getPauseEnd(pause)) : 0);
+  const pause =
+    item.pauses.length > 0 && findPause(item, getLastDay(getCalendarMonth(index).month));
+  const minIndex = Math.max(index + 1, pause ? getMonthIndex(getPauseEnd(pause)) : 0);
   return findNextCandidateIndex(item.schedules, minIndex);
 }
 
 /** The index of the last month before `index` that can have a payment. */
 function findPreviousMonthIndex(item: RecurringItem, index: number): number {
-  const pause = findPause(item, firstDayOf(calendarMonth(index).month));
-  const maxIndex = Math.min(index - 1, pause ? monthIndex(pause.from) : Infinity);
+  const pause = findPause(item, getFirstDay(getCalendarMonth(index).month));
+  const maxIndex = Math.min(index - 1, pause ? getMonthIndex(pause.from) : Infinity);
   return findPreviousCandidateIndex(item.schedules, maxIndex);
 }
 
 /** The key at which an end by `paymentCount` is reached. Paused payments do not count. */
 const getLastKey = memoizeByIdentity((item: RecurringItem): PaymentKey => {
   let remainingCount = item.end?.paymentCount ?? 0;
-  let index = monthIndex(item.startDate);
+  let index = getMonthIndex(item.startDate);
   for (; index <= LAST_MONTH_INDEX; index = findNextMonthIndex(item, index)) {
-    for (const { key, scheduledDate } of listOccurrences(item.schedules, calendarMonth(index))) {
+    for (const { key, scheduledDate } of listOccurrences(item.schedules, getCalendarMonth(index))) {
       if (scheduledDate >= item.startDate && !findPause(item, scheduledDate)) remainingCount -= 1;
       if (remainingCount === 0) return key;
     }
@@ -115,7 +122,7 @@ const isPayable = (payment: Payment) => isCounted(payment) && !payment.isSkipped
 
 /** Returns the payment with `key`, even if it is skipped. */
 export function findPayment(item: RecurringItem, key: PaymentKey): Payment | undefined {
-  return generatePayments(item, calendarMonth(monthIndex(key))).find(
+  return generatePayments(item, getCalendarMonth(getMonthIndex(key))).find(
     (payment) => payment.key === key && isCounted(payment),
   );
 }
@@ -129,7 +136,7 @@ export const listMovedPayments = memoizeByIdentity((item: RecurringItem): Paymen
 
 /** The index of the last month that can have a payment. */
 function getLastIndex(item: RecurringItem): number {
-  return item.end ? monthIndex(item.end.date ?? getLastKey(item)) : LAST_MONTH_INDEX;
+  return item.end ? getMonthIndex(item.end.date ?? getLastKey(item)) : LAST_MONTH_INDEX;
 }
 
 interface PaymentQuery {
@@ -148,11 +155,11 @@ export function listPayments(item: RecurringItem, query: PaymentQuery): Payment[
 
   // A weekend shift can move a payment into an adjacent month.
   const margin = item.schedules.some(({ value }) => value.weekendShift) ? 1 : 0;
-  const lastIndex = Math.min(monthIndex(to) + margin, getLastIndex(item));
+  const lastIndex = Math.min(getMonthIndex(to) + margin, getLastIndex(item));
   const payments: Payment[] = [];
-  let index = Math.max(monthIndex(from) - margin, monthIndex(item.startDate));
+  let index = Math.max(getMonthIndex(from) - margin, getMonthIndex(item.startDate));
   while (index <= lastIndex) {
-    for (const payment of generatePayments(item, calendarMonth(index))) {
+    for (const payment of generatePayments(item, getCalendarMonth(index))) {
       if (!payment.override?.dueDate && isCounted(payment) && matches(payment))
         payments.push(payment);
     }
@@ -164,7 +171,7 @@ export function listPayments(item: RecurringItem, query: PaymentQuery): Payment[
     for (const payment of listMovedPayments(item)) if (matches(payment)) payments.push(payment);
   }
   if (payments.length <= 1) return payments;
-  return payments.sort((a, b) => ascending(a.dueDate, b.dueDate)).slice(0, limit);
+  return payments.sort((a, b) => compareText(a.dueDate, b.dueDate)).slice(0, limit);
 }
 
 /** Returns the first payment that is due on or after `from` and is not skipped. */
@@ -174,9 +181,9 @@ export function findNextPayment(item: RecurringItem, from: Day): Payment | undef
 
 /** Returns the first payment that is scheduled in or after `month` and is not skipped. */
 export function findScheduledPayment(item: RecurringItem, month: Month): Payment | undefined {
-  let index = Math.max(monthIndex(month), monthIndex(item.startDate));
+  let index = Math.max(getMonthIndex(month), getMonthIndex(item.startDate));
   for (; index <= getLastIndex(item); index = findNextMonthIndex(item, index)) {
-    const payment = generatePayments(item, calendarMonth(index)).find(isPayable);
+    const payment = generatePayments(item, getCalendarMonth(index)).find(isPayable);
     if (payment) return payment;
   }
   return undefined;
@@ -188,13 +195,13 @@ export function findLastPayment(item: RecurringItem): Payment | undefined {
   const openPause = findPause(item, LAST_DAY);
   const lastIndex = Math.min(
     item.end ? getLastIndex(item) : Infinity,
-    openPause ? monthIndex(openPause.from) : Infinity,
-    isOneOff(lastSchedule) ? monthIndex(pickLater(lastSchedule.anchorDate, from)) : Infinity,
+    openPause ? getMonthIndex(openPause.from) : Infinity,
+    isOneOff(lastSchedule) ? getMonthIndex(pickLater(lastSchedule.anchorDate, from)) : Infinity,
   );
   if (lastIndex === Infinity) return undefined;
-  const firstIndex = monthIndex(item.startDate);
+  const firstIndex = getMonthIndex(item.startDate);
   for (let index = lastIndex; index >= firstIndex; index = findPreviousMonthIndex(item, index)) {
-    const payment = generatePayments(item, calendarMonth(index)).filter(isPayable).at(-1);
+    const payment = generatePayments(item, getCalendarMonth(index)).filter(isPayable).at(-1);
     if (payment) return payment;
   }
   return undefined;

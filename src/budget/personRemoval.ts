@@ -1,4 +1,4 @@
-import { firstDayOf, monthOf, shiftDay } from './calendar';
+import { getFirstDay, getMonth, shiftDay } from './calendar';
 import { pickLater } from './collections';
 import { endItem } from './edits/lifecycle';
 import { getChangeAt } from './history';
@@ -18,7 +18,7 @@ export function endItemsOfPerson(items: readonly RecurringItem[], personId: stri
   return items.flatMap((item) => {
     const lastChange = getChangeAt(item.payers, LAST_DAY);
     if (lastChange.value !== personId) return [];
-    const from = pickLater(shiftDay(today, 1), firstDayOf(monthOf(lastChange.from)));
+    const from = pickLater(shiftDay(today, 1), getFirstDay(getMonth(lastChange.from)));
     const next = listPayments(item, { from, limit: SEARCH_LIMIT }).find(
       ({ key }) => key >= lastChange.from,
     );

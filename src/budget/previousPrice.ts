@@ -1,4 +1,4 @@
-import { calendarMonth, monthIndex } from './calendar';
+import { getCalendarMonth, getMonthIndex } from './calendar';
 import { findIndexAt } from './history';
 import { generatePayments, type Payment } from './payments';
 import { getFirstOccurrence } from './terms';
@@ -12,8 +12,8 @@ export function findPreviousPrice({ item, key }: Payment): number | undefined {
 
   const isEarlierAtNewPrice = (other: Payment) =>
     other.key >= change.from && other.key < key && !other.isSkipped;
-  for (let index = monthIndex(change.from); index <= monthIndex(key); index += 1) {
-    if (generatePayments(item, calendarMonth(index)).some(isEarlierAtNewPrice)) return undefined;
+  for (let index = getMonthIndex(change.from); index <= getMonthIndex(key); index += 1) {
+    if (generatePayments(item, getCalendarMonth(index)).some(isEarlierAtNewPrice)) return undefined;
   }
   return previous.value;
 }

@@ -1,5 +1,5 @@
 // Converts the price of one payment to the cost of an average month or year.
-import { monthIndex } from './calendar';
+import { getMonthIndex } from './calendar';
 import {
   countPaymentsPerCycle,
   DAYS_IN_48_MONTHS,
@@ -26,7 +26,7 @@ export function getPaymentRate(schedule: Schedule) {
   if (!schedule.months) return { paymentCount, monthCount: cycleLength };
 
   // After twelve cycles, the months of the year repeat.
-  const anchorIndex = monthIndex(schedule.anchorDate);
+  const anchorIndex = getMonthIndex(schedule.anchorDate);
   const dueIndexes = Array.from({ length: 12 }, (_, cycle) => anchorIndex + cycle * cycleLength);
   const activeCycleCount = dueIndexes.filter((index) => includesMonth(schedule, index)).length;
   return { paymentCount: paymentCount * activeCycleCount, monthCount: cycleLength * 12 };

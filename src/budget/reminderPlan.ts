@@ -1,5 +1,5 @@
-import { firstDayOf, monthOf, shiftDay, shiftMonth } from './calendar';
-import { ascending } from './collections';
+import { getFirstDay, getMonth, shiftDay, shiftMonth } from './calendar';
+import { compareText } from './collections';
 import { listCancelDeadlines } from './contracts';
 import { listPayments } from './payments';
 import { getPaymentStatus } from './paymentStatus';
@@ -83,8 +83,8 @@ export function planReminders(items: readonly RecurringItem[], options: PlanOpti
   const { today, firstDay, sentIds } = options;
   const openSentIds: string[] = [];
   let nearest: PlannedReminder[] = [];
-  let lastDay = firstDayOf(shiftMonth(monthOf(today), SEARCHED_MONTH_COUNT));
-  const sortNearest = () => nearest.sort((a, b) => ascending(a.day, b.day));
+  let lastDay = getFirstDay(shiftMonth(getMonth(today), SEARCHED_MONTH_COUNT));
+  const sortNearest = () => nearest.sort((a, b) => compareText(a.day, b.day));
 
   for (const item of items) {
     const candidates = listPaymentCandidates(item, today, lastDay).concat(
@@ -103,7 +103,7 @@ export function planReminders(items: readonly RecurringItem[], options: PlanOpti
     }
   }
 
-  const endDay = firstDayOf(shiftMonth(monthOf(today), PLANNED_MONTH_COUNT));
+  const endDay = getFirstDay(shiftMonth(getMonth(today), PLANNED_MONTH_COUNT));
   const reminders = sortNearest()
     .slice(0, MAX_NOTIFICATION_COUNT - 1)
     .filter(({ day }) => day < endDay);

@@ -1,12 +1,12 @@
 import {
-  dayNumber,
-  firstDayOf,
-  monthIndex,
-  monthIndexOfDayNumber,
-  monthOf,
+  getDayNumber,
+  getFirstDay,
+  getMonthIndex,
+  getMonthIndexOfDayNumber,
+  getMonth,
   shiftMonth,
 } from './calendar';
-import { ascending } from './collections';
+import { compareText } from './collections';
 import { getCycleLength, isDayBased, isLongerThanAMonth } from './interval';
 import { sumFirstParts } from './money';
 import type { Ledger } from './month';
@@ -27,20 +27,21 @@ interface Reserve {
 function countCycleMonths({ schedule, scheduledDate }: Payment): number {
   const cycleLength = getCycleLength(schedule);
   return isDayBased(schedule)
-    ? monthIndex(scheduledDate) - monthIndexOfDayNumber(dayNumber(scheduledDate) - cycleLength)
+    ? getMonthIndex(scheduledDate) -
+        getMonthIndexOfDayNumber(getDayNumber(scheduledDate) - cycleLength)
     : cycleLength;
 }
 
 /** Saving begins with the item's start or with the month of `createdAt`, whichever is earlier. */
 function getSavingStartIndex(item: RecurringItem): number {
-  const startIndex = monthIndex(item.startDate);
-  if (monthOf(item.startDate) < monthOf(item.createdAt)) return startIndex;
-  return Math.min(startIndex, monthIndex(getCreationMonth(item)));
+  const startIndex = getMonthIndex(item.startDate);
+  if (getMonth(item.startDate) < getMonth(item.createdAt)) return startIndex;
+  return Math.min(startIndex, getMonthIndex(getCreationMonth(item)));
 }
 
 function calculateReserve(bill: Payment, index: number, roundingUnit: number): Reserve | undefined {
   const cycleMonths = countCycleMonths(bill);
-  const dueIndex = Math.min(monthIndex(bill.dueDate), monthIndex(bill.scheduledDate));
+  const dueIndex = Math.min(getMonthIndex(bill.dueDate), getMonthIndex(bill.scheduledDate));
   const cycleStartIndex = dueIndex - cycleMonths;
   const savingStartIndex = getSavingStartIndex(bill.item);
   if (index < cycleStartIndex || index < savingStartIndex) return undefined;
@@ -68,8 +69,8 @@ function calculateReserve(bill: Payment, index: number, roundingUnit: number): R
  * as of the end of `month`. It is ascending by due date.
  */
 export function calculateReserves(ledger: Ledger, month: Month, today: Day): Reserve[] {
-  const minDueDate = month === monthOf(today) ? today : firstDayOf(shiftMonth(month, 1));
-  const index = monthIndex(month);
+  const minDueDate = month === getMonth(today) ? today : getFirstDay(shiftMonth(month, 1));
+  const index = getMonthIndex(month);
   const reserves: Reserve[] = [];
   for (const item of ledger.items) {
     if (item.kind === 'income') continue;
@@ -79,5 +80,5 @@ export function calculateReserves(ledger: Ledger, month: Month, today: Day): Res
     const reserve = calculateReserve(bill, index, ledger.roundingUnit);
     if (reserve) reserves.push(reserve);
   }
-  return reserves.sort((a, b) => ascending(a.bill.dueDate, b.bill.dueDate));
+  return reserves.sort((a, b) => compareText(a.bill.dueDate, b.bill.dueDate));
 }

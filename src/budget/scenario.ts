@@ -1,5 +1,5 @@
 import { buildHistory, getChangeAt } from './history';
-import { proportionOf } from './money';
+import { calculateProportion } from './money';
 import type { Ledger } from './month';
 import { getPaymentRate } from './rates';
 import { MAX_AMOUNT_CENTS } from '../constants/limits';
@@ -23,7 +23,7 @@ function convertAmount(cents: number, from: Schedule, to: Schedule, roundingUnit
   const denominator = fromRate.monthCount * toRate.paymentCount;
   // A one-off has no monthly value.
   if (numerator === denominator || numerator === 0 || denominator === 0) return cents;
-  const units = Math.max(proportionOf(cents, numerator, denominator * roundingUnit), 1);
+  const units = Math.max(calculateProportion(cents, numerator, denominator * roundingUnit), 1);
   return Math.min(units * roundingUnit, MAX_AMOUNT_CENTS);
 }
 

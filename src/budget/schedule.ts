@@ -1,12 +1,12 @@
 // The dates of a recurrence rule, without the start, end, pauses and changes of its item.
 import {
   type CalendarMonth,
-  calendarMonth,
-  dayNumber,
-  dayOfMonth,
+  getCalendarMonth,
+  getDayNumber,
+  getDayOfMonth,
   getDate,
-  monthIndex,
-  monthIndexOfDayNumber,
+  getMonthIndex,
+  getMonthIndexOfDayNumber,
 } from './calendar';
 import { appendRuleDates, getDayRules } from './dayRules';
 import { getCycleLength, isDayBased, isOneOff, isSameFrequency } from './interval';
@@ -15,7 +15,7 @@ import { LAST_MONTH } from '../constants/limits';
 import type { Day } from '../types/calendar';
 import type { Schedule } from '../types/schedule';
 
-export const LAST_MONTH_INDEX = monthIndex(LAST_MONTH);
+export const LAST_MONTH_INDEX = getMonthIndex(LAST_MONTH);
 
 /** A schedule in integers. `anchor` is a day number if it `usesDays`, otherwise a month index. */
 const getGrid = memoizeByIdentity((schedule: Schedule) => {
@@ -25,8 +25,8 @@ const getGrid = memoizeByIdentity((schedule: Schedule) => {
     usesDays,
     // A one-off repeats after a span longer than the calendar.
     step: isOneOff(schedule) ? LAST_MONTH_INDEX + 1 : getCycleLength(schedule),
-    anchor: usesDays ? dayNumber(anchorDate) : monthIndex(anchorDate),
-    anchorDay: dayOfMonth(anchorDate),
+    anchor: usesDays ? getDayNumber(anchorDate) : getMonthIndex(anchorDate),
+    anchorDay: getDayOfMonth(anchorDate),
   };
 });
 
@@ -75,7 +75,7 @@ export function listScheduledDates(schedule: Schedule, calendars: readonly Calen
 export function findNextDueIndex(schedule: Schedule, minIndex: number): number {
   const { usesDays, step, anchor } = getGrid(schedule);
   return usesDays
-    ? monthIndexOfDayNumber(roundUpToStep(calendarMonth(minIndex).firstDay, anchor, step))
+    ? getMonthIndexOfDayNumber(roundUpToStep(getCalendarMonth(minIndex).firstDay, anchor, step))
     : roundUpToStep(minIndex, anchor, step);
 }
 
@@ -83,20 +83,22 @@ export function findNextDueIndex(schedule: Schedule, minIndex: number): number {
 export function findPreviousDueIndex(schedule: Schedule, maxIndex: number): number {
   const { usesDays, step, anchor } = getGrid(schedule);
   return usesDays
-    ? monthIndexOfDayNumber(
-        roundUpToStep(calendarMonth(maxIndex + 1).firstDay, anchor, step) - step,
+    ? getMonthIndexOfDayNumber(
+        roundUpToStep(getCalendarMonth(maxIndex + 1).firstDay, anchor, step) - step,
       )
     : roundUpToStep(maxIndex + 1, anchor, step) - step;
 }
 
 /** Returns the first scheduled date on or after `minDate`, if there is one. */
 export function findScheduledDate(schedule: Schedule, minDate: Day): Day | undefined {
-  let index = findNextDueIndex(schedule, monthIndex(minDate));
+  let index = findNextDueIndex(schedule, getMonthIndex(minDate));
   const { usesDays, step } = getGrid(schedule);
   // After 12 steps in months, the months of the year repeat, so no later step can hit `months`.
   const lastIndex = usesDays ? LAST_MONTH_INDEX : Math.min(index + 12 * step, LAST_MONTH_INDEX);
   for (; index <= lastIndex; index = findNextDueIndex(schedule, index + 1)) {
-    const date = listScheduledDates(schedule, [calendarMonth(index)]).find((day) => day >= minDate);
+    const date = listScheduledDates(schedule, [getCalendarMonth(index)]).find(
+      (day) => day >= minDate,
+    );
     if (date) return date;
   }
   return undefined;
@@ -107,7 +109,7 @@ export function moveAnchor(schedule: Schedule, anchorDate: Day): Schedule {
   const keepsDay =
     isDayBased(schedule) ||
     isOneOff(schedule) ||
-    dayOfMonth(anchorDate) === dayOfMonth(schedule.anchorDate);
+    getDayOfMonth(anchorDate) === getDayOfMonth(schedule.anchorDate);
   return keepsDay
     ? { ...schedule, anchorDate }
     : { ...schedule, anchorDate, dayRules: getDayRules(schedule) };

@@ -1,5 +1,11 @@
 // The schedules that the user can pick for a date.
-import { calendarMonth, dayNumber, dayOfMonth, getWeekday, monthIndex } from './calendar';
+import {
+  getCalendarMonth,
+  getDayNumber,
+  getDayOfMonth,
+  getWeekday,
+  getMonthIndex,
+} from './calendar';
 import { getDayRules, resolveDayRule } from './dayRules';
 import { INTERVAL_PRESETS, isDayBased } from './interval';
 import { findScheduledDate, listScheduledDates, moveAnchor } from './schedule';
@@ -21,7 +27,7 @@ const createDayRule = (day: number): DayRule => ({ type: 'dayOfMonth', day });
 /** A monthly schedule, anchored on `date` or else on the rules' first date in the same month. */
 function createMonthlySchedule(date: Day, dayRules: DayRule[]): Schedule {
   const schedule = { ...INTERVAL_PRESETS.monthly, anchorDate: date, dayRules };
-  const dates = listScheduledDates(schedule, [calendarMonth(monthIndex(date))]);
+  const dates = listScheduledDates(schedule, [getCalendarMonth(getMonthIndex(date))]);
   return dates.includes(date) ? schedule : { ...schedule, anchorDate: dates[0] ?? date };
 }
 
@@ -34,9 +40,9 @@ function getTwiceMonthlyDays(day: number, monthLength: number): number[] {
 
 /** Lists the common schedules for `date`. One that does not select it is anchored in its month. */
 export function listScheduleChoices(date: Day): Schedule[] {
-  const calendar = calendarMonth(monthIndex(date));
-  const day = dayOfMonth(date);
-  const weekday = getWeekday(dayNumber(date));
+  const calendar = getCalendarMonth(getMonthIndex(date));
+  const day = getDayOfMonth(date);
+  const weekday = getWeekday(getDayNumber(date));
   const weekdayRules = WEEKDAY_ORDINALS.map((ordinal): DayRule => ({
     type: 'weekday',
     weekday,
@@ -96,8 +102,8 @@ interface CustomScheduleOptions extends Pick<Schedule, 'intervalCount' | 'weeken
 
 /** Splits the day rules of `schedule` into the one that selects its anchor, and the other. */
 export function splitDayRules(schedule: Schedule) {
-  const calendar = calendarMonth(monthIndex(schedule.anchorDate));
-  const day = dayOfMonth(schedule.anchorDate);
+  const calendar = getCalendarMonth(getMonthIndex(schedule.anchorDate));
+  const day = getDayOfMonth(schedule.anchorDate);
   const rules = getDayRules(schedule);
   const anchorRule = rules.find((rule) => resolveDayRule(rule, calendar) === day);
   return {
@@ -116,7 +122,7 @@ export function customizeSchedule(base: Schedule, options: CustomScheduleOptions
   const { anchorRule } = splitDayRules(base);
   if (fields.intervalUnit === 'month' && secondDay) {
     const rules = [anchorRule, createDayRule(secondDay)];
-    schedule.dayRules = secondDay < dayOfMonth(anchorDate) ? rules.reverse() : rules;
+    schedule.dayRules = secondDay < getDayOfMonth(anchorDate) ? rules.reverse() : rules;
   } else if (base.dayRules && !isDayBased(schedule)) {
     schedule.dayRules = [anchorRule];
   }

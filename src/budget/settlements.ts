@@ -1,5 +1,5 @@
 import { listMonths, shiftMonth } from './calendar';
-import { ascending, pickEarlier, pickLater } from './collections';
+import { compareText, pickEarlier, pickLater } from './collections';
 import type { MonthSplit } from './split';
 import { MONTH_REACH } from '../constants/limits';
 import type { Month } from '../types/calendar';
@@ -49,7 +49,7 @@ export function listSettledMonths(context: SettlementContext): Month[] {
     ...listMonths(pickLater(startMonth, shiftMonth(thisMonth, -MONTH_REACH)), thisMonth),
     ...records.map(({ month }) => month).filter((month) => !isForecastMonth(context, month)),
   ]);
-  return [...months].sort((a, b) => ascending(b, a));
+  return [...months].sort((a, b) => compareText(b, a));
 }
 
 export const isSettlementEdited = ({ record }: Settlement): boolean =>

@@ -1,5 +1,5 @@
 // Divides the payments of a spread item with a month or year unit over the months.
-import { calendarMonth, monthIndex } from './calendar';
+import { getCalendarMonth, getMonthIndex } from './calendar';
 import { findIndexAt } from './history';
 import { getCycleLength } from './interval';
 import { divideDown, sumFirstParts } from './money';
@@ -41,7 +41,7 @@ function sumSeasonalShares(
   const ownCents = divideDown(amountCents * activeCount, 12, roundingUnit);
   let inactiveCount = 0;
   for (let offset = 1; offset < monthCount; offset += 1) {
-    if (!includesMonth(schedule, monthIndex(key) + offset)) inactiveCount += 1;
+    if (!includesMonth(schedule, getMonthIndex(key) + offset)) inactiveCount += 1;
   }
   return (
     ownCents + sumFirstParts(amountCents - ownCents, 12 - activeCount, inactiveCount, roundingUnit)
@@ -81,7 +81,7 @@ function findShare(
 ): Share | undefined {
   if (payment.isSkipped) return index === dueIndex ? { payment, cents: 0 } : undefined;
   const end = findEndAfter(payment);
-  const endIndex = end ? monthIndex(end.date) : Infinity;
+  const endIndex = end ? getMonthIndex(end.date) : Infinity;
   if (index > endIndex) return undefined;
   const offset = index - dueIndex;
   const booksRest = index === endIndex && !end?.isRefunded;
@@ -105,7 +105,7 @@ export function listShares(
     const lastIndex = hasSeason ? index : findPreviousDueIndex(spreadSchedule, index);
     let dueIndex = hasSeason ? getSeasonStartIndex(item, spreadSchedule, index) : lastIndex;
     for (; dueIndex <= lastIndex; dueIndex += 1) {
-      forEachOccurrence(item.schedules, calendarMonth(dueIndex), (key, date, schedule) => {
+      forEachOccurrence(item.schedules, getCalendarMonth(dueIndex), (key, date, schedule) => {
         const payment = schedule === spreadSchedule && createPayment(key, date, schedule);
         const share = payment && findShare(payment, dueIndex, index, roundingUnit);
         if (share) shares.push(share);

@@ -1,7 +1,7 @@
 import { shiftMonth } from './calendar';
 import { sumBy } from './collections';
 import { type Entry, getCentsPaidBy, isEntryShared } from './entries';
-import { percentOf, proportionOf } from './money';
+import { calculatePercent, calculateProportion } from './money';
 import type { BookedMonth } from './month';
 import type { Month } from '../types/calendar';
 import type { Person } from '../types/household';
@@ -91,8 +91,8 @@ export function splitMonth(
   const rule = getSplitRule(settings, booked.month);
   const { numerator, denominator } = getFirstPersonRatio(booked, first, rule);
 
-  const percent = percentOf(numerator, denominator) ?? 0;
-  const shareUnits = proportionOf(sharedCents, numerator, denominator * roundingUnit);
+  const percent = calculatePercent(numerator, denominator) ?? 0;
+  const shareUnits = calculateProportion(sharedCents, numerator, denominator * roundingUnit);
   // After a change of currency, `sharedCents` need not be a multiple of `roundingUnit`.
   const shareCents = Math.min(shareUnits * roundingUnit, sharedCents);
   const paidCents = sumPaidBy(shared, first);

@@ -1,4 +1,4 @@
-import { localDay, monthOf } from './calendar';
+import { getLocalDay, getMonth } from './calendar';
 import { pickLater } from './collections';
 import { getChangeAt } from './history';
 import { isOneOff } from './interval';
@@ -35,13 +35,13 @@ export const startsWithFirstPayment = ({ trialEndDate, end }: RecurringItem): bo
   !!trialEndDate || !!end?.paymentCount;
 
 export const getCreationMonth = ({ createdAt }: RecurringItem): Month =>
-  monthOf(localDay(new Date(createdAt)));
+  getMonth(getLocalDay(new Date(createdAt)));
 
 /** The first occurrence from the key `from` and the item's start, even if paused or after the end. */
 export function findFirstOccurrence({ schedules, startDate }: RecurringItem, from: PaymentKey) {
   return findOccurrence(
     schedules,
-    monthOf(pickLater(from, startDate)),
+    getMonth(pickLater(from, startDate)),
     ({ key, scheduledDate }) => key >= from && scheduledDate >= startDate,
   );
 }
@@ -49,7 +49,7 @@ export function findFirstOccurrence({ schedules, startDate }: RecurringItem, fro
 /** The first occurrence from the item's start, whether or not it is paused or after the end. */
 export function getFirstOccurrence(item: RecurringItem): Occurrence {
   const { schedules, startDate } = item;
-  const month = monthOf(startDate);
+  const month = getMonth(startDate);
   const first = findFirstOccurrence(item, month);
   // An imported item can start after its only date, or too late to have one by `LAST_DAY`.
   return first ?? { key: month, scheduledDate: startDate, schedule: schedules[0].value };

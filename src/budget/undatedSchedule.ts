@@ -1,5 +1,5 @@
 // Completes a schedule that was picked without a date.
-import { calendarMonth, firstDayOf, getDate, monthIndex, monthOf } from './calendar';
+import { getCalendarMonth, getFirstDay, getDate, getMonthIndex, getMonth } from './calendar';
 import { resolveDayRule } from './dayRules';
 import { setDueDate } from './edits/anchors';
 import { getCycleLength, isDayBased, isOneOff } from './interval';
@@ -25,13 +25,13 @@ export function completeSchedule(template: Schedule, parts: DueParts, today: Day
   const applicable = getApplicableParts(template);
   if (applicable.date) return setDueDate(template, parts.date ?? today);
 
-  const thisMonth = monthOf(today);
+  const thisMonth = getMonth(today);
   // A monthly schedule begins in the first of its chosen months.
   const month = applicable.month
     ? (parts.month ?? thisMonth)
-    : monthOf(findScheduledDate(template, firstDayOf(thisMonth)) ?? today);
+    : getMonth(findScheduledDate(template, getFirstDay(thisMonth)) ?? today);
   const dayRules: DayRule[] = template.dayRules ?? [{ type: 'dayOfMonth', day: parts.day ?? 1 }];
-  const calendar = calendarMonth(monthIndex(month));
+  const calendar = getCalendarMonth(getMonthIndex(month));
   const anchorDate = getDate(
     calendar,
     Math.min(...dayRules.map((rule) => resolveDayRule(rule, calendar))),

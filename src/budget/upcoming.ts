@@ -1,4 +1,4 @@
-import { ascending, pickLater } from './collections';
+import { compareText, pickLater } from './collections';
 import { type CancelDeadline, listCancelDeadlines } from './contracts';
 import { sortPayments } from './monthPayments';
 import type { Payment } from './payments';
@@ -33,7 +33,7 @@ function listEvents(source: UpcomingSource, period: PayPeriod): UpcomingEvent[] 
   const deadlines = items
     .flatMap((item) => listCancelDeadlines(item, from, period.to))
     .map((deadline): UpcomingEvent => ({ type: 'deadline', date: deadline.date, deadline }));
-  return [...payments, ...deadlines].sort((a, b) => ascending(a.date, b.date));
+  return [...payments, ...deadlines].sort((a, b) => compareText(a.date, b.date));
 }
 
 /** Lists whole pay periods from `firstIndex` until their headings and events fill `minRowCount` rows. */

@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { useRootDispatch } from './store';
 import { useOnResume } from './useOnResume';
 import { useServices } from './useServices';
-import { localDay } from '../budget/calendar';
+import { getLocalDay } from '../budget/calendar';
 import { dayBegan } from '../store/slices/sessionSlice';
 
 const MINUTE_MS = 60_000;
@@ -12,7 +12,10 @@ const MINUTE_MS = 60_000;
 export function useDayChange(): void {
   const { clock } = useServices();
   const dispatch = useRootDispatch();
-  const readClock = useCallback(() => dispatch(dayBegan(localDay(clock.now()))), [clock, dispatch]);
+  const readClock = useCallback(
+    () => dispatch(dayBegan(getLocalDay(clock.now()))),
+    [clock, dispatch],
+  );
 
   useOnResume(readClock);
   useEffect(() => {

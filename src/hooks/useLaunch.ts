@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from './useServices';
-import { localDay } from '../budget/calendar';
+import { getLocalDay } from '../budget/calendar';
 import { DEFAULT_DEVICE_SETTINGS } from '../constants/defaults';
 import { createSnapshotRepository } from '../services/storage/snapshotRepository';
-import { firstLaunchState } from '../store/firstLaunch';
+import { createFirstLaunchState } from '../store/firstLaunch';
 import { type Launch, launch, launchWith } from '../store/launch';
 import { restoreCompleted } from '../store/slices/sessionSlice';
 import { createRestoredState } from '../store/thunks/importing';
@@ -50,14 +50,14 @@ export function useLaunch() {
     device = DEFAULT_DEVICE_SETTINGS,
     restoredSlot?: string,
   ) {
-    const state = createRestoredState(household, device, localDay(services.clock.now()));
+    const state = createRestoredState(household, device, getLocalDay(services.clock.now()));
     const store = await restartWith(state, restoredSlot);
     store.dispatch(restoreCompleted());
   }
 
   /** The replaced household stays reachable as a rollback snapshot, so the app lock stays too. */
   async function resetHousehold({ lockEnabled } = DEFAULT_DEVICE_SETTINGS) {
-    const state = firstLaunchState(services.locale);
+    const state = createFirstLaunchState(services.locale);
     await restartWith({ ...state, device: { ...state.device, lockEnabled } });
     await repository.deletePreviousGenerations();
   }

@@ -1,5 +1,5 @@
 import { CURRENCY_NAMES } from './currencyNames';
-import { searchKey } from '../budget/names';
+import { toSearchKey } from '../budget/names';
 import { COMMON_CURRENCIES, CURRENCIES, isKnownCurrency } from '../constants/currencies';
 import { CURRENCY_SIGNS } from '../constants/currencySigns';
 import { type Language, LANGUAGES } from '../types/settings';
@@ -39,10 +39,10 @@ export function findCurrenciesBySign(sign: string): readonly string[] {
 export function searchCurrencies(query: string, preferred: readonly string[]): string[] {
   const currencies = [...new Set([...preferred, ...COMMON_FIRST])];
   const signMatches = findCurrenciesBySign(query);
-  const terms = searchKey(query).split(' ');
+  const terms = toSearchKey(query).split(' ');
   const nameMatches = currencies.filter((currency) => {
     const names = LANGUAGES.map((language) => getCurrencyName(currency, language));
-    const text = searchKey([currency, ...names].join(' '));
+    const text = toSearchKey([currency, ...names].join(' '));
     return terms.every((term) => text.includes(term));
   });
   return [

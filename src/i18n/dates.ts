@@ -2,7 +2,7 @@ import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 
 import { type Region, resolveRegion } from './region';
-import { dayOfMonth, localDay, yearOf } from '../budget/calendar';
+import { getDayOfMonth, getLocalDay, getYear } from '../budget/calendar';
 import type { Day, Month, Timestamp } from '../types/calendar';
 import type { DeviceLocale } from '../types/locale';
 import type { Language } from '../types/settings';
@@ -79,12 +79,12 @@ export function createDateFormat(language: Language, locale: DeviceLocale) {
   const monthNameInDate = createMonthLookup(language, 'abbreviated', 'formatting');
   const shortWeekdayName = createWeekdayLookup(language, 'abbreviated');
 
-  const dayAndMonth = (day: Day) => joinDayAndMonth(dayOfMonth(day), monthName(day));
-  const withoutYear = (day: Day) => joinDayAndMonth(dayOfMonth(day), monthNameInDate(day));
-  const withYear = (day: Day) => withoutYear(day) + beforeYear + yearOf(day);
+  const dayAndMonth = (day: Day) => joinDayAndMonth(getDayOfMonth(day), monthName(day));
+  const withoutYear = (day: Day) => joinDayAndMonth(getDayOfMonth(day), monthNameInDate(day));
+  const withYear = (day: Day) => withoutYear(day) + beforeYear + getYear(day);
   const shortDay = (day: Day, reference: Day | Month) =>
-    yearOf(day) === yearOf(reference) ? withoutYear(day) : withYear(day);
-  const shortMonth = (month: Day | Month) => `${shortMonthName(month)} ${yearOf(month)}`;
+    getYear(day) === getYear(reference) ? withoutYear(day) : withYear(day);
+  const shortMonth = (month: Day | Month) => `${shortMonthName(month)} ${getYear(month)}`;
 
   return {
     region,
@@ -96,7 +96,7 @@ export function createDateFormat(language: Language, locale: DeviceLocale) {
     weekdayAndDay: (day: Day, reference: Day | Month = day) =>
       shortWeekdayName(day) + afterWeekday + shortDay(day, reference),
     /** 15 March 2027 */
-    longDay: (day: Day) => dayAndMonth(day) + beforeYear + yearOf(day),
+    longDay: (day: Day) => dayAndMonth(day) + beforeYear + getYear(day),
     /** 15 March */
     dayAndMonth,
     /** 15/03/2027 */
@@ -108,7 +108,7 @@ export function createDateFormat(language: Language, locale: DeviceLocale) {
     /** Monday */
     weekdayName: createWeekdayLookup(language, 'wide'),
     /** March 2027 */
-    month: (month: Day | Month) => `${monthName(month)} ${yearOf(month)}`,
+    month: (month: Day | Month) => `${monthName(month)} ${getYear(month)}`,
     /** Mar 2027 */
     shortMonth,
     /** Mar 2027 – Feb 2028 */
@@ -123,7 +123,7 @@ export function createDateFormat(language: Language, locale: DeviceLocale) {
     /** 15 Mar 2027, 09:30, in the device's time zone. */
     dayAndTime(instant: Timestamp) {
       const date = new Date(instant);
-      return `${withYear(localDay(date))}, ${formatTime(region, date.getHours(), date.getMinutes())}`;
+      return `${withYear(getLocalDay(date))}, ${formatTime(region, date.getHours(), date.getMinutes())}`;
     },
   };
 }

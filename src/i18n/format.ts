@@ -5,7 +5,7 @@ import { createDateFormat } from './dates';
 import type { ParsedAmount } from './parseAmount';
 import { UNKNOWN_LOCALE } from './region';
 import { createScheduleFormat } from './schedules';
-import { daysBetween } from '../budget/calendar';
+import { countDaysBetween } from '../budget/calendar';
 import { MAX_AMOUNT_CENTS } from '../constants/limits';
 import type { Day } from '../types/calendar';
 import type { ItemKind } from '../types/item';
@@ -47,7 +47,7 @@ export function createFormat(language: Language, currency: string, locale = UNKN
 
     /** today, tomorrow, in 3 days; nothing for a day that is past or over a week away. */
     soon(day: Day, today: Day): string | undefined {
-      const count = daysBetween(today, day);
+      const count = countDaysBetween(today, day);
       if (count < 0 || count > SOON_DAYS) return undefined;
       return count === 0 ? t('common.today') : t('common.inDays', { count });
     },

@@ -7,7 +7,7 @@ import { OverlayHost } from '../components/common/OverlayHost';
 import { useLaunch } from '../hooks/useLaunch';
 import { useServices } from '../hooks/useServices';
 import { type RecoveryContext, RecoveryScreen } from '../screens/data/RecoveryScreen';
-import { settingsFor } from '../store/firstLaunch';
+import { createSettings } from '../store/firstLaunch';
 
 /** Gives its children the store once the data has opened, and offers recovery when it has not. */
 export function RecoveryGate({ children }: { children: ReactNode }) {
@@ -17,7 +17,7 @@ export function RecoveryGate({ children }: { children: ReactNode }) {
   if (!launched) return null;
 
   const renderRecovery = (context: RecoveryContext) => {
-    const settings = context.knownState?.settings ?? settingsFor(locale);
+    const settings = context.knownState?.settings ?? createSettings(locale);
     return (
       <Presentation settings={settings}>
         <OverlayHost>

@@ -9,7 +9,7 @@ import type { Settings } from '../types/settings';
 
 type LocaleCodes = Pick<DeviceLocale, 'languageCode' | 'currencyCode'>;
 
-export function settingsFor({ languageCode, currencyCode }: LocaleCodes): Settings {
+export function createSettings({ languageCode, currencyCode }: LocaleCodes): Settings {
   return {
     ...DEFAULT_SETTINGS,
     language: languageCode === 'de' ? 'de' : 'en',
@@ -18,8 +18,8 @@ export function settingsFor({ languageCode, currencyCode }: LocaleCodes): Settin
 }
 
 /** What a phone holds before anything is typed: one person and the starter categories. */
-export function firstLaunchState(locale: LocaleCodes): StoredState {
-  const settings = settingsFor(locale);
+export function createFirstLaunchState(locale: LocaleCodes): StoredState {
+  const settings = createSettings(locale);
   const t = translatorFor(settings.language);
   return {
     people: [{ id: 'person-1', name: t('starters.person'), color: PALETTE.turquoise, order: 1 }],

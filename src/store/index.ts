@@ -1,6 +1,6 @@
 import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import { localDay } from '../budget/calendar';
+import { getLocalDay } from '../budget/calendar';
 import type { Services } from '../services';
 import { persistedReducer, startPersisting } from './persistence';
 import type { RootState } from './rootReducer';
@@ -36,7 +36,7 @@ export async function openStore(
       defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
   });
   store.dispatch(localeDetected(services.locale));
-  store.dispatch(dayBegan(localDay(services.clock.now())));
+  store.dispatch(dayBegan(getLocalDay(services.clock.now())));
   await startPersisting(store);
   return { store, saver };
 }

@@ -1,5 +1,5 @@
 import { type OpenStore, openStore } from '.';
-import { firstLaunchState } from './firstLaunch';
+import { createFirstLaunchState } from './firstLaunch';
 import type { Services } from '../services';
 import type { Snapshot } from '../services/storage/snapshot';
 import type { OpenFailure, SnapshotRepository } from '../services/storage/snapshotRepository';
@@ -12,7 +12,7 @@ export type Launch = RunningLaunch | { outcome: OpenFailure; snapshot?: Snapshot
 export async function launch(services: Services, repository: SnapshotRepository): Promise<Launch> {
   const { outcome, snapshot } = await repository.open();
   if (outcome !== 'valid' && outcome !== 'firstLaunch') return { outcome, snapshot };
-  const state = snapshot?.state ?? firstLaunchState(services.locale);
+  const state = snapshot?.state ?? createFirstLaunchState(services.locale);
   return { outcome: 'running', ...(await openStore(services, repository, state)) };
 }
 

@@ -2,14 +2,14 @@ import { setHours } from 'date-fns/setHours';
 
 import type { RootState } from './rootReducer';
 import { selectFormat } from './selectors/household';
-import { localDate } from '../budget/calendar';
+import { toLocalDate } from '../budget/calendar';
 import type { PlannedReminder } from '../budget/reminderPlan';
 import { translatorFor } from '../i18n';
 import type { Reminder } from '../services/notifier';
 import type { Day } from '../types/calendar';
 
 export const getReminderTime = ({ settings }: RootState, day: Day): Date =>
-  setHours(localDate(day), settings.reminderHour);
+  setHours(toLocalDate(day), settings.reminderHour);
 
 /** Reminders show outside the app lock, so they name no amount, and no item while it is on. */
 export function createReminder(state: RootState, planned: PlannedReminder): Reminder {

@@ -1,4 +1,4 @@
-import { monthOf } from '../budget/calendar';
+import { getMonth } from '../budget/calendar';
 import { getCentsPaidBy, isEntryShared } from '../budget/entries';
 import { bookMonth } from '../budget/month';
 import { listSettledMonths } from '../budget/settlements';
@@ -43,7 +43,7 @@ export function recordSettlementCorrections<Root extends State>(state: Root, pre
       .balanceCents;
 
   const recordedMonths = new Set(records.map(({ month }) => month));
-  const thisMonth = monthOf(state.session.today);
+  const thisMonth = getMonth(state.session.today);
   const newRecords = listSettledMonths({ startMonth: splitSettings.startMonth, thisMonth, records })
     .filter((month) => !recordedMonths.has(month))
     // Booking only the changed items rules out most months cheaply.

@@ -1,4 +1,4 @@
-import { monthsFrom } from '../../src/budget/calendar';
+import { listMonthsFrom } from '../../src/budget/calendar';
 import { cost, couple, PARTNER } from '../builders';
 import { expectCosts, openItemScreen } from './support/itemScreens';
 import { expect, test } from './support/test';
@@ -144,7 +144,10 @@ test('twenty years of a daily item are summed without mounting every row', async
 });
 
 test('an item with 1,000 price changes mounts only the rows in view', async ({ app }) => {
-  const amounts = monthsFrom('1900-01', 1000).map((from, index) => ({ from, value: 100 + index }));
+  const amounts = listMonthsFrom('1900-01', 1000).map((from, index) => ({
+    from,
+    value: 100 + index,
+  }));
   await openItemScreen(app, cost('Rent', 1, { startDate: '1900-01-01', amounts }), 'item-history');
   await app.get('history-step').first().waitFor();
   expect(await app.get('history-step').count()).toBeLessThan(100);

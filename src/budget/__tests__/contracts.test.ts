@@ -1,5 +1,5 @@
 import { cost, endOn, listBookedAmounts, TODAY, yearly } from '../../../test/builders';
-import { monthsFrom } from '../calendar';
+import { listMonthsFrom } from '../calendar';
 import {
   cancelContract,
   findCancelDeadline,
@@ -106,6 +106,6 @@ describe('a trial', () => {
     ['first due on its last day', { trialEndDate: '2027-01-21' }],
   ])('books nothing once it is cancelled, if %s', (_, fields) => {
     const item = cancelContract(findCancelDeadline(createStreaming(fields), TODAY));
-    expect(listBookedAmounts(item, monthsFrom('2027-01', 3))).toEqual([0, 0, 0]);
+    expect(listBookedAmounts(item, listMonthsFrom('2027-01', 3))).toEqual([0, 0, 0]);
   });
 });

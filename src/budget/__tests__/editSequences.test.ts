@@ -6,14 +6,14 @@ import { cost, createLedger, TODAY } from '../../../test/builders';
 import { anyItemEdit, applyItemEdit } from '../../../test/itemEdits';
 import { evaluateItem } from '../../../test/naiveModel';
 import { readItem } from '../../services/schema/item';
-import { monthsFrom } from '../calendar';
+import { listMonthsFrom } from '../calendar';
 import { sumBy } from '../collections';
 import { previewEdit } from '../edits/preview';
 import { bookMonth } from '../month';
 import { countAsRunning } from '../newItem';
 import { listPayments } from '../payments';
 
-const MONTHS = monthsFrom('2024-01', 72);
+const MONTHS = listMonthsFrom('2024-01', 72);
 const RANGE = { from: '2024-01-01', to: '2029-12-31' };
 
 const anyItem = fc
@@ -105,7 +105,7 @@ test('shares add up to payments, apart from the three exceptions', () => {
     const paidCents = sumBy(evaluateItem(item).payments, ({ cents, isSkipped }) =>
       isSkipped ? 0 : cents,
     );
-    expect(sumBy(monthsFrom('2022-01', 100), (month) => getMonthCents(item, month))).toBe(
+    expect(sumBy(listMonthsFrom('2022-01', 100), (month) => getMonthCents(item, month))).toBe(
       paidCents,
     );
   });

@@ -7,7 +7,7 @@ import {
   TODAY,
   yearly,
 } from '../../../test/builders';
-import { monthsFrom } from '../calendar';
+import { listMonthsFrom } from '../calendar';
 import { setDueDate } from '../edits/anchors';
 import {
   calculateUnusedCents,
@@ -27,7 +27,7 @@ import { bookMonth } from '../month';
 import { findPayment } from '../payments';
 import { getReferencePayment } from '../terms';
 
-const FIRST_HALF = monthsFrom('2027-01', 6);
+const FIRST_HALF = listMonthsFrom('2027-01', 6);
 
 /** Applies `fields` as the editor does. `dueDate` and `interval` make up an edited schedule. */
 function edit(item, { dueDate, interval, month = THIS_MONTH, ...fields }, scope?) {

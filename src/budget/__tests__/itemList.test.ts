@@ -1,6 +1,6 @@
 import { cost, endOn, fortnightly, household, income, TODAY, yearly } from '../../../test/builders';
 import { filterItems, sumMonthlyCents, sortItems, summarizeItem } from '../itemList';
-import { cleanName, nameLength, sameName } from '../names';
+import { cleanName, countCharacters, isSameName } from '../names';
 
 const summaries = [
   cost('Straßenbahn', 600, { ...yearly, startDate: '2027-03-01', categoryId: 'transport' }),
@@ -67,8 +67,8 @@ test('an item is active until a payment that a weekend moved past its end is due
 
 test('names are compared and counted as people see them', () => {
   expect(cleanName('  Cafe\u0301 \n Bar ')).toBe('Café Bar');
-  expect(sameName('CAFE\u0301', 'café')).toBe(true);
-  expect(sameName('Straße', 'STRASSE')).toBe(true);
-  expect(sameName('Cafe', 'Café')).toBe(false);
-  expect(['👩‍👩‍👧', '🇩🇪', '👍🏽', '❤️', '家賃', ' '].map(nameLength)).toEqual([1, 1, 1, 1, 2, 0]);
+  expect(isSameName('CAFE\u0301', 'café')).toBe(true);
+  expect(isSameName('Straße', 'STRASSE')).toBe(true);
+  expect(isSameName('Cafe', 'Café')).toBe(false);
+  expect(['👩‍👩‍👧', '🇩🇪', '👍🏽', '❤️', '家賃', ' '].map(countCharacters)).toEqual([1, 1, 1, 1, 2, 0]);
 });

@@ -3,10 +3,12 @@ import * as fc from 'fast-check';
 import { anyDay, anyMonth, anySchedule } from '../../../test/arbitraries';
 import { cost, endOn } from '../../../test/builders';
 import { FIRST_MONTH } from '../../constants/limits';
-import { calendarMonth, monthIndex, monthsFrom, shiftDay } from '../calendar';
+import { getCalendarMonth, getMonthIndex, listMonthsFrom, shiftDay } from '../calendar';
 import { findLastPayment, generatePayments } from '../payments';
 
-const CALENDARS = monthsFrom('2025-01', 48).map((month) => calendarMonth(monthIndex(month)));
+const CALENDARS = listMonthsFrom('2025-01', 48).map((month) =>
+  getCalendarMonth(getMonthIndex(month)),
+);
 
 test('findLastPayment agrees with a scan of every month', () => {
   fc.assert(

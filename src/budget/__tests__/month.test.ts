@@ -5,7 +5,7 @@ import { cost, createLedger, household, TODAY } from '../../../test/builders';
 import { sumBy } from '../collections';
 import { listSections } from '../itemMonths';
 import { buildLegend } from '../legend';
-import { bookMonth, incomeShares } from '../month';
+import { bookMonth, calculateIncomeShares } from '../month';
 
 const { categories } = household();
 
@@ -18,7 +18,7 @@ test.each([
   [1000, 1500, { fixed: 150, available: -50 }],
   [0, 1000, undefined],
 ])('of an income of %d, costs of %d give the shares %j', (incomeCents, expenseCents, shares) => {
-  expect(incomeShares({ incomeCents, expenseCents })).toEqual(shares);
+  expect(calculateIncomeShares({ incomeCents, expenseCents })).toEqual(shares);
 });
 
 describe('the legend', () => {

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { anyItems, anyMonth } from '../../../test/arbitraries';
 import { createLedger, PARTNER } from '../../../test/builders';
 import { anyItemEdit, applyItemEdit } from '../../../test/itemEdits';
-import { monthsFrom, shiftMonth } from '../calendar';
+import { listMonthsFrom, shiftMonth } from '../calendar';
 import { getCentsPaidBy } from '../entries';
 import { bookMonth } from '../month';
 import { listMonthTotals, mapItemMonths } from '../monthSeries';
@@ -17,7 +17,7 @@ const anyEditedItem = fc
 const anyRange = anyMonth.map((month) => ({ firstMonth: shiftMonth(month, -12), monthCount: 60 }));
 
 const bookRange = (items, { firstMonth, monthCount }) =>
-  monthsFrom(firstMonth, monthCount).map((month) => bookMonth(createLedger(items), month));
+  listMonthsFrom(firstMonth, monthCount).map((month) => bookMonth(createLedger(items), month));
 
 test('reused months have the amounts and payers that bookMonth gives, after any edits', () => {
   const summarize = (entries) =>

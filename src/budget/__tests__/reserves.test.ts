@@ -7,7 +7,7 @@ import {
   TODAY,
   yearly,
 } from '../../../test/builders';
-import { monthOf, monthsFrom } from '../calendar';
+import { getMonth, listMonthsFrom } from '../calendar';
 import { changeAmount } from '../edits/values';
 import { calculateReserves } from '../reserves';
 
@@ -21,7 +21,7 @@ test.each([
   ['2027-06-25', 120_000],
   ['2027-06-26', 10_000],
 ])('on %s, the reserve for a bill due on 25 June is %d cents', (today, expectedCents) => {
-  expect(findReserve(dueInJune, monthOf(today), today).cents).toBe(expectedCents);
+  expect(findReserve(dueInJune, getMonth(today), today).cents).toBe(expectedCents);
 });
 
 test('in another month, the reserve is as of its end', () => {
@@ -55,7 +55,7 @@ test('the reserve saves for the price of the next bill', () => {
 
 test('a week unit saves over the months between two payments', () => {
   const item = cost('Lenses', 90, { intervalUnit: 'week', intervalCount: 13 });
-  expect(monthsFrom('2027-01', 4).map((month) => findReserve(item, month).cents)).toEqual([
+  expect(listMonthsFrom('2027-01', 4).map((month) => findReserve(item, month).cents)).toEqual([
     3000, 6000, 9000, 3000,
   ]);
 });

@@ -11,7 +11,7 @@ import {
   yearly,
 } from '../../../test/builders';
 import { toDay, toRRule } from '../../../test/rrule';
-import { getLastDay, localDay, monthsFrom, shiftMonth } from '../calendar';
+import { getLastDay, getLocalDay, listMonthsFrom, shiftMonth } from '../calendar';
 import { sumBy } from '../collections';
 import { pauseItem } from '../edits/lifecycle';
 import { overridePayment } from '../edits/overrides';
@@ -107,7 +107,7 @@ describe('chosen months', () => {
   const tax = cost('Tax', 198, { months: [1, 4, 5, 6, 7, 8, 9, 10, 11, 12] });
 
   test('leave the other months of every year empty', () => {
-    expect(listBookedAmounts(tax, monthsFrom('2029-01', 4))).toEqual([198, 0, 0, 198]);
+    expect(listBookedAmounts(tax, listMonthsFrom('2029-01', 4))).toEqual([198, 0, 0, 198]);
   });
 
   test('count in the yearly cost', () => {
@@ -115,9 +115,9 @@ describe('chosen months', () => {
   });
 
   test('spread over the whole year', () => {
-    expect(listBookedAmounts({ ...tax, bookingMode: 'spread' }, monthsFrom('2027-01', 12))).toEqual(
-      Array(12).fill(165),
-    );
+    expect(
+      listBookedAmounts({ ...tax, bookingMode: 'spread' }, listMonthsFrom('2027-01', 12)),
+    ).toEqual(Array(12).fill(165));
   });
 });
 
@@ -130,7 +130,7 @@ describe('an end by count', () => {
       startDate: '2027-01-25',
       end: { paymentCount: 4 },
     });
-    expect(listBookedAmounts(plan, monthsFrom('2027-01', 4))).toEqual([100, 200, 100, 0]);
+    expect(listBookedAmounts(plan, listMonthsFrom('2027-01', 4))).toEqual([100, 200, 100, 0]);
   });
 
   test('counts from the start', () => {
@@ -184,7 +184,7 @@ test('payments stop with the year 9999', () => {
 });
 
 test.each(['00:00', '23:59'])('at %s, today is the local calendar day', (time) => {
-  expect(localDay(new Date(`${TODAY}T${time}`))).toBe(TODAY);
+  expect(getLocalDay(new Date(`${TODAY}T${time}`))).toBe(TODAY);
 });
 
 test('due dates equal those of rrule', () => {

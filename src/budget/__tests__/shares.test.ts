@@ -6,12 +6,12 @@ import {
   listBookedAmounts,
   yearly,
 } from '../../../test/builders';
-import { monthsFrom } from '../calendar';
+import { listMonthsFrom } from '../calendar';
 import { overridePayment, overrideShare } from '../edits/overrides';
 import { bookMonth } from '../month';
 import { calculateYearlyCents } from '../rates';
 
-const YEAR = monthsFrom('2027-01', 12);
+const YEAR = listMonthsFrom('2027-01', 12);
 const FROM_MARCH = { ...yearly, startDate: '2027-03-15' };
 
 test('due mode books each payment in full in its month', () => {
@@ -41,14 +41,14 @@ describe('a spread bill', () => {
 
   test('books the remainder in the last month of its cycle', () => {
     expect(
-      listBookedAmounts(cost('Insurance', 487, FROM_MARCH), monthsFrom('2027-03', 12)),
+      listBookedAmounts(cost('Insurance', 487, FROM_MARCH), listMonthsFrom('2027-03', 12)),
     ).toEqual([...Array(11).fill(40.58), 40.62]);
   });
 
   test('is divided into whole yen', () => {
     const ledger = createLedger([cost('Insurance', 10_000, FROM_MARCH)], 100);
     expect(
-      monthsFrom('2027-03', 12).map((month) => bookMonth(ledger, month).expenseCents / 100),
+      listMonthsFrom('2027-03', 12).map((month) => bookMonth(ledger, month).expenseCents / 100),
     ).toEqual([...Array(11).fill(833), 837]);
   });
 
@@ -63,7 +63,7 @@ describe('a spread bill', () => {
     const item = overrideShare(cost('Insurance', 1200, FROM_MARCH), '2027-04', {
       amountCents: 500,
     });
-    expect(listBookedAmounts(item, monthsFrom('2027-03', 3))).toEqual([100, 5, 100]);
+    expect(listBookedAmounts(item, listMonthsFrom('2027-03', 3))).toEqual([100, 5, 100]);
   });
 });
 

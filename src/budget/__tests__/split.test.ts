@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { anyAmount } from '../../../test/arbitraries';
 import { cost, couple, createLedger, PARTNER, THIS_MONTH, yearly } from '../../../test/builders';
-import { monthsFrom } from '../calendar';
+import { listMonthsFrom } from '../calendar';
 import { sumBy } from '../collections';
 import { changePayer } from '../edits/values';
 import { createHistory } from '../history';
@@ -53,7 +53,7 @@ test('a spread bill that is handed over in July is still owed to its payer for t
     PARTNER.id,
   );
   const balanceCents = sumBy(
-    monthsFrom('2027-01', 12),
+    listMonthsFrom('2027-01', 12),
     (month) => splitItems([bill], { mode: 'equal' }, { month }).balanceCents,
   );
   expect(balanceCents).toBe(60_000);

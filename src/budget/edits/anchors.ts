@@ -3,12 +3,12 @@ import type { Day } from '../../types/calendar';
 import type { RecurringItem } from '../../types/item';
 import type { DayRule, Schedule } from '../../types/schedule';
 import {
-  calendarMonth,
-  dayOfMonth,
-  daysBetween,
-  firstDayOf,
-  monthIndex,
-  monthOf,
+  getCalendarMonth,
+  getDayOfMonth,
+  countDaysBetween,
+  getFirstDay,
+  getMonthIndex,
+  getMonth,
   shiftDay,
   shiftMonth,
 } from '../calendar';
@@ -29,18 +29,19 @@ export function findReplacedOccurrence(
 ): Occurrence {
   // A month that the schedule leaves out can be typed to add it.
   const schedules = mapHistory(item.schedules, (schedule) => ({ ...schedule, months: undefined }));
-  const isEarlier = monthOf(date) < monthOf(shown.key);
-  const firstIndex = monthIndex(isEarlier ? item.startDate : shown.key);
-  const lastIndex = monthIndex(isEarlier ? shown.key : date);
+  const isEarlier = getMonth(date) < getMonth(shown.key);
+  const firstIndex = getMonthIndex(isEarlier ? item.startDate : shown.key);
+  const lastIndex = getMonthIndex(isEarlier ? shown.key : date);
   const candidates: Occurrence[] = [];
   for (let index = firstIndex; index <= lastIndex; index += 1) {
-    const occurrences = listOccurrences(schedules, calendarMonth(index));
+    const occurrences = listOccurrences(schedules, getCalendarMonth(index));
     candidates.push(...occurrences.filter(({ scheduledDate }) => scheduledDate >= item.startDate));
   }
 
-  const inMonth = candidates.filter(({ key }) => monthOf(key) === monthOf(date));
+  const inMonth = candidates.filter(({ key }) => getMonth(key) === getMonth(date));
   if (inMonth.length === 0 && !isEarlier) return candidates.at(-1) ?? shown;
-  const getDistance = ({ scheduledDate }: Occurrence) => Math.abs(daysBetween(scheduledDate, date));
+  const getDistance = ({ scheduledDate }: Occurrence) =>
+    Math.abs(countDaysBetween(scheduledDate, date));
   const [nearest = shown] = (inMonth.length > 0 ? inMonth : candidates).sort(
     (a, b) => getDistance(a) - getDistance(b),
   );
@@ -57,13 +58,13 @@ export function rebaseSchedule(
   const { anchorDate } = schedule;
   if (isDayBased(schedule)) {
     const cycleLength = getCycleLength(schedule);
-    const cycleCount = Math.round(daysBetween(anchorDate, target.scheduledDate) / cycleLength);
+    const cycleCount = Math.round(countDaysBetween(anchorDate, target.scheduledDate) / cycleLength);
     const minDate = shiftDay(anchorDate, cycleCount * cycleLength);
     return moveAnchor(schedule, findScheduledDate(schedule, minDate) ?? anchorDate);
   }
   const originCycleMonths = isDayBased(origin.schedule) ? 1 : getCycleLength(origin.schedule);
-  const monthOffset = (monthIndex(anchorDate) - monthIndex(origin.key)) % originCycleMonths;
-  const minDate = firstDayOf(shiftMonth(monthOf(target.key), monthOffset));
+  const monthOffset = (getMonthIndex(anchorDate) - getMonthIndex(origin.key)) % originCycleMonths;
+  const minDate = getFirstDay(shiftMonth(getMonth(target.key), monthOffset));
   const shifted: Schedule = {
     ...schedule,
     intervalUnit: isOneOff(schedule) ? 'month' : schedule.intervalUnit,
@@ -79,13 +80,13 @@ export function rebaseSchedule(
  */
 export function setDueDate(previous: Schedule, anchorDate: Day): Schedule {
   const schedule = { ...previous, isUndated: undefined };
-  const calendar = calendarMonth(monthIndex(anchorDate));
+  const calendar = getCalendarMonth(getMonthIndex(anchorDate));
   const months = includesMonth(schedule, calendar.index)
     ? schedule.months
     : [...(schedule.months ?? []), (calendar.index % 12) + 1].sort((a, b) => a - b);
   if (isDayBased(schedule) || isOneOff(schedule)) return { ...schedule, months, anchorDate };
 
-  const day = dayOfMonth(anchorDate);
+  const day = getDayOfMonth(anchorDate);
   const getDistance = (rule: DayRule) => Math.abs(resolveDayRule(rule, calendar) - day);
   const [nearest, other] = [...getDayRules(schedule)].sort(
     (a, b) => getDistance(a) - getDistance(b),

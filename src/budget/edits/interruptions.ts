@@ -3,7 +3,7 @@ import { endItem, removePause, suggestEndDate } from './lifecycle';
 import { LAST_DAY } from '../../constants/limits';
 import type { Day, Month } from '../../types/calendar';
 import type { Pause, RecurringItem } from '../../types/item';
-import { firstDayOf, getLastDay, monthOf, shiftDay, shiftMonth } from '../calendar';
+import { getFirstDay, getLastDay, getMonth, shiftDay, shiftMonth } from '../calendar';
 import { pickLater } from '../collections';
 import { mergePauses } from '../pauses';
 import { findLastPayment, findNextPayment } from '../payments';
@@ -13,15 +13,15 @@ const removeInterruptions = (item: RecurringItem) => ({ ...item, end: undefined,
 
 /** The first month without a due date before `today`, where a pause can begin or end. */
 export function suggestPauseMonth(item: RecurringItem, today: Day): Month {
-  const thisMonth = monthOf(today);
-  const first = findNextPayment(removeInterruptions(item), firstDayOf(thisMonth));
+  const thisMonth = getMonth(today);
+  const first = findNextPayment(removeInterruptions(item), getFirstDay(thisMonth));
   return first && first.dueDate < today ? shiftMonth(thisMonth, 1) : thisMonth;
 }
 
 /** Sets the months of `pause`. A boundary that stays in its month keeps its day. */
 export function changePause(item: RecurringItem, pause: Pause, from: Month, to?: Month) {
-  const start = from === monthOf(pause.from) ? pause : { from: firstDayOf(from) };
-  const lastDay = pause.to && to === monthOf(pause.to) ? pause.to : to && getLastDay(to);
+  const start = from === getMonth(pause.from) ? pause : { from: getFirstDay(from) };
+  const lastDay = pause.to && to === getMonth(pause.to) ? pause.to : to && getLastDay(to);
   const { pauses } = removePause(item, pause);
   return { ...item, pauses: mergePauses([...pauses, { ...start, to: lastDay }]) };
 }

@@ -3,7 +3,14 @@ import { findReplacedOccurrence, setDueDate } from './anchors';
 import { changeSchedule } from './schedules';
 import type { Day, Month } from '../../types/calendar';
 import type { ItemEnd, Pause, RecurringItem } from '../../types/item';
-import { calendarMonth, firstDayOf, getLastDay, monthIndex, monthOf, shiftDay } from '../calendar';
+import {
+  getCalendarMonth,
+  getFirstDay,
+  getLastDay,
+  getMonthIndex,
+  getMonth,
+  shiftDay,
+} from '../calendar';
 import { pickEarlier, pickLater, sumBy } from '../collections';
 import { listEntries } from '../entries';
 import { isDayBased } from '../interval';
@@ -14,12 +21,12 @@ import { getTerms } from '../terms';
 
 /** The months from `month` on count, and no earlier ones. An end by count follows the start. */
 export function moveStart(item: RecurringItem, month: Month): RecurringItem {
-  return { ...item, startDate: firstDayOf(month) };
+  return { ...item, startDate: getFirstDay(month) };
 }
 
 /** Skips the payments of the months `from` through `to`, or until resumed without `to`. */
 export function pauseItem(item: RecurringItem, from: Month, to?: Month): RecurringItem {
-  const pause = { from: firstDayOf(from), to: to && getLastDay(to) };
+  const pause = { from: getFirstDay(from), to: to && getLastDay(to) };
   return { ...item, pauses: mergePauses([...item.pauses, pause]) };
 }
 
@@ -37,7 +44,7 @@ function endPausesBefore(pauses: readonly Pause[], day: Day): Pause[] {
 
 /** Ends a pause, so that `month` has payments again. The paused months before it stay so. */
 export function unpauseItem(item: RecurringItem, month: Month): RecurringItem {
-  return { ...item, pauses: endPausesBefore(item.pauses, firstDayOf(month)) };
+  return { ...item, pauses: endPausesBefore(item.pauses, getFirstDay(month)) };
 }
 
 /** Sets or corrects the end. Without `end`, the item is as if it had never ended. */
@@ -54,7 +61,7 @@ export function endItemWithDefaultMode(
   end: ItemEnd | undefined,
   today: Day,
 ): RecurringItem {
-  const isNew = !item.end && monthOf(item.startDate) >= monthOf(today);
+  const isNew = !item.end && getMonth(item.startDate) >= getMonth(today);
   const booksPayments = end && isNew && item.schedules.every(({ value }) => isDayBased(value));
   return endItem(booksPayments ? { ...item, bookingMode: 'due' } : item, end);
 }
@@ -71,7 +78,7 @@ export function calculateUnusedCents(item: RecurringItem, date: Day, roundingUni
     sumBy(
       listEntries(
         endItem(item, { date, isRefunded }),
-        calendarMonth(monthIndex(date)),
+        getCalendarMonth(getMonthIndex(date)),
         roundingUnit,
       ),
       ({ plannedCents }) => plannedCents,
@@ -81,8 +88,8 @@ export function calculateUnusedCents(item: RecurringItem, date: Day, roundingUni
 
 /** The first day of the month of `occurrence`, unless that month has an earlier occurrence. */
 function getPauseBoundary(item: RecurringItem, { key, scheduledDate }: Occurrence): Day {
-  const [first] = listOccurrences(item.schedules, calendarMonth(monthIndex(key)));
-  return first?.key === key ? firstDayOf(monthOf(key)) : scheduledDate;
+  const [first] = listOccurrences(item.schedules, getCalendarMonth(getMonthIndex(key)));
+  return first?.key === key ? getFirstDay(getMonth(key)) : scheduledDate;
 }
 
 /** Continues an item that ended by date with a payment on `date`. The time between is a pause. */
@@ -90,7 +97,7 @@ export function resumeItem(item: RecurringItem, date: Day): RecurringItem {
   const formerEnd = item.end;
   if (!formerEnd?.date) return item;
   const findFrom = ({ schedules }: RecurringItem, minDate: Day) =>
-    findOccurrence(schedules, monthOf(minDate), ({ scheduledDate }) => scheduledDate >= minDate);
+    findOccurrence(schedules, getMonth(minDate), ({ scheduledDate }) => scheduledDate >= minDate);
 
   let resumed = endItem(item, undefined);
   const firstMissed = findFrom(item, pickLater(shiftDay(formerEnd.date, 1), item.startDate));

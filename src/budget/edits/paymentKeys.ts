@@ -2,11 +2,11 @@ import type { Day } from '../../types/calendar';
 import type { History, PaymentKey, RecurringItem } from '../../types/item';
 import type { Schedule } from '../../types/schedule';
 import {
-  calendarMonth,
-  daysBetween,
-  monthIndex,
-  monthOf,
-  monthsBetween,
+  getCalendarMonth,
+  countDaysBetween,
+  getMonthIndex,
+  getMonth,
+  countMonthsBetween,
   shiftDay,
   shiftMonth,
 } from '../calendar';
@@ -28,16 +28,16 @@ export function shiftPaymentKeys(
   if (date === first.scheduledDate) return item;
   // Whole cycles add or remove payments. Only the remainder moves the existing ones.
   const cycleLength = isOneOff(first.schedule) ? Infinity : getCycleLength(first.schedule);
-  const dayCount = daysBetween(first.scheduledDate, date) % cycleLength;
-  const monthCount = monthsBetween(monthOf(first.key), monthOf(date)) % cycleLength;
+  const dayCount = countDaysBetween(first.scheduledDate, date) % cycleLength;
+  const monthCount = countMonthsBetween(getMonth(first.key), getMonth(date)) % cycleLength;
   const isMoved = (key: PaymentKey) => key >= first.key && (!endKey || key < endKey);
 
   function shiftKey(key: PaymentKey): PaymentKey {
     if (!isMoved(key)) return key;
     if (isDayBased(first.schedule)) return isDayKey(key) ? shiftDay(key, dayCount) : key;
     if (monthCount === 0) return key;
-    const month = shiftMonth(monthOf(key), monthCount);
-    return key === getSecondKey(monthOf(key)) ? getSecondKey(month) : month;
+    const month = shiftMonth(getMonth(key), monthCount);
+    return key === getSecondKey(getMonth(key)) ? getSecondKey(month) : month;
   }
 
   const shiftHistory = <Value>([initial, ...later]: History<Value>) =>
@@ -71,7 +71,7 @@ export function rekeyOverridesByDate(
   if (!item.paymentOverrides) return item;
 
   function findNewKey(key: PaymentKey): PaymentKey | undefined {
-    const calendar = calendarMonth(monthIndex(key));
+    const calendar = getCalendarMonth(getMonthIndex(key));
     const occurrences = listOccurrences(schedules, calendar);
     const newKeys = new Map(
       listOccurrences(item.schedules, calendar).map((previous) => {

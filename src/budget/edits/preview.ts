@@ -3,7 +3,7 @@ import { MONTH_REACH } from '../../constants/limits';
 import type { Day, Month } from '../../types/calendar';
 import type { Change, RecurringItem } from '../../types/item';
 import type { Schedule } from '../../types/schedule';
-import { calendarMonth, monthIndex } from '../calendar';
+import { getCalendarMonth, getMonthIndex } from '../calendar';
 import { pickEarlier, sumBy } from '../collections';
 import { type Entry, listEntries } from '../entries';
 import { generatePayments, isCounted, listMovedPayments, type Payment } from '../payments';
@@ -88,7 +88,7 @@ const serializeOverride = ({ override }: Payment) =>
   [override?.amountCents, override?.dueDate, override?.isSkipped].join('');
 
 function bookItem(item: RecurringItem, indexes: readonly number[], roundingUnit: number) {
-  const calendars = indexes.map(calendarMonth);
+  const calendars = indexes.map(getCalendarMonth);
   const payments = calendars.map((calendar) => generatePayments(item, calendar).filter(isCounted));
   const entries = calendars.map((calendar) => listEntries(item, calendar, roundingUnit));
   return {
@@ -105,7 +105,7 @@ function bookItem(item: RecurringItem, indexes: readonly number[], roundingUnit:
 
 /** A payment can be moved by hand to a month before the item's start. */
 const getFirstIndex = (item: RecurringItem) =>
-  monthIndex(
+  getMonthIndex(
     listMovedPayments(item)
       .map(({ dueDate }) => dueDate)
       .reduce(pickEarlier, item.startDate),
@@ -118,7 +118,7 @@ export function previewEdit(
   today: Day,
   roundingUnit: number,
 ): EditPreview {
-  const todayIndex = monthIndex(today);
+  const todayIndex = getMonthIndex(today);
   const startIndex = Math.min(getFirstIndex(before), getFirstIndex(after), todayIndex);
   const firstIndex = Math.max(startIndex, todayIndex - MONTH_REACH);
   const length = todayIndex + MONTH_REACH - firstIndex + 1;
@@ -132,8 +132,8 @@ export function previewEdit(
     const afterCents = next.monthCents[offset] ?? 0;
     const run = months.at(-1);
     if (run?.beforeCents === beforeCents && run.afterCents === afterCents) return;
-    if (run) run.to = calendarMonth(index - 1).month;
-    months.push({ from: calendarMonth(index).month, beforeCents, afterCents });
+    if (run) run.to = getCalendarMonth(index - 1).month;
+    months.push({ from: getCalendarMonth(index).month, beforeCents, afterCents });
   });
 
   const getFrom = ({ from }: Change<unknown>) => from;

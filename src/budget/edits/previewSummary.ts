@@ -2,7 +2,7 @@
 import { type DroppedChanges, type MonthRun, type PaymentDiff, previewEdit } from './preview';
 import type { Day, Month } from '../../types/calendar';
 import type { RecurringItem } from '../../types/item';
-import { monthOf, monthsBetween, shiftMonth } from '../calendar';
+import { getMonth, countMonthsBetween, shiftMonth } from '../calendar';
 import { pickEarlier, pickLater, sumBy } from '../collections';
 
 const MAX_PAYMENT_ROWS = 3;
@@ -24,7 +24,7 @@ const getDiffType = ({ before, after }: PaymentDiff) =>
 
 function countMonthsBefore({ from, to }: MonthRun, month: Month): number {
   const end = to ? pickEarlier(shiftMonth(to, 1), month) : month;
-  return Math.max(monthsBetween(from, end), 0);
+  return Math.max(countMonthsBetween(from, end), 0);
 }
 
 export function summarizeEdit(
@@ -34,7 +34,7 @@ export function summarizeEdit(
   roundingUnit: number,
 ): EditSummary {
   const { payments, months, dropped } = previewEdit(before, after, today, roundingUnit);
-  const thisMonth = monthOf(today);
+  const thisMonth = getMonth(today);
   const bookedRuns = months.filter((run) => run.beforeCents > 0 || run.afterCents > 0);
   const isChanged = (run: MonthRun) =>
     run.beforeCents !== run.afterCents || before.kind !== after.kind;

@@ -6,7 +6,7 @@ import { FIRST_MONTH } from '../../constants/limits';
 import type { Day } from '../../types/calendar';
 import type { Change, History, PaymentKey, RecurringItem } from '../../types/item';
 import type { Schedule } from '../../types/schedule';
-import { calendarMonth, firstDayOf, monthIndex, monthOf } from '../calendar';
+import { getCalendarMonth, getFirstDay, getMonthIndex, getMonth } from '../calendar';
 import { pickEarlier, pickLater } from '../collections';
 import { buildHistory, findIndexAt, getChangeAt } from '../history';
 import {
@@ -23,8 +23,8 @@ import { getCreationMonth, getFirstOccurrence, startsWithFirstPayment } from '..
 export function getAnchorKey(schedule: Schedule): PaymentKey {
   const { anchorDate } = schedule;
   if (isDayBased(schedule)) return anchorDate;
-  const [firstDate] = listScheduledDates(schedule, [calendarMonth(monthIndex(anchorDate))]);
-  return anchorDate === firstDate ? monthOf(anchorDate) : getSecondKey(monthOf(anchorDate));
+  const [firstDate] = listScheduledDates(schedule, [getCalendarMonth(getMonthIndex(anchorDate))]);
+  return anchorDate === firstDate ? getMonth(anchorDate) : getSecondKey(getMonth(anchorDate));
 }
 
 /** Creates the change by which `schedule` replaces the payments from `replacedKey`. */
@@ -32,12 +32,12 @@ export function createScheduleChange(
   replacedKey: PaymentKey,
   schedule: Schedule,
 ): Change<Schedule> {
-  const anchorMonth = monthOf(schedule.anchorDate);
-  if (isDayBased(schedule) || anchorMonth !== monthOf(replacedKey)) {
+  const anchorMonth = getMonth(schedule.anchorDate);
+  if (isDayBased(schedule) || anchorMonth !== getMonth(replacedKey)) {
     return { from: pickEarlier(replacedKey, getAnchorKey(schedule)), value: { ...schedule } };
   }
   const [firstDate, secondDate] = listScheduledDates(schedule, [
-    calendarMonth(monthIndex(anchorMonth)),
+    getCalendarMonth(getMonthIndex(anchorMonth)),
   ]);
   // Twice a month replaces the whole month, unless an earlier payment in it stays.
   const replacesMonth = replacedKey === anchorMonth || schedule.anchorDate === firstDate;
@@ -54,7 +54,7 @@ function isRedundant(previous: Change<Schedule>, change: Change<Schedule>): bool
   if (!isSameSchedule(previous.value, change.value)) return false;
   const continued = findOccurrence(
     [previous],
-    monthOf(change.from),
+    getMonth(change.from),
     ({ key }) => key >= change.from,
   );
   return continued?.scheduledDate === change.value.anchorDate;
@@ -70,7 +70,7 @@ function insertChange(
   // After a monthly schedule, the next one takes over in its own first month: no gap, no overlap.
   const successor =
     next && isMonthly(change.value) && !isDayBased(next.value)
-      ? { ...next, from: pickLater(monthOf(next.value.anchorDate), change.from) }
+      ? { ...next, from: pickLater(getMonth(next.value.anchorDate), change.from) }
       : next;
   const changes = [...earlier, change, ...(successor ? [successor] : []), ...rest];
   const [initial = change, ...later] = changes.filter((current, index) => {
@@ -83,7 +83,7 @@ function insertChange(
 /** Removes the overrides from `from` on whose payments no schedule generates. */
 function removeOrphanedOverrides(item: RecurringItem, from: PaymentKey): RecurringItem {
   const isScheduled = (key: PaymentKey) =>
-    listOccurrences(item.schedules, calendarMonth(monthIndex(key))).some(
+    listOccurrences(item.schedules, getCalendarMonth(getMonthIndex(key))).some(
       (other) => other.key === key,
     );
   return {
@@ -108,10 +108,10 @@ export function findFrequencyEnd({ schedules }: RecurringItem, key: PaymentKey) 
 function getMovedStart(item: RecurringItem, schedule: Schedule): Day {
   const { anchorDate } = schedule;
   const creationMonth = getCreationMonth(item);
-  const isRunning = !startsWithFirstPayment(item) && monthOf(item.startDate) <= creationMonth;
+  const isRunning = !startsWithFirstPayment(item) && getMonth(item.startDate) <= creationMonth;
   const skipsMonths = isLongerThanAMonth(schedule) || !!schedule.months;
   if (!isRunning || !skipsMonths) return anchorDate;
-  const startDate = pickLater(item.startDate, firstDayOf(creationMonth));
+  const startDate = pickLater(item.startDate, getFirstDay(creationMonth));
   return findScheduledDate(schedule, startDate) === anchorDate ? startDate : anchorDate;
 }
 
@@ -136,7 +136,7 @@ export function changeSchedule(
 
   // Without an earlier payment, the initial schedule is corrected instead of being continued.
   const first = getFirstOccurrence(item);
-  const hasEarlierMonths = monthOf(item.startDate) < monthOf(first.scheduledDate);
+  const hasEarlierMonths = getMonth(item.startDate) < getMonth(first.scheduledDate);
   const isInitial =
     change.from <= first.key &&
     (keepsFrequency || !hasEarlierMonths || anchorDate <= item.startDate);
@@ -165,8 +165,8 @@ export function removeScheduleChange(item: RecurringItem, from: PaymentKey): Rec
 
   const others = item.schedules.filter((change) => change !== removed);
   const isAffected = ({ key }: Occurrence) => key >= removed.from;
-  const before = findOccurrence(item.schedules, monthOf(removed.from), isAffected);
-  const after = findOccurrence([previous], monthOf(removed.from), isAffected);
+  const before = findOccurrence(item.schedules, getMonth(removed.from), isAffected);
+  const after = findOccurrence([previous], getMonth(removed.from), isAffected);
   const rekeyed =
     before?.schedule === removed.value && after && isSameFrequency(previous.value, removed.value)
       ? shiftPaymentKeys(item, before, after.scheduledDate, next?.from)
@@ -181,6 +181,6 @@ export function removeScheduleChange(item: RecurringItem, from: PaymentKey): Rec
 export function moveScheduleChange(item: RecurringItem, from: PaymentKey, target: Occurrence) {
   const { value: schedule } = getChangeAt(item.schedules, from);
   const without = removeScheduleChange(item, from);
-  const origin = findOccurrence(without.schedules, monthOf(from), ({ key }) => key >= from);
+  const origin = findOccurrence(without.schedules, getMonth(from), ({ key }) => key >= from);
   return changeSchedule(without, target, rebaseSchedule(schedule, origin ?? target, target));
 }

@@ -6,7 +6,7 @@ import { applyTermsEdit, getDefaultScope, type TermsEdit } from './termsEdit';
 import { MONTH_REACH } from '../../constants/limits';
 import type { Day, Month } from '../../types/calendar';
 import type { History, RecurringItem } from '../../types/item';
-import { calendarMonth, monthIndex, monthOf } from '../calendar';
+import { getCalendarMonth, getMonthIndex, getMonth } from '../calendar';
 import { pickEarlier, pickLater } from '../collections';
 import { getChangeAt } from '../history';
 import { isSameFrequency } from '../interval';
@@ -20,12 +20,12 @@ import { getFirstOccurrence, startsWithFirstPayment } from '../terms';
  * frequency, so that a monthly price never applies to a yearly bill.
  */
 export function listStartPayments(item: RecurringItem, shown: Occurrence): Payment[] {
-  const shownIndex = monthIndex(shown.key);
-  const firstIndex = Math.max(shownIndex - MONTH_REACH, monthIndex(item.startDate));
+  const shownIndex = getMonthIndex(shown.key);
+  const firstIndex = Math.max(shownIndex - MONTH_REACH, getMonthIndex(item.startDate));
   const lastIndex = Math.min(shownIndex + MONTH_REACH, LAST_MONTH_INDEX);
   const payments: Payment[] = [];
   for (let index = firstIndex; index <= lastIndex; index += 1) {
-    payments.push(...generatePayments(item, calendarMonth(index)));
+    payments.push(...generatePayments(item, getCalendarMonth(index)));
   }
   return payments.filter(
     (payment) => isCounted(payment) && isSameFrequency(payment.schedule, shown.schedule),
@@ -43,7 +43,7 @@ export function getCorrectionStart(item: RecurringItem, edit: TermsEdit): Month 
     getStart(item.payers, personId),
     getStart(item.shared, isShared),
   ].reduce(pickEarlier);
-  return monthOf(pickLater(from, item.startDate));
+  return getMonth(pickLater(from, item.startDate));
 }
 
 /** Applies `edit` with its due date as the first payment, if it shows that one and skips it. */

@@ -6,7 +6,7 @@ import { isRepeating } from '../terms';
 import { deleteEntry, overridePayment, restoreEntry } from './overrides';
 import type { Day } from '../../types/calendar';
 import type { RecurringItem } from '../../types/item';
-import { calendarMonth, monthIndex } from '../calendar';
+import { getCalendarMonth, getMonthIndex } from '../calendar';
 import { applyWeekendShift } from '../dayRules';
 import { type Entry, listEntries, listEntryPayments } from '../entries';
 import { findScheduledPayment, isCounted, type Payment } from '../payments';
@@ -60,7 +60,7 @@ export function skipEntryPayments(entry: Entry): RecurringItem {
 export function calculateRestoredCents(entry: Entry, roundingUnit: number): number {
   const entries = listEntries(
     restoreEntry(entry),
-    calendarMonth(monthIndex(entry.month)),
+    getCalendarMonth(getMonthIndex(entry.month)),
     roundingUnit,
   );
   return (entries.find(({ id }) => id === entry.id) ?? entry).amountCents;

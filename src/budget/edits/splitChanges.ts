@@ -1,7 +1,7 @@
 import { MONTH_REACH } from '../../constants/limits';
 import type { Month } from '../../types/calendar';
 import type { RecurringItem } from '../../types/item';
-import { listMonths, monthOf, shiftMonth } from '../calendar';
+import { listMonths, getMonth, shiftMonth } from '../calendar';
 import { pickLater } from '../collections';
 import { getSecondKey } from '../occurrences';
 import { getTerms } from '../terms';
@@ -18,7 +18,7 @@ export function findSplitChange(before: RecurringItem, after: RecurringItem, thi
     return previous.personId !== next.personId || previous.isShared !== next.isShared;
   }
 
-  const firstMonth = pickLater(monthOf(after.startDate), shiftMonth(thisMonth, -MONTH_REACH));
+  const firstMonth = pickLater(getMonth(after.startDate), shiftMonth(thisMonth, -MONTH_REACH));
   const months = listMonths(firstMonth, shiftMonth(thisMonth, MONTH_REACH + 1));
   const changed = months.filter((month) => isChanged(month) || isChanged(getSecondKey(month)));
   const [from, to] = [changed[0], changed.at(-1)];

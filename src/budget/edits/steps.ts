@@ -11,7 +11,7 @@ import {
   removeValueChange,
 } from './values';
 import type { RecurringItem } from '../../types/item';
-import { monthOf } from '../calendar';
+import { getMonth } from '../calendar';
 import { getChangeAt } from '../history';
 import type { HistoryStep } from '../historySteps';
 import { findOccurrence, type Occurrence } from '../occurrences';
@@ -38,7 +38,7 @@ export function getStepOrigin(item: RecurringItem, step: HistoryStep): Occurrenc
   if (name === 'shared') return { ...first, key: from };
   if (name !== 'schedules' || !previousFrom) return first;
   const previous = getChangeAt(item.schedules, previousFrom);
-  return findOccurrence([previous], monthOf(from), ({ key }) => key >= from) ?? first;
+  return findOccurrence([previous], getMonth(from), ({ key }) => key >= from) ?? first;
 }
 
 /** Lets the previous value continue in place of `step`. */

@@ -5,7 +5,7 @@ import { changeSchedule, createScheduleChange, findFrequencyEnd, getAnchorKey } 
 import { changeAmount, changePayer, changeShared } from './values';
 import type { History, PaymentKey, RecurringItem } from '../../types/item';
 import type { Schedule } from '../../types/schedule';
-import { firstDayOf, monthIndex, monthOf } from '../calendar';
+import { getFirstDay, getMonthIndex, getMonth } from '../calendar';
 import { pickEarlier, pickLater } from '../collections';
 import { getChangeAt } from '../history';
 import { isSameFrequency } from '../interval';
@@ -26,7 +26,7 @@ export function getDefaultScope(item: RecurringItem, { shown, schedule }: TermsE
   if (!schedule) return shown;
   // Leaving out the shown month moves the date to the next chosen one. The payments between must go.
   const omitsShown =
-    !includesMonth(schedule, monthIndex(shown.key)) &&
+    !includesMonth(schedule, getMonthIndex(shown.key)) &&
     findScheduledDate(schedule, shown.scheduledDate) === schedule.anchorDate;
   return omitsShown ? shown : findReplacedOccurrence(item, shown, schedule.anchorDate);
 }
@@ -73,7 +73,7 @@ function anchorAtStart(
   }
   // A corrected frequency keeps the typed date, and extends back from it.
   const isFirst = start.key === getFirstOccurrence(item).key;
-  const minDate = isFirst ? firstDayOf(monthOf(item.startDate)) : start.scheduledDate;
+  const minDate = isFirst ? getFirstDay(getMonth(item.startDate)) : start.scheduledDate;
   const firstDate = findScheduledDate(schedule, pickEarlier(minDate, schedule.anchorDate));
   return moveAnchor(schedule, firstDate ?? schedule.anchorDate);
 }
@@ -99,7 +99,7 @@ export function applyTermsEdit(
   let edited = item;
   if (personId !== undefined) edited = changePayer(edited, getFrom(item.payers), personId, through);
   if (isShared !== undefined) {
-    edited = changeShared(edited, monthOf(getFrom(item.shared)), isShared, monthOf(through));
+    edited = changeShared(edited, getMonth(getFrom(item.shared)), isShared, getMonth(through));
   }
 
   // The shown amount also applies if the replaced payment belongs to another plan.

@@ -2,13 +2,14 @@
 import { FIRST_MONTH } from '../../constants/limits';
 import type { Month } from '../../types/calendar';
 import type { PaymentKey, RecurringItem } from '../../types/item';
-import { monthOf } from '../calendar';
+import { getMonth } from '../calendar';
 import { createHistory, getChangeAt, removeChange, setValue } from '../history';
 import { getFirstOccurrence } from '../terms';
 
 /** Returns `FIRST_MONTH` if nothing is booked before `from`, so that no unused value remains. */
 function resolveFrom(item: RecurringItem, from: PaymentKey): PaymentKey {
-  const isFirst = from <= getFirstOccurrence(item).key && monthOf(from) <= monthOf(item.startDate);
+  const isFirst =
+    from <= getFirstOccurrence(item).key && getMonth(from) <= getMonth(item.startDate);
   return isFirst ? FIRST_MONTH : from;
 }
 
@@ -29,7 +30,7 @@ export function changePayer(
 
 /** Applies from the month `from`. Changes up to `through` are overwritten; later ones stay. */
 export function changeShared(item: RecurringItem, from: Month, isShared: boolean, through = from) {
-  const start = from <= monthOf(item.startDate) ? FIRST_MONTH : from;
+  const start = from <= getMonth(item.startDate) ? FIRST_MONTH : from;
   return { ...item, shared: setValue(item.shared, start, isShared, through) };
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { REPORT_MONTH_COUNT } from '../../budget/analytics';
-import { monthsBetween, shiftMonth } from '../../budget/calendar';
+import { countMonthsBetween, shiftMonth } from '../../budget/calendar';
 import { textStyles } from '../../constants/tokens';
 import { useFormat, useRootSelector, useThisMonth } from '../../hooks/store';
 import { selectFirstReportMonth, selectReportGetter } from '../../store/selectors/analytics';
@@ -28,7 +28,7 @@ export function MonthCard({ month, height }: { month: Month; height: number }) {
   const firstMonth = useRootSelector(selectFirstReportMonth);
   const getReport = useRootSelector(selectReportGetter);
   // Consecutive cards share one report.
-  const index = monthsBetween(firstMonth, month) % REPORT_MONTH_COUNT;
+  const index = countMonthsBetween(firstMonth, month) % REPORT_MONTH_COUNT;
   const trend = getReport(shiftMonth(month, -index)).trends[index];
   if (!trend) return null;
 

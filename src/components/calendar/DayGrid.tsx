@@ -6,7 +6,7 @@ import { CalendarCell, CalendarGrid, cellWidths } from './CalendarCell';
 import { clampValue, layOutMonth } from './calendarLayout';
 import { MonthGrid } from './MonthGrid';
 import { PickerTitle } from './PickerTitle';
-import { monthOf, shiftMonth } from '../../budget/calendar';
+import { getMonth, shiftMonth } from '../../budget/calendar';
 import { FIRST_MONTH, LAST_MONTH } from '../../constants/limits';
 import { size, space } from '../../constants/tokens';
 import { useFormat, useToday } from '../../hooks/store';
@@ -39,7 +39,7 @@ export function DayGrid({
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const [month, setMonth] = useState(monthOf(clampValue(value, min, max)));
+  const [month, setMonth] = useState(getMonth(clampValue(value, min, max)));
   const [isPickingMonth, setPickingMonth] = useState(false);
 
   function showMonth(pickedMonth: Month) {
@@ -50,22 +50,22 @@ export function DayGrid({
   if (isPickingMonth) {
     return (
       <View style={styles.page}>
-        <MonthGrid value={month} min={monthOf(min)} max={monthOf(max)} onPick={showMonth} />
+        <MonthGrid value={month} min={getMonth(min)} max={getMonth(max)} onPick={showMonth} />
       </View>
     );
   }
 
   const { firstWeekday } = format.region;
   const { days, emptyCellCount } = layOutMonth(month, firstWeekday);
-  const canShowToday = month !== monthOf(today) && today >= min && today <= max;
+  const canShowToday = month !== getMonth(today) && today >= min && today <= max;
 
   return (
     <View style={styles.page}>
       <Stepper
         backLabel={t('forms.previousMonth')}
         forwardLabel={t('forms.nextMonth')}
-        canGoBack={month > monthOf(min)}
-        canGoForward={month < monthOf(max)}
+        canGoBack={month > getMonth(min)}
+        canGoForward={month < getMonth(max)}
         onStep={(step) => setMonth(shiftMonth(month, step))}
       >
         <PickerTitle
@@ -114,7 +114,7 @@ export function DayGrid({
           <LinkButton
             icon="today-outline"
             label={t('calendar.thisMonth')}
-            onPress={() => setMonth(monthOf(today))}
+            onPress={() => setMonth(getMonth(today))}
           />
         </View>
       )}

@@ -5,7 +5,7 @@ import { CalendarCell, CalendarGrid } from './CalendarCell';
 import { clampValue } from './calendarLayout';
 import { PickerTitle } from './PickerTitle';
 import { YearGrid } from './YearGrid';
-import { monthsBetween, monthsFrom, yearOf } from '../../budget/calendar';
+import { countMonthsBetween, listMonthsFrom, getYear } from '../../budget/calendar';
 import { FIRST_MONTH, LAST_MONTH } from '../../constants/limits';
 import { useFormat, useThisMonth } from '../../hooks/store';
 import type { Month } from '../../types/calendar';
@@ -31,7 +31,7 @@ export function MonthGrid({ value, min = FIRST_MONTH, max = LAST_MONTH, onPick }
   const { t } = useTranslation();
   const format = useFormat();
   const thisMonth = useThisMonth();
-  const [year, setYear] = useState(yearOf(clampValue(value ?? thisMonth, min, max)));
+  const [year, setYear] = useState(getYear(clampValue(value ?? thisMonth, min, max)));
   const [isPickingYear, setPickingYear] = useState(false);
 
   function showYear(pickedYear: number) {
@@ -40,12 +40,12 @@ export function MonthGrid({ value, min = FIRST_MONTH, max = LAST_MONTH, onPick }
   }
 
   if (isPickingYear) {
-    return <YearGrid value={year} min={yearOf(min)} max={yearOf(max)} onPick={showYear} />;
+    return <YearGrid value={year} min={getYear(min)} max={getYear(max)} onPick={showYear} />;
   }
 
-  const monthCount = monthsBetween(min, max) + 1;
+  const monthCount = countMonthsBetween(min, max) + 1;
   const isSinglePage = monthCount <= MAX_SINGLE_PAGE_MONTH_COUNT;
-  const months = isSinglePage ? monthsFrom(min, monthCount) : monthsFrom(`${year}-01`, 12);
+  const months = isSinglePage ? listMonthsFrom(min, monthCount) : listMonthsFrom(`${year}-01`, 12);
 
   return (
     <>
@@ -53,8 +53,8 @@ export function MonthGrid({ value, min = FIRST_MONTH, max = LAST_MONTH, onPick }
         <Stepper
           backLabel={t('forms.previousYear')}
           forwardLabel={t('forms.nextYear')}
-          canGoBack={year > yearOf(min)}
-          canGoForward={year < yearOf(max)}
+          canGoBack={year > getYear(min)}
+          canGoForward={year < getYear(max)}
           onStep={(step) => setYear(year + step)}
         >
           <PickerTitle

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CalendarCell, CalendarGrid } from './CalendarCell';
 import { listPageYears, YEARS_PER_PAGE } from './calendarLayout';
-import { yearOf } from '../../budget/calendar';
+import { getYear } from '../../budget/calendar';
 import { useThisMonth } from '../../hooks/store';
 import { PressGuard } from '../common/PressGuard';
 import { Stepper } from '../common/Stepper';
@@ -21,7 +21,7 @@ interface Props {
 
 export function YearGrid({ value, min, max, onPick }: Props) {
   const { t } = useTranslation();
-  const thisYear = yearOf(useThisMonth());
+  const thisYear = getYear(useThisMonth());
   const [years, setYears] = useState(() => listPageYears(value - YEARS_BEFORE_VALUE, min, max));
   const [firstYear, lastYear] = [Math.min(...years), Math.max(...years)];
 

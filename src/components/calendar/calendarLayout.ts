@@ -1,6 +1,6 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
-import { localDate } from '../../budget/calendar';
+import { toLocalDate } from '../../budget/calendar';
 import type { Day, Month } from '../../types/calendar';
 
 export const YEARS_PER_PAGE = 24;
@@ -12,7 +12,7 @@ export function clampValue<Value extends string | number>(value: Value, min: Val
 
 /** The days of `month`, and the count of empty cells before its 1st. Sunday is `firstWeekday` 0. */
 export function layOutMonth(month: Month, firstWeekday: number) {
-  const firstDate = localDate(month);
+  const firstDate = toLocalDate(month);
   const days = Array.from(
     { length: getDaysInMonth(firstDate) },
     (_, index): Day => `${month}-${String(index + 1).padStart(2, '0')}`,

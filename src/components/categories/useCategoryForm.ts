@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import { findCategoryTopic } from '../../budget/categoryTopics';
-import { cleanName, sameName } from '../../budget/names';
+import { cleanName, isSameName } from '../../budget/names';
 import { parseHex } from '../../constants/colorMath';
 import { MAX_CATEGORY_NAME_LENGTH } from '../../constants/limits';
 import { getTopicIcon } from '../../constants/starterCategories';
@@ -21,7 +21,7 @@ export function useCategoryForm(category: Category) {
   const { t } = useTranslation();
   // An imported file can hold two categories with one name, which must not block a recolour.
   const otherCategories = useRootSelector(selectCategories).filter(
-    ({ id, name }) => id !== category.id && !sameName(name, category.name),
+    ({ id, name }) => id !== category.id && !isSameName(name, category.name),
   );
   const takenNames = otherCategories.map(({ name }) => name);
 
@@ -48,7 +48,7 @@ export function useCategoryForm(category: Category) {
     isDirty: formState.isDirty,
     applyValues,
     findCategoryByName: (typedName: string) =>
-      otherCategories.find(({ name }) => sameName(name, typedName)),
+      otherCategories.find(({ name }) => isSameName(name, typedName)),
     /** Sets the icon that suits `typedName`, unless the user has chosen one. */
     suggestIcon(typedName: string) {
       if (getFieldState('icon').isTouched) return;

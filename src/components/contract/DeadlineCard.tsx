@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCancellation } from './useCancellation';
-import { daysBetween } from '../../budget/calendar';
+import { countDaysBetween } from '../../budget/calendar';
 import type { CancelDeadline } from '../../budget/contracts';
 import { useFormat, useToday } from '../../hooks/store';
 import { Button } from '../common/Button';
@@ -17,7 +17,8 @@ export function DeadlineCard({ deadline }: { deadline: CancelDeadline }) {
   const today = useToday();
   const recordCancellation = useCancellation();
 
-  const when = format.soon(date, today) ?? t('common.inDays', { count: daysBetween(today, date) });
+  const when =
+    format.soon(date, today) ?? t('common.inDays', { count: countDaysBetween(today, date) });
   return (
     <Column $gap="sm">
       <FigureCard

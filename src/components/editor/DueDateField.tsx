@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type FormState, hasFixedStart } from './buildItem';
 import type { ItemFormProps } from './useItemForm';
-import { calendarMonth, getLastDay, monthIndex } from '../../budget/calendar';
+import { getCalendarMonth, getLastDay, getMonthIndex } from '../../budget/calendar';
 import { setDraftDueDate, setDueDate } from '../../budget/edits/anchors';
 import { isOneOff } from '../../budget/interval';
 import { LAST_MONTH_INDEX } from '../../budget/schedule';
@@ -19,8 +19,8 @@ export function applyDueDate({ mode, choices: { schedule } }: FormState, date: D
 /** A change can start as far ahead as the payment picker reaches. */
 function getMaxDate({ mode, shown }: FormState): Day | undefined {
   if (mode !== 'change') return undefined;
-  const index = Math.min(monthIndex(shown.key) + MONTH_REACH, LAST_MONTH_INDEX);
-  return getLastDay(calendarMonth(index).month);
+  const index = Math.min(getMonthIndex(shown.key) + MONTH_REACH, LAST_MONTH_INDEX);
+  return getLastDay(getCalendarMonth(index).month);
 }
 
 function getLabelKey(form: FormState) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextStyle, useWindowDimensions, View } from 'react-native';
 
 import { createMonthRow, listDroppedLines, listPaymentRows, type PreviewRow } from './previewRows';
-import { monthOf } from '../../budget/calendar';
+import { getMonth } from '../../budget/calendar';
 import { summarizeEdit } from '../../budget/edits/previewSummary';
 import { findSplitChange } from '../../budget/edits/splitChanges';
 import { space } from '../../constants/tokens';
@@ -39,8 +39,8 @@ export function EditPreviewTable({ before, after }: Props) {
   const cellStyle = useCellStyle(rows);
   const droppedLines = listDroppedLines(summary.dropped, context);
   const count = summary.changedPastMonthCount;
-  const split = findSplitChange(before, after, monthOf(today));
-  const changesPast = count > 0 || (!!split && split.from < monthOf(today));
+  const split = findSplitChange(before, after, getMonth(today));
+  const changesPast = count > 0 || (!!split && split.from < getMonth(today));
   const sentences = [
     summary.hasLaterChanges && t('editPreview.laterMonths'),
     split?.to && t('editPreview.splitIn', { span: format.span(split.from, split.to) }),

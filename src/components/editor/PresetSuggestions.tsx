@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ItemFormProps } from './useItemForm';
 import { INTERVAL_PRESETS } from '../../budget/interval';
-import { searchKey } from '../../budget/names';
+import { toSearchKey } from '../../budget/names';
 import { isSameSchedule } from '../../budget/schedule';
 import { useRootSelector } from '../../hooks/store';
 import { type ItemPreset, selectPresets } from '../../store/selectors/presets';
@@ -21,11 +21,11 @@ export function PresetSuggestions({ form }: ItemFormProps) {
   const name = useWatch({ control: form.control, name: 'name' });
   const [appliedName, setAppliedName] = useState('');
   const presets = useRootSelector(selectPresets);
-  const query = searchKey(name);
+  const query = toSearchKey(name);
   if (query.length < MIN_QUERY_LENGTH || name === appliedName) return null;
 
   const matches = presets.filter(
-    (preset) => preset.kind === kind && searchKey(preset.name).includes(query),
+    (preset) => preset.kind === kind && toSearchKey(preset.name).includes(query),
   );
 
   function applyPreset(preset: ItemPreset) {

@@ -1,6 +1,6 @@
 // Turns the form's values into an item or an edit. An invalid text counts as empty or unchanged.
 import type { FormContext, ItemChoices, ItemTexts } from './itemValues';
-import { firstDayOf, monthOf, shiftDay } from '../../budget/calendar';
+import { getFirstDay, getMonth, shiftDay } from '../../budget/calendar';
 import { pickLater } from '../../budget/collections';
 import type { TermsEdit } from '../../budget/edits/termsEdit';
 import { setValue } from '../../budget/history';
@@ -128,7 +128,7 @@ export function buildWholeItem(form: FormState, texts: ItemTexts): WholeItem {
   const typed = buildTypedItem(form, texts);
   if (hasFixedStart(form)) return { item: typed };
 
-  const referenceDay = startMonth ? firstDayOf(startMonth) : today;
+  const referenceDay = startMonth ? getFirstDay(startMonth) : today;
   const option = findRunningOption(typed, referenceDay);
   const note = option?.isDefault ? option : undefined;
   const keepsStart =
@@ -139,7 +139,7 @@ export function buildWholeItem(form: FormState, texts: ItemTexts): WholeItem {
 
   const isRunning = option && option.isDefault && (choices.isRunning ?? true);
   const item = resolveStart(typed, referenceDay, isRunning);
-  if (note || (startMonth && startMonth > monthOf(today))) return { item, note };
+  if (note || (startMonth && startMonth > getMonth(today))) return { item, note };
 
   // Started from a past month, the date can still be moved beyond the current one.
   const currentOption = startMonth ? findRunningOption(typed, today) : option;

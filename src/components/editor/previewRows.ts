@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { yearOf } from '../../budget/calendar';
+import { getYear } from '../../budget/calendar';
 import type { DroppedChanges, MonthRun, PaymentDiff } from '../../budget/edits/preview';
 import type { Payment } from '../../budget/payments';
 import type { Format } from '../../i18n/format';
@@ -52,7 +52,7 @@ export function listPaymentRows({ before, after }: PaymentDiff, context: RowCont
 
 /** Omits the year from a run within the current one. */
 function formatRun({ from, to }: MonthRun, { t, format, today }: RowContext): string {
-  const isThisYear = [from, to ?? from].every((month) => yearOf(month) === yearOf(today));
+  const isThisYear = [from, to ?? from].every((month) => getYear(month) === getYear(today));
   if (!to) {
     const month = isThisYear ? format.monthName(from) : format.shortMonth(from);
     return t('editPreview.fromMonth', { month });

@@ -5,7 +5,7 @@ import { boolean, object, string } from 'yup';
 
 import { EntryFormScreen, type EntryScreenProps } from './EntryFormScreen';
 import { RestoreForm } from './RestoreForm';
-import { monthOf } from '../../budget/calendar';
+import { getMonth } from '../../budget/calendar';
 import { overridePayment } from '../../budget/edits/overrides';
 import { changePayment, getPlannedDueDate } from '../../budget/edits/singlePayments';
 import { getBookingMonth, isSpread } from '../../budget/entries';
@@ -146,7 +146,7 @@ function PaymentEffect({ payment, form }: FieldProps) {
   const amountCents = format.parseAmount(amount, { allowZero: true }).cents ?? payment.amountCents;
   const needsPreview = isSpread(payment)
     ? amountCents !== payment.amountCents
-    : dueDate !== payment.dueDate && monthOf(dueDate) !== getBookingMonth(payment);
+    : dueDate !== payment.dueDate && getMonth(dueDate) !== getBookingMonth(payment);
   const edited = needsPreview
     ? changePayment(payment, { amountCents, dueDate, isPaid: false })
     : payment.item;

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { string } from 'yup';
 
-import { nameLength, sameName } from '../../budget/names';
+import { countCharacters, isSameName } from '../../budget/names';
 import type { Format } from '../../i18n/format';
 
 /** A text field's rule, from a function that names what is wrong with the text. */
@@ -16,10 +16,10 @@ export const textRule = (problemOf: (text: string) => string | undefined) =>
 
 export const nameRule = (t: TFunction, max: number, takenNames: readonly string[] = []) =>
   textRule((text) => {
-    const length = nameLength(text);
+    const length = countCharacters(text);
     if (length === 0) return t('forms.nameEmpty');
     if (length > max) return t('forms.nameTooLong', { max });
-    const name = takenNames.find((taken) => sameName(taken, text));
+    const name = takenNames.find((taken) => isSameName(taken, text));
     return name && t('forms.nameTaken', { name });
   });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PaymentField } from './PaymentField';
 import { useAmountInput } from './useAmountInput';
-import { monthOf } from '../../budget/calendar';
+import { getMonth } from '../../budget/calendar';
 import { changeAmount } from '../../budget/edits/values';
 import type { Occurrence } from '../../budget/occurrences';
 import { findNextPayment } from '../../budget/payments';
@@ -16,7 +16,7 @@ import { ItemEditSheet, type ItemSheetProps } from '../items/ItemEditSheet';
 export function PriceSheet({ item, onClose }: ItemSheetProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const next = findNextPayment(item, today) ?? getReferencePayment(item, monthOf(today));
+  const next = findNextPayment(item, today) ?? getReferencePayment(item, getMonth(today));
   const [start, setStart] = useState<Occurrence>(next);
   const { control, cents, isDirty, handleSubmit } = useAmountInput();
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { monthOf } from '../../budget/calendar';
+import { getMonth } from '../../budget/calendar';
 import { pickLater } from '../../budget/collections';
 import { moveStart } from '../../budget/edits/lifecycle';
 import { useFormat } from '../../hooks/store';
@@ -11,7 +11,7 @@ import { ItemEditSheet, type ItemSheetProps } from '../items/ItemEditSheet';
 export function StartSheet({ item, onClose }: ItemSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const startMonth = monthOf(item.startDate);
+  const startMonth = getMonth(item.startDate);
   const [month, setMonth] = useState(startMonth);
   const isDirty = month !== startMonth;
 
@@ -27,7 +27,7 @@ export function StartSheet({ item, onClose }: ItemSheetProps) {
       <MonthField
         label={t('history.startMonth')}
         value={month}
-        max={item.end?.date && pickLater(monthOf(item.end.date), startMonth)}
+        max={item.end?.date && pickLater(getMonth(item.end.date), startMonth)}
         testID="start-month"
         onChange={setMonth}
       />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { PaymentField } from './PaymentField';
-import { monthOf } from '../../budget/calendar';
+import { getMonth } from '../../budget/calendar';
 import { getStepTargets } from '../../budget/edits/steps';
 import type { HistoryStep } from '../../budget/historySteps';
 import type { Occurrence } from '../../budget/occurrences';
@@ -25,7 +25,7 @@ export function StepStartField({ item, step, value, onChange }: Props) {
     <MonthField
       label={t('history.firstMonth')}
       value={value.key}
-      min={monthOf(item.startDate)}
+      min={getMonth(item.startDate)}
       testID="step-start"
       onChange={(month) => onChange({ ...value, key: month })}
     />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { firstDayOf, getLastDay, monthOf } from '../../budget/calendar';
+import { getFirstDay, getLastDay, getMonth } from '../../budget/calendar';
 import { setDueDate } from '../../budget/edits/anchors';
 import type { HistoryStep } from '../../budget/historySteps';
 import type { Terms } from '../../budget/terms';
@@ -23,7 +23,7 @@ export function StepValueFields({ name, terms, onChange }: Props) {
   const { t } = useTranslation();
   const people = useRootSelector(selectPeople);
   // Another month is a move of the step, not a correction.
-  const month = monthOf(terms.schedule.anchorDate);
+  const month = getMonth(terms.schedule.anchorDate);
 
   switch (name) {
     case 'amounts':
@@ -34,7 +34,7 @@ export function StepValueFields({ name, terms, onChange }: Props) {
           <DayField
             label={t('history.firstDue')}
             value={terms.schedule.anchorDate}
-            min={firstDayOf(month)}
+            min={getFirstDay(month)}
             max={getLastDay(month)}
             testID="step-date"
             onChange={(day) => onChange({ ...terms, schedule: setDueDate(terms.schedule, day) })}

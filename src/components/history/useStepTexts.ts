@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { firstDayOf, monthOf } from '../../budget/calendar';
+import { getFirstDay, getMonth } from '../../budget/calendar';
 import type { HistoryStep } from '../../budget/historySteps';
 import { getTerms } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
@@ -24,7 +24,7 @@ export function useStepTexts(item: RecurringItem, step: HistoryStep) {
   }[name];
   if (!previousFrom) return { title, detail: t('history.fromStart') };
 
-  const date = name === 'shared' ? firstDayOf(monthOf(from)) : first.scheduledDate;
+  const date = name === 'shared' ? getFirstDay(getMonth(from)) : first.scheduledDate;
   const when = name === 'shared' ? format.shortMonth(date) : format.day(date);
   return { title, detail: t(date > today ? 'history.plannedFrom' : 'history.from', { when }) };
 }

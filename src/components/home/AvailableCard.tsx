@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { incomeShares, type MonthTotals } from '../../budget/month';
+import { calculateIncomeShares, type MonthTotals } from '../../budget/month';
 import { useFormat } from '../../hooks/store';
 import { getBalanceTone, FigureCard } from '../common/FigureCard';
 import { Wrap } from '../common/layout';
@@ -10,7 +10,7 @@ export function AvailableCard({ totals }: { totals: MonthTotals }) {
   const { t } = useTranslation();
   const { money, percent } = useFormat();
   const amount = money(totals.availableCents);
-  const shares = incomeShares(totals);
+  const shares = calculateIncomeShares(totals);
   const note = shares
     ? t('home.ofIncome', { share: percent(shares.available) })
     : t('home.withoutIncome');

@@ -6,7 +6,7 @@ import { useTheme } from 'styled-components/native';
 import { LEGEND_LABEL_WIDTH, LegendRow } from './LegendRow';
 import { useOtherLabel } from './useOtherLabel';
 import { isSameLegend } from '../../budget/legend';
-import { incomeShares, type MonthTotals } from '../../budget/month';
+import { calculateIncomeShares, type MonthTotals } from '../../budget/month';
 import { space } from '../../constants/tokens';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { selectLegend } from '../../store/selectors/months';
@@ -50,7 +50,7 @@ export function SpendingCard({ totals }: { totals: MonthTotals }) {
     });
   }
 
-  const shares = incomeShares(totals);
+  const shares = calculateIncomeShares(totals);
   const share = percent(shares?.fixed);
   const label = shares ? t('home.donutSpoken', { share }) : t('home.donutSpokenWithoutIncome');
   const amountWidth = estimateLongestWordWidth(money(totals.expenseCents), 'label');

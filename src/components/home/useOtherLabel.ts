@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sameName } from '../../budget/names';
+import { isSameName } from '../../budget/names';
 import { useRootSelector } from '../../hooks/store';
 import { selectCategories } from '../../store/selectors/categories';
 
@@ -11,6 +11,6 @@ export function useOtherLabel(): string {
   const categories = useRootSelector(selectCategories);
   return useMemo(() => {
     const label = t('home.other');
-    return categories.some(({ name }) => sameName(name, label)) ? t('home.remaining') : label;
+    return categories.some(({ name }) => isSameName(name, label)) ? t('home.remaining') : label;
   }, [categories, t]);
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { monthOf } from '../../budget/calendar';
+import { getMonth } from '../../budget/calendar';
 import { findEndDate } from '../../budget/terms';
 import { useToday } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
@@ -34,7 +34,7 @@ export function useDeleteItem(item: RecurringItem) {
   }
 
   return async (): Promise<boolean> => {
-    const answer = monthOf(item.startDate) < monthOf(today) ? await askAboutPast() : 'delete';
+    const answer = getMonth(item.startDate) < getMonth(today) ? await askAboutPast() : 'delete';
     if (answer === 'delete') {
       dispatchWithUndo(itemsDeleted({ itemIds: [item.id] }), t('common.deleted', { name }));
     }

@@ -5,7 +5,7 @@ import { EndRow } from './EndRow';
 import { PauseSheet } from './PauseSheet';
 import { ResumeSheet } from './ResumeSheet';
 import { useLifecycleTexts } from './useLifecycleTexts';
-import { firstDayOf } from '../../budget/calendar';
+import { getFirstDay } from '../../budget/calendar';
 import { canResumeItem, suggestPauseMonth } from '../../budget/edits/interruptions';
 import { unpauseItem } from '../../budget/edits/lifecycle';
 import { findPause, getPauseEnd } from '../../budget/pauses';
@@ -66,7 +66,7 @@ function usePauseRows(item: RecurringItem): ListRowProps[] {
   }));
 
   const resumeMonth = suggestPauseMonth(item, today);
-  if (findPause(item, today) && findPause(item, firstDayOf(resumeMonth))) {
+  if (findPause(item, today) && findPause(item, getFirstDay(resumeMonth))) {
     const when = format.month(resumeMonth);
     rows.push({
       plainIcon: 'play-circle-outline',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { useLifecycleTexts } from './useLifecycleTexts';
-import { monthOf } from '../../budget/calendar';
+import { getMonth } from '../../budget/calendar';
 import { pickEarlier, pickLater } from '../../budget/collections';
 import { changePause, suggestPauseMonth } from '../../budget/edits/interruptions';
 import { pauseItem, removePause } from '../../budget/edits/lifecycle';
@@ -21,10 +21,10 @@ export function PauseSheet({ item, pause, onClose }: ItemSheetProps & { pause?: 
   const { t } = useTranslation();
   const today = useToday();
   const { describePause } = useLifecycleTexts();
-  const startMonth = monthOf(item.startDate);
+  const startMonth = getMonth(item.startDate);
   const initialMonths = {
-    from: pause ? monthOf(pause.from) : pickLater(suggestPauseMonth(item, today), startMonth),
-    to: pause?.to && monthOf(pause.to),
+    from: pause ? getMonth(pause.from) : pickLater(suggestPauseMonth(item, today), startMonth),
+    to: pause?.to && getMonth(pause.to),
   };
   const [months, setMonths] = useState(initialMonths);
   const [action, setAction] = useState<EditAction>('change');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { monthOf } from '../../budget/calendar';
+import { getMonth } from '../../budget/calendar';
 import { findEndDate } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
 import type { Pause, RecurringItem } from '../../types/item';
@@ -20,7 +20,7 @@ export function useLifecycleTexts() {
 
   function describePause({ from, to }: Pause): string {
     return to
-      ? t('lifecycle.paused', { span: format.span(monthOf(from), monthOf(to)) })
+      ? t('lifecycle.paused', { span: format.span(getMonth(from), getMonth(to)) })
       : t('lifecycle.pausedFrom', { month: format.shortMonth(from) });
   }
 

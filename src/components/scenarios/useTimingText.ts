@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { monthOf } from '../../budget/calendar';
+import { getMonth } from '../../budget/calendar';
 import { isOneOff } from '../../budget/interval';
 import { getPauseEnd } from '../../budget/pauses';
 import { findEndDate, getFirstOccurrence } from '../../budget/terms';
@@ -18,14 +18,14 @@ export function useTimingText(item: RecurringItem): string {
   const pause = item.pauses.find((candidate) => getPauseEnd(candidate) >= thisMonth);
   const endDate = findEndDate(item);
   const parts: string[] = [];
-  if (monthOf(item.startDate) > thisMonth) {
+  if (getMonth(item.startDate) > thisMonth) {
     parts.push(
       t('scenarios.timing.starts', { day: format.shortDay(first.scheduledDate, thisMonth) }),
     );
   }
   if (pause?.to) {
     parts.push(
-      t('scenarios.timing.paused', { span: format.span(monthOf(pause.from), monthOf(pause.to)) }),
+      t('scenarios.timing.paused', { span: format.span(getMonth(pause.from), getMonth(pause.to)) }),
     );
   } else if (pause) {
     parts.push(t('scenarios.timing.pausedFrom', { month: format.shortMonth(pause.from) }));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSchedulePicker, useUndatedSchedulePicker } from './useSchedulePicker';
-import { firstDayOf, monthOf } from '../../budget/calendar';
+import { getFirstDay, getMonth } from '../../budget/calendar';
 import { pickEarlier } from '../../budget/collections';
 import { setDueDate } from '../../budget/edits/anchors';
 import { findScheduledDate, moveAnchor } from '../../budget/schedule';
@@ -31,7 +31,7 @@ export function ScheduleField({ value, onChange }: Props) {
     if (!date) return undefined;
     // The undated payment stood for its whole month, so the earlier dates in that month count too.
     const dated = setDueDate(schedule, date);
-    const minDate = pickEarlier(date, firstDayOf(monthOf(value.anchorDate)));
+    const minDate = pickEarlier(date, getFirstDay(getMonth(value.anchorDate)));
     return moveAnchor(dated, findScheduledDate(dated, minDate) ?? date);
   }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { yearOf } from '../../budget/calendar';
+import { getYear } from '../../budget/calendar';
 import { groupBy } from '../../budget/collections';
 import type { Payment } from '../../budget/payments';
 import { size } from '../../constants/tokens';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 const groupByYear = (payments: readonly Payment[]) => [
-  ...groupBy(payments, ({ key }) => String(yearOf(key))),
+  ...groupBy(payments, ({ key }) => String(getYear(key))),
 ];
 
 /** Returns a function that offers `payments` by date. Closing the sheet picks none. */
@@ -64,7 +64,7 @@ function PaymentGrid({ label, payments, selectedKey, onPick }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const initialYear = yearOf(selectedKey ?? today);
+  const initialYear = getYear(selectedKey ?? today);
   const pages = groupByYear(payments);
   const [pageIndex, setPageIndex] = useState(
     Math.max(

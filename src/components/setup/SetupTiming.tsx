@@ -5,11 +5,11 @@ import { SetupField } from './SetupField';
 import { parseDay, type RowValues } from './setupRows';
 import type { SetupForm } from './useSetupForm';
 import {
-  calendarMonth,
-  firstDayOf,
+  getCalendarMonth,
+  getFirstDay,
   getDate,
-  monthIndex,
-  monthOf,
+  getMonthIndex,
+  getMonth,
   shiftMonth,
 } from '../../budget/calendar';
 import { getCycleLength } from '../../budget/interval';
@@ -38,7 +38,7 @@ interface Props {
 /** A custom second day pairs with the anchor's day, so the anchor takes the typed one. */
 function applyTypedDay({ template, day }: RowValues): Schedule {
   if (!getApplicableParts(template).day) return template;
-  const calendar = calendarMonth(monthIndex(template.anchorDate));
+  const calendar = getCalendarMonth(getMonthIndex(template.anchorDate));
   return { ...template, anchorDate: getDate(calendar, parseDay(day) ?? 1) };
 }
 
@@ -50,7 +50,7 @@ export function SetupTiming({ form: { control, setValue }, index, row, label }: 
   const fontScale = useFontScale();
   const { pickDay, pickMonth } = usePickers();
   const pickSchedule = useUndatedSchedulePicker();
-  const thisMonth = monthOf(today);
+  const thisMonth = getMonth(today);
   const applicable = getApplicableParts(row.template);
 
   async function chooseMonth(template: Schedule) {
@@ -61,7 +61,7 @@ export function SetupTiming({ form: { control, setValue }, index, row, label }: 
   }
 
   async function chooseDate() {
-    const date = await pickDay(t('setup.nextDueOn'), row.date || today, firstDayOf(thisMonth));
+    const date = await pickDay(t('setup.nextDueOn'), row.date || today, getFirstDay(thisMonth));
     if (date) setValue(`rows.${index}.date`, date);
   }
 

@@ -2,7 +2,7 @@
 import type { TFunction } from 'i18next';
 import { array, lazy, mixed, object, string } from 'yup';
 
-import { firstDayOf, monthOf } from '../../budget/calendar';
+import { getFirstDay, getMonth } from '../../budget/calendar';
 import { INTERVAL_PRESETS } from '../../budget/interval';
 import { LAST_DAY_OF_MONTH, markUndated } from '../../budget/scheduleChoices';
 import { completeSchedule, getApplicableParts } from '../../budget/undatedSchedule';
@@ -40,7 +40,7 @@ export function createRow(kind: ItemKind, today: Day, preset?: ItemPreset): RowV
     presetCategoryId: preset?.categoryId,
     name: preset?.name ?? '',
     amount: '',
-    template: markUndated({ ...interval, anchorDate: firstDayOf(monthOf(today)) }),
+    template: markUndated({ ...interval, anchorDate: getFirstDay(getMonth(today)) }),
     day: '',
     month: '',
     date: '',

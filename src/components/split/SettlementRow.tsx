@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCorrectionText } from './useCorrectionText';
 import { useDebtText } from './useDebtText';
-import { firstDayOf, shiftMonth } from '../../budget/calendar';
+import { getFirstDay, shiftMonth } from '../../budget/calendar';
 import { isSettlementEdited, type Settlement } from '../../budget/settlements';
 import { useFormat } from '../../hooks/store';
 import { ListRow, type RowPosition } from '../common/ListRow';
@@ -37,7 +37,7 @@ export function SettlementRow({ settlement, position }: Props) {
       showsFullTitle
       detail={t('split.settles', {
         month: format.shortMonth(month),
-        day: format.shortDay(firstDayOf(shiftMonth(month, 1)), month),
+        day: format.shortDay(getFirstDay(shiftMonth(month, 1)), month),
       })}
       footnote={correctionText}
       value={format.money(Math.abs(amountCents))}

@@ -1,5 +1,5 @@
 import { useDebtText } from './useDebtText';
-import { monthsFrom, shiftMonth } from '../../budget/calendar';
+import { listMonthsFrom, shiftMonth } from '../../budget/calendar';
 import type { MonthSplit } from '../../budget/split';
 import { useFormat } from '../../hooks/store';
 import type { Month } from '../../types/calendar';
@@ -16,7 +16,7 @@ interface Props {
 export function SplitPreview({ current, getSplit }: Props) {
   const format = useFormat();
   const getDebtText = useDebtText();
-  const rows = monthsFrom(shiftMonth(current.month, 1), PREVIEW_MONTH_COUNT).map((month) => {
+  const rows = listMonthsFrom(shiftMonth(current.month, 1), PREVIEW_MONTH_COUNT).map((month) => {
     const { shares, balanceCents } = getSplit(month);
     const debtText = getDebtText(balanceCents);
     return {

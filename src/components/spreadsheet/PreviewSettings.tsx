@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ColumnsSheet } from './ColumnsSheet';
 import { getColumnTitle, joinNames } from './describeRow';
 import type { PreviewProps } from './usePreview';
-import { sameName } from '../../budget/names';
+import { isSameName } from '../../budget/names';
 import { useFormat } from '../../hooks/store';
 import type { DateOrder, DecimalSign } from '../../i18n/region';
 import { COLUMN_ROLES, type ColumnRole } from '../../types/spreadsheet';
@@ -36,7 +36,7 @@ export function PreviewSettings({ preview, onChooseSheet }: Props) {
     ).map((role) => {
       const title = getColumnTitle(t, table, settings.roles.indexOf(role));
       const meaning = t(`spreadsheet.role.${role}`);
-      return sameName(title, meaning) ? meaning : `${title} → ${meaning}`;
+      return isSameName(title, meaning) ? meaning : `${title} → ${meaning}`;
     });
     return joinNames(t, mappings, 2);
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { joinNames, shortenCell } from './describeRow';
 import type { PreviewProps } from './usePreview';
 import { groupBy } from '../../budget/collections';
-import { searchKey } from '../../budget/names';
+import { toSearchKey } from '../../budget/names';
 import { namesBothPeople } from '../../services/spreadsheet/matchPeople';
 import { Panel } from '../common/layout';
 import { Note } from '../common/Note';
@@ -56,10 +56,10 @@ function ReassignmentNote({ preview: { selectedRows, target } }: PreviewProps) {
   );
   const namesByKey = groupBy(
     [...spellings].filter((name) => name && !namesBothPeople(name)),
-    searchKey,
+    toSearchKey,
   );
   const otherNames = [...namesByKey]
-    .filter(([key]) => key !== searchKey(firstPerson.name))
+    .filter(([key]) => key !== toSearchKey(firstPerson.name))
     .map(([, [name]]) => shortenCell(name));
   if (otherNames.length === 0) return null;
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { SourceRows } from './SourceRows';
 import { useSpreadsheetImport } from './useSpreadsheetImport';
-import { yearOf } from '../../budget/calendar';
+import { getYear } from '../../budget/calendar';
 import { MONTH_REACH } from '../../constants/limits';
 import { useRootDispatch, useRootSelector, useToday } from '../../hooks/store';
 import { selectItems } from '../../store/selectors/household';
@@ -16,7 +16,7 @@ import type { DataSectionProps } from '../data/useDataTasks';
 
 /** From next year back to the earliest item's start, as far as Home reaches. */
 function listExportYears(items: readonly RecurringItem[], thisYear: number): number[] {
-  const earliestYear = Math.min(thisYear, ...items.map(({ startDate }) => yearOf(startDate)));
+  const earliestYear = Math.min(thisYear, ...items.map(({ startDate }) => getYear(startDate)));
   const pastYearCount = Math.min(thisYear - earliestYear, MONTH_REACH / 12);
   return Array.from({ length: pastYearCount + 2 }, (_, offset) => thisYear + 1 - offset);
 }
@@ -28,7 +28,7 @@ export function SpreadsheetSection({ tasks }: DataSectionProps) {
   const pickOption = useOptionPicker();
   const { pickFile, pasteRows } = useSpreadsheetImport(tasks.setProblem);
   const items = useRootSelector(selectItems);
-  const thisYear = yearOf(useToday());
+  const thisYear = getYear(useToday());
 
   async function exportYear() {
     const options = listExportYears(items, thisYear).map((value) => ({

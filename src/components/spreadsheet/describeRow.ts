@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { monthOf } from '../../budget/calendar';
+import { getMonth } from '../../budget/calendar';
 import { canSpread, isOneOff } from '../../budget/interval';
 import { findEndDate } from '../../budget/terms';
 import { isDayKnown } from '../../services/spreadsheet/buildSchedule';
@@ -56,7 +56,7 @@ export function describeTiming(
   if (isOneOff(schedule)) return parts.join(' · ');
 
   const endDate = findEndDate(item);
-  if (monthOf(item.startDate) > monthOf(today)) {
+  if (getMonth(item.startDate) > getMonth(today)) {
     parts.push(t('spreadsheet.from', { day: format.shortDay(item.startDate, today) }));
   }
   if (endDate) parts.push(t('spreadsheet.until', { day: format.shortDay(endDate, today) }));

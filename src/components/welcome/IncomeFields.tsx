@@ -2,7 +2,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { IncomeValues } from './useIncomeForm';
-import { firstDayOf, monthOf } from '../../budget/calendar';
+import { getFirstDay, getMonth } from '../../budget/calendar';
 import { setDraftDueDate } from '../../budget/edits/anchors';
 import { findScheduledDate, moveAnchor } from '../../budget/schedule';
 import { useFormat, useToday } from '../../hooks/store';
@@ -17,7 +17,7 @@ export function IncomeFields({ control }: { control: Control<IncomeValues> }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const monthStart = firstDayOf(monthOf(today));
+  const monthStart = getFirstDay(getMonth(today));
   const pickDatedSchedule = useSchedulePicker();
   const pickUndatedSchedule = useUndatedSchedulePicker();
   const { value: schedule, onChange } = useController({ control, name: 'schedule' }).field;

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { mixed, object } from 'yup';
 
-import { firstDayOf, monthOf } from '../../budget/calendar';
+import { getFirstDay, getMonth } from '../../budget/calendar';
 import { getIntervalName, INTERVAL_PRESETS } from '../../budget/interval';
 import { markUndated } from '../../budget/scheduleChoices';
 import { MAX_ITEM_NAME_LENGTH } from '../../constants/limits';
@@ -25,7 +25,7 @@ const hasRequiredDate = (schedule: Schedule) =>
 export function useIncomeForm() {
   const { t } = useTranslation();
   const format = useFormat();
-  const anchorDate = firstDayOf(monthOf(useToday()));
+  const anchorDate = getFirstDay(getMonth(useToday()));
 
   return useForm<IncomeValues>({
     defaultValues: {

@@ -1,6 +1,6 @@
 import { translatorFor } from '..';
 import { fortnightly, TODAY } from '../../../test/builders';
-import { localDay } from '../../budget/calendar';
+import { getLocalDay } from '../../budget/calendar';
 import { createFormat } from '../format';
 import { TEXTS } from '../texts';
 
@@ -19,7 +19,7 @@ test.each(Object.entries(TEXTS))(
 );
 
 test('a payment due tomorrow says so in the evening too', () => {
-  const today = localDay(new Date(`${TODAY}T18:00`));
+  const today = getLocalDay(new Date(`${TODAY}T18:00`));
   expect(
     ['06', '07', '08', '10', '15'].map((day) => english.soon(`2027-01-${day}`, today)),
   ).toEqual([undefined, 'today', 'tomorrow', 'in 3 days', undefined]);

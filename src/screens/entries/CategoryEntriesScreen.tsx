@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import { sumBy } from '../../budget/collections';
 import { sumByCategory } from '../../budget/legend';
-import { percentOf } from '../../budget/money';
+import { calculatePercent } from '../../budget/money';
 import { FigureCard } from '../../components/common/FigureCard';
 import { StackedScreen } from '../../components/common/Screen';
 import { CategoryHeading } from '../../components/entries/CategoryHeading';
@@ -30,7 +30,7 @@ export function CategoryEntriesScreen({ route }: ScreenProps<'CategoryEntries'>)
 
   const totals = sumByCategory(expenses, categories);
   const totalCents = sumBy(totals, ({ cents }) => cents);
-  const share = format.percent(percentOf(totalCents, expenseCents) ?? 0);
+  const share = format.percent(calculatePercent(totalCents, expenseCents) ?? 0);
   const groups = totals.map(({ category: { id, name }, cents }): EntryGroup => ({
     kind: 'expense',
     heading: isOther ? (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ascending, sumBy } from '../../budget/collections';
+import { compareText, sumBy } from '../../budget/collections';
 import { createItemMonth } from '../../budget/itemMonths';
 import { getRowPosition } from '../../components/common/ListRow';
 import { StackedScreen } from '../../components/common/Screen';
@@ -20,7 +20,7 @@ export function ItemEntriesScreen({ route }: ScreenProps<'ItemEntries'>) {
   const { income, expenses } = useMonth(month);
   const entries = [...income, ...expenses]
     .filter(({ item }) => item.id === itemId)
-    .sort((a, b) => ascending(a.payment.dueDate, b.payment.dueDate));
+    .sort((a, b) => compareText(a.payment.dueDate, b.payment.dueDate));
   const heading = (
     <SectionTitle
       grouped

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { firstDayOf } from '../../budget/calendar';
+import { getFirstDay } from '../../budget/calendar';
 import { findPayment } from '../../budget/payments';
 import { getReferencePayment } from '../../budget/terms';
 import { NewItemEditor } from '../../components/editor/NewItemEditor';
@@ -37,7 +37,9 @@ function NewItemScreen({ route }: ScreenProps<'ItemEditor'>) {
   const original = useRootSelector((state) => selectItem(state, copyOf));
 
   const createDraft = (draftKind: ItemKind) =>
-    dispatch(draftItem(draftKind, startMonth ? { anchorDate: firstDayOf(startMonth) } : undefined));
+    dispatch(
+      draftItem(draftKind, startMonth ? { anchorDate: getFirstDay(startMonth) } : undefined),
+    );
   const [firstDraft] = useState(() =>
     original ? dispatch(draftCopy(original)) : createDraft(kind),
   );

@@ -1,7 +1,7 @@
 import type { Services } from '..';
 import { createBackup, deleteBackup, type DeviceBackup, listBackups } from './deviceBackups';
 import { copyBackupToFolder, getDestinationFolder } from './externalFolder';
-import { localDay } from '../../budget/calendar';
+import { getLocalDay } from '../../budget/calendar';
 import { isEmptyHousehold } from '../../budget/emptyHousehold';
 import type { StoredState } from '../../types/household';
 import { OperationError, withErrorCode } from '../OperationError';
@@ -39,8 +39,8 @@ export function ensureDailyBackup(services: Services, state: StoredState) {
   return services.backupQueue(async (): Promise<DeviceBackup | undefined> => {
     if (!state.device.autoBackup || !state.device.proOwned) return undefined;
     const [newest] = await listAutomaticBackups(services);
-    const today = localDay(services.clock.now());
-    if (newest && localDay(new Date(newest.createdAt)) === today) return newest;
+    const today = getLocalDay(services.clock.now());
+    if (newest && getLocalDay(new Date(newest.createdAt)) === today) return newest;
     if (isEmptyHousehold(state)) return undefined;
 
     const passphrase = await withErrorCode('passphraseUnavailable', () =>

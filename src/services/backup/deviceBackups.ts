@@ -1,6 +1,6 @@
 import type { Services } from '..';
 import { encodeBackup } from './backupFile';
-import { ascending } from '../../budget/collections';
+import { compareText } from '../../budget/collections';
 import type { Timestamp } from '../../types/calendar';
 import type { Household } from '../../types/household';
 import { withErrorCode } from '../OperationError';
@@ -31,7 +31,7 @@ export async function listBackups({ backupFolder, clock }: Services): Promise<De
   });
   return backups.sort(
     (a, b) =>
-      Number(a.isFutureDated) - Number(b.isFutureDated) || ascending(b.createdAt, a.createdAt),
+      Number(a.isFutureDated) - Number(b.isFutureDated) || compareText(b.createdAt, a.createdAt),
   );
 }
 

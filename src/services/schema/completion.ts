@@ -7,7 +7,7 @@ import type { Household } from '../../types/household';
 import type { Scenario } from '../../types/scenario';
 import { LANGUAGES, type Settings } from '../../types/settings';
 
-const uncategorisedIn = (language: Settings['language']) =>
+const getUncategorisedName = (language: Settings['language']) =>
   translatorFor(language)('starters.category.uncategorised');
 
 /** Uncategorised always exists, and follows the app's language while it has its usual name. */
@@ -17,11 +17,12 @@ function completeCategories(categories: Category[]): Category[] {
     const categoriesById = indexById(categories);
     let id = nameKey;
     while (categoriesById.has(id)) id += '+';
-    const name = uncategorisedIn('en');
+    const name = getUncategorisedName('en');
     return [...categories, { id, name, nameKey, isSystem: true, ...STARTER_CATEGORIES[nameKey] }];
   }
   return categories.map((category) =>
-    category.isSystem && LANGUAGES.some((language) => uncategorisedIn(language) === category.name)
+    category.isSystem &&
+    LANGUAGES.some((language) => getUncategorisedName(language) === category.name)
       ? { ...category, nameKey }
       : category,
   );

@@ -1,7 +1,7 @@
 import { assertCondition } from './assertions';
 import { flag, integer, list, oneOf, optional, type Reader, record } from './readers';
 import { day } from './values';
-import { calendarMonth, monthIndex } from '../../budget/calendar';
+import { getCalendarMonth, getMonthIndex } from '../../budget/calendar';
 import { isDayBased, isOneOff } from '../../budget/interval';
 import { listScheduledDates } from '../../budget/schedule';
 import { MAX_INTERVAL_COUNT } from '../../constants/limits';
@@ -55,7 +55,7 @@ export function readSchedule(raw: unknown): Schedule {
       'months',
     );
   if (dayRules || months) {
-    const dates = listScheduledDates(schedule, [calendarMonth(monthIndex(anchorDate))]);
+    const dates = listScheduledDates(schedule, [getCalendarMonth(getMonthIndex(anchorDate))]);
     assertField(dates.includes(anchorDate), 'anchorDate');
   }
   return schedule;

@@ -1,6 +1,6 @@
 import { integer, text } from './readers';
-import { calendarMonth, dayOfMonth, monthIndex } from '../../budget/calendar';
-import { nameLength } from '../../budget/names';
+import { getCalendarMonth, getDayOfMonth, getMonthIndex } from '../../budget/calendar';
+import { countCharacters } from '../../budget/names';
 import { FIRST_MONTH, MAX_AMOUNT_CENTS } from '../../constants/limits';
 
 const MONTH = /^\d{4}-(?:0[1-9]|1[0-2])$/;
@@ -11,8 +11,8 @@ const isMonth = (value: string) => MONTH.test(value) && value >= FIRST_MONTH;
 
 function isDay(value: string): boolean {
   if (!DAY.test(value) || value < FIRST_MONTH) return false;
-  const number = dayOfMonth(value);
-  return number <= SHORTEST_MONTH || number <= calendarMonth(monthIndex(value)).length;
+  const number = getDayOfMonth(value);
+  return number <= SHORTEST_MONTH || number <= getCalendarMonth(getMonthIndex(value)).length;
 }
 
 export const id = text((value) => value !== '');
@@ -35,4 +35,4 @@ export const amount = integer(1, MAX_AMOUNT_CENTS, 'amount');
 export const calculatedAmount = integer(0, Number.MAX_SAFE_INTEGER, 'amount');
 
 export const name = (max: number) =>
-  text((value) => value.trim() !== '' && (value.length <= max || nameLength(value) <= max));
+  text((value) => value.trim() !== '' && (value.length <= max || countCharacters(value) <= max));

@@ -1,6 +1,6 @@
 import { buildSchedule, hasKnownCycle, isDayKnown } from './buildSchedule';
 import type { ItemDraft } from './draft';
-import { firstDayOf, monthOf } from '../../budget/calendar';
+import { getFirstDay, getMonth } from '../../budget/calendar';
 import { pickLater } from '../../budget/collections';
 import { canSpread, isOneOff } from '../../budget/interval';
 import { countAsRunning, createItem, getDefaultMode } from '../../budget/newItem';
@@ -24,7 +24,7 @@ function findStartDate(item: RecurringItem, draft: ItemDraft, today: Day): Day {
   if (draft.startDate) return draft.startDate;
   if (draft.paymentCount && !draft.paymentsLeft) return schedule.anchorDate;
   // A date in the past is a list that was not kept up to date, and not the first payment.
-  const monthStart = firstDayOf(monthOf(today));
+  const monthStart = getFirstDay(getMonth(today));
   return schedule.anchorDate < monthStart ? monthStart : countAsRunning(item, today).startDate;
 }
 
@@ -81,6 +81,6 @@ export function buildItem(
   };
   // The previous month is included for a payment that a weekend moves into this one.
   const isCurrent =
-    findScheduledPayment(item, monthOf(today)) ?? listPayments(item, { from: today, limit: 1 })[0];
+    findScheduledPayment(item, getMonth(today)) ?? listPayments(item, { from: today, limit: 1 })[0];
   return isCurrent ? item : undefined;
 }

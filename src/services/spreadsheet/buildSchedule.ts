@@ -2,14 +2,14 @@ import { createDay, type DateParts, parseDate } from './cells/dates';
 import type { ParsedInterval } from './cells/intervals';
 import type { ItemDraft } from './draft';
 import {
-  dayNumber,
-  dayOfMonth,
-  firstDayOf,
+  getDayNumber,
+  getDayOfMonth,
+  getFirstDay,
   getWeekday,
-  monthIndex,
-  monthOf,
+  getMonthIndex,
+  getMonth,
   shiftDay,
-  yearOf,
+  getYear,
 } from '../../budget/calendar';
 import {
   getCycleLength,
@@ -47,7 +47,8 @@ export function toScheduleCorrection(
   const firstDate = draft.paymentCount ? buildSchedule(draft, today)?.anchorDate : undefined;
   const startDate = draft.startDate ?? firstDate;
   // A past start keeps its payment on whichever day of the month that now falls.
-  const pastStart = startDate && !isDayBased(schedule) ? firstDayOf(monthOf(startDate)) : startDate;
+  const pastStart =
+    startDate && !isDayBased(schedule) ? getFirstDay(getMonth(startDate)) : startDate;
   return {
     startDate: startDate && startDate >= today ? anchorDate : pastStart,
     interval: { intervalUnit, intervalCount },
@@ -58,17 +59,17 @@ export function toScheduleCorrection(
 
 /** A date without a year is its next occurrence from the month of `today` on. */
 function completeDate({ year, month, day = 1 }: DateParts, today: Day): Day {
-  const hasPassed = month < (monthIndex(today) % 12) + 1;
-  return createDay(year ?? yearOf(today) + (hasPassed ? 1 : 0), month, day);
+  const hasPassed = month < (getMonthIndex(today) % 12) + 1;
+  return createDay(year ?? getYear(today) + (hasPassed ? 1 : 0), month, day);
 }
 
 /** The earliest day that can be the anchor. */
 function findReferenceDay({ due, startDate }: ItemDraft, today: Day): Day {
   if (due.date) return completeDate(due.date, today);
   const [nextMonthStart] = (due.months ?? []).map((month) => completeDate({ month }, today)).sort();
-  const day = nextMonthStart ?? startDate ?? firstDayOf(monthOf(today));
+  const day = nextMonthStart ?? startDate ?? getFirstDay(getMonth(today));
   if (due.weekday === undefined) return day;
-  return shiftDay(day, (due.weekday - getWeekday(dayNumber(day)) + 7) % 7);
+  return shiftDay(day, (due.weekday - getWeekday(getDayNumber(day)) + 7) % 7);
 }
 
 function buildDayRules(draft: ItemDraft, referenceDay: Day): DayRule[] | undefined {
@@ -79,7 +80,7 @@ function buildDayRules(draft: ItemDraft, referenceDay: Day): DayRule[] | undefin
 
   // The row names at most one of the two days. The other is half a month away.
   const rule = dayRules?.[0];
-  const day = rule?.type === 'dayOfMonth' ? rule.day : dayOfMonth(referenceDay);
+  const day = rule?.type === 'dayOfMonth' ? rule.day : getDayOfMonth(referenceDay);
   const days = day < 15 ? [day, day + 14] : day === 15 || day > 29 ? [15, 31] : [day - 15, day];
   return days.map((ruleDay) => ({ type: 'dayOfMonth', day: ruleDay }));
 }
@@ -88,7 +89,7 @@ function buildDayRules(draft: ItemDraft, referenceDay: Day): DayRule[] | undefin
 function isRestrictedByMonths(schedule: Schedule): boolean {
   if (!schedule.months) return false;
   const step = isDayBased(schedule) ? 1 : getCycleLength(schedule);
-  const anchorIndex = monthIndex(schedule.anchorDate);
+  const anchorIndex = getMonthIndex(schedule.anchorDate);
   const dueIndexes = Array.from({ length: 12 }, (_, cycle) => anchorIndex + cycle * step);
   return dueIndexes.some((index) => !includesMonth(schedule, index));
 }
@@ -115,8 +116,8 @@ export function buildSchedule(draft: ItemDraft, today: Day): Schedule | undefine
 
   const nextDate = findScheduledDate(schedule, referenceDay);
   const anchorDate =
-    nextDate && monthOf(nextDate) === monthOf(referenceDay)
+    nextDate && getMonth(nextDate) === getMonth(referenceDay)
       ? nextDate
-      : findScheduledDate(schedule, firstDayOf(monthOf(referenceDay)));
+      : findScheduledDate(schedule, getFirstDay(getMonth(referenceDay)));
   return anchorDate === undefined ? undefined : moveAnchor(schedule, anchorDate);
 }

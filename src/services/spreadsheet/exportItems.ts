@@ -1,7 +1,7 @@
 import { formatAmountCell } from './cells/amounts';
 import { escapeFormula } from './cells/text';
 import { listPaymentRuns, type PaymentRun } from './paymentRuns';
-import { monthOf } from '../../budget/calendar';
+import { getMonth } from '../../budget/calendar';
 import { indexById } from '../../budget/collections';
 import { getDayRules } from '../../budget/dayRules';
 import { canSpread, isDayBased, isOneOff } from '../../budget/interval';
@@ -76,7 +76,7 @@ export function buildItemRows({ format, today, items, categories, people }: Expo
   const categoriesById = indexById(categories);
 
   function buildRow(item: RecurringItem, run?: PaymentRun) {
-    const { key } = run?.first ?? getReferencePayment(item, monthOf(today));
+    const { key } = run?.first ?? getReferencePayment(item, getMonth(today));
     const { amountCents, schedule, personId } = getTerms(item, key);
     const personIndex = people.findIndex(({ id }) => id === personId);
     const status = run ? 'active' : findEndDate(item) ? 'ended' : 'paused';

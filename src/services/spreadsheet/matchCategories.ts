@@ -1,7 +1,7 @@
 import { truncateName } from './cells/text';
 import type { CategorySuggester } from '../../budget/categorySuggestion';
 import { indexById } from '../../budget/collections';
-import { searchKey } from '../../budget/names';
+import { toSearchKey } from '../../budget/names';
 import { leastLikeColor } from '../../constants/colorMath';
 import { MAX_CATEGORY_NAME_LENGTH } from '../../constants/limits';
 import { PALETTE_NAMES } from '../../constants/palette';
@@ -11,7 +11,7 @@ import { LANGUAGES } from '../../types/settings';
 
 /** Makes "Subscription" equal to "Subscriptions", and "Phone and internet." to "Phone & internet". */
 const toMatchKey = (name: string) =>
-  searchKey(name)
+  toSearchKey(name)
     .replace(/ (and|und) | ?[&+/] ?/g, '&')
     .replace(/(s|en)?[.:]?$/, '');
 

@@ -1,6 +1,6 @@
 import { truncateName } from './cells/text';
 import { groupBy, type NonEmpty } from '../../budget/collections';
-import { searchKey } from '../../budget/names';
+import { toSearchKey } from '../../budget/names';
 import { leastLikeColor } from '../../constants/colorMath';
 import { MAX_PERSON_NAME_LENGTH } from '../../constants/limits';
 import type { Person } from '../../types/household';
@@ -31,7 +31,7 @@ export function matchPeople(
   const matches = new Map<string, Person>();
   const unknownNames: string[] = [];
   for (const name of new Set(names)) {
-    const namesake = people.find((person) => searchKey(person.name) === searchKey(name));
+    const namesake = people.find((person) => toSearchKey(person.name) === toSearchKey(name));
     if (namesake || FIRST_PERSON.test(name)) matches.set(name, namesake ?? firstPerson);
     else if (name && !namesBothPeople(name)) unknownNames.push(name);
   }
@@ -41,7 +41,7 @@ export function matchPeople(
     const color = leastLikeColor([firstPerson.color]);
     vacancies.push({ id: `${idPrefix}-person`, name: '', color, order: 2 });
   }
-  const spellingGroups = [...groupBy(unknownNames, searchKey).values()];
+  const spellingGroups = [...groupBy(unknownNames, toSearchKey).values()];
   // "Me" takes the list's name only in a new household, and only if it gets no one else's items.
   const canRenameFirst =
     !hasItems && FIRST_PERSON.test(firstPerson.name) && spellingGroups.length <= vacancies.length;

@@ -1,4 +1,4 @@
-import { firstDayOf, getLastDay, monthOf, shiftDay } from '../../budget/calendar';
+import { getFirstDay, getLastDay, getMonth, shiftDay } from '../../budget/calendar';
 import { createHistory } from '../../budget/history';
 import { findNextPayment, listPayments, type Payment } from '../../budget/payments';
 import type { Day } from '../../types/calendar';
@@ -24,7 +24,7 @@ function findLastBeforeInterruption(first: Payment): Payment | undefined {
   const boundary = pauseStart ?? changeKey;
   if (!boundary) return undefined;
 
-  const to = shiftDay(getLastDay(monthOf(boundary)), MAX_SHIFT_DAYS);
+  const to = shiftDay(getLastDay(getMonth(boundary)), MAX_SHIFT_DAYS);
   return listPayments(item, { from: dueDate, to })
     .filter((payment) => payment.schedule === schedule)
     .filter((payment) => !pauseStart || payment.scheduledDate < pauseStart)
@@ -38,11 +38,11 @@ function findFollowingPayment({ item, key, dueDate }: Payment): Payment | undefi
 }
 
 function findStartDate({ item, schedule, scheduledDate }: Payment, today: Day): Day | undefined {
-  const startDate = firstDayOf(monthOf(today));
+  const startDate = getFirstDay(getMonth(today));
   const schedules = createHistory(schedule);
   const running = { ...item, startDate, schedules, pauses: [], end: undefined };
   const isRunning =
-    monthOf(item.startDate) <= monthOf(today) &&
+    getMonth(item.startDate) <= getMonth(today) &&
     findNextPayment(running, today)?.scheduledDate === scheduledDate;
   return isRunning ? undefined : scheduledDate;
 }

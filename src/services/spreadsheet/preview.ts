@@ -4,10 +4,10 @@ import { matchCategories } from './matchCategories';
 import { matchPeople, namesBothPeople } from './matchPeople';
 import { readDrafts } from './readDrafts';
 import { resolveLayout, type TableSettings } from './tableLayout';
-import { monthOf } from '../../budget/calendar';
+import { getMonth } from '../../budget/calendar';
 import type { CategorySuggester } from '../../budget/categorySuggestion';
 import type { NonEmpty } from '../../budget/collections';
-import { searchKey } from '../../budget/names';
+import { toSearchKey } from '../../budget/names';
 import { findScheduledPayment } from '../../budget/payments';
 import { calculateMonthlyCents } from '../../budget/rates';
 import { getRoundingUnit } from '../../constants/currencies';
@@ -48,10 +48,10 @@ export interface PreviewRow extends DraftRow {
 }
 
 const getIdentity = ({ kind, name }: Pick<ItemDraft, 'kind' | 'name'>) =>
-  `${kind} ${searchKey(name)}`;
+  `${kind} ${toSearchKey(name)}`;
 
 function calculateRunningCost(item: RecurringItem, { today, format }: ImportTarget): number {
-  if (monthOf(item.startDate) > monthOf(today)) return 0;
+  if (getMonth(item.startDate) > getMonth(today)) return 0;
   const roundingUnit = getRoundingUnit(format.currency);
   return calculateMonthlyCents(item.amounts[0].value, item.schedules[0].value, roundingUnit);
 }
@@ -78,7 +78,7 @@ export function buildPreview(
     idPrefix: session.id,
   });
   const existingIdentities = new Set(
-    target.items.filter((item) => findScheduledPayment(item, monthOf(today))).map(getIdentity),
+    target.items.filter((item) => findScheduledPayment(item, getMonth(today))).map(getIdentity),
   );
 
   function findCategory({ categoryName, name, kind }: ItemDraft): Category {

@@ -12,7 +12,7 @@ import {
 import type { ItemDraft, RowProblem } from './draft';
 import { readRowAmount } from './rowAmount';
 import type { TableLayout } from './tableLayout';
-import { cleanName, nameLength } from '../../budget/names';
+import { cleanName, countCharacters } from '../../budget/names';
 import { MAX_ITEM_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../constants/limits';
 import type { Format } from '../../i18n/format';
 import type { DateOrder } from '../../i18n/region';
@@ -118,7 +118,7 @@ export function readRow(source: TableRow, layout: TableLayout, format: Format): 
   }
   const name = cleanName(getText('name'));
   if (name === '') problems.push({ type: 'noName' });
-  if (name.length > MAX_ITEM_NAME_LENGTH && nameLength(name) > MAX_ITEM_NAME_LENGTH) {
+  if (name.length > MAX_ITEM_NAME_LENGTH && countCharacters(name) > MAX_ITEM_NAME_LENGTH) {
     problems.push({ type: 'longName' });
   }
 

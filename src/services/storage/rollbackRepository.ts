@@ -1,7 +1,7 @@
 import type { Services } from '..';
 import { createSlots, getSlotKey } from './slots';
 import { decodeSnapshot, type Snapshot } from './snapshot';
-import { ascending } from '../../budget/collections';
+import { compareText } from '../../budget/collections';
 import { isEmptyHousehold } from '../../budget/emptyHousehold';
 import type { Timestamp } from '../../types/calendar';
 import type { Household } from '../../types/household';
@@ -88,7 +88,7 @@ export function createRollbackRepository({ storage, crypto, queue, clock }: Stor
         else freeSlots.push(slot);
       }),
     );
-    snapshots.sort((a, b) => b.sequence - a.sequence || ascending(b.replacedAt, a.replacedAt));
+    snapshots.sort((a, b) => b.sequence - a.sequence || compareText(b.replacedAt, a.replacedAt));
     return { snapshots, freeSlots };
   }
 

@@ -3,7 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { type CategorySuggester, createCategorySuggester } from '../../budget/categorySuggestion';
 import { findCategoryTopic } from '../../budget/categoryTopics';
 import { indexById } from '../../budget/collections';
-import { sameName } from '../../budget/names';
+import { isSameName } from '../../budget/names';
 import { getDefaultCategoryKey } from '../../budget/newItem';
 import type { CategoryTopic } from '../../constants/categoryKeywords';
 import { translatorFor } from '../../i18n';
@@ -27,7 +27,7 @@ const applyName = weakMapMemoize((category: Category, name: string): Category =>
 /** A starter keeps its name in another language if a user-named category has the translated one. */
 function translateCategories(categories: readonly Category[], language: Language): Category[] {
   const userNames = categories.filter(({ nameKey }) => !nameKey).map(({ name }) => name);
-  const isAvailable = (name: string) => !userNames.some((userName) => sameName(userName, name));
+  const isAvailable = (name: string) => !userNames.some((userName) => isSameName(userName, name));
   return categories.map((category) => {
     const { nameKey } = category;
     if (!nameKey) return category;
@@ -78,7 +78,7 @@ export const selectCategoriesByTopic = createSelector(
     for (const key of STARTER_KEYS) {
       const starterName = getStarterName(key, language);
       const category =
-        categories.find(({ name }) => sameName(name, starterName)) ??
+        categories.find(({ name }) => isSameName(name, starterName)) ??
         categories.find(({ nameKey }) => nameKey === key);
       if (category) categoriesByTopic.set(key, category);
     }

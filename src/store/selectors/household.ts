@@ -1,6 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
-import { monthOf } from '../../budget/calendar';
+import { getMonth } from '../../budget/calendar';
 import { pickEarlier } from '../../budget/collections';
 import { getRoundingUnit } from '../../constants/currencies';
 import { LAST_MONTH } from '../../constants/limits';
@@ -16,7 +16,7 @@ export const selectDevice = (state: RootState) => state.device;
 export const selectLanguage = (state: RootState) => state.settings.language;
 export const selectProOwned = (state: RootState) => state.device.proOwned;
 export const selectToday = (state: RootState) => state.session.today;
-export const selectThisMonth = (state: RootState) => monthOf(state.session.today);
+export const selectThisMonth = (state: RootState) => getMonth(state.session.today);
 
 export const selectRoundingUnit = (state: RootState) => getRoundingUnit(state.settings.currency);
 

@@ -3,7 +3,7 @@ import { createSelector } from './createSelector';
 import { selectLanguage } from './household';
 import { selectItemSummaries } from './items';
 import { INTERVAL_PRESETS } from '../../budget/interval';
-import { searchKey } from '../../budget/names';
+import { toSearchKey } from '../../budget/names';
 import {
   PRESET_KEYS,
   PRESET_REGIONS,
@@ -46,6 +46,6 @@ export const selectUnusedPresets = createSelector(
   [selectPresets, selectItemSummaries],
   (presets, summaries) => {
     const usedKeys = new Set(summaries.map(({ nameKey }) => nameKey));
-    return presets.filter(({ name }) => !usedKeys.has(searchKey(name)));
+    return presets.filter(({ name }) => !usedKeys.has(toSearchKey(name)));
   },
 );

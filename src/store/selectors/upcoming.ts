@@ -4,7 +4,7 @@ import { createSelector } from './createSelector';
 import { selectFirstMonth, selectItems, selectToday } from './household';
 import { selectMonthPaymentLookup } from './months';
 import { shiftDay } from '../../budget/calendar';
-import { ascending } from '../../budget/collections';
+import { compareText } from '../../budget/collections';
 import { listCancelDeadlines } from '../../budget/contracts';
 import type { Payment } from '../../budget/payments';
 import {
@@ -81,6 +81,6 @@ export const selectNextCancelDeadline = createSelector(
     const to = shiftDay(today, DEADLINE_WARNING_DAYS);
     return items
       .flatMap((item) => listCancelDeadlines(item, today, to))
-      .sort((a, b) => ascending(a.date, b.date))[0];
+      .sort((a, b) => compareText(a.date, b.date))[0];
   },
 );

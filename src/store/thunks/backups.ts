@@ -1,5 +1,5 @@
 import type { AppThunk } from '..';
-import { localDay } from '../../budget/calendar';
+import { getLocalDay } from '../../budget/calendar';
 import { encodeBackup } from '../../services/backup/backupFile';
 import { createBackup, type DeviceBackup, readBackup } from '../../services/backup/deviceBackups';
 import { copyBackupToFolder } from '../../services/backup/externalFolder';
@@ -17,7 +17,7 @@ const recordExternalCopy =
   (dispatch, getState, { clock }) => {
     const { externalCopyAt = '', lastChangedOn = selectToday(getState()) } = getState().device;
     if (externalCopyAt >= createdAt && externalCopyAt < clock.now().toISOString()) return;
-    const createdOn = localDay(new Date(createdAt));
+    const createdOn = getLocalDay(new Date(createdAt));
     const uncopiedSince =
       createdOn < lastChangedOn && createdOn < selectToday(getState()) ? createdOn : undefined;
     dispatch(deviceSettingsChanged({ externalCopyAt: createdAt, uncopiedSince }));

@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux';
 
 import type { AppThunk } from '..';
-import { localDay, shiftDay } from '../../budget/calendar';
+import { getLocalDay, shiftDay } from '../../budget/calendar';
 import { planReminders } from '../../budget/reminderPlan';
 import { translatorFor } from '../../i18n';
 import { reconcileReminders, type Reminder } from '../../services/notifier';
@@ -25,7 +25,7 @@ function listSentIds(log: ReminderLog, pending: readonly Reminder[], now: Date):
 }
 
 function createPlan(state: RootState, now: Date, sentIds: Set<string>) {
-  const today = localDay(now);
+  const today = getLocalDay(now);
   const firstDay = now < getReminderTime(state, today) ? today : shiftDay(today, 1);
   const { reminders, expiryDay, openSentIds } = planReminders(state.recurringItems, {
     today,

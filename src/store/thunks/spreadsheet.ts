@@ -1,5 +1,5 @@
 import type { AppThunk } from '..';
-import { monthsFrom } from '../../budget/calendar';
+import { listMonthsFrom } from '../../budget/calendar';
 import { translatorFor } from '../../i18n';
 import { withErrorCode } from '../../services/OperationError';
 import { buildItemRows } from '../../services/spreadsheet/exportItems';
@@ -40,7 +40,7 @@ export const exportYearAsCsv =
   (year: number): AppThunk<Promise<void>> =>
   (dispatch, getState) => {
     const state = getState();
-    const months = monthsFrom(`${year}-01`, 12).map((month) => selectMonth(state, month));
+    const months = listMonthsFrom(`${year}-01`, 12).map((month) => selectMonth(state, month));
     return dispatch(
       shareCsv('yearName', String(year), buildYearRows(months, selectExportSource(state))),
     );

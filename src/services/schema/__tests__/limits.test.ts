@@ -1,4 +1,4 @@
-import { sampleHousehold } from '../../../../dev/samples/household';
+import { createSampleHousehold } from '../../../../dev/samples/household';
 import { cost, household, THIS_MONTH, TODAY } from '../../../../test/builders';
 import { ACCEPTED_PAYLOADS, encodeVersion1, REFUSED_PAYLOADS } from '../../../../test/extremeFiles';
 import { createFastCrypto, fakeServices, fileOf } from '../../../../test/fakes/services';
@@ -100,7 +100,7 @@ test('a chain of scenario copies inherits from its blank source', async () => {
 });
 
 test('12,000 items with ten years of history export to a file that imports', async () => {
-  const { device, ...large } = sampleHousehold({ itemCount: 12_000, seed: 3, today: TODAY });
+  const { device, ...large } = createSampleHousehold({ itemCount: 12_000, seed: 3, today: TODAY });
   const opened = await openFile(await encodeBackup(crypto, large));
   expect(opened.household.recurringItems.length).toBe(12_000);
 });

@@ -4,14 +4,14 @@ import { readFileSync } from 'node:fs';
 import { readHousehold } from '..';
 import { listBookedAmounts } from '../../../../test/builders';
 import { evaluateItem } from '../../../../test/naiveModel';
-import { firstDayOf, getLastDay, monthsFrom } from '../../../budget/calendar';
+import { getFirstDay, getLastDay, listMonthsFrom } from '../../../budget/calendar';
 import { listPayments } from '../../../budget/payments';
 import { DEFAULT_SETTINGS } from '../../../constants/defaults';
 
 const { firstMonth, monthCount, households } = JSON.parse(
   readFileSync('test/fixtures/v1/figures.json', 'utf8'),
 );
-const MONTHS = monthsFrom(firstMonth, monthCount);
+const MONTHS = listMonthsFrom(firstMonth, monthCount);
 
 const cases = households.flatMap(({ file, items }) =>
   readHousehold(file, DEFAULT_SETTINGS).recurringItems.map((item, index) => ({
@@ -44,7 +44,7 @@ function canHaveUnmatchedShares({ original, hasTombstone }) {
 }
 
 test('every payment keeps its date, amount and payer', () => {
-  const range = { from: firstDayOf(firstMonth), to: getLastDay(MONTHS.at(-1)) };
+  const range = { from: getFirstDay(firstMonth), to: getLastDay(MONTHS.at(-1)) };
   for (const { item, recorded } of cases) {
     const payments = listPayments(item, range).map(
       ({ dueDate, amountCents, personId }) => `${dueDate} ${amountCents} ${personId}`,

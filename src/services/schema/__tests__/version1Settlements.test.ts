@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { readHousehold } from '..';
 import { runAppWith } from '../../../../test/runningApp';
-import { monthsFrom } from '../../../budget/calendar';
+import { listMonthsFrom } from '../../../budget/calendar';
 import { overridePayment } from '../../../budget/edits/overrides';
 import { isSettlementEdited } from '../../../budget/settlements';
 import { DEFAULT_SETTINGS } from '../../../constants/defaults';
@@ -77,7 +77,7 @@ test('the months from openMonth on are settled when they end', async () => {
 });
 
 test('a settlement that is ten years old follows corrections', async () => {
-  const months = monthsFrom('2017-04', MONTH_REACH);
+  const months = listMonthsFrom('2017-04', MONTH_REACH);
   const app = await launchMigrated((payload) => {
     findRent(payload).startDate = '2017-04-01';
     const unedited = payload.settlements.at(-1);

@@ -12,7 +12,7 @@ import {
   type SettlementV1,
   type SplitSettingsV1,
 } from './readers';
-import { monthOf } from '../../../budget/calendar';
+import { getMonth } from '../../../budget/calendar';
 import { groupBy, indexById, pickLater } from '../../../budget/collections';
 import { findFirstMonth, getTimestampDay } from '../../../budget/creationDates';
 import { getChangeAt } from '../../../budget/history';
@@ -87,7 +87,7 @@ function migrateAdjustments(tables: TablesV1, items: RecurringItem[]): ScenarioA
     const item = itemsById.get(adjustment.itemId ?? '');
     const scenario = scenariosById.get(adjustment.scenarioId);
     if (!item || !scenario || adjustment.overrideAmountCents === undefined) return adjustment;
-    const month = monthOf(getTimestampDay(pickLater(item.updatedAt, scenario.createdAt)));
+    const month = getMonth(getTimestampDay(pickLater(item.updatedAt, scenario.createdAt)));
     return { ...adjustment, overrideSchedule: getChangeAt(item.schedules, month).value };
   });
 }

@@ -1,10 +1,10 @@
 import type { EntryV1, ItemV1, StepV1 } from './readers';
 import {
-  calendarMonth,
-  firstDayOf,
+  getCalendarMonth,
+  getFirstDay,
   getLastDay,
-  monthIndex,
-  monthOf,
+  getMonthIndex,
+  getMonth,
   shiftDay,
 } from '../../../budget/calendar';
 import { type NonEmpty, pickLater } from '../../../budget/collections';
@@ -38,14 +38,14 @@ function extractHistory<Value>(
 function getCountedDate(step: StepV1): Day {
   const { from, startDate, spreadFrom } = step;
   const schedule = toSchedule(step);
-  if (!spreadFrom || spreadFrom >= monthOf(startDate) || !canSpread(schedule)) {
-    return pickLater(startDate, firstDayOf(from));
+  if (!spreadFrom || spreadFrom >= getMonth(startDate) || !canSpread(schedule)) {
+    return pickLater(startDate, getFirstDay(from));
   }
   const cycleLength = getCycleLength(schedule);
   const [previousDate = startDate] = isDayBased(schedule)
     ? [shiftDay(startDate, -cycleLength)]
-    : listScheduledDates(schedule, [calendarMonth(monthIndex(startDate) - cycleLength)]);
-  return pickLater(shiftDay(previousDate, 1), firstDayOf(pickLater(spreadFrom, from)));
+    : listScheduledDates(schedule, [getCalendarMonth(getMonthIndex(startDate) - cycleLength)]);
+  return pickLater(shiftDay(previousDate, 1), getFirstDay(pickLater(spreadFrom, from)));
 }
 
 function migrateSchedules(steps: NonEmpty<StepV1>): Pick<RecurringItem, 'startDate' | 'schedules'> {
@@ -53,7 +53,7 @@ function migrateSchedules(steps: NonEmpty<StepV1>): Pick<RecurringItem, 'startDa
   // Leading steps that were replaced before they booked anything leave no trace.
   const firstIndex = steps.findIndex((step, index) => {
     const next = steps[index + 1];
-    return !next || monthOf(getCountedDate(step)) < next.from;
+    return !next || getMonth(getCountedDate(step)) < next.from;
   });
   const [initial = steps[0], ...later] = steps.filter(
     (step, index) =>
@@ -63,7 +63,10 @@ function migrateSchedules(steps: NonEmpty<StepV1>): Pick<RecurringItem, 'startDa
 
   const changes = later.map((step) => {
     const schedule = toSchedule(step);
-    const firstDate = findScheduledDate(schedule, pickLater(step.startDate, firstDayOf(step.from)));
+    const firstDate = findScheduledDate(
+      schedule,
+      pickLater(step.startDate, getFirstDay(step.from)),
+    );
     return { from: step.from, value: moveAnchor(schedule, firstDate ?? step.startDate) };
   });
   return {
@@ -93,7 +96,7 @@ function migrateEntries(item: ItemV1, steps: NonEmpty<StepV1>, entries: readonly
     }
     // Deleting a share in a due month also removed that month's payments.
     const skippedDates = listScheduledDates(toSchedule(step), [
-      calendarMonth(monthIndex(month)),
+      getCalendarMonth(getMonthIndex(month)),
     ]).filter((date) => deleted && date >= step.startDate);
     for (const date of skippedDates)
       payments.set(isDayBased(step) ? date : month, { isSkipped: true });
@@ -121,7 +124,7 @@ export function migrateItem(item: ItemV1, entries: readonly EntryV1[]): Recurrin
     payers: extractHistory(steps, (step) => step.personId),
     shared: extractHistory(steps, (step) => step.shared),
     pauses: mergePauses(
-      item.pauses.map(({ from, to }) => ({ from: firstDayOf(from), to: to && getLastDay(to) })),
+      item.pauses.map(({ from, to }) => ({ from: getFirstDay(from), to: to && getLastDay(to) })),
     ),
     end: item.endDate ? { date: item.endDate, isRefunded: true } : undefined,
     ...migrateEntries(item, steps, entries),

@@ -1,4 +1,4 @@
-import { ascending, indexById } from '../../../budget/collections';
+import { compareText, indexById } from '../../../budget/collections';
 import { countMonthlyPayments } from '../../../budget/householdLimits';
 import { bookMonth } from '../../../budget/month';
 import { affectsSplit, findCouple, splitMonth } from '../../../budget/split';
@@ -44,7 +44,7 @@ export function migrateSplit(source: Source): Pick<Tables, 'splitSettings' | 'se
   };
 
   const entriesById = indexById(source.entries);
-  const sorted = [...source.settlements].sort((a, b) => ascending(a.month, b.month));
+  const sorted = [...source.settlements].sort((a, b) => compareText(a.month, b.month));
   const settlements: SettlementRecord[] = [];
   const pastRules: PastSplitRule[] = [];
   sorted.forEach(({ month, fromPersonId, amountCents, entryId }, index) => {

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { cost, household, PARTNER, TODAY } from '../../../../test/builders';
 import { previewFile, runAppInRegion } from '../../../../test/spreadsheets';
-import { monthOf, shiftDay } from '../../../budget/calendar';
+import { getMonth, shiftDay } from '../../../budget/calendar';
 import { isSpread } from '../../../budget/entries';
 import { createHistory } from '../../../budget/history';
 import { isDayBased, isOneOff } from '../../../budget/interval';
@@ -42,7 +42,7 @@ function normalizeSchedule(fields) {
     dayRules: isDayBased(fields) ? undefined : fields.dayRules,
     months: fields.months && [...new Set([...fields.months, anchorMonth])].sort((a, b) => a - b),
   };
-  return moveAnchor(schedule, findScheduledDate(schedule, `${monthOf(schedule.anchorDate)}-01`));
+  return moveAnchor(schedule, findScheduledDate(schedule, `${getMonth(schedule.anchorDate)}-01`));
 }
 
 const anySchedule = fc
@@ -98,11 +98,11 @@ const anyPausedItem = fc
 
 const anyRescheduledItem = fc.tuple(anyItem, anySchedule).map(([item, value]) => ({
   ...item,
-  schedules: [...item.schedules, { from: monthOf(value.anchorDate), value }],
+  schedules: [...item.schedules, { from: getMonth(value.anchorDate), value }],
 }));
 
 const anyUndatedIncome = anyItem.map((item) => {
-  const startDate = `${monthOf(item.startDate)}-01`;
+  const startDate = `${getMonth(item.startDate)}-01`;
   const schedule = {
     intervalUnit: 'month',
     intervalCount: 1,

@@ -1,4 +1,4 @@
-import { nameLength, searchKey } from '../../../budget/names';
+import { countCharacters, toSearchKey } from '../../../budget/names';
 
 const FORMULA_START = /^'*[=+\-@]/;
 const ESCAPING_APOSTROPHE = /^'(?='*[=+\-@])/;
@@ -17,7 +17,7 @@ export function cleanCell(cell: string): string {
 export function normalizeWords(text: string): string {
   return (
     text &&
-    searchKey(text)
+    toSearchKey(text)
       .replace(/[^a-z0-9]+/g, ' ')
       .trim()
   );
@@ -39,5 +39,7 @@ export function parseCount(cell: string): number | undefined {
 
 /** Shortens `name` to `maxLength` characters, an ellipsis included. */
 export function truncateName(name: string, maxLength: number): string {
-  return nameLength(name) <= maxLength ? name : `${[...name].slice(0, maxLength - 1).join('')}…`;
+  return countCharacters(name) <= maxLength
+    ? name
+    : `${[...name].slice(0, maxLength - 1).join('')}…`;
 }

@@ -3,7 +3,7 @@ import { failOn } from '../../../../test/fakes/memoryStorage';
 import { listRollbackContents } from '../../../../test/rollbacks';
 import { runAppWith } from '../../../../test/runningApp';
 import { DEFAULT_DEVICE_SETTINGS } from '../../../constants/defaults';
-import { firstLaunchState } from '../../../store/firstLaunch';
+import { createFirstLaunchState } from '../../../store/firstLaunch';
 import { launch, launchWith } from '../../../store/launch';
 import { deviceSettingsChanged } from '../../../store/slices/deviceSlice';
 import { saveItem } from '../../../store/thunks/items';
@@ -47,7 +47,7 @@ test('a restore beside a corrupt generation keeps the valid one', async () => {
 test('a reset keeps the current save', async () => {
   const services = await saveTwoGenerations();
   const { repository, restartWith } = await openRecovery(services);
-  await restartWith(firstLaunchState(services.locale));
+  await restartWith(createFirstLaunchState(services.locale));
   await repository.deletePreviousGenerations();
   expect(await listRollbackContents(services)).toEqual(['Rent,Gym']);
 });

@@ -1,4 +1,4 @@
-import { sampleHousehold } from '../../../../dev/samples/household';
+import { createSampleHousehold } from '../../../../dev/samples/household';
 import { cost, household, TODAY } from '../../../../test/builders';
 import { failOn } from '../../../../test/fakes/memoryStorage';
 import { fakeServices, fileOf } from '../../../../test/fakes/services';
@@ -110,7 +110,7 @@ test('the rescue file holds the text of a corrupt generation', async () => {
 });
 
 test('the rescue file of 6,500 items imports', async () => {
-  const app = await runAppWith(sampleHousehold({ itemCount: 6500, seed: 3, today: TODAY }));
+  const app = await runAppWith(createSampleHousehold({ itemCount: 6500, seed: 3, today: TODAY }));
   app.dispatch(saveItem(cost('Last', 30)));
   await app.saver.flush();
   const file = fileOf(await createRescueFile(app.services));
@@ -189,12 +189,14 @@ test('no emoji is split between two chunks', async () => {
 });
 
 test('40 items with ten years of history take under 100 KB a generation', async () => {
-  const { services } = await runAppWith(sampleHousehold({ itemCount: 40, seed: 3, today: TODAY }));
+  const { services } = await runAppWith(
+    createSampleHousehold({ itemCount: 40, seed: 3, today: TODAY }),
+  );
   expect(services.storage.bytes()).toBeLessThan(100_000);
 });
 
 test('4,000 items with ten years of history save, reopen and round-trip', async () => {
-  const { device, ...large } = sampleHousehold({ itemCount: 4000, seed: 3, today: TODAY });
+  const { device, ...large } = createSampleHousehold({ itemCount: 4000, seed: 3, today: TODAY });
   const { services, household: reopened } = await runAppWith(large);
   const file = fileOf(await encodeBackup(services.crypto, reopened(), 'a long passphrase'));
   expect(
