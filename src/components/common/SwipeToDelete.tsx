@@ -1,9 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { createThemedStyles } from './createThemedStyles';
 import { Icon } from './Icon';
@@ -11,59 +11,38 @@ import { Text } from './Text';
 import { useFeedback } from './useFeedback';
 import { radius, space } from '../../constants/tokens';
 
-const LABEL_WIDTH = 104;
-const MAX_DISTANCE = LABEL_WIDTH + space.sm;
-const ACTIVATION_DISTANCE = 10;
-const DELETING_DISTANCE = 80;
-
 interface Props {
   children: ReactNode;
   onDelete(): void;
 }
 
-/**
- * Calls `onDelete` on a swipe to the left. The row returns, because `onDelete` may ask first.
- * `ReanimatedSwipeable` would mount six animated views and two gestures for each row.
- */
+const renderDeleteAction = () => <DeleteAction />;
+
+/** Calls `onDelete` on a swipe to the left. The row returns, because `onDelete` may ask first. */
 export function SwipeToDelete({ children, onDelete }: Props) {
-  const styles = useStyles();
   const feedback = useFeedback();
-  const [isLabelVisible, setLabelVisible] = useState(false);
-  const offset = useSharedValue(0);
-  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-
-  function deleteRow() {
-    feedback.playImpactHaptic();
-    onDelete();
-  }
-
-  const swipeGesture = Gesture.Pan()
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setLabelVisible, true))
-    .onUpdate(({ translationX }) => offset.set(Math.min(Math.max(translationX, -MAX_DISTANCE), 0)))
-    .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted && translationX < -DELETING_DISTANCE) scheduleOnRN(deleteRow);
-      offset.set(
-        withTiming(0, undefined, (isFinished) => {
-          if (isFinished) scheduleOnRN(setLabelVisible, false);
-        }),
-      );
-    });
-
+  const swipeableRef = useRef<SwipeableMethods>(null);
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.container}>
-        {isLabelVisible && <DeleteLabel />}
-        <Animated.View style={rowStyle}>{children}</Animated.View>
-      </View>
-    </GestureDetector>
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      rightThreshold={80}
+      overshootRight={false}
+      renderRightActions={renderDeleteAction}
+      onSwipeableOpen={() => swipeableRef.current?.close()}
+      onSwipeableWillOpen={() => {
+        feedback.playImpactHaptic();
+        onDelete();
+      }}
+    >
+      {children}
+    </ReanimatedSwipeable>
   );
 }
 
-function DeleteLabel() {
+function DeleteAction() {
   const { t } = useTranslation();
   return (
-    <View aria-hidden style={useStyles().label}>
+    <View aria-hidden style={useStyles().action}>
       <Icon name="trash-outline" tone="expense" />
       <Text variant="tag" tone="expense">
         {t('common.delete')}
@@ -73,13 +52,9 @@ function DeleteLabel() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { overflow: 'hidden' },
-  label: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    width: LABEL_WIDTH,
+  action: {
+    width: 104,
+    marginLeft: space.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.card,
