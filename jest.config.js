@@ -17,6 +17,12 @@ const onPhone = (preset) => ({
   ...preset,
   ...shared,
   transform: { ...preset.transform, ...babel },
+  moduleNameMapper: {
+    ...preset.moduleNameMapper,
+    // Metro resolves it to this source. Babel cannot find the worklets in the CommonJS build.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   testMatch: ['<rootDir>/(device|test/phone)/**/*.test.ts?(x)'],
   setupFiles: [
     ...preset.setupFiles,
