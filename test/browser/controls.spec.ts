@@ -88,12 +88,13 @@ test('a list that is covered while it scrolls keeps its rows', async ({ app }) =
 test('a short swipe shows Delete, but keeps the item', async ({ app, page }) => {
   await app.startWith(household([cost('Rent', 900)]));
   await app.tap('tab-items');
+  const initialBox = await app.get('item-row').boundingBox();
   await app.get('item-row').hover();
   const { x, y, width, height } = await app.get('item-row').boundingBox();
   await page.mouse.down();
   await page.mouse.move(x + width / 2 - 70, y + height / 2, { steps: 10 });
   await expect(page.getByText('Delete', { exact: true })).toBeVisible();
   await page.mouse.up();
-  await expect(page.getByText('Delete', { exact: true })).toHaveCount(0);
+  await expect.poll(() => page.getByTestId('item-row').boundingBox()).toEqual(initialBox);
   await expect(page.getByTestId('item-row')).toHaveCount(1);
 });
