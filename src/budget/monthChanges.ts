@@ -1,7 +1,8 @@
-import { groupBy, sumBy } from './collections';
+import { groupBy } from './collections';
 import type { Entry } from './entries';
 import { getCycleLength } from './interval';
 import type { BookedMonth } from './month';
+import { sumEntries } from './monthSeries';
 import type { RecurringItem } from '../types/item';
 
 interface MonthChange {
@@ -14,8 +15,6 @@ interface MonthChange {
 
 const groupByItem = ({ income, expenses }: BookedMonth) =>
   groupBy([...income, ...expenses], ({ item }) => item.id);
-
-const sumEntries = (entries: readonly Entry[]) => sumBy(entries, ({ amountCents }) => amountCents);
 
 const isPlannedShare = (entry: Entry | undefined): entry is Entry =>
   entry?.basis === 'share' && !entry.isOverridden;

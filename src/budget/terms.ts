@@ -58,9 +58,9 @@ export function getFirstOccurrence(item: RecurringItem): Occurrence {
 /** The end date, or the date of the last instalment or of a one-off. Undefined if open-ended. */
 export function findEndDate(item: RecurringItem): Day | undefined {
   if (item.end?.date) return item.end.date;
-  const isFinite = item.end || item.schedules.at(-1)?.value.intervalUnit === 'once';
+  const hasLastPayment = item.end || item.schedules.at(-1)?.value.intervalUnit === 'once';
   const isSuspended = item.pauses.some(({ to }) => !to);
-  return isFinite && !isSuspended ? findLastPayment(item)?.dueDate : undefined;
+  return hasLastPayment && !isSuspended ? findLastPayment(item)?.dueDate : undefined;
 }
 
 /**
