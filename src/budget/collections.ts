@@ -30,3 +30,17 @@ export const pickEarlier = (first: string, second: string) => (first < second ? 
 
 /** Compares days, months or payment keys. */
 export const pickLater = (first: string, second: string) => (first > second ? first : second);
+
+/** Returns the rows of `rows` that remain after each row of `others` cancels one equal row. */
+export function subtractRows<Row>(
+  rows: readonly Row[],
+  others: readonly Row[],
+  isEqual: (a: Row, b: Row) => boolean,
+) {
+  const unmatched = [...others];
+  return rows.filter((row) => {
+    const index = unmatched.findIndex((other) => isEqual(row, other));
+    if (index >= 0) unmatched.splice(index, 1);
+    return index < 0;
+  });
+}

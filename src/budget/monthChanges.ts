@@ -1,8 +1,7 @@
 import { groupBy } from './collections';
-import type { Entry } from './entries';
-import { getCycleLength } from './interval';
 import type { BookedMonth } from './month';
 import { sumEntries } from './monthSeries';
+import { isRoundingDifference } from './remainders';
 import type { RecurringItem } from '../types/item';
 
 interface MonthChange {
@@ -15,23 +14,6 @@ interface MonthChange {
 
 const groupByItem = ({ income, expenses }: BookedMonth) =>
   groupBy([...income, ...expenses], ({ item }) => item.id);
-
-const isPlannedShare = (entry: Entry | undefined): entry is Entry =>
-  entry?.basis === 'share' && !entry.isOverridden;
-
-/** Each payment behind a share can leave one rounding unit for each month that it is spread over. */
-function countMaxRemainderUnits({ payment: { schedule } }: Entry): number {
-  return schedule.months ? schedule.months.length * 12 : getCycleLength(schedule);
-}
-
-function isRoundingDifference(before: Entry | undefined, after: Entry | undefined, unit: number) {
-  return (
-    isPlannedShare(before) &&
-    isPlannedShare(after) &&
-    before.payment.amountCents === after.payment.amountCents &&
-    Math.abs(before.amountCents - after.amountCents) < countMaxRemainderUnits(before) * unit
-  );
-}
 
 /** Lists the items whose amounts differ other than by rounding, largest effect first. */
 export function listMonthChanges(

@@ -78,6 +78,11 @@ export function EditPreviewTable({ before, after }: Props) {
       <Text variant={changesPast ? 'tag' : 'small'} tone={changesPast ? 'text' : 'secondary'}>
         {sentences.filter(Boolean).join(' ')}
       </Text>
+      {summary.months.some(({ omitsRemainder }) => omitsRemainder) && (
+        <Text variant="small" tone="secondary">
+          {t('editPreview.rounding')}
+        </Text>
+      )}
     </Panel>
   );
 }

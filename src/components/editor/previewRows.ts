@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import { getYear } from '../../budget/calendar';
-import type { DroppedChanges, MonthRun, PaymentDiff } from '../../budget/edits/preview';
+import type { DroppedChanges } from '../../budget/edits/droppedChanges';
+import type { MonthRun, PaymentDiff } from '../../budget/edits/preview';
 import type { Payment } from '../../budget/payments';
 import type { Format } from '../../i18n/format';
 import type { Day } from '../../types/calendar';
@@ -86,7 +87,7 @@ export function listDroppedLines(dropped: DroppedChanges, { t, format }: RowCont
         day: format.day(dueDate),
       }),
     ),
-    ...dropped.shares.map(({ month }) =>
+    ...dropped.shareMonths.map((month) =>
       t('editPreview.dropped.share', { month: format.month(month) }),
     ),
   ];
