@@ -1,6 +1,6 @@
 // The ways in which an edit of an item's terms can be applied.
 import { setDueDate } from './anchors';
-import { summarizeEdit } from './previewSummary';
+import { previewEdit } from './preview';
 import { changeSchedule } from './schedules';
 import { applyTermsEdit, getDefaultScope, type TermsEdit } from './termsEdit';
 import { MONTH_REACH } from '../../constants/limits';
@@ -66,6 +66,16 @@ function correctsFrequency(item: RecurringItem, { shown, schedule, amountCents }
   return isNewFrequency && amountCents === undefined && shown.key === getFirstOccurrence(item).key;
 }
 
+/**
+ * Whether `edit` starts from the first payment of an item that counts from an earlier month. Those
+ * months rest on a bill that the user never entered, whose terms are assumed to be the first one's.
+ */
+function editsAssumedTerms(item: RecurringItem, edit: TermsEdit): boolean {
+  const { key } = getFirstOccurrence(item);
+  const startsAtFirst = edit.shown.key === key && getDefaultScope(item, edit).key === key;
+  return startsAtFirst && getMonth(item.startDate) < getMonth(key);
+}
+
 export interface ScopeOptions {
   /** The item with the edit applied from its default payment. */
   default: RecurringItem;
@@ -85,9 +95,10 @@ export function findScopeOptions(
 ): ScopeOptions | undefined {
   function hasSameFigures(first: RecurringItem, second: RecurringItem): boolean {
     if (first === second) return true;
-    const { payments, months } = summarizeEdit(first, second, today, 1);
+    const { payments, months } = previewEdit(first, second, today, 1);
     const hasSameSharing = JSON.stringify(first.shared) === JSON.stringify(second.shared);
-    return payments.length === 0 && months.length === 0 && hasSameSharing;
+    const hasSameMonths = months.every((run) => run.beforeCents === run.afterCents);
+    return payments.length === 0 && hasSameMonths && hasSameSharing;
   }
 
   const edited = applyTermsEdit(item, edit);
@@ -103,10 +114,20 @@ export function findScopeOptions(
   const hasOtherPayments = listStartPayments(item, edit.shown).length > 1;
   if (!correction && !postponed && !hasOtherPayments) return undefined;
 
+  const isAssumed = editsAssumedTerms(item, edit);
+  const hasPastMonths = getMonth(item.startDate) < getMonth(today);
+  const correctsInput = correctsFrequency(item, edit) || (isAssumed && !hasPastMonths);
   let preselected: ScopeOptions['preselected'] = 'default';
-  if (correction && correctsFrequency(item, edit)) preselected = 'correction';
+  if (correction && correctsInput) preselected = 'correction';
   if (postponed && startsWithFirstPayment(item) && edit.shown.scheduledDate >= today) {
     preselected = 'postponed';
   }
-  return { default: edited, correction, postponed, hasOtherPayments, preselected };
+  return {
+    // Assumed terms that book nothing now must not remain for a later switch to spread.
+    default: isAssumed && !correction ? corrected : edited,
+    correction,
+    postponed,
+    hasOtherPayments,
+    preselected,
+  };
 }
