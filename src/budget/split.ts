@@ -1,9 +1,9 @@
-import { shiftMonth } from './calendar';
+import { getDayOfMonth, getMonth, shiftMonth } from './calendar';
 import { sumBy } from './collections';
 import { type Entry, getCentsPaidBy, isEntryShared } from './entries';
 import { calculatePercent, calculateProportion } from './money';
 import type { BookedMonth } from './month';
-import type { Month } from '../types/calendar';
+import type { Day, Month } from '../types/calendar';
 import type { Person } from '../types/household';
 import type { RecurringItem } from '../types/item';
 import type { SplitRule, SplitSettings } from '../types/split';
@@ -35,19 +35,35 @@ export const isEverShared = ({ kind, shared }: RecurringItem): boolean =>
 export const affectsSplit = (item: RecurringItem): boolean =>
   item.kind === 'income' || isEverShared(item);
 
-/**
- * Returns the settings of a split that is on in `thisMonth`, or `settings` if nothing changes.
- * If `thisMonth` precedes `startMonth`, the clock was ahead then or is behind now. The start moves
- * back only once the clock has run on into another month, so neither error leaves a settlement.
- */
-export function updateSplitStart(settings: SplitSettings, thisMonth: Month): SplitSettings {
-  const { pendingStartMonth, ...confirmed } = settings;
-  if (!settings.startMonth) return { ...confirmed, startMonth: thisMonth };
-  if (thisMonth >= settings.startMonth) return pendingStartMonth ? confirmed : settings;
-  if (!pendingStartMonth || thisMonth < pendingStartMonth) {
-    return { ...settings, pendingStartMonth: thisMonth };
+/** Whether the clock has run on from the pending start to `today`, instead of being set forward. */
+function isPendingStartConfirmed(settings: SplitSettings, startMonth: Month, today: Day): boolean {
+  const { pendingStartMonth, pendingStartDay = 1 } = settings;
+  if (!pendingStartMonth) return false;
+  const [month, day] = [getMonth(today), getDayOfMonth(today)];
+  if (shiftMonth(pendingStartMonth, 1) < startMonth) {
+    return month > pendingStartMonth && month < startMonth;
   }
-  return thisMonth > pendingStartMonth ? { ...confirmed, startMonth: pendingStartMonth } : settings;
+  // No month lies between the two, so the clock must show a later day within less than a month.
+  return month === startMonth
+    ? day < pendingStartDay
+    : month === pendingStartMonth && day > pendingStartDay;
+}
+
+/**
+ * Returns the settings of a split that is on `today`, or `settings` if nothing changes.
+ * If `today` precedes `startMonth`, the clock was ahead then or is behind now. The start moves back
+ * only once the clock has run on from there, so a clock that is briefly behind leaves no settlement.
+ */
+export function updateSplitStart(settings: SplitSettings, today: Day): SplitSettings {
+  const { startMonth, pendingStartMonth, pendingStartDay, ...rules } = settings;
+  const thisMonth = getMonth(today);
+  if (!startMonth) return { ...rules, startMonth: thisMonth };
+  if (isPendingStartConfirmed(settings, startMonth, today)) {
+    return { ...rules, startMonth: pendingStartMonth };
+  }
+  if (thisMonth >= startMonth) return pendingStartMonth ? { ...rules, startMonth } : settings;
+  if (thisMonth === pendingStartMonth) return settings;
+  return { ...settings, pendingStartMonth: thisMonth, pendingStartDay: getDayOfMonth(today) };
 }
 
 export function getSplitRule(settings: SplitSettings, month: Month): SplitRule {
@@ -62,6 +78,10 @@ export function changeSplitRule(
   month: Month,
   change: Partial<SplitRule>,
 ): SplitSettings {
+  // Without a settled month, the rule also applies if `updateSplitStart` moves the start back.
+  const isFirstMonth = !!settings.startMonth && month <= settings.startMonth;
+  if (isFirstMonth && !settings.pastRules?.length) return { ...settings, ...change };
+
   const through = shiftMonth(month, -1);
   const pastRules = [
     ...(settings.pastRules ?? []).filter((rule) => rule.through < through),

@@ -1,5 +1,4 @@
 // These months are set by the action that causes them, so that its Undo reverts them too.
-import { getMonth } from '../budget/calendar';
 import { findFirstMonth } from '../budget/creationDates';
 import { findCouple, updateSplitStart } from '../budget/split';
 import type { Day } from '../types/calendar';
@@ -19,6 +18,6 @@ export function recordFirstMonth<Root extends State>(state: Root, previous: Root
 /** Switches Fair Split on in the first month in which the household has two people and Pro. */
 export function recordSplitStart<Root extends State>(state: Root): Root {
   if (!state.device.proOwned || !findCouple(state.people)) return state;
-  const splitSettings = updateSplitStart(state.splitSettings, getMonth(state.session.today));
+  const splitSettings = updateSplitStart(state.splitSettings, state.session.today);
   return splitSettings === state.splitSettings ? state : { ...state, splitSettings };
 }

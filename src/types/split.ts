@@ -18,6 +18,8 @@ export interface SplitSettings extends SplitRule {
   startMonth?: Month;
   /** A month before `startMonth` that the clock has shown since. See `updateSplitStart`. */
   pendingStartMonth?: Month;
+  /** The day of `pendingStartMonth` (1 to 31) that the clock showed first. */
+  pendingStartDay?: number;
   /** Ascending by `through`. */
   pastRules?: PastSplitRule[];
 }

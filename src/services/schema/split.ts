@@ -32,6 +32,7 @@ export const readSplitSettings = record<SplitSettings>({
   ...SPLIT_RULE_FIELDS,
   startMonth: optional(month),
   pendingStartMonth: optional(month),
+  pendingStartDay: optional(integer(1, 31)),
   pastRules: optional(readPastRules),
 });
 

@@ -164,6 +164,48 @@ describe('a split that was switched on with the clock a year ahead', () => {
   });
 });
 
+describe('a split that was switched on when the clock showed 7 February', () => {
+  let app;
+
+  beforeEach(async () => {
+    const splitSettings = { mode: 'equal', customPercentPerson1: 50 };
+    app = await runAppWith({ ...couple(), recurringItems: [rent, power], splitSettings });
+    app.dispatch(dayBegan('2027-02-07'));
+    app.dispatch(deviceSettingsChanged({ proOwned: true }));
+  });
+
+  const setClock = (days) => days.forEach((day) => app.dispatch(dayBegan(day)));
+
+  test.each([[['2027-01-07', '2027-02-01']], [['2027-01-07', '2027-01-08', '2027-02-20']]])(
+    'settles January if the clock runs on from there: %j',
+    (days) => {
+      setClock(days);
+      expect(selectSettledMonths(app.state())).toEqual(['2027-01']);
+    },
+  );
+
+  test('settles January after a relaunch in it', async () => {
+    app = await app.relaunch();
+    setClock(['2027-01-07']);
+    app = await app.relaunch();
+    setClock(['2027-02-01']);
+    expect(selectSettledMonths(app.state())).toEqual(['2027-01']);
+  });
+
+  test('settles January by the mode that was chosen at the start', () => {
+    const rule = { mode: 'custom', customPercentPerson1: 70 };
+    app.dispatch(splitRuleChanged({ rule, month: '2027-02' }));
+    setClock(['2027-01-07', '2027-02-01']);
+    expect(findSettlement(app, '2027-01').amountCents).toBe(23_000);
+  });
+
+  test('keeps no trace of a clock that was a month behind', () => {
+    const expected = app.household();
+    setClock(['2027-01-07', '2027-02-07']);
+    expect(app.household()).toEqual(expected);
+  });
+});
+
 test('a month that ends between a refund and a new purchase is settled', async () => {
   const app = await launchCouple();
   app.dispatch(dayBegan('2027-01-28'));
