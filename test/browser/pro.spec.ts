@@ -49,6 +49,39 @@ test('a refund locks a Pro screen that is open', async ({ app }) => {
   await expect(app.get('month-row')).toHaveCount(0);
 });
 
+test.describe('a refund closes', () => {
+  test.beforeEach(async ({ app }) => {
+    const scenario = {
+      id: 'move',
+      name: 'Move',
+      baseType: 'real',
+      createdAt: '2027-01-01T09:00:00Z',
+    };
+    await app.startWith({ ...mine, scenarios: [scenario] });
+    await app.tap('tab-analytics');
+    await app.tap('pro-buy');
+    await app.get('all-months').waitFor();
+  });
+
+  const sheets = {
+    'the amount sheet of a scenario': ['scenarios', 'scenario-row', 'adjustment-row'],
+    'the name sheet of a scenario': ['scenarios', 'scenario-row', 'scenario-rename'],
+    'the sheet that adds a person': ['people', 'add-person'],
+    'the passphrase sheet of daily backups': ['data', 'data-automatic'],
+  };
+
+  for (const [name, [row, ...testIds]] of Object.entries(sheets)) {
+    test(name, async ({ app, page }) => {
+      await app.more(row);
+      for (const testId of testIds) await app.tap(testId);
+      await app.get('sheet-submit').waitFor();
+      await page.evaluate(() => localStorage.removeItem('own:system:purchase'));
+      await app.comeBackOn('2027-01-08');
+      await expect(app.get('sheet-submit')).toBeHidden();
+    });
+  }
+});
+
 test('Analytics shows averages, the forecast, a tapped month and its deviation', async ({
   app,
 }) => {

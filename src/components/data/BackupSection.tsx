@@ -30,19 +30,25 @@ export function BackupSection({ tasks }: DataSectionProps) {
       showNotice(t(`data.outcome.${outcome}`));
     });
 
+  const requestDailyPassphrase = (submitLabel: string, savedMessage?: string) =>
+    tasks.runWithPassphrase(
+      submitLabel,
+      async (passphrase) => {
+        await dispatch(setDailyBackupPassphrase(passphrase));
+        if (savedMessage) showNotice(savedMessage);
+      },
+      { requiresPro: true },
+    );
+
   const changePassphrase = () =>
-    tasks.runWithPassphrase(t('data.automatic.changePassphrase'), async (passphrase) => {
-      await dispatch(setDailyBackupPassphrase(passphrase));
-      showNotice(t('data.automatic.passphraseChanged'));
-    });
+    requestDailyPassphrase(
+      t('data.automatic.changePassphrase'),
+      t('data.automatic.passphraseChanged'),
+    );
 
   async function toggleDailyBackups(isOn: boolean) {
     if (!isOn) dispatch(deviceSettingsChanged({ autoBackup: false }));
-    else if (await requirePro()) {
-      await tasks.runWithPassphrase(t('data.automatic.start'), (passphrase) =>
-        dispatch(setDailyBackupPassphrase(passphrase)),
-      );
-    }
+    else if (await requirePro()) await requestDailyPassphrase(t('data.automatic.start'));
   }
 
   return (

@@ -6,13 +6,13 @@ import { useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
 import { selectFirstPerson } from '../../store/selectors/household';
 import { Button } from '../common/Button';
-import { usePresent } from '../common/OverlayHost';
+import { usePresentProSheet } from '../pro/usePresentProSheet';
 import { useRequirePro } from '../pro/useRequirePro';
 
 export function AddPersonButton() {
   const { t } = useTranslation();
   const { newId } = useServices();
-  const present = usePresent();
+  const present = usePresentProSheet();
   const requirePro = useRequirePro();
   const first = useRootSelector(selectFirstPerson);
 

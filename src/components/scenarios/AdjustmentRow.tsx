@@ -15,10 +15,10 @@ import { adjustmentSaved } from '../../store/slices/adjustmentsSlice';
 import type { RecurringItem } from '../../types/item';
 import type { ScenarioAdjustment } from '../../types/scenario';
 import type { RowPosition } from '../common/ListRow';
-import { usePresent } from '../common/OverlayHost';
 import { SwitchIndicator } from '../common/SwitchRow';
 import { Touchable } from '../common/Touchable';
 import { ItemCardRow } from '../items/ItemCardRow';
+import { usePresentProSheet } from '../pro/usePresentProSheet';
 
 interface Props {
   scenarioId: string;
@@ -35,7 +35,7 @@ export const AdjustmentRow = memo(function AdjustmentRow(props: Props) {
   const { newId } = useServices();
   const navigation = useNavigation();
   const dispatch = useRootDispatch();
-  const present = usePresent();
+  const present = usePresentProSheet();
   const thisMonth = useThisMonth();
   const roundingUnit = useRootSelector(selectRoundingUnit);
   const timingText = useTimingText(item);

@@ -10,14 +10,14 @@ import { LinkButton } from '../common/Button';
 import { getBalanceTone, FigureCard } from '../common/FigureCard';
 import { Between, Column } from '../common/layout';
 import { Note } from '../common/Note';
-import { usePresent } from '../common/OverlayHost';
+import { usePresentProSheet } from '../pro/usePresentProSheet';
 
 export function ScenarioHeader({ scenario }: { scenario: Scenario }) {
   const { t } = useTranslation();
   const { money, signedMoney } = useFormat();
   const navigation = useNavigation();
   const dispatch = useRootDispatch();
-  const present = usePresent();
+  const present = usePresentProSheet();
   const { availableCents, differenceCents } = useScenarioOutcome(scenario.id);
   const span = useOutcomeSpan();
 
