@@ -1,7 +1,12 @@
 import { indexById, sumBy } from './collections';
 import { countPaymentsPerCycle, getCycleLength, isDayBased } from './interval';
 import { memoizeByIdentity } from './memoize';
-import { HOUSEHOLD_LIMITS, LIMIT_NAMES, type LimitName } from '../constants/limits';
+import {
+  HOUSEHOLD_LIMITS,
+  LIMIT_NAMES,
+  type LimitName,
+  MAX_STORED_BYTES,
+} from '../constants/limits';
 import type { Household } from '../types/household';
 import type { RecurringItem } from '../types/item';
 import type { Schedule } from '../types/schedule';
@@ -68,16 +73,25 @@ function measureHousehold(household: Household): Record<LimitName, number> {
   };
 }
 
-/** Lists the `HOUSEHOLD_LIMITS` that `household` exceeds. Unchanged rows are measured only once. */
-export function listExceededLimits(household: Household): LimitName[] {
-  const usage = measureHousehold(household);
-  return LIMIT_NAMES.filter((name) => usage[name] > HOUSEHOLD_LIMITS[name]);
-}
+const listExceededLimits = (usage: Record<LimitName, number>) =>
+  LIMIT_NAMES.filter((name) => usage[name] > HOUSEHOLD_LIMITS[name]);
 
-/** A limit that `previous` already exceeds is ignored, so that older stored data stays editable. */
+/** The first of `HOUSEHOLD_LIMITS` that `household` exceeds. Unchanged rows are measured once. */
+export const findExceededLimit = (household: Household): LimitName | undefined =>
+  listExceededLimits(measureHousehold(household))[0];
+
+/**
+ * A limit that `previous` already exceeds is ignored, so that older stored data stays editable.
+ * Such data still cannot grow past `MAX_STORED_BYTES`, so that it stays exportable.
+ */
 export function findNewlyExceededLimit(
   previous: Household,
   next: Household,
 ): LimitName | undefined {
-  return listExceededLimits(next).find((limit) => !listExceededLimits(previous).includes(limit));
+  const usage = measureHousehold(next);
+  const exceededLimits = listExceededLimits(usage);
+  if (exceededLimits.length === 0) return undefined;
+  const previousUsage = measureHousehold(previous);
+  if (usage.byteCount > Math.max(previousUsage.byteCount, MAX_STORED_BYTES)) return 'byteCount';
+  return exceededLimits.find((limit) => previousUsage[limit] <= HOUSEHOLD_LIMITS[limit]);
 }

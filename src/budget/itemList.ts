@@ -35,7 +35,7 @@ export const FREQUENCIES = [
   'once',
   'custom',
 ] as const;
-type Frequency = (typeof FREQUENCIES)[number];
+export type Frequency = (typeof FREQUENCIES)[number];
 
 const FREQUENCIES_BY_DAY_COUNT: Record<number, Frequency> = {
   7: 'weekly',

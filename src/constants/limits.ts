@@ -38,4 +38,8 @@ export const LIMIT_NAMES = Object.keys(HOUSEHOLD_LIMITS) as LimitName[];
 
 export const MIN_PASSPHRASE_LENGTH = 8;
 export const MAX_FILE_BYTES = 25_000_000;
+/** Stops the growth of data beyond `byteCount`. Android's storage holds three generations of it. */
+export const MAX_STORED_BYTES = 85_000_000;
+/** For a file with a limit waiver. It holds `MAX_STORED_BYTES` in base64. */
+export const MAX_WAIVED_FILE_BYTES = 120_000_000;
 export const MAX_KEY_ITERATIONS = 5_000_000;

@@ -2,7 +2,7 @@ import { freeze } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 
 import { useRootStore } from './store';
-import { listExceededLimits } from '../budget/householdLimits';
+import { findExceededLimit } from '../budget/householdLimits';
 import { waitForNextPaint } from '../components/common/waitForNextPaint';
 import { pickHousehold } from '../store/selectors/household';
 
@@ -11,7 +11,7 @@ export function useStoreWarmUp(): void {
   const store = useRootStore();
   useEffect(() => {
     void waitForNextPaint().then(() => {
-      listExceededLimits(freeze(pickHousehold(store.getState()), true));
+      findExceededLimit(freeze(pickHousehold(store.getState()), true));
     });
   }, [store]);
 }

@@ -1,4 +1,4 @@
-import { type LimitName, MAX_FILE_BYTES, MAX_KEY_ITERATIONS } from '../../constants/limits';
+import { MAX_FILE_BYTES, MAX_KEY_ITERATIONS, MAX_WAIVED_FILE_BYTES } from '../../constants/limits';
 import type { Timestamp } from '../../types/calendar';
 import type { Household } from '../../types/household';
 import type { Settings } from '../../types/settings';
@@ -8,20 +8,15 @@ import { withErrorCode } from '../OperationError';
 import { readHousehold, readVersioned } from '../schema';
 import { KEY_DERIVATION, encryptPayload, type EncryptedFile, decryptPayload } from './encryption';
 import { DataError } from '../schema/DataError';
-import {
-  assertTableLengths,
-  assertWithinLimits,
-  createLimitHeader,
-  readWaivedLimits,
-} from '../schema/fileLimits';
+import { assertTableLengths, assertWithinLimits } from '../schema/fileLimits';
+import { createLimitWaiver, statesLimitWaiver, verifyLimitWaiver } from '../schema/limitWaiver';
 import { FORMAT, FORMAT_VERSION } from '../schema/migrations';
 import { flag, integer, isRecord, oneOf, optional, record } from '../schema/readers';
 import { id as nonEmptyText, timestamp } from '../schema/values';
 
-const readHeader = record<{ encrypted: boolean; savedAt?: Timestamp; waivedLimits: LimitName[] }>({
+const readHeader = record<{ encrypted: boolean; savedAt?: Timestamp }>({
   encrypted: flag,
   savedAt: optional(timestamp),
-  waivedLimits: readWaivedLimits,
 });
 
 const readEncryptedFile = record<EncryptedFile>({
@@ -36,7 +31,7 @@ const readEncryptedFile = record<EncryptedFile>({
 
 /**
  * Returns a backup file, which is encrypted if `passphrase` is given. It throws a `DataError` if the
- * file exceeds `MAX_FILE_BYTES`, because it could not be imported.
+ * file exceeds `MAX_WAIVED_FILE_BYTES`, because it could not be imported.
  */
 export async function encodeBackup(
   crypto: Cryptography,
@@ -45,20 +40,16 @@ export async function encodeBackup(
   savedAt?: Timestamp,
 ): Promise<Bytes> {
   const encrypted = passphrase !== undefined;
-  const header = {
-    format: FORMAT,
-    version: FORMAT_VERSION,
-    encrypted,
-    savedAt,
-    ...createLimitHeader(household),
-  };
-  const file = encrypted
+  const header = { format: FORMAT, version: FORMAT_VERSION, encrypted, savedAt };
+  const { payload, ...fields } = encrypted
     ? await encryptPayload(crypto, header, toBytes(JSON.stringify(household)), passphrase)
     : { ...header, payload: household };
+  const limitWaiver = await createLimitWaiver(crypto, household, payload);
+  const file = { ...fields, limitWaiver, payload };
   const indented = toBytes(`${JSON.stringify(file, null, 2)}\n`);
   // Indentation can double the size, which must not make a file too large to import.
   const bytes = indented.length <= MAX_FILE_BYTES ? indented : toBytes(JSON.stringify(file));
-  if (bytes.length > MAX_FILE_BYTES) throw new DataError('tooLarge');
+  if (bytes.length > MAX_WAIVED_FILE_BYTES) throw new DataError('tooLarge');
   return bytes;
 }
 
@@ -95,19 +86,25 @@ export async function openBackup(
   file: ReadableFile,
   settings: Settings,
 ): Promise<OpenedBackup> {
-  if (file.size > MAX_FILE_BYTES) throw new DataError('tooLarge');
-  const document = parseJson(await withErrorCode('fileUnreadable', () => file.read()));
+  if (file.size > MAX_WAIVED_FILE_BYTES) throw new DataError('tooLarge');
+  const bytes = await withErrorCode('fileUnreadable', () => file.read());
+  const isOversized = bytes.length > MAX_FILE_BYTES;
+  if (isOversized && !statesLimitWaiver(bytes)) throw new DataError('tooLarge');
+
+  const document = parseJson(bytes);
   if (!isRecord(document) || document.format !== FORMAT) throw new DataError('foreign');
   const { version, payload } = readVersioned(document);
   if (version > FORMAT_VERSION) throw new DataError('newer', version);
-  const { encrypted, savedAt, waivedLimits } = readHeader(document);
+  const { encrypted, savedAt } = readHeader(document);
   if (payload === undefined || payload === null) throw new DataError('noPayload');
+  const hasWaiver = await verifyLimitWaiver(crypto, document);
+  if (isOversized && !hasWaiver) throw new DataError('tooLarge');
 
   function readPayload(tables: unknown): Household {
     if (!isRecord(tables)) throw new DataError('invalid', tables, ['payload']);
-    assertTableLengths(tables, waivedLimits);
+    if (!hasWaiver) assertTableLengths(tables);
     const household = readHousehold({ version, payload: tables }, settings);
-    assertWithinLimits(household, waivedLimits);
+    if (!hasWaiver) assertWithinLimits(household);
     return household;
   }
 

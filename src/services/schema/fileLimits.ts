@@ -1,7 +1,6 @@
 // Limits apply to imported files only. Stored data is never refused for one.
-import { oneOf, optionalList } from './readers';
-import { listExceededLimits } from '../../budget/householdLimits';
-import { HOUSEHOLD_LIMITS, LIMIT_NAMES, type LimitName } from '../../constants/limits';
+import { findExceededLimit } from '../../budget/householdLimits';
+import { HOUSEHOLD_LIMITS, type LimitName } from '../../constants/limits';
 import type { Household } from '../../types/household';
 
 const TABLE_LIMITS = [
@@ -19,30 +18,15 @@ export class LimitError extends Error {
   }
 }
 
-/**
- * Format version 1 had no limits, so stored data can exceed some. Its files name those in their
- * header, and an import waives them, so that every export can be imported.
- */
-export function createLimitHeader(household: Household): { waivedLimits?: LimitName[] } {
-  const waivedLimits = listExceededLimits(household);
-  return waivedLimits.length > 0 ? { waivedLimits } : {};
-}
-
-export const readWaivedLimits = optionalList(oneOf(LIMIT_NAMES));
-
 /** Refuses an oversized table of any format version before its rows are validated or migrated. */
-export function assertTableLengths(
-  payload: Record<string, unknown>,
-  waivedLimits: readonly LimitName[],
-): void {
+export function assertTableLengths(payload: Record<string, unknown>): void {
   for (const [table, limit] of TABLE_LIMITS) {
     const rows = payload[table];
-    const isExceeded = Array.isArray(rows) && rows.length > HOUSEHOLD_LIMITS[limit];
-    if (isExceeded && !waivedLimits.includes(limit)) throw new LimitError(limit);
+    if (Array.isArray(rows) && rows.length > HOUSEHOLD_LIMITS[limit]) throw new LimitError(limit);
   }
 }
 
-export function assertWithinLimits(household: Household, waivedLimits: readonly LimitName[]): void {
-  const limit = listExceededLimits(household).find((name) => !waivedLimits.includes(name));
+export function assertWithinLimits(household: Household): void {
+  const limit = findExceededLimit(household);
   if (limit) throw new LimitError(limit);
 }

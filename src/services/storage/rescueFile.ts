@@ -4,7 +4,7 @@ import { createSlots } from './slots';
 import { encodeSnapshot } from './snapshot';
 import { MAX_FILE_BYTES } from '../../constants/limits';
 import { type Bytes, toBytes } from '../cryptography';
-import { createLimitHeader } from '../schema/fileLimits';
+import { createLimitWaiver } from '../schema/limitWaiver';
 
 async function readRawTexts({ storage, crypto }: StorageServices, slotNames: string[]) {
   const slots = createSlots(storage, crypto);
@@ -40,8 +40,9 @@ export function createRescueFile(services: StorageServices): Promise<Bytes | und
     // The following generation is first, because it can hold changes that `snapshot` lacks.
     const otherSlots = [1, 2].map((offset) => getGenerationSlot(snapshot.generation + offset));
     const texts = await readRawTexts(services, [...otherSlots, ...ROLLBACK_SLOTS]);
-    const header = createLimitHeader(snapshot.state);
-    const encodeFile = (raw: string[]) => toBytes(encodeSnapshot(snapshot, { ...header, raw }));
+    const { device, ...household } = snapshot.state;
+    const limitWaiver = await createLimitWaiver(services.crypto, household, household);
+    const encodeFile = (raw: string[]) => toBytes(encodeSnapshot(snapshot, { limitWaiver, raw }));
     return encodeFile(selectFittingTexts(texts, MAX_FILE_BYTES - encodeFile([]).length));
   });
 }

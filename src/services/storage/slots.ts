@@ -1,6 +1,4 @@
-import { fromByteArray } from 'base64-js';
-
-import { type Cryptography, toBytes } from '../cryptography';
+import { calculateChecksum, type Cryptography } from '../cryptography';
 import type { KeyValueStorage } from './interfaces';
 
 /** At most 768 KB as UTF-8. Android cannot read back a row of about 2 MB. */
@@ -24,9 +22,6 @@ export const getSlotKey = (slot: string, part: number | 'manifest' | 'summary') 
 
 /** A slot stores a text of any length as chunks, with a manifest of their count and checksum. */
 export function createSlots(storage: KeyValueStorage, crypto: Cryptography) {
-  const calculateChecksum = async (text: string) =>
-    fromByteArray(new Uint8Array(await crypto.subtle.digest('SHA-256', toBytes(text))));
-
   async function countChunks(slot: string): Promise<number> {
     let count = 0;
     while ((await storage.getItem(getSlotKey(slot, count))) !== null) count += 1;
@@ -68,13 +63,13 @@ export function createSlots(storage: KeyValueStorage, crypto: Cryptography) {
       const { chunkCount, checksum } = await readManifest(slot);
       if (!checksum) return undefined;
       const text = await readChunks(slot, chunkCount);
-      return (await calculateChecksum(text)) === checksum ? text : undefined;
+      return (await calculateChecksum(crypto, text)) === checksum ? text : undefined;
     },
 
     /** A failed write clears the slot, so that its partial chunks use no space. */
     async write(slot: string, text: string): Promise<void> {
       const chunks = splitIntoChunks(text);
-      const manifest = `${chunks.length} ${await calculateChecksum(text)}`;
+      const manifest = `${chunks.length} ${await calculateChecksum(crypto, text)}`;
       await clear(slot);
       try {
         // The manifest is first, so that `clear` finds the chunks of an interrupted write.

@@ -24,11 +24,20 @@ const readHeader = record<Pick<Snapshot, 'generation' | 'savedAt'> & Pick<Stored
   device: readDeviceSettings,
 });
 
+/** The fields that only a rescue file has. */
+interface RescueFields {
+  limitWaiver?: string;
+  raw?: string[];
+}
+
 /** A stored text is also a valid plain backup file, so that rescued raw data can be imported. */
-export function encodeSnapshot({ generation, savedAt, state }: Snapshot, extra?: object): string {
+export function encodeSnapshot(
+  { generation, savedAt, state }: Snapshot,
+  { limitWaiver, raw }: RescueFields = {},
+): string {
   const { device, ...payload } = state;
-  const header = { format: FORMAT, version: FORMAT_VERSION, encrypted: false };
-  return JSON.stringify({ ...header, generation, savedAt, device, payload, ...extra });
+  const header = { format: FORMAT, version: FORMAT_VERSION, encrypted: false, limitWaiver };
+  return JSON.stringify({ ...header, generation, savedAt, device, payload, raw });
 }
 
 export function decodeSnapshot(text: string): Snapshot {

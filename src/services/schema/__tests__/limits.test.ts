@@ -3,11 +3,14 @@ import { cost, household, THIS_MONTH, TODAY } from '../../../../test/builders';
 import { ACCEPTED_PAYLOADS, encodeVersion1, REFUSED_PAYLOADS } from '../../../../test/extremeFiles';
 import { createFastCrypto, fakeServices, fileOf } from '../../../../test/fakes/services';
 import { runApp, runAppWith } from '../../../../test/runningApp';
+import { findNewlyExceededLimit } from '../../../budget/householdLimits';
 import { DEFAULT_DEVICE_SETTINGS, DEFAULT_SETTINGS } from '../../../constants/defaults';
 import {
   HOUSEHOLD_LIMITS,
   MAX_AMOUNT_CENTS,
   MAX_FILE_BYTES,
+  MAX_STORED_BYTES,
+  MAX_WAIVED_FILE_BYTES,
   MONTH_REACH,
 } from '../../../constants/limits';
 import { translatorFor } from '../../../i18n';
@@ -69,15 +72,60 @@ describe('stored data beyond scenarioCount', () => {
     expect(opened.household.scenarios).toHaveLength(2000);
   });
 
-  test('is refused in a file that waives another limit', async () => {
-    const file = encodeVersion1(createPayload(), { waivedLimits: ['itemCount'] });
-    await expect(openFile(file)).rejects.toMatchObject({ limit: 'scenarioCount' });
+  test.each([{ waivedLimits: ['scenarioCount'] }, { limitWaiver: 'typed by hand' }])(
+    'is refused in a file with the header %j',
+    async (header) => {
+      const file = encodeVersion1(createPayload(), header);
+      await expect(openFile(file)).rejects.toMatchObject({ limit: 'scenarioCount' });
+    },
+  );
+
+  test('is refused in an export whose payload was edited', async () => {
+    const app = await launchOnVersion1(createPayload());
+    const file = JSON.parse(new TextDecoder().decode(await encodeBackup(crypto, app.household())));
+    file.payload.scenarios.pop();
+    await expect(openFile(JSON.stringify(file))).rejects.toMatchObject({ limit: 'scenarioCount' });
   });
 });
 
-test('a backup that would be too large to import is not created', async () => {
-  const oversized = household([cost('Rent', 900, { id: 'x'.repeat(MAX_FILE_BYTES) })]);
-  await expect(encodeBackup(crypto, oversized)).rejects.toMatchObject({ problem: 'tooLarge' });
+describe('stored data beyond MAX_FILE_BYTES', () => {
+  const createHousehold = (byteCount) =>
+    household([cost('Rent', 900, { id: 'x'.repeat(byteCount) })]);
+  const oversized = createHousehold(MAX_FILE_BYTES);
+  const getIdLength = ({ recurringItems }) => recurringItems[0].id.length;
+
+  test('is restored from its plain export', async () => {
+    const opened = await openFile(await encodeBackup(crypto, oversized));
+    expect(getIdLength(opened.household)).toBe(MAX_FILE_BYTES);
+  });
+
+  test('is restored from its encrypted backup', async () => {
+    const opened = await openFile(await encodeBackup(crypto, oversized, 'a passphrase'));
+    expect(getIdLength(await opened.unlock('a passphrase'))).toBe(MAX_FILE_BYTES);
+  });
+
+  test('is restored from its rescue file', async () => {
+    const { services } = await runAppWith(oversized);
+    const opened = await openFile(await createRescueFile(services));
+    expect(getIdLength(opened.household)).toBe(MAX_FILE_BYTES);
+  });
+
+  test('is refused in a file with a waiver that was typed by hand', async () => {
+    const header = { format: 'fixedcosts-backup', version: 2, encrypted: false, limitWaiver: 'x' };
+    const file = JSON.stringify({ ...header, payload: oversized });
+    await expect(openFile(file)).rejects.toMatchObject({ problem: 'tooLarge' });
+  });
+
+  test('cannot grow past MAX_STORED_BYTES', () => {
+    expect(findNewlyExceededLimit(oversized, createHousehold(MAX_STORED_BYTES))).toBe('byteCount');
+  });
+});
+
+test('a file beyond MAX_WAIVED_FILE_BYTES is refused without being read', async () => {
+  const file = { size: MAX_WAIVED_FILE_BYTES + 1, read: () => Promise.reject(new Error('Read.')) };
+  await expect(openBackup(crypto, file, DEFAULT_SETTINGS)).rejects.toMatchObject({
+    problem: 'tooLarge',
+  });
 });
 
 test.each(Object.entries(ACCEPTED_PAYLOADS))(
