@@ -1,7 +1,8 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ITEM_STATUSES, type ItemFilter } from '../../budget/itemList';
+import { type Frequency, ITEM_STATUSES, type ItemFilter } from '../../budget/itemList';
 import { space } from '../../constants/tokens';
 import { useRootSelector } from '../../hooks/store';
 import { selectCategories } from '../../store/selectors/categories';
@@ -24,6 +25,21 @@ interface Props {
 const FACETS = ['kind', 'categoryId', 'interval', 'personId', 'status'] as const;
 type Facet = (typeof FACETS)[number];
 
+function formatFrequency(t: TFunction, frequency: Frequency): string {
+  switch (frequency) {
+    case 'weekly':
+      return t('common.every.week', { count: 1 });
+    case 'twoWeekly':
+      return t('common.every.week', { count: 2 });
+    case 'fourWeekly':
+      return t('common.every.week', { count: 4 });
+    case 'twiceAMonth':
+      return t('schedule.twiceAMonth');
+    default:
+      return t(`common.interval.${frequency}`);
+  }
+}
+
 export function ItemFilters({ filter, onChange }: Props) {
   const { t } = useTranslation();
   const pickOption = useOptionPicker();
@@ -35,7 +51,7 @@ export function ItemFilters({ filter, onChange }: Props) {
   const options: Record<Facet, Option<string>[]> = {
     kind: ITEM_KINDS.map((value) => ({ value, label: t(`common.kinds.${value}`) })),
     categoryId: categories.map(colouredOption),
-    interval: frequencies.map((value) => ({ value, label: t(`items.frequency.${value}`) })),
+    interval: frequencies.map((value) => ({ value, label: formatFrequency(t, value) })),
     personId: people.map(colouredOption),
     status: ITEM_STATUSES.map((value) => ({ value, label: t(`items.status.${value}`) })),
   };
