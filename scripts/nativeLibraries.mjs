@@ -16,6 +16,7 @@ export const NATIVE_LIBRARIES = [
   { name: 'glog', licence: 'BSD-3-Clause', holder: 'Google Inc' },
   { name: 'Hermes', licence: 'MIT', holder: META },
   { name: 'OkHttp and Okio', licence: 'Apache-2.0' },
+  { name: 'Public Suffix List (publicsuffix.org), in OkHttp', licence: 'MPL-2.0' },
   { name: 'SoLoader', licence: 'Apache-2.0' },
   { name: 'Yoga', licence: 'MIT', holder: META },
   // Expo's modules and react-native-screens
@@ -27,6 +28,11 @@ export const NATIVE_LIBRARIES = [
   { name: 'Material Components for Android', licence: 'Apache-2.0' },
   { name: 'Pika', licence: 'MIT', holder: 'the Pika authors' },
   { name: 'ShortcutBadger', licence: 'Apache-2.0' },
+  {
+    name: 'ThreeTen Backport, in Kotlin',
+    licence: 'BSD-3-Clause',
+    holder: '2007-present, Stephen Colebourne & Michael Nascimento Santos',
+  },
   { name: 'Zstandard', licence: 'BSD-3-Clause', holder: META },
   { name: 'zstd-kmp', licence: 'Apache-2.0' },
   // react-native-quick-crypto
