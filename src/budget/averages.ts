@@ -4,7 +4,7 @@ import { DAYS_IN_48_MONTHS, getCycleLength, isDayBased } from './interval';
 import { divideHalfUp } from './money';
 import { findOccurrence } from './occurrences';
 import { generatePayments, isCounted, type Payment } from './payments';
-import { findPreviousDueIndex, includesMonth } from './schedule';
+import { findPreviousDueIndex, getGrid, includesMonth } from './schedule';
 import { findEndAfter, type Share } from './shares';
 import type { RecurringItem } from '../types/item';
 
@@ -24,7 +24,7 @@ function findSpanningPayment(item: RecurringItem, calendar: CalendarMonth): Paym
   let payment: Payment | undefined;
   for (const { value: schedule } of item.schedules) {
     if (!isDayBased(schedule) || !includesMonth(schedule, calendar.index)) continue;
-    const dueIndex = findPreviousDueIndex(schedule, calendar.index);
+    const dueIndex = findPreviousDueIndex(getGrid(schedule), calendar.index);
     const candidate = generatePayments(item, getCalendarMonth(dueIndex)).at(-1);
     if (candidate?.schedule === schedule) payment = candidate;
   }
@@ -36,40 +36,44 @@ function findSpanningPayment(item: RecurringItem, calendar: CalendarMonth): Paym
   return next && getMonth(next.key) <= calendar.month ? undefined : payment;
 }
 
-const hasDayUnit = ({ schedule }: Payment) => isDayBased(schedule);
+function calculateSpanningAverage(
+  item: RecurringItem,
+  calendar: CalendarMonth,
+  roundingUnit: number,
+): Average | undefined {
+  const payment = findSpanningPayment(item, calendar);
+  if (!payment) return undefined;
+  return {
+    cents: calculatePlannedAverage(payment, roundingUnit),
+    sources: [{ payment, cents: payment.amountCents }],
+  };
+}
 
 export function calculateAverage(
   item: RecurringItem,
   calendar: CalendarMonth,
   roundingUnit: number,
 ): Average | undefined {
-  const generated = generatePayments(item, calendar);
-  const dayBased = generated.filter(hasDayUnit);
-  const [first] = dayBased;
-  if (!first) {
-    const payment = findSpanningPayment(item, calendar);
-    if (!payment) return undefined;
-    return {
-      cents: calculatePlannedAverage(payment, roundingUnit),
-      sources: [{ payment, cents: payment.amountCents }],
-    };
-  }
-
-  const payments = isCounted(first) ? dayBased : dayBased.filter(isCounted);
+  const payments = generatePayments(item, calendar);
   const sources: Share[] = [];
+  let dayBasedCount = 0;
   let averageSum = 0;
   let plannedCents = 0;
   let paidCents = 0;
-  for (const payment of payments) {
+  for (let index = 0, payment = payments[0]; payment; payment = payments[(index += 1)]) {
+    if (!isDayBased(payment.schedule)) continue;
+    dayBasedCount += 1;
+    if (!isCounted(payment)) continue;
     const cents = payment.isSkipped ? 0 : payment.amountCents;
     sources.push({ payment, cents });
     averageSum += calculatePlannedAverage(payment, roundingUnit);
     plannedCents += payment.plannedCents;
     paidCents += cents;
   }
+  if (dayBasedCount === 0) return calculateSpanningAverage(item, calendar, roundingUnit);
   // In a month that switches to or from a month unit, a full average would count twice.
-  if (paidCents === 0 || dayBased.length < generated.length) return { cents: paidCents, sources };
+  if (paidCents === 0 || dayBasedCount < payments.length) return { cents: paidCents, sources };
 
-  const averageCents = divideHalfUp(averageSum, payments.length * roundingUnit) * roundingUnit;
+  const averageCents = divideHalfUp(averageSum, sources.length * roundingUnit) * roundingUnit;
   return { cents: Math.max(averageCents + paidCents - plannedCents, 0), sources };
 }

@@ -14,6 +14,8 @@ export interface CalendarMonth {
   firstDay: number;
   firstWeekday: number;
   length: number;
+  /** From 0 to 27. It is equal for months with the same length and first weekday. */
+  layoutIndex: number;
   /** Caches its dates by day of the month, so that all schedules share them. */
   dates: Day[];
 }
@@ -92,7 +94,9 @@ export function getCalendarMonth(index: number): CalendarMonth {
     const month = formatMonthIndex(index);
     const length = getDaysInMonth(new Date(year, index % 12, 15));
     const firstDay = Date.UTC(year, index % 12) / MS_PER_DAY;
-    calendar = { month, index, firstDay, firstWeekday: getWeekday(firstDay), length, dates: [] };
+    const firstWeekday = getWeekday(firstDay);
+    const layoutIndex = (length - 28) * 7 + firstWeekday;
+    calendar = { month, index, firstDay, firstWeekday, length, layoutIndex, dates: [] };
     if (calendarMonths.size >= MAX_CACHED_MONTHS) calendarMonths.clear();
     calendarMonths.set(index, calendar);
   }

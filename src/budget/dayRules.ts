@@ -1,11 +1,4 @@
-import {
-  type CalendarMonth,
-  getDayNumber,
-  getDayOfMonth,
-  getDate,
-  getWeekday,
-  shiftDay,
-} from './calendar';
+import { type CalendarMonth, getDayNumber, getDayOfMonth, getWeekday, shiftDay } from './calendar';
 import type { Day } from '../types/calendar';
 import type { DayRule, Schedule, WeekendShift } from '../types/schedule';
 
@@ -34,19 +27,9 @@ export function resolveDayRule(rule: DayRule, { firstWeekday, length }: Calendar
   return 1 + ((rule.weekday - firstWeekday + 7) % 7) + (rule.ordinal - 1) * 7;
 }
 
-/** Appends the one or two dates that `rules` select in one month to `dates`, ascending. */
-export function appendRuleDates(
-  dates: Day[],
-  rules: readonly DayRule[],
-  calendar: CalendarMonth,
-): void {
-  const firstRule = rules[0];
-  const secondRule = rules[1];
-  if (!firstRule) return;
-  const firstDay = resolveDayRule(firstRule, calendar);
-  const secondDay = secondRule ? resolveDayRule(secondRule, calendar) : firstDay;
-  const earlierDay = firstDay < secondDay ? firstDay : secondDay;
-  const laterDay = firstDay < secondDay ? secondDay : firstDay;
-  dates.push(calendar.dates[earlierDay] ?? getDate(calendar, earlierDay));
-  if (secondRule) dates.push(calendar.dates[laterDay] ?? getDate(calendar, laterDay));
+/** The days of the month that the rules of `schedule` select, ascending. */
+export function listRuleDays(schedule: Schedule, calendar: CalendarMonth): number[] {
+  return getDayRules(schedule)
+    .map((rule) => resolveDayRule(rule, calendar))
+    .sort((a, b) => a - b);
 }

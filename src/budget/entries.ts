@@ -1,27 +1,26 @@
 import { calculateAverage } from './averages';
-import { type CalendarMonth, getFirstDay, getMonthIndex, getMonth } from './calendar';
+import { type CalendarMonth, getFirstDay, getMonth } from './calendar';
 import { groupBy, sumBy } from './collections';
+import { type CompiledItem, compileItem } from './compiledItem';
 import { getChangeAt } from './history';
-import { canSpread, isDayBased } from './interval';
+import { canSpread } from './interval';
 import { memoizeByIdentity } from './memoize';
 import { calculateProportion } from './money';
-import { forEachOccurrence } from './occurrences';
 import {
   findNextPayment,
-  getPaymentFactory,
+  createPayment,
   isCounted,
   listMovedPayments,
   type Payment,
 } from './payments';
 import { getPaymentId } from './paymentStatus';
+import { listDueDays } from './schedule';
 import { listShares, type Share } from './shares';
 import type { Day, Month } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
 
 /** What a month books for an item: one payment in full, or its share of a spread item. */
 export interface Entry {
-  /** Unique within the month. */
-  id: string;
   item: RecurringItem;
   month: Month;
   basis: 'payment' | 'share' | 'average';
@@ -33,7 +32,7 @@ export interface Entry {
   /** The latest payment behind the entry. That of a share can precede the item's start. */
   payment: Payment;
   /** Unless `basis` is `payment`: every payment behind the entry, with `cents` as its weight. */
-  sources?: Share[];
+  sources?: readonly Share[];
 }
 
 export const isSpread = ({ item, schedule }: Payment): boolean =>
@@ -45,7 +44,7 @@ export function getBookingMonth(payment: Payment): Month {
   return getMonth(movedDate ?? payment.scheduledDate);
 }
 
-/** The id of the entry that holds `payment` in its booking month. */
+/** Identifies the entry that holds `payment`, or a share of it, within a month. */
 export const getEntryId = (payment: Payment): string =>
   isSpread(payment) ? payment.item.id : getPaymentId(payment);
 
@@ -55,7 +54,6 @@ const isSkippedShare = ({ payment }: Share) => payment.isSkipped;
 function createPaymentEntry(payment: Payment, month: Month): Entry {
   const { item } = payment;
   return {
-    id: getPaymentId(payment),
     item,
     month,
     basis: 'payment',
@@ -68,43 +66,26 @@ function createPaymentEntry(payment: Payment, month: Month): Entry {
   };
 }
 
-/** What every month needs to know of an item. Computing it once keeps a month cheap. */
-const getBookingPlan = memoizeByIdentity((item: RecurringItem) => {
-  const schedules = item.schedules.map(({ value }) => value);
-  const spreadSchedules = item.bookingMode === 'spread' ? schedules.filter(canSpread) : [];
-  const movedPayments = listMovedPayments(item).filter((payment) => !isSpread(payment));
-  return {
-    createPayment: getPaymentFactory(item),
-    shareOverrides: item.shareOverrides && new Map(Object.entries(item.shareOverrides)),
-    startIndex: getMonthIndex(item.startDate),
-    hasDueSchedule: spreadSchedules.length < schedules.length,
-    hasSpreadSchedule: spreadSchedules.length > 0,
-    hasAverage: spreadSchedules.some(isDayBased),
-    shareSchedules: spreadSchedules.filter((schedule) => !isDayBased(schedule)),
-    movedByMonth: movedPayments.length > 0 ? groupBy(movedPayments, getBookingMonth) : undefined,
-  };
-});
-
 function createSpreadEntry(
-  item: RecurringItem,
+  compiled: CompiledItem,
   calendar: CalendarMonth,
-  { shareSchedules, shareOverrides, hasAverage }: ReturnType<typeof getBookingPlan>,
+  hasAverage: boolean,
   roundingUnit: number,
 ): Entry | undefined {
-  const sources = listShares(item, shareSchedules, calendar.index, roundingUnit);
+  const { item } = compiled;
+  let sources = listShares(compiled, calendar.index, roundingUnit);
   let plannedCents = sources.reduce(addShare, 0);
 
   const average = hasAverage && calculateAverage(item, calendar, roundingUnit);
   if (average) {
     plannedCents += average.cents;
-    sources.push(...average.sources);
+    sources = sources.length > 0 ? [...sources, ...average.sources] : average.sources;
   }
 
   const payment = sources[sources.length - 1]?.payment;
   if (!payment) return undefined;
-  const override = shareOverrides?.get(calendar.month);
+  const override = compiled.shareOverrides?.get(calendar.month);
   return {
-    id: item.id,
     item,
     month: calendar.month,
     basis: average ? 'average' : 'share',
@@ -117,36 +98,51 @@ function createSpreadEntry(
   };
 }
 
-/** Appends what `item` books in one month to `entries`, deleted entries included. */
-export function appendEntries(
-  entries: Entry[],
-  item: RecurringItem,
+const groupMovedPayments = memoizeByIdentity((item: RecurringItem) =>
+  groupBy(
+    listMovedPayments(item).filter((payment) => !isSpread(payment)),
+    getBookingMonth,
+  ),
+);
+
+/** Calls `visit` with each entry that an item books in one month, deleted ones included. */
+export function forEachEntry(
+  compiled: CompiledItem,
   calendar: CalendarMonth,
   roundingUnit: number,
+  visit: (entry: Entry) => void,
 ): void {
-  const { month } = calendar;
-  const plan = getBookingPlan(item);
-  if (plan.hasDueSchedule) {
-    forEachOccurrence(item.schedules, calendar, (key, date, schedule) => {
-      const payment = date >= item.startDate && plan.createPayment(key, date, schedule);
-      if (!payment || payment.override?.dueDate) return;
-      if (!plan.hasSpreadSchedule || !isSpread(payment))
-        entries.push(createPaymentEntry(payment, month));
-    });
+  const { periods } = compiled;
+  let hasSpread = false;
+  let hasAverage = false;
+  // Without a JIT, `for...of` would cost more than the bodies of these loops.
+  for (let index = 0, period = periods[0]; period; period = periods[(index += 1)]) {
+    if (period.canSpread && compiled.isSpread) {
+      hasSpread = true;
+      hasAverage ||= period.grid.usesDays;
+      continue;
+    }
+    const days = listDueDays(period.grid, calendar);
+    for (let position = 0, day = days[0]; day; day = days[(position += 1)]) {
+      const payment = createPayment(compiled, period, calendar, day, position);
+      if (payment && payment.scheduledDate >= compiled.startDate && !payment.override?.dueDate) {
+        visit(createPaymentEntry(payment, calendar.month));
+      }
+    }
   }
-  if (plan.movedByMonth) {
-    for (const payment of plan.movedByMonth.get(month) ?? [])
-      entries.push(createPaymentEntry(payment, month));
+  if (compiled.hasMovedPayment) {
+    for (const payment of groupMovedPayments(compiled.item).get(calendar.month) ?? [])
+      visit(createPaymentEntry(payment, calendar.month));
   }
-  if (plan.hasSpreadSchedule && calendar.index >= plan.startIndex) {
-    const entry = createSpreadEntry(item, calendar, plan, roundingUnit);
-    if (entry) entries.push(entry);
+  if (hasSpread && calendar.index >= compiled.startIndex) {
+    const entry = createSpreadEntry(compiled, calendar, hasAverage, roundingUnit);
+    if (entry) visit(entry);
   }
 }
 
 export function listEntries(item: RecurringItem, calendar: CalendarMonth, roundingUnit: number) {
   const entries: Entry[] = [];
-  appendEntries(entries, item, calendar, roundingUnit);
+  forEachEntry(compileItem(item), calendar, roundingUnit, (entry) => entries.push(entry));
   return entries;
 }
 
@@ -163,8 +159,11 @@ export const isEntryShared = ({ item, month }: Entry): boolean =>
 
 /** The part of `entry` that one person pays. It has two payers only if its sources do. */
 export function getCentsPaidBy({ amountCents, payment, sources }: Entry, personId: string): number {
-  const hasOnePayer = !sources?.some((source) => source.payment.personId !== payment.personId);
-  const totalWeight = sources && !hasOnePayer ? sumBy(sources, ({ cents }) => cents) : 0;
+  const hasTwoPayers =
+    sources &&
+    sources.length > 1 &&
+    sources.some((source) => source.payment.personId !== payment.personId);
+  const totalWeight = hasTwoPayers ? sources.reduce(addShare, 0) : 0;
   if (!sources || totalWeight === 0) return payment.personId === personId ? amountCents : 0;
   const weight = sumBy(sources, (source) =>
     source.payment.personId === personId ? source.cents : 0,

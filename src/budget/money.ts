@@ -9,14 +9,19 @@ export function divideDown(cents: number, divisor: number, roundingUnit: number)
   return Math.floor(cents / (divisor * roundingUnit)) * roundingUnit;
 }
 
-/** The sum of the first `count` of `partCount` equal parts. The last part takes the remainder. */
-export function sumFirstParts(
+/**
+ * Divides `cents` into `partCount` equal parts, of which the last takes the remainder, and sums
+ * those from index `start` up to `end`, exclusive.
+ */
+export function sumParts(
   cents: number,
   partCount: number,
-  count: number,
+  start: number,
+  end: number,
   roundingUnit: number,
 ): number {
-  return count >= partCount ? cents : divideDown(cents, partCount, roundingUnit) * count;
+  const partCents = divideDown(cents, partCount, roundingUnit);
+  return (end >= partCount ? cents : partCents * end) - partCents * start;
 }
 
 /** An integer percentage, which can exceed 100. Returns `undefined` if `whole` is 0. */

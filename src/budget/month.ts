@@ -1,5 +1,6 @@
 import { getCalendarMonth, getMonthIndex } from './calendar';
-import { appendEntries, type Entry } from './entries';
+import { compileItems } from './compiledItem';
+import { type Entry, forEachEntry } from './entries';
 import { calculatePercent } from './money';
 import type { Month } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
@@ -34,9 +35,7 @@ export function bookMonth({ items, roundingUnit }: Ledger, month: Month): Booked
   let incomeCents = 0;
   let expenseCents = 0;
 
-  const entries: Entry[] = [];
-  items.forEach((item) => appendEntries(entries, item, calendar, roundingUnit));
-  entries.forEach((entry) => {
+  function addEntry(entry: Entry): void {
     if (entry.isDeleted) {
       deleted.push(entry);
     } else if (entry.item.kind === 'income') {
@@ -46,7 +45,11 @@ export function bookMonth({ items, roundingUnit }: Ledger, month: Month): Booked
       expenses.push(entry);
       expenseCents += entry.amountCents;
     }
-  });
+  }
+
+  compileItems(items).forEach((compiled) =>
+    forEachEntry(compiled, calendar, roundingUnit, addEntry),
+  );
   const availableCents = incomeCents - expenseCents;
   return { month, income, expenses, deleted, incomeCents, expenseCents, availableCents };
 }

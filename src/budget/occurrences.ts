@@ -1,12 +1,16 @@
 // The keyed dates of a schedule history, without the item's start, end and pauses.
-import { type CalendarMonth, getCalendarMonth, getMonthIndex } from './calendar';
+import { type CalendarMonth, getCalendarMonth, getDate, getMonth, getMonthIndex } from './calendar';
 import { findIndexAt } from './history';
-import { isDayBased, isOneOff } from './interval';
+import { canSpread, isOneOff } from './interval';
+import { memoizeByIdentity } from './memoize';
 import {
+  createGrid,
   findNextDueIndex,
   findPreviousDueIndex,
+  getGrid,
+  type Grid,
   LAST_MONTH_INDEX,
-  listScheduledDates,
+  listDueDays,
 } from './schedule';
 import type { Day, Month } from '../types/calendar';
 import type { History, PaymentKey } from '../types/item';
@@ -24,37 +28,61 @@ export const getSecondKey = (month: Month): PaymentKey => `${month}/2`;
 
 export const isDayKey = (key: PaymentKey): boolean => key.length === 'YYYY-MM-DD'.length;
 
-/** Calls `visit` for each occurrence in one month, ascending by key. */
-export function forEachOccurrence(
-  schedules: History<Schedule>,
-  calendar: CalendarMonth,
-  visit: (key: PaymentKey, scheduledDate: Day, schedule: Schedule) => void,
-): void {
-  const { month } = calendar;
-  let index = schedules.length === 1 ? 0 : Math.max(findIndexAt(schedules, month), 0);
+/** One schedule of a history, with the keys to which it applies. */
+export interface SchedulePeriod {
+  grid: Grid;
+  canSpread: boolean;
+  /** The first key. Empty for the initial schedule, which also applies before its anchor. */
+  from: PaymentKey;
+  /** The first key of the next period. */
+  nextFrom: PaymentKey | undefined;
+}
 
-  for (let change = schedules[index]; change; change = schedules[(index += 1)]) {
-    const { from, value: schedule } = change;
-    const nextFrom = schedules[index + 1]?.from;
-    const dates = listScheduledDates(schedule, [calendar]);
-    // Without a JIT, `for...of` would cost more than the body of this loop.
-    for (let position = 0, date = dates[0]; date; date = dates[(position += 1)]) {
-      let key = isDayBased(schedule) ? date : position === 0 ? month : getSecondKey(month);
-      if (index > 0 && date < schedule.anchorDate) continue;
-      // A monthly schedule can take over from a weekly one in the middle of a month.
-      if (index > 0 && key < from) key = from;
-      if (!nextFrom || key < nextFrom) visit(key, date, schedule);
-    }
-    if (!nextFrom || nextFrom > getSecondKey(month)) break;
+export function listPeriods(schedules: History<Schedule>): SchedulePeriod[] {
+  return schedules.map(({ from, value }, index) => ({
+    grid: createGrid(value),
+    canSpread: canSpread(value),
+    from: index > 0 ? from : '',
+    nextFrom: schedules[index + 1]?.from,
+  }));
+}
+
+const getPeriods = memoizeByIdentity(listPeriods);
+
+/** The periods that can have an occurrence in `month`. */
+export function filterPeriods(periods: SchedulePeriod[], month: Month): SchedulePeriod[] {
+  return periods.slice(findIndexAt(periods, month), findIndexAt(periods, getSecondKey(month)) + 1);
+}
+
+/**
+ * Returns the key of the due date at `position` in `month`, or undefined if another period
+ * replaces that date.
+ */
+export function getOccurrenceKey(
+  { grid, from, nextFrom }: SchedulePeriod,
+  month: Month,
+  date: Day,
+  position: number,
+): PaymentKey | undefined {
+  let key = grid.usesDays ? date : position === 0 ? month : getSecondKey(month);
+  if (from !== '') {
+    if (date < grid.schedule.anchorDate || month < getMonth(from)) return undefined;
+    // A monthly schedule can take over from a weekly one in the middle of a month.
+    if (key < from) key = from;
   }
+  return nextFrom === undefined || key < nextFrom ? key : undefined;
 }
 
 /** Lists the occurrences in one month, ascending by key. */
 export function listOccurrences(schedules: History<Schedule>, calendar: CalendarMonth) {
   const occurrences: Occurrence[] = [];
-  forEachOccurrence(schedules, calendar, (key, scheduledDate, schedule) => {
-    occurrences.push({ key, scheduledDate, schedule });
-  });
+  for (const period of filterPeriods(getPeriods(schedules), calendar.month)) {
+    listDueDays(period.grid, calendar).forEach((day, position) => {
+      const scheduledDate = getDate(calendar, day);
+      const key = getOccurrenceKey(period, calendar.month, scheduledDate, position);
+      if (key) occurrences.push({ key, scheduledDate, schedule: period.grid.schedule });
+    });
+  }
   return occurrences;
 }
 
@@ -75,7 +103,9 @@ export function findPreviousCandidateIndex(schedules: History<Schedule>, maxInde
   const index = findIndexAt(schedules, getSecondKey(getCalendarMonth(maxIndex).month));
   const { from, value: schedule } = schedules[index] ?? schedules[0];
   const anchorIndex = getMonthIndex(schedule.anchorDate);
-  const dueIndex = isOneOff(schedule) ? anchorIndex : findPreviousDueIndex(schedule, maxIndex);
+  const dueIndex = isOneOff(schedule)
+    ? anchorIndex
+    : findPreviousDueIndex(getGrid(schedule), maxIndex);
   const isDue = dueIndex <= maxIndex && (index <= 0 || dueIndex >= anchorIndex);
   return Math.max(isDue ? dueIndex : -Infinity, index > 0 ? getMonthIndex(from) : -Infinity);
 }

@@ -1,29 +1,32 @@
 import {
   type CalendarMonth,
   getCalendarMonth,
+  getDate,
   getFirstDay,
   getLastDay,
   getMonthIndex,
 } from './calendar';
 import { compareText, pickLater } from './collections';
+import { type CompiledItem, compileItem } from './compiledItem';
 import { applyWeekendShift } from './dayRules';
 import { getChangeAt } from './history';
 import { isOneOff } from './interval';
 import { memoizeByIdentity } from './memoize';
 import {
+  filterPeriods,
   findNextCandidateIndex,
   findPreviousCandidateIndex,
-  forEachOccurrence,
+  getOccurrenceKey,
   getSecondKey,
   listOccurrences,
   type Occurrence,
+  type SchedulePeriod,
 } from './occurrences';
 import { findPause, getPauseEnd } from './pauses';
-import { LAST_MONTH_INDEX } from './schedule';
+import { LAST_MONTH_INDEX, listDueDays } from './schedule';
 import { FIRST_DAY, LAST_DAY, LAST_MONTH } from '../constants/limits';
 import type { Day, Month } from '../types/calendar';
 import type { PaymentKey, PaymentOverride, RecurringItem } from '../types/item';
-import type { Schedule } from '../types/schedule';
 
 /** Money that moves on one day. Entries, shares, reserves and reminders all derive from these. */
 export interface Payment extends Occurrence {
@@ -66,50 +69,80 @@ const getLastKey = memoizeByIdentity((item: RecurringItem): PaymentKey => {
   return getSecondKey(LAST_MONTH);
 });
 
-/** The result creates the payment of an occurrence, unless that is paused or after the end. */
-export const getPaymentFactory = memoizeByIdentity((item: RecurringItem) => {
-  const { end, pauses, amounts, payers } = item;
-  // Such as a cancelled trial, which must not book the shares of an earlier payment either.
-  const endsBeforeStart = end?.date !== undefined && end.date < item.startDate;
-  const overrides = item.paymentOverrides && new Map(Object.entries(item.paymentOverrides));
+function isPausedOrEnded(item: RecurringItem, key: PaymentKey, scheduledDate: Day): boolean {
+  const { end } = item;
+  if (findPause(item, scheduledDate)) return true;
+  if (!end) return false;
+  if (!end.date) return key > getLastKey(item);
+  // A cancelled trial ends before its start, and must not book an earlier payment's shares either.
+  return scheduledDate > end.date || end.date < item.startDate;
+}
 
-  return (key: PaymentKey, scheduledDate: Day, schedule: Schedule): Payment | undefined => {
-    if (endsBeforeStart) return undefined;
-    if (end && (end.date ? scheduledDate > end.date : key > getLastKey(item))) return undefined;
-    if (pauses.length > 0 && findPause(item, scheduledDate)) return undefined;
+/**
+ * Creates the payment of `day`, which is at `position` among the month's due days in `period`.
+ * Returns undefined if it is replaced by another period, paused or after the end.
+ */
+export function createPayment(
+  compiled: CompiledItem,
+  period: SchedulePeriod,
+  calendar: CalendarMonth,
+  day: number,
+  position: number,
+): Payment | undefined {
+  const { item } = compiled;
+  const scheduledDate = calendar.dates[day] ?? getDate(calendar, day);
+  const key = getOccurrenceKey(period, calendar.month, scheduledDate, position);
+  if (!key || (compiled.hasEndOrPause && isPausedOrEnded(item, key, scheduledDate))) {
+    return undefined;
+  }
 
-    const override = overrides?.get(key);
-    const plannedCents = getChangeAt(amounts, key).value;
-    const { weekendShift } = schedule;
-    return {
-      item,
-      key,
-      schedule,
-      scheduledDate,
-      dueDate:
-        override?.dueDate ??
-        (weekendShift ? applyWeekendShift(scheduledDate, weekendShift) : scheduledDate),
-      amountCents: override?.amountCents ?? plannedCents,
-      plannedCents,
-      personId: (payers.length === 1 ? payers[0] : getChangeAt(payers, key)).value,
-      isSkipped: override?.isSkipped ?? false,
-      override,
-    };
+  const override = compiled.paymentOverrides?.get(key);
+  const plannedCents = getChangeAt(compiled.amounts, key).value;
+  const { schedule } = period.grid;
+  const { weekendShift } = schedule;
+  return {
+    item,
+    key,
+    schedule,
+    scheduledDate,
+    dueDate:
+      override?.dueDate ??
+      (weekendShift ? applyWeekendShift(scheduledDate, weekendShift) : scheduledDate),
+    amountCents: override?.amountCents ?? plannedCents,
+    plannedCents,
+    personId: compiled.constantPayerId ?? getChangeAt(item.payers, key).value,
+    isSkipped: override?.isSkipped ?? false,
+    override,
   };
-});
+}
+
+/** Generates the payments that one period schedules in one month. */
+export function generatePeriodPayments(
+  compiled: CompiledItem,
+  period: SchedulePeriod,
+  calendar: CalendarMonth,
+): Payment[] {
+  const payments: Payment[] = [];
+  const days = listDueDays(period.grid, calendar);
+  // Without a JIT, `for...of` would cost more than the body of this loop.
+  for (let position = 0, day = days[0]; day; day = days[(position += 1)]) {
+    const payment = createPayment(compiled, period, calendar, day, position);
+    if (payment) payments.push(payment);
+  }
+  return payments;
+}
 
 /**
  * Generates the payments that are scheduled in one month. It includes those that are skipped, and
  * those before `item.startDate`, whose shares can reach into counted months.
  */
 export function generatePayments(item: RecurringItem, calendar: CalendarMonth): Payment[] {
-  const createPayment = getPaymentFactory(item);
-  const payments: Payment[] = [];
-  forEachOccurrence(item.schedules, calendar, (key, scheduledDate, schedule) => {
-    const payment = createPayment(key, scheduledDate, schedule);
-    if (payment) payments.push(payment);
-  });
-  return payments;
+  const compiled = compileItem(item);
+  const onlyPeriod = compiled.periods.length === 1 && compiled.periods[0];
+  if (onlyPeriod) return generatePeriodPayments(compiled, onlyPeriod, calendar);
+  return filterPeriods(compiled.periods, calendar.month).flatMap((period) =>
+    generatePeriodPayments(compiled, period, calendar),
+  );
 }
 
 export const isCounted = ({ item, scheduledDate }: Payment) => scheduledDate >= item.startDate;

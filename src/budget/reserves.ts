@@ -8,7 +8,7 @@ import {
 } from './calendar';
 import { compareText } from './collections';
 import { getCycleLength, isDayBased, isLongerThanAMonth } from './interval';
-import { sumFirstParts } from './money';
+import { sumParts } from './money';
 import type { Ledger } from './month';
 import { findNextPayment, type Payment } from './payments';
 import { getCreationMonth } from './terms';
@@ -47,14 +47,13 @@ function calculateReserve(bill: Payment, index: number, roundingUnit: number): R
   if (index < cycleStartIndex || index < savingStartIndex) return undefined;
 
   const sumSavedBefore = (endIndex: number) =>
-    sumFirstParts(bill.amountCents, cycleMonths, endIndex - cycleStartIndex, roundingUnit);
+    sumParts(bill.amountCents, cycleMonths, 0, endIndex - cycleStartIndex, roundingUnit);
   const cents = sumSavedBefore(index + 1);
   if (savingStartIndex <= cycleStartIndex || index >= dueIndex) return { bill, cents };
 
   const missedCents = sumSavedBefore(savingStartIndex);
   const monthCount = dueIndex - savingStartIndex;
-  const sumCaughtUp = (count: number) =>
-    sumFirstParts(missedCents, monthCount, count, roundingUnit);
+  const sumCaughtUp = (count: number) => sumParts(missedCents, monthCount, 0, count, roundingUnit);
   const caughtUpCents = sumCaughtUp(index - savingStartIndex);
   const catchUp = {
     remainingCents: missedCents - caughtUpCents,

@@ -8,7 +8,7 @@ import {
   getMonthIndex,
   getMonthIndexOfDayNumber,
 } from './calendar';
-import { appendRuleDates, getDayRules } from './dayRules';
+import { getDayRules, listRuleDays } from './dayRules';
 import { getCycleLength, isDayBased, isOneOff, isSameFrequency } from './interval';
 import { memoizeByIdentity } from './memoize';
 import { LAST_MONTH } from '../constants/limits';
@@ -17,18 +17,40 @@ import type { Schedule } from '../types/schedule';
 
 export const LAST_MONTH_INDEX = getMonthIndex(LAST_MONTH);
 
-/** A schedule in integers. `anchor` is a day number if it `usesDays`, otherwise a month index. */
-const getGrid = memoizeByIdentity((schedule: Schedule) => {
+/** A schedule in integers. */
+export interface Grid {
+  schedule: Schedule;
+  /** Whether `anchor` and `step` count days. Otherwise they count months. */
+  usesDays: boolean;
+  anchor: number;
+  step: number;
+  /** For a schedule in chosen months, whether each month from January is among them. */
+  seasonFlags: boolean[] | undefined;
+  /** Month and year units: caches the due days by a month's `layoutIndex`. */
+  daysByLayout: number[][];
+}
+
+const NO_DAYS: readonly number[] = [];
+
+/** Schedules without day rules share one `daysByLayout` for each day of the month. */
+const sharedDaysByLayout: number[][][] = [];
+
+export function createGrid(schedule: Schedule): Grid {
   const { anchorDate } = schedule;
   const usesDays = isDayBased(schedule);
   return {
+    schedule,
     usesDays,
+    anchor: usesDays ? getDayNumber(anchorDate) : getMonthIndex(anchorDate),
     // A one-off repeats after a span longer than the calendar.
     step: isOneOff(schedule) ? LAST_MONTH_INDEX + 1 : getCycleLength(schedule),
-    anchor: usesDays ? getDayNumber(anchorDate) : getMonthIndex(anchorDate),
-    anchorDay: getDayOfMonth(anchorDate),
+    seasonFlags:
+      schedule.months && Array.from({ length: 12 }, (_, index) => includesMonth(schedule, index)),
+    daysByLayout: schedule.dayRules ? [] : (sharedDaysByLayout[getDayOfMonth(anchorDate)] ??= []),
   };
-});
+}
+
+export const getGrid = memoizeByIdentity(createGrid);
 
 /** The smallest `anchor + n × step` that is at least `min`, for any integer n. */
 function roundUpToStep(min: number, anchor: number, step: number): number {
@@ -39,34 +61,36 @@ function roundUpToStep(min: number, anchor: number, step: number): number {
 export const includesMonth = ({ months }: Schedule, index: number): boolean =>
   !months || months.includes((index % 12) + 1);
 
-/**
- * Lists the scheduled dates within consecutive `calendars`, before any weekend shift. It computes
- * the first one directly, so the cost does not depend on the distance from the anchor.
- */
+/** It computes the first day directly, so the cost does not depend on the distance from the anchor. */
+function listStepDays({ anchor, step }: Grid, { firstDay, length }: CalendarMonth): number[] {
+  const days: number[] = [];
+  const first = roundUpToStep(firstDay, anchor, step) - firstDay + 1;
+  for (let day = first; day <= length; day += step) days.push(day);
+  return days;
+}
+
+/** Lists the days of one month on which a schedule is due. `getDate` clamps them. */
+export function listDueDays(grid: Grid, calendar: CalendarMonth): readonly number[] {
+  if (grid.seasonFlags && !grid.seasonFlags[calendar.index % 12]) return NO_DAYS;
+  if (grid.usesDays) return listStepDays(grid, calendar);
+  if ((calendar.index - grid.anchor) % grid.step !== 0) return NO_DAYS;
+  return (grid.daysByLayout[calendar.layoutIndex] ??= listRuleDays(grid.schedule, calendar));
+}
+
+/** Lists the scheduled dates within consecutive `calendars`, before any weekend shift. */
 export function listScheduledDates(schedule: Schedule, calendars: readonly CalendarMonth[]): Day[] {
+  const grid = getGrid(schedule);
+  const monthStep = grid.usesDays ? 1 : grid.step;
+  const cachedDays = grid.usesDays || grid.seasonFlags ? undefined : grid.daysByLayout;
   const dates: Day[] = [];
-  const first = calendars[0];
-  if (!first) return dates;
-  const { dayRules, months } = schedule;
-  const { usesDays, step, anchor, anchorDay } = getGrid(schedule);
-
-  if (usesDays) {
-    let day = roundUpToStep(first.firstDay, anchor, step) - first.firstDay + 1;
-    for (const calendar of calendars) {
-      const isIncluded = !months || includesMonth(schedule, calendar.index);
-      for (; day <= calendar.length; day += step) {
-        if (isIncluded) dates.push(calendar.dates[day] ?? getDate(calendar, day));
-      }
-      day -= calendar.length;
+  let offset = roundUpToStep(0, grid.anchor - (calendars[0]?.index ?? 0), monthStep);
+  // Without a JIT, `for...of` would cost more than the bodies of these loops.
+  for (let calendar = calendars[offset]; calendar; calendar = calendars[(offset += monthStep)]) {
+    const days = cachedDays?.[calendar.layoutIndex] ?? listDueDays(grid, calendar);
+    for (let position = 0; position < days.length; position += 1) {
+      const day = days[position];
+      if (day) dates.push(calendar.dates[day] ?? getDate(calendar, day));
     }
-    return dates;
-  }
-
-  let offset = roundUpToStep(0, anchor - first.index, step);
-  for (let calendar = calendars[offset]; calendar; calendar = calendars[(offset += step)]) {
-    if (months && !includesMonth(schedule, calendar.index)) continue;
-    if (dayRules) appendRuleDates(dates, dayRules, calendar);
-    else dates.push(calendar.dates[anchorDay] ?? getDate(calendar, anchorDay));
   }
   return dates;
 }
@@ -80,8 +104,7 @@ export function findNextDueIndex(schedule: Schedule, minIndex: number): number {
 }
 
 /** The index of the last month up to `maxIndex` that a repeating interval hits. Ignores `months`. */
-export function findPreviousDueIndex(schedule: Schedule, maxIndex: number): number {
-  const { usesDays, step, anchor } = getGrid(schedule);
+export function findPreviousDueIndex({ usesDays, step, anchor }: Grid, maxIndex: number): number {
   return usesDays
     ? getMonthIndexOfDayNumber(
         roundUpToStep(getCalendarMonth(maxIndex + 1).firstDay, anchor, step) - step,

@@ -1,12 +1,13 @@
 // Divides the payments of a spread item with a month or year unit over the months.
 import { getCalendarMonth, getMonthIndex } from './calendar';
+import type { CompiledItem } from './compiledItem';
 import { findIndexAt } from './history';
 import { getCycleLength } from './interval';
-import { divideDown, sumFirstParts } from './money';
-import { forEachOccurrence } from './occurrences';
-import { getPaymentFactory, type Payment } from './payments';
+import { divideDown, sumParts } from './money';
+import type { SchedulePeriod } from './occurrences';
+import { generatePeriodPayments, type Payment } from './payments';
 import { findPreviousDueIndex, includesMonth } from './schedule';
-import type { DateEnd, RecurringItem } from '../types/item';
+import type { DateEnd } from '../types/item';
 import type { Schedule } from '../types/schedule';
 
 /** The part of one payment that one month books. */
@@ -14,9 +15,6 @@ export interface Share {
   payment: Payment;
   cents: number;
 }
-
-/** A monthly schedule in chosen months. Its cycle is the year. */
-const isSeasonal = (schedule: Schedule) => getCycleLength(schedule) === 1;
 
 /** Returns the first end of the item, current or former, on or after the date of `payment`. */
 export function findEndAfter({ item, scheduledDate }: Payment): DateEnd | undefined {
@@ -44,7 +42,7 @@ function sumSeasonalShares(
     if (!includesMonth(schedule, getMonthIndex(key) + offset)) inactiveCount += 1;
   }
   return (
-    ownCents + sumFirstParts(amountCents - ownCents, 12 - activeCount, inactiveCount, roundingUnit)
+    ownCents + sumParts(amountCents - ownCents, 12 - activeCount, 0, inactiveCount, roundingUnit)
   );
 }
 
@@ -58,15 +56,13 @@ function sumShares(payment: Payment, start: number, end: number, roundingUnit: n
       sumSeasonalShares(payment, start, roundingUnit)
     );
   }
-  const partCents = divideDown(amountCents, cycleLength, roundingUnit);
-  return (end >= cycleLength ? amountCents : partCents * end) - partCents * start;
+  return sumParts(amountCents, cycleLength, start, end, roundingUnit);
 }
 
 /** The first month whose payments under a seasonal `schedule` can have a share in month `index`. */
-function getSeasonStartIndex(item: RecurringItem, schedule: Schedule, index: number): number {
+function getSeasonStartIndex(compiled: CompiledItem, schedule: Schedule, index: number): number {
   // A due month has shares of earlier payments only if the item ends in it.
-  const canEnd = item.end !== undefined || item.pauses.length > 0;
-  return includesMonth(schedule, index) && !canEnd ? index : index - 11;
+  return includesMonth(schedule, index) && !compiled.hasEndOrPause ? index : index - 11;
 }
 
 /**
@@ -80,37 +76,49 @@ function findShare(
   roundingUnit: number,
 ): Share | undefined {
   if (payment.isSkipped) return index === dueIndex ? { payment, cents: 0 } : undefined;
-  const end = findEndAfter(payment);
-  const endIndex = end ? getMonthIndex(end.date) : Infinity;
-  if (index > endIndex) return undefined;
   const offset = index - dueIndex;
-  const booksRest = index === endIndex && !end?.isRefunded;
+  const end = findEndAfter(payment);
+  if (end && index > getMonthIndex(end.date)) return undefined;
+  const booksRest = end && !end.isRefunded && index === getMonthIndex(end.date);
   return {
     payment,
     cents: sumShares(payment, offset, booksRest ? Infinity : offset + 1, roundingUnit),
   };
 }
 
-/** Lists the shares that the payments under `schedules` have in the month `index`, oldest first. */
+function listBills(compiled: CompiledItem, period: SchedulePeriod, dueIndex: number): Payment[] {
+  const cached = compiled.cachedBills;
+  if (cached?.period === period && cached.dueIndex === dueIndex) return cached.payments;
+  const payments = generatePeriodPayments(compiled, period, getCalendarMonth(dueIndex));
+  compiled.cachedBills = { period, dueIndex, payments };
+  return payments;
+}
+
+const NO_SHARES: readonly Share[] = [];
+
+/** Lists the shares that a spread item has in the month `index`, oldest first. */
 export function listShares(
-  item: RecurringItem,
-  schedules: readonly Schedule[],
+  compiled: CompiledItem,
   index: number,
   roundingUnit: number,
-): Share[] {
-  const createPayment = getPaymentFactory(item);
-  const shares: Share[] = [];
-  schedules.forEach((spreadSchedule) => {
-    const hasSeason = spreadSchedule.months !== undefined && isSeasonal(spreadSchedule);
-    const lastIndex = hasSeason ? index : findPreviousDueIndex(spreadSchedule, index);
-    let dueIndex = hasSeason ? getSeasonStartIndex(item, spreadSchedule, index) : lastIndex;
+): readonly Share[] {
+  let shares = NO_SHARES;
+  const { periods } = compiled;
+  // Without a JIT, `for...of` would cost more than the bodies of these loops.
+  for (let position = 0, period = periods[0]; period; period = periods[(position += 1)]) {
+    const { grid } = period;
+    if (!period.canSpread || grid.usesDays) continue;
+    const lastIndex = findPreviousDueIndex(grid, index);
+    // A monthly schedule can be spread only if it is seasonal.
+    let dueIndex =
+      grid.step === 1 ? getSeasonStartIndex(compiled, grid.schedule, index) : lastIndex;
     for (; dueIndex <= lastIndex; dueIndex += 1) {
-      forEachOccurrence(item.schedules, getCalendarMonth(dueIndex), (key, date, schedule) => {
-        const payment = schedule === spreadSchedule && createPayment(key, date, schedule);
-        const share = payment && findShare(payment, dueIndex, index, roundingUnit);
-        if (share) shares.push(share);
-      });
+      const bills = listBills(compiled, period, dueIndex);
+      for (let billIndex = 0, bill = bills[0]; bill; bill = bills[(billIndex += 1)]) {
+        const share = findShare(bill, dueIndex, index, roundingUnit);
+        if (share) shares = shares === NO_SHARES ? [share] : [...shares, share];
+      }
     }
-  });
+  }
   return shares;
 }

@@ -8,7 +8,7 @@ import type { Day } from '../../types/calendar';
 import type { RecurringItem } from '../../types/item';
 import { getCalendarMonth, getMonthIndex } from '../calendar';
 import { applyWeekendShift } from '../dayRules';
-import { type Entry, listEntries, listEntryPayments } from '../entries';
+import { type Entry, getEntryId, listEntries, listEntryPayments } from '../entries';
 import { findScheduledPayment, isCounted, type Payment } from '../payments';
 
 /** The due date without a manual move. */
@@ -63,7 +63,8 @@ export function calculateRestoredCents(entry: Entry, roundingUnit: number): numb
     getCalendarMonth(getMonthIndex(entry.month)),
     roundingUnit,
   );
-  return (entries.find(({ id }) => id === entry.id) ?? entry).amountCents;
+  const entryId = getEntryId(entry.payment);
+  return (entries.find(({ payment }) => getEntryId(payment) === entryId) ?? entry).amountCents;
 }
 
 /** The bills that a share's entry offers: those due in its month, or else its source and the next. */

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePaymentStatusProps } from './usePaymentStatusProps';
-import { findBillDueDate } from '../../budget/entries';
+import { findBillDueDate, getEntryId } from '../../budget/entries';
 import type { ItemMonth } from '../../budget/itemMonths';
 import { getPaymentStatus } from '../../budget/paymentStatus';
 import { useFormat, useToday } from '../../hooks/store';
@@ -64,7 +64,7 @@ export const EntryRow = memo(function EntryRow({ itemMonth, position }: Props) {
 
   function openEntries() {
     if (entries.length > 1) navigation.navigate('ItemEntries', { month, itemId: item.id });
-    else navigation.navigate('EntryDetail', { month, entryId: entry.id });
+    else navigation.navigate('EntryDetail', { month, entryId: getEntryId(entry.payment) });
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { listEntryPayments } from '../../budget/entries';
+import { getEntryId, listEntryPayments } from '../../budget/entries';
 import { StackedScreen } from '../../components/common/Screen';
 import { AverageEntry } from '../../components/entries/AverageEntry';
 import { NoEntries } from '../../components/entries/NoEntries';
@@ -16,7 +16,9 @@ import type { ScreenProps } from '../../types/routes';
 function useEntry(month: Month, entryId: string) {
   const { income, expenses, deleted } = useMonth(month);
   const isFocused = useIsFocused();
-  const stored = [...income, ...expenses, ...deleted].find(({ id }) => id === entryId);
+  const stored = [...income, ...expenses, ...deleted].find(
+    ({ payment }) => getEntryId(payment) === entryId,
+  );
   const [entry, setEntry] = useState(stored);
   if (isFocused && entry !== stored) setEntry(stored);
   return entry;
