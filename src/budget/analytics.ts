@@ -3,7 +3,7 @@ import { pickLater, sumBy } from './collections';
 import { type Entry, getCentsPaidBy } from './entries';
 import { divideHalfUp, calculateMedian, calculatePercent } from './money';
 import { calculateIncomeShares, type Ledger, type MonthTotals } from './month';
-import { addToTotals, createEmptyTotals, mapItemMonths, sumEntries } from './monthSeries';
+import { createMonthSums, mapItemMonths, sumEntries, toMonthTotals } from './monthSeries';
 import type { Month } from '../types/calendar';
 import type { Person } from '../types/household';
 
@@ -51,28 +51,34 @@ export function createReport(
   const baselineStart = pickLater(shiftMonth(startMonth, -BASELINE_MONTH_COUNT), firstMonth);
   const startIndex = countMonthsBetween(baselineStart, startMonth);
   const range = { firstMonth: baselineStart, monthCount: startIndex + REPORT_MONTH_COUNT };
-  const months = createEmptyTotals(range);
+  const sums = createMonthSums(range);
   const centsByCategory = new Map<string, number>();
   const centsByPerson = new Map<string, number>();
   const [first, second] = people;
-  const summarizeEntries = (entries: Entry[]) => ({ entries, cents: sumEntries(entries) });
+  const summarizeEntries = (entries: Entry[]) => ({
+    cents: sumEntries(entries),
+    firstCents: first ? sumBy(entries, (entry) => getCentsPaidBy(entry, first.id)) : 0,
+  });
 
   for (const item of items) {
-    const itemMonths = mapItemMonths(item, range, roundingUnit, summarizeEntries);
-    months.forEach((totals, index) =>
-      addToTotals(totals, item.kind, itemMonths[index]?.cents ?? 0),
-    );
+    const kindSums = sums[item.kind];
+    let cents = 0;
+    let firstCents = 0;
+    mapItemMonths(item, range, roundingUnit, summarizeEntries).forEach((itemMonth, index) => {
+      kindSums[index] = (kindSums[index] ?? 0) + itemMonth.cents;
+      if (index < startIndex) return;
+      cents += itemMonth.cents;
+      firstCents += itemMonth.firstCents;
+    });
     if (item.kind === 'income') continue;
 
-    const entries = itemMonths.slice(startIndex).flatMap((itemMonth) => itemMonth.entries);
-    const cents = sumEntries(entries);
-    // The second person takes the remainder, as in Fair Split.
-    const firstCents = first ? sumBy(entries, (entry) => getCentsPaidBy(entry, first.id)) : 0;
     addToSum(centsByCategory, item.categoryId, cents);
     if (first) addToSum(centsByPerson, first.id, firstCents);
+    // The second person takes the remainder, as in Fair Split.
     if (second) addToSum(centsByPerson, second.id, cents - firstCents);
   }
-  return { trends: months.map(createTrend).slice(startIndex), centsByCategory, centsByPerson };
+  const trends = toMonthTotals(sums, range).map(createTrend).slice(startIndex);
+  return { trends, centsByCategory, centsByPerson };
 }
 
 /** Monthly averages over one month or more. Available is the difference of the other two. */

@@ -1,10 +1,11 @@
 // Books a range of months faster than `bookMonth` would, by reusing the months that repeat.
 import { getCalendarMonth, getMonthIndex, listMonthsFrom } from './calendar';
-import { sumBy } from './collections';
-import { type Entry, listEntries } from './entries';
+import { type CompiledItem, compileItem } from './compiledItem';
+import { type Entry, forEachEntry } from './entries';
 import { getCycleLength, isDayBased, isOneOff } from './interval';
 import type { Ledger, MonthTotals } from './month';
-import type { Month } from '../types/calendar';
+import { findPreviousDueIndex } from './schedule';
+import type { Day, Month } from '../types/calendar';
 import type { ItemKind, RecurringItem } from '../types/item';
 import type { Schedule } from '../types/schedule';
 
@@ -25,23 +26,62 @@ function getItemPeriod({ schedules, end }: RecurringItem): number | undefined {
   return hasOnePeriod && !end?.paymentCount ? period : undefined;
 }
 
-/** The indexes of the months that any field of `item` names. Only these interrupt the repetition. */
-function listEventIndexes(item: RecurringItem, minMonth: Month): number[] {
-  const dates = [item.startDate, item.end?.date, ...Object.keys(item.shareOverrides ?? {})];
-  for (const { from, value } of item.schedules) dates.push(from, value.anchorDate);
-  for (const { from } of item.amounts) dates.push(from);
-  for (const { from } of item.payers) dates.push(from);
-  for (const { from, to, formerEnd } of item.pauses) dates.push(from, to, formerEnd?.date);
-  for (const [key, { dueDate }] of Object.entries(item.paymentOverrides ?? {})) {
-    dates.push(key, dueDate);
-  }
-  return dates.flatMap((date) => (date && date >= minMonth ? getMonthIndex(date) : []));
+/** Calls `visit` with each date that `item` names. Only these interrupt the repetition. */
+function forEachEventDate(
+  { item, paymentOverrides, shareOverrides }: CompiledItem,
+  visit: (date: Day | Month | undefined) => void,
+) {
+  visit(item.startDate);
+  visit(item.end?.date);
+  item.amounts.forEach(({ from }) => visit(from));
+  item.payers.forEach(({ from }) => visit(from));
+  item.schedules.forEach(({ from, value }) => [from, value.anchorDate].forEach(visit));
+  item.pauses.forEach(({ from, to, formerEnd }) => [from, to, formerEnd?.date].forEach(visit));
+  paymentOverrides?.forEach(({ dueDate }, key) => [key, dueDate].forEach(visit));
+  shareOverrides?.forEach((_, month) => visit(month));
+}
+
+/** The position of the month `index` in the item's cycle, if all its schedules agree on it. */
+function findCyclePosition({ periods }: CompiledItem, index: number): number | undefined {
+  const positions = periods.map(({ grid }) => index - findPreviousDueIndex(grid, index));
+  return positions.every((position) => position === positions[0]) ? positions[0] : undefined;
 }
 
 /**
- * Returns `summarize(entries)` for each month of the range, without deleted entries. A month reuses
- * the result from one period earlier unless an event falls into either period, so `summarize` must
- * depend only on amounts and payers.
+ * For each month of the range, the distance to an earlier one with the same amounts and payers, or
+ * 0. A month repeats the one a period earlier unless an event falls into either period. Between the
+ * second and the last month of a cycle, it repeats the previous one unless either has an event.
+ */
+function listRepeatDistances(compiled: CompiledItem, firstIndex: number, monthCount: number) {
+  const distances = new Array<number>(monthCount).fill(0);
+  const period = getItemPeriod(compiled.item);
+  if (!period) return distances;
+
+  const eventOffsets: number[] = [];
+  const minMonth = getCalendarMonth(firstIndex - Math.min(period, monthCount)).month;
+  forEachEventDate(compiled, (date) => {
+    if (date && date >= minMonth) eventOffsets.push(getMonthIndex(date) - firstIndex);
+  });
+  const clearAfterEvents = (count: number) =>
+    eventOffsets.forEach((offset) =>
+      distances.fill(0, Math.max(offset, 0), Math.max(offset + count, 0)),
+    );
+
+  distances.fill(period, period);
+  clearAfterEvents(2 * period);
+  const firstPosition = period > 3 ? findCyclePosition(compiled, firstIndex) : undefined;
+  if (firstPosition === undefined) return distances;
+  for (let offset = 1; offset < monthCount; offset += 1) {
+    const position = (firstPosition + offset) % period;
+    if (position > 1 && position < period - 1) distances[offset] = 1;
+  }
+  clearAfterEvents(2);
+  return distances;
+}
+
+/**
+ * Returns `summarize(entries)` for each month of the range, without deleted entries. Months that
+ * repeat share one result, so `summarize` must depend only on amounts and payers.
  */
 export function mapItemMonths<Result extends number | object>(
   item: RecurringItem,
@@ -49,51 +89,53 @@ export function mapItemMonths<Result extends number | object>(
   roundingUnit: number,
   summarize: (entries: Entry[]) => Result,
 ): Result[] {
+  const compiled = compileItem(item);
   const firstIndex = getMonthIndex(firstMonth);
-  const period = Math.min(getItemPeriod(item) ?? monthCount, monthCount);
-  const isRepeated = new Array<boolean>(monthCount).fill(false).fill(true, period);
-  for (const index of listEventIndexes(item, getCalendarMonth(firstIndex - period).month)) {
-    const offset = index - firstIndex;
-    isRepeated.fill(false, Math.max(offset, 0), offset + 2 * period);
-  }
-
-  const summarizeMonth = (index: number) =>
-    summarize(
-      listEntries(item, getCalendarMonth(index), roundingUnit).filter((entry) => !entry.isDeleted),
-    );
+  const distances = listRepeatDistances(compiled, firstIndex, monthCount);
   const results: Result[] = [];
+  let entries: Entry[] = [];
+  const addEntry = (entry: Entry) => entry.isDeleted || entries.push(entry);
   for (let offset = 0; offset < monthCount; offset += 1) {
-    const repeated = isRepeated[offset] ? results[offset - period] : undefined;
-    results.push(repeated ?? summarizeMonth(firstIndex + offset));
+    const distance = distances[offset];
+    let result = distance ? results[offset - distance] : undefined;
+    if (result === undefined) {
+      entries = [];
+      forEachEntry(compiled, getCalendarMonth(firstIndex + offset), roundingUnit, addEntry);
+      result = summarize(entries);
+    }
+    results.push(result);
   }
   return results;
 }
 
-export function createEmptyTotals({ firstMonth, monthCount }: MonthRange): MonthTotals[] {
-  return listMonthsFrom(firstMonth, monthCount).map((month) => ({
-    month,
-    incomeCents: 0,
-    expenseCents: 0,
-    availableCents: 0,
-  }));
+/** The income and the expenses of each month of a range. */
+type MonthSums = Record<ItemKind, number[]>;
+
+export const createMonthSums = ({ monthCount }: MonthRange): MonthSums => ({
+  income: new Array<number>(monthCount).fill(0),
+  expense: new Array<number>(monthCount).fill(0),
+});
+
+export function toMonthTotals(sums: MonthSums, range: MonthRange): MonthTotals[] {
+  return listMonthsFrom(range.firstMonth, range.monthCount).map((month, index) => {
+    const incomeCents = sums.income[index] ?? 0;
+    const expenseCents = sums.expense[index] ?? 0;
+    return { month, incomeCents, expenseCents, availableCents: incomeCents - expenseCents };
+  });
 }
 
-/** Mutates `totals`. */
-export function addToTotals(totals: MonthTotals, kind: ItemKind, cents: number): void {
-  if (kind === 'income') totals.incomeCents += cents;
-  else totals.expenseCents += cents;
-  totals.availableCents = totals.incomeCents - totals.expenseCents;
-}
+const addEntryAmount = (sum: number, { amountCents }: Entry) => sum + amountCents;
 
-export const sumEntries = (entries: readonly Entry[]): number =>
-  sumBy(entries, ({ amountCents }) => amountCents);
+export const sumEntries = (entries: readonly Entry[]): number => entries.reduce(addEntryAmount, 0);
 
 /** The totals that `bookMonth` gives for each month of `range`. */
 export function listMonthTotals({ items, roundingUnit }: Ledger, range: MonthRange): MonthTotals[] {
-  const months = createEmptyTotals(range);
+  const sums = createMonthSums(range);
   for (const item of items) {
-    const amounts = mapItemMonths(item, range, roundingUnit, sumEntries);
-    months.forEach((totals, index) => addToTotals(totals, item.kind, amounts[index] ?? 0));
+    const kindSums = sums[item.kind];
+    mapItemMonths(item, range, roundingUnit, sumEntries).forEach((cents, index) => {
+      kindSums[index] = (kindSums[index] ?? 0) + cents;
+    });
   }
-  return months;
+  return toMonthTotals(sums, range);
 }
