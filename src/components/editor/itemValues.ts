@@ -1,5 +1,6 @@
 // The values of the item form, and how they are read from an item.
 import { canSpread } from '../../budget/interval';
+import { getDefaultMode } from '../../budget/newItem';
 import type { Occurrence } from '../../budget/occurrences';
 import { moveAnchor } from '../../budget/schedule';
 import { getTerms } from '../../budget/terms';
@@ -78,11 +79,18 @@ function readPriceType({ trialEndDate, amounts }: RecurringItem): ItemChoices['p
   return amounts.length > 1 ? 'promotion' : 'constant';
 }
 
-export function readChoices({ item, shown }: FormSource): ItemChoices {
-  const { personId, isShared } = getTerms(item, shown.key);
+/** A mode that is only the default of the stored kind does not count as chosen for another `kind`. */
+export function readBookingMode({ item, shown }: FormSource, kind = item.kind) {
   const hasBookingMode = item.schedules.some(({ value }) => canSpread(value));
+  const isDefault = item.bookingMode === getDefaultMode(item.kind, shown.schedule, item.end);
+  return hasBookingMode && (kind === item.kind || !isDefault) ? item.bookingMode : undefined;
+}
+
+export function readChoices(source: FormSource): ItemChoices {
+  const { item, shown } = source;
+  const { personId, isShared } = getTerms(item, shown.key);
   return {
-    bookingMode: hasBookingMode ? item.bookingMode : undefined,
+    bookingMode: readBookingMode(source),
     categoryId: isBlankDraft(item) ? undefined : item.categoryId,
     remind: isBlankDraft(item) ? undefined : item.remind,
     kind: item.kind,

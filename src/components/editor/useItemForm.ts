@@ -10,6 +10,7 @@ import {
   type FormSource,
   type ItemChoices,
   type ItemTexts,
+  readBookingMode,
   readChoices,
   readTexts,
 } from './itemValues';
@@ -53,7 +54,11 @@ export function useItemForm(source: FormSource) {
   );
 
   const storedChoices = readChoices(source);
-  const state: FormState = { ...context, choices: { ...storedChoices, ...userChoices } };
+  const bookingMode = readBookingMode(source, userChoices.kind);
+  const state: FormState = {
+    ...context,
+    choices: { ...storedChoices, bookingMode, ...userChoices },
+  };
   const { control, getValues, handleSubmit, setValue } = useForm<ItemTexts>({
     values: readTexts(context),
     resetOptions: { keepDirtyValues: true },
