@@ -199,6 +199,39 @@ test.describe('rent of 1,000 on the 1st, with 1,100 planned from April', () => {
   });
 });
 
+test.describe('a yearly bill of 1,200 that is entered today', () => {
+  const bill = { name: 'Policy', amount: '1200', start: '2027-03-15', interval: 'yearly' };
+
+  for (const [name, wrongValue] of [
+    ['amount', '120'],
+    ['interval', 'monthly'],
+    ['interval', 'quarterly'],
+    ['start', '2028-03-15'],
+  ]) {
+    test(`books 100 in January once its ${name} is corrected from ${wrongValue}`, async ({
+      app,
+    }) => {
+      await app.start();
+      await app.addItem({ ...bill, [name]: wrongValue });
+      await app.editItem('Policy', { [name]: bill[name] });
+      await app.expectByMonth('expense-total', { '2027-01': '€100.00' });
+    });
+  }
+
+  test('as due on 15 March 2026 takes 1,440 from its next payment', async ({ app }) => {
+    await app.start();
+    await app.addItem({ ...bill, start: '2026-03-15' });
+    await app.editItem('Policy', { amount: '1440' });
+    await app.expectByMonth('expense-total', { '2027-02': '€100.00', '2027-03': '€120.00' });
+  });
+});
+
+test('pay that was entered as a cost books its real payments as an income', async ({ app }) => {
+  const pay = cost('Pay', 1480, { ...fortnightly, startDate: '2027-01-08' });
+  await startEdit(app, pay, { kind: 'income' });
+  await app.expectByMonth('available-amount', { '2027-01': '€2,960.00' });
+});
+
 test('an item that has not begun can start later', async ({ app }) => {
   await startEdit(app, cost('Gym', 30, { startDate: '2027-03-01' }), { start: '2027-05-15' });
   await app.tap('scope-postponed');

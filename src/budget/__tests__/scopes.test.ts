@@ -126,6 +126,20 @@ describe('a yearly bill that counts from this month and is first due in March', 
     },
   );
 
+  test.each([
+    [{}, 40],
+    [{ amountCents: 30_000 }, 100],
+  ])('keeps no yearly share when it is corrected to quarterly, with %j', (fields, expected) => {
+    const saved = saveWithDefaults(item, { ...fields, dueDate: '2027-03-15', interval: quarterly });
+    expect(listBookedAmounts(saved, months)).toEqual([expected, expected, expected]);
+  });
+
+  test('gets no earlier payment from a monthly plan at another price', () => {
+    const interval = { intervalUnit: 'month' };
+    const saved = saveWithDefaults(item, { dueDate: '2027-03-15', interval, amountCents: 1100 });
+    expect(listBookedAmounts(saved, months)).toEqual([10, 10, 11]);
+  });
+
   test('has a corrected payer in every share', () => {
     expect(saveWithDefaults(item, { personId: 'person-2' }).payers).toHaveLength(1);
   });
@@ -133,6 +147,30 @@ describe('a yearly bill that counts from this month and is first due in March', 
   test('keeps no wrong amount in due mode that a switch to spread would book', () => {
     const saved = saveWithDefaults({ ...item, bookingMode: 'due' }, { amountCents });
     expect(listBookedAmounts({ ...saved, bookingMode: 'spread' }, months)).toEqual([100, 100, 100]);
+  });
+});
+
+describe('a bill that starts later and is corrected to yearly on 15 March', () => {
+  const correction = { dueDate: '2027-03-15', interval: yearly };
+  const bookJanuary = (fields) => {
+    const item = cost('Insurance', 1200, { bookingMode: 'spread', ...fields });
+    return listBookedAmounts(saveWithDefaults(item, correction), [THIS_MONTH])[0];
+  };
+
+  test.each([
+    ['monthly', { startDate: '2027-03-15' }],
+    ['a one-off', { startDate: '2027-03-15', intervalUnit: 'once' }],
+    ['due a year later', { ...yearly, startDate: '2028-03-15' }],
+  ])('counts this month if it was just entered as %s', (_, fields) => {
+    expect(bookJanuary(fields)).toBe(100);
+  });
+
+  test.each([
+    ['the user chose that start', { ...yearly, startDate: '2027-04-15' }],
+    ['it begins with a trial', { startDate: '2027-03-15', trialEndDate: '2027-03-14' }],
+    ['it was planned earlier', { startDate: '2027-03-15', createdAt: '2026-11-15T09:00:00Z' }],
+  ])('does not count this month if %s', (_, fields) => {
+    expect(bookJanuary(fields)).toBe(0);
   });
 });
 

@@ -10,10 +10,11 @@ import { getCalendarMonth, getMonthIndex, getMonth } from '../calendar';
 import { pickEarlier, pickLater } from '../collections';
 import { getChangeAt } from '../history';
 import { isSameFrequency } from '../interval';
+import { findRunningOption, resolveStart } from '../newItem';
 import type { Occurrence } from '../occurrences';
 import { generatePayments, isCounted, type Payment } from '../payments';
 import { LAST_MONTH_INDEX } from '../schedule';
-import { getFirstOccurrence, startsWithFirstPayment } from '../terms';
+import { getCreationMonth, getFirstOccurrence, startsWithFirstPayment } from '../terms';
 
 /**
  * Lists the payments within `MONTH_REACH` of `shown` from which a change can start. They have its
@@ -33,7 +34,7 @@ export function listStartPayments(item: RecurringItem, shown: Occurrence): Payme
 }
 
 /** The first month that a correction reaches: the earliest start of the edited values. */
-export function getCorrectionStart(item: RecurringItem, edit: TermsEdit): Month {
+export function getCorrectionStart(item: RecurringItem, edit: TermsEdit, corrected = item): Month {
   const { shown, amountCents, schedule, personId, isShared } = edit;
   const getStart = (history: History<unknown>, editedValue: unknown) =>
     editedValue === undefined ? shown.key : getChangeAt(history, shown.key).from;
@@ -43,7 +44,7 @@ export function getCorrectionStart(item: RecurringItem, edit: TermsEdit): Month 
     getStart(item.payers, personId),
     getStart(item.shared, isShared),
   ].reduce(pickEarlier);
-  return getMonth(pickLater(from, item.startDate));
+  return getMonth(pickLater(from, pickEarlier(item.startDate, corrected.startDate)));
 }
 
 /** Applies `edit` with its due date as the first payment, if it shows that one and skips it. */
@@ -66,14 +67,38 @@ function correctsFrequency(item: RecurringItem, { shown, schedule, amountCents }
   return isNewFrequency && amountCents === undefined && shown.key === getFirstOccurrence(item).key;
 }
 
-/**
- * Whether `edit` starts from the first payment of an item that counts from an earlier month. Those
- * months rest on a bill that the user never entered, whose terms are assumed to be the first one's.
- */
-function editsAssumedTerms(item: RecurringItem, edit: TermsEdit): boolean {
+function startsAtFirstPayment(item: RecurringItem, edit: TermsEdit): boolean {
   const { key } = getFirstOccurrence(item);
-  const startsAtFirst = edit.shown.key === key && getDefaultScope(item, edit).key === key;
-  return startsAtFirst && getMonth(item.startDate) < getMonth(key);
+  return edit.shown.key === key && getDefaultScope(item, edit).key === key;
+}
+
+/**
+ * Whether `corrected` has the edited payment as its first, and counts from an earlier month. Those
+ * months rest on a bill that the user never entered, whose terms are assumed to be that payment's.
+ */
+function correctsAssumedBill(item: RecurringItem, edit: TermsEdit, corrected: RecurringItem) {
+  const { scheduledDate } = getFirstOccurrence(corrected);
+  return (
+    startsAtFirstPayment(item, edit) &&
+    scheduledDate === (edit.schedule?.anchorDate ?? edit.shown.scheduledDate) &&
+    getMonth(corrected.startDate) < getMonth(scheduledDate)
+  );
+}
+
+/**
+ * Applies `edit` as a correction. If an item that was entered this month starts later only because
+ * of its wrong schedule, it gets the start that the right one would have had.
+ */
+function applyCorrection(item: RecurringItem, edit: TermsEdit, today: Day): RecurringItem {
+  const corrected = applyTermsEdit(item, edit, 'correction');
+  const thisMonth = getMonth(today);
+  const isNew = getCreationMonth(item) === thisMonth && getMonth(item.startDate) > thisMonth;
+  if (!isNew || !edit.schedule || !startsAtFirstPayment(item, edit)) return corrected;
+
+  const hasChosenStart = startsWithFirstPayment(item) || !!findRunningOption(item, today);
+  return hasChosenStart
+    ? corrected
+    : resolveStart(corrected, today, findRunningOption(corrected, today)?.isDefault);
 }
 
 export interface ScopeOptions {
@@ -109,12 +134,12 @@ export function findScopeOptions(
     return postponed && { default: edited, postponed, hasOtherPayments: false, preselected };
   }
 
-  const corrected = applyTermsEdit(item, edit, 'correction');
+  const corrected = applyCorrection(item, edit, today);
   const correction = hasSameFigures(edited, corrected) ? undefined : corrected;
   const hasOtherPayments = listStartPayments(item, edit.shown).length > 1;
   if (!correction && !postponed && !hasOtherPayments) return undefined;
 
-  const isAssumed = editsAssumedTerms(item, edit);
+  const isAssumed = correctsAssumedBill(item, edit, corrected);
   const hasPastMonths = getMonth(item.startDate) < getMonth(today);
   const correctsInput = correctsFrequency(item, edit) || (isAssumed && !hasPastMonths);
   let preselected: ScopeOptions['preselected'] = 'default';

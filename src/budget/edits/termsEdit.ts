@@ -78,6 +78,29 @@ function anchorAtStart(
   return moveAnchor(schedule, firstDate ?? schedule.anchorDate);
 }
 
+/** Without `cents`, the prices stay. */
+function changeFrequency(
+  item: RecurringItem,
+  replaced: Occurrence,
+  schedule: Schedule,
+  cents: number | undefined,
+): RecurringItem {
+  return cents === undefined
+    ? changeSchedule(item, replaced, schedule)
+    : changePlan(item, replaced, schedule, cents);
+}
+
+/** Like `changeFrequency`, but an initial schedule leaves no shares before its first payment. */
+const correctFrequency: typeof changeFrequency = (item, replaced, schedule, cents) => {
+  const isInitial = replaced.schedule === item.schedules[0].value;
+  if (!isInitial || getMonth(item.startDate) === getMonth(replaced.key)) {
+    return changeFrequency(item, replaced, schedule, cents);
+  }
+  const fromFirstPayment = { ...item, startDate: replaced.scheduledDate };
+  const corrected = changeFrequency(fromFirstPayment, replaced, schedule, cents);
+  return { ...corrected, startDate: pickEarlier(item.startDate, corrected.startDate) };
+};
+
 /** Returns `item` with `edit` applied. The preview and the save both use this result. */
 export function applyTermsEdit(
   item: RecurringItem,
@@ -105,7 +128,10 @@ export function applyTermsEdit(
   // The shown amount also applies if the replaced payment belongs to another plan.
   const cents = amountCents ?? getChangeAt(item.amounts, shown.key).value;
   const isNewPrice = amountCents !== undefined || !isSameFrequency(start.schedule, shown.schedule);
-  if (isNewFrequency && isNewPrice) return changePlan(edited, start, anchored, cents);
+  if (isNewFrequency) {
+    const applyFrequency = isCorrection ? correctFrequency : changeFrequency;
+    return applyFrequency(edited, start, anchored, isNewPrice ? cents : undefined);
+  }
   if (amountCents !== undefined)
     edited = changeAmount(edited, getFrom(item.amounts), cents, through);
   return anchored ? changeSchedule(edited, start, anchored) : edited;

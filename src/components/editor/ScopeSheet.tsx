@@ -38,7 +38,7 @@ export function ScopeSheet({ stored, updated, edit, options, onClose }: Props) {
     name: options.preselected,
     edited: options[options.preselected] ?? options.default,
   });
-  const { title, rows } = useScopeLabels(updated, edit, selection.start);
+  const { title, rows } = useScopeLabels(updated, edit, options, selection.start);
 
   async function pickStart() {
     const start = await pickPayment(

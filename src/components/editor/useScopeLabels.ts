@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getCorrectionStart } from '../../budget/edits/scopes';
+import { getCorrectionStart, type ScopeOptions } from '../../budget/edits/scopes';
 import { getDefaultScope, type TermsEdit } from '../../budget/edits/termsEdit';
 import type { Occurrence } from '../../budget/occurrences';
 import { findNextPayment } from '../../budget/payments';
@@ -10,7 +10,12 @@ import type { Day } from '../../types/calendar';
 import type { RecurringItem } from '../../types/item';
 
 /** The wording of the scope sheet. `otherStart` is the payment picked for "another payment". */
-export function useScopeLabels(item: RecurringItem, edit: TermsEdit, otherStart?: Occurrence) {
+export function useScopeLabels(
+  item: RecurringItem,
+  edit: TermsEdit,
+  { correction }: ScopeOptions,
+  otherStart?: Occurrence,
+) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -37,7 +42,7 @@ export function useScopeLabels(item: RecurringItem, edit: TermsEdit, otherStart?
   }
 
   function getCorrectionLabel(): string {
-    const month = format.shortMonth(getCorrectionStart(item, edit));
+    const month = format.shortMonth(getCorrectionStart(item, edit, correction));
     if (!editsOnly('amountCents')) return t('editor.scope.correction', { month });
     const amount = format.money(getTerms(item, shown.key).amountCents);
     return t('editor.scope.amountCorrection', { amount, month });
