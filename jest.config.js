@@ -3,7 +3,7 @@ const ios = require('jest-expo/ios/jest-preset');
 
 /** Packages that ship only modules or untranspiled source. */
 const TRANSPILED =
-  '@?react-native|@?expo|@react-navigation|standard-navigation|@reduxjs|immer|react-redux|uuid|@exodus';
+  '@?react-native|@?expo|@react-navigation|standard-navigation|@reduxjs|immer|react-redux|uuid|@exodus|ensure-string';
 
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/dist'],

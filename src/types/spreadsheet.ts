@@ -33,13 +33,23 @@ export interface TableRow {
   cells: string[];
 }
 
+/** The rows from one header to the next. */
+export interface TableSection {
+  header?: TableRow;
+  rows: TableRow[];
+  /** Set if the section's columns differ from the table's. */
+  roles?: ColumnRole[];
+}
+
 /** The list that was found in a worksheet. */
 export interface Table {
   sheetName?: string;
-  /** The non-empty rows above `header`, such as a title. */
+  /** The non-empty rows above the first section, such as a title. */
   preamble: TableRow[];
+  sections: TableSection[];
+  /** The header with the most known titles. */
   header?: TableRow;
-  /** The non-empty rows below `header`. */
+  /** The rows of all sections that have the columns of `header`. */
   rows: TableRow[];
   /** The detected role of each column. */
   roles: ColumnRole[];

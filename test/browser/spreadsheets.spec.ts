@@ -38,6 +38,27 @@ test('the preview shows the monthly total and why rows are left out', async ({ a
   ]);
 });
 
+test('a list without intervals says once that its amounts count as monthly', async ({ app }) => {
+  await pickAtFirstLaunch(app, 'Garage,60\nChoir,12');
+  await expect(app.get('spreadsheet-summary')).toContainText('count as monthly');
+  await expect(app.get('spreadsheet-row', 'Choir')).not.toContainText('Assumed');
+});
+
+test('a single row without an interval says that it is assumed', async ({ app }) => {
+  await pickAtFirstLaunch(app, 'Garage,600,yearly\nChoir,12,');
+  await expect(app.get('spreadsheet-row', 'Choir')).toContainText('Assumed to be monthly');
+});
+
+test('the preview names the columns that are not used', async ({ app }) => {
+  await pickAtFirstLaunch(app, LIST);
+  await expect(app.get('spreadsheet-summary')).toContainText('Column not used: Previous');
+});
+
+test('a Windows-1252 file keeps its umlauts and euro signs', async ({ app }) => {
+  await pickAtFirstLaunch(app, Buffer.from('Müll;12,50 \x80', 'latin1'));
+  await expect(app.get('spreadsheet-row', 'Müll')).toContainText('€12.50');
+});
+
 test('rows are pasted from the empty Home', async ({ app }) => {
   await app.start('?locale=en-IE');
   await app.tap('spreadsheet-start');
@@ -157,10 +178,10 @@ test('the items and a year are exported', async ({ app }) => {
 });
 
 test('the libraries load with the first file and not at launch', async ({ app, page }) => {
-  // A string from each of papaparse, chardet, @exodus/bytes, read-excel-file and fflate.
+  // A string from each of papaparse, ensure-string, @exodus/bytes, read-excel-file and fflate.
   const markers = [
     'UndetectableDelimiter',
-    'ISO-2022-KR',
+    'blob must be a string',
     'x-mac-cyrillic',
     'xl/sharedStrings.xml',
     'invalid zip data',

@@ -103,6 +103,16 @@ test('after a render error, recovery retries with the data intact', async () => 
   expect(app.get('available-amount')).toHaveTextContent('€2,000.00');
 });
 
+test.each([
+  ['Windows-1252', Buffer.from('Müllabfuhr;12,50 \x80', 'latin1')],
+  ['UTF-16', Buffer.from('\uFEFFMüllabfuhr;12,50 €', 'utf16le')],
+])("a list in %s is read although the phone's TextDecoder lacks it", async (_, bytes) => {
+  await app.launch();
+  system.responses.documentPicker = bytes;
+  await app.tap('onboarding-import');
+  expect(app.get('spreadsheet-row')).toHaveTextContent(/Müllabfuhr.*€12\.50/);
+});
+
 describe('the save sheet for a rent rise', () => {
   const MONTH_LABELS = ['February 2027', 'March 2027'];
 

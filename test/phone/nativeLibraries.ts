@@ -113,10 +113,10 @@ jest.doMock('react-native-keyboard-controller', () =>
 );
 
 // With Node's Buffer present, the library would take Expo's UTF-8-only TextDecoder for a full one.
-jest.doMock('@exodus/bytes/encoding.js', () => {
+jest.doMock('@exodus/bytes/encoding-lite.js', () => {
   const { Buffer } = globalThis;
   globalThis.Buffer = undefined;
-  const library = jest.requireActual('@exodus/bytes/encoding.js');
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
   globalThis.Buffer = Buffer;
   return library;
 });

@@ -75,6 +75,7 @@ export function PreviewList({ preview, header }: PreviewProps & { header: ReactE
             {...line}
             target={target}
             isSelected={isSelected(line.row)}
+            isEveryIntervalAssumed={preview.isEveryIntervalAssumed}
             onTick={tickRow}
             onEdit={editRow}
           />

@@ -10,13 +10,15 @@ interface Props {
   target: ImportTarget;
   position: RowPosition;
   isSelected: boolean;
+  /** If true, the summary states the assumed interval once for all rows. */
+  isEveryIntervalAssumed: boolean;
   onTick(index: number, isTicked: boolean): void;
   onEdit(row: PreviewRow): void;
 }
 
 export const PreviewListRow = memo(function PreviewListRow(props: Props) {
-  const { row, target, position, isSelected, onTick, onEdit } = props;
-  const { item, draft, source, category, person, incomeEvidence } = row;
+  const { row, target, position, isSelected, isEveryIntervalAssumed, onTick, onEdit } = props;
+  const { item, draft, source, category, person, assumptions } = row;
   const { t } = useTranslation();
 
   const title = item?.name ?? shortenCell(draft.name || source.cells.filter(Boolean).join(' · '));
@@ -43,7 +45,9 @@ export const PreviewListRow = memo(function PreviewListRow(props: Props) {
 
   const footnotes = [
     person.id !== target.people[0].id && person.name,
-    incomeEvidence && t(`spreadsheet.incomeEvidence.${incomeEvidence}`),
+    ...assumptions
+      .filter((assumption) => assumption !== 'monthly' || !isEveryIntervalAssumed)
+      .map((assumption) => t(`spreadsheet.assumption.${assumption}`)),
   ];
   return (
     <ListRow

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { joinNames, shortenCell } from './describeRow';
+import { getColumnTitle, joinNames, shortenCell } from './describeRow';
 import type { PreviewProps } from './usePreview';
 import { groupBy } from '../../budget/collections';
 import { toSearchKey } from '../../budget/names';
@@ -12,10 +12,15 @@ import { Text } from '../common/Text';
 const MAX_NAME_COUNT = 4;
 
 export function PreviewSummary({ preview }: PreviewProps) {
-  const { rows, selectedRows, additions, target } = preview;
+  const { table, settings, rows, selectedRows, additions, target } = preview;
   const { t } = useTranslation();
   const [firstPerson] = target.people;
   const categoryNames = additions.categories.map(({ name }) => name);
+  const unusedTitles = settings.roles.flatMap((role, index) =>
+    role === 'ignored' && table.rows.some(({ cells }) => cells[index])
+      ? getColumnTitle(t, table, index)
+      : [],
+  );
 
   return (
     <Panel testID="spreadsheet-summary">
@@ -25,6 +30,15 @@ export function PreviewSummary({ preview }: PreviewProps) {
       <Note>
         {t(target.items.length > 0 ? 'spreadsheet.keepsItems' : 'spreadsheet.tapToCorrect')}
       </Note>
+      {preview.isEveryIntervalAssumed && <Note>{t('spreadsheet.assumedMonthly')}</Note>}
+      {unusedTitles.length > 0 && (
+        <Note>
+          {t('spreadsheet.unusedColumns', {
+            count: unusedTitles.length,
+            names: joinNames(t, unusedTitles, MAX_NAME_COUNT),
+          })}
+        </Note>
+      )}
       {categoryNames.length > 0 && (
         <Note>
           {t('spreadsheet.newCategories', {

@@ -78,6 +78,7 @@ export function usePreview(table: Table) {
     rows,
     selectedRows,
     additions: collectAdditions(selectedRows, target),
+    isEveryIntervalAssumed: preview.isEveryIntervalAssumed,
     assumedDateOrder: preview.assumedDateOrder,
     assumedDecimalSign: preview.assumedDecimalSign,
     adoptedCurrency,

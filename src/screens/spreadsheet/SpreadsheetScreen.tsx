@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { sumBy } from '../../budget/collections';
 import { Button } from '../../components/common/Button';
 import { Column } from '../../components/common/layout';
 import { ErrorMessage } from '../../components/common/Note';
@@ -47,10 +48,10 @@ function TablePreview({ table, tables, isPasted = false, onChangeTable }: Props)
   const count = preview.selectedRows.length;
 
   async function chooseSheet() {
-    const options = tables.map(({ sheetName = '', rows }, value) => ({
+    const options = tables.map(({ sheetName = '', sections }, value) => ({
       value,
       label: sheetName,
-      detail: t('spreadsheet.rowCount', { count: rows.length }),
+      detail: t('spreadsheet.rowCount', { count: sumBy(sections, ({ rows }) => rows.length) }),
     }));
     const index = await pickOption(t('spreadsheet.sheet'), options, tables.indexOf(table));
     const chosen = index === undefined ? undefined : tables[index];

@@ -4,7 +4,12 @@ import { parseDue, parseMonths } from './cells/due';
 import { findIntervalInTitle, parseInterval } from './cells/intervals';
 import { normalizeWords, parseCount } from './cells/text';
 import { isBlankCell, parseBookingMode, parseKind, parseStatus } from './cells/words';
-import { findCurrencySignInTitle, findMonthInTitle, listTitleRoles } from './columnTitles';
+import {
+  findCurrencySignInTitle,
+  findMonthInTitle,
+  isYearTitle,
+  listTitleRoles,
+} from './columnTitles';
 import type { ColumnRole, TableRow } from '../../types/spreadsheet';
 
 const SAMPLE_SIZE = 30;
@@ -31,7 +36,7 @@ const isText: CellTest = (cell) => !isAmountLike(cell) && !isDate(cell);
 
 /** A role without a test accepts any content. */
 const CELL_TESTS: Partial<Record<ColumnRole, CellTest>> = {
-  name: isText,
+  name: (cell) => isText(cell) && !parseKind(cell),
   amount: isAmountLike,
   kind: parseKind,
   interval: parseInterval,
@@ -151,6 +156,11 @@ function resolveIntervalCount(columns: Column[]): void {
     count.role = 'intervalCount';
 }
 
+const findLatestYear = (columns: Column[]) =>
+  columns
+    .filter(({ title }) => isYearTitle(title))
+    .reduce((latest, column) => (column.title > latest.title ? column : latest));
+
 /** Of several amount columns, keeps those that hold the payments and not a figure derived from them. */
 function selectAmountColumns(columns: Column[]): Column[] {
   const titled = columns.filter(({ role }) => role === 'amount');
@@ -163,7 +173,7 @@ function selectAmountColumns(columns: Column[]): Column[] {
   );
 
   if (new Set(byKind.map(({ title }) => parseKind(title))).size > 1) return byKind;
-  if (plain) return [plain];
+  if (plain) return [isYearTitle(plain.title) ? findLatestYear(filled) : plain];
   if (byMonth.length > 1) return byMonth;
   return byInterval.length > 0 ? byInterval : filled.slice(0, 1);
 }
@@ -174,9 +184,11 @@ export function detectColumnRoles(
   rows: readonly TableRow[],
 ): ColumnRole[] {
   const width = Math.max(titles.length, ...rows.map(({ cells }) => cells.length));
+  // A row with a single cell can be a heading.
+  const itemRows = rows.filter(({ cells }) => cells.filter(Boolean).length > 1);
   const columns = Array.from({ length: width }, (_, index): Column => ({
     title: titles[index] ?? '',
-    sample: rows
+    sample: itemRows
       .map(({ cells }) => cells[index] ?? '')
       .filter((cell) => !isBlankCell(cell) && cell !== titles[index])
       .slice(0, SAMPLE_SIZE),

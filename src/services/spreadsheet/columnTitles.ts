@@ -22,6 +22,7 @@ const TITLES: Vocabulary<ColumnRole[]> = [
     /^(no|pos)$|\b(id|nr|number|account|iban|balance|interest|percent|share|url|website|notice|method|auto ?pay|difference|created|updated|reminder|trial|cancel by|minimum term|qty|quantity)\b|nummer|konto|saldo|restschuld|mindestlaufzeit|zins|prozent|anteil|kue?ndigungs|zahlungs(art|methode|mittel)|differenz|^(paid|bezahlt)$/,
     ['ignored'],
   ],
+  [/^(who to|to whom|(paid|pay|payable) to|an wen)$/, ['name', 'note']],
   [
     /\b(person|who|whose|payer|paid by|owner|wer|zahler(in)?|(be|ge)zahlt von|inhaber(in)?)\b/,
     ['person'],
@@ -34,6 +35,7 @@ const TITLES: Vocabulary<ColumnRole[]> = [
     /categor|kategorie|^(group|section|area|gruppe|bereich|rubrik|kostenart)$/,
     ['kind', 'category'],
   ],
+  [/^(transaction type|(umsatz|buchungs)(art|typ))$/, ['kind', 'ignored']],
   [
     /\b(type|kind|direction|art|typ)\b|^(income expense|in out|einnahme ausgabe)$/,
     ['kind', 'interval', 'category'],
@@ -64,7 +66,7 @@ const TITLES: Vocabulary<ColumnRole[]> = [
     ['due', 'interval', 'amount'],
   ],
   [
-    /\bname\b|^(item|title|what|subscriptions?|service|posten|titel|was|bezeichnung|position|abo(nnement)?|vertrag)$/,
+    /\bname\b|^(item|title|what( for)?|wofue?r|subscriptions?|service|posten|titel|was|bezeichnung|position|abo(nnement)?|vertrag)$/,
     ['name'],
   ],
   [
@@ -83,6 +85,9 @@ export function findMonthInTitle(title: string): number | undefined {
   return date && date.day === undefined ? date.month : parseMonthName(normalizeWords(title));
 }
 
+/** The title of a column in a sheet that has a column for each year. */
+export const isYearTitle = (title: string) => /^20[23]\d$/.test(title);
+
 /** The currency sign or code that ends `title`, as in "Betrag (€)" or "price_usd". */
 export function findCurrencySignInTitle(title: string): string | undefined {
   const sign =
@@ -100,7 +105,11 @@ export function findCurrencySignInTitle(title: string): string | undefined {
 export function listTitleRoles(title: string): ColumnRole[] {
   if (title === '' || title.length > MAX_TITLE_LENGTH) return [];
   if (title.includes('%') || title === '#') return ['ignored'];
+  if (isYearTitle(title)) return ['amount'];
   if (parseKind(title)) return ['amount', 'name'];
   const roles = lookUpWords(TITLES, title.replace(/([a-z])([A-Z][a-z])/g, '$1 $2'));
   return roles ?? (findMonthInTitle(title) || findCurrencySignInTitle(title) ? ['amount'] : []);
 }
+
+export const isNameTitle = (title: string) =>
+  listTitleRoles(title).includes('name') || /^(categor|kategorie)/i.test(title);

@@ -45,12 +45,14 @@ export interface RowProblem {
   value?: string;
 }
 
+/** What a draft holds although no cell, title or heading states it. The preview shows each. */
+export type Assumption = 'incomeBySign' | 'incomeByName' | 'monthly' | 'yearly' | 'notSum';
+
 export interface DraftRow {
   source: TableRow;
   draft: ItemDraft;
   problems: RowProblem[];
   /** Why the row is unticked by default. */
-  exclusion?: 'aboveHeader' | 'heading' | 'sum' | 'inactive' | 'duplicate';
-  /** Set if no cell or heading states that the row is an income. */
-  incomeEvidence?: 'sign' | 'name';
+  exclusion?: 'aboveHeader' | 'heading' | 'sum' | 'inactive' | 'earlierPayment' | 'duplicate';
+  assumptions: Assumption[];
 }

@@ -1,5 +1,5 @@
 import { formatAmountCell } from './cells/amounts';
-import { escapeFormula } from './cells/text';
+import { escapeText } from './cells/text';
 import { listPaymentRuns, type PaymentRun } from './paymentRuns';
 import { getMonth } from '../../budget/calendar';
 import { indexById } from '../../budget/collections';
@@ -81,7 +81,7 @@ export function buildItemRows({ format, today, items, categories, people }: Expo
     const personIndex = people.findIndex(({ id }) => id === personId);
     const status = run ? 'active' : findEndDate(item) ? 'ended' : 'paused';
     const cells: Cells = {
-      name: escapeFormula(item.name),
+      name: escapeText(item.name),
       kind: t(`common.kind.${item.kind}`),
       amount: formatAmountCell(amountCents, format),
       ...formatScheduleCells(schedule, format),
@@ -91,10 +91,10 @@ export function buildItemRows({ format, today, items, categories, people }: Expo
       end: run?.endDate,
       paymentsLeft: run?.paymentsLeft?.toString(),
       bookingMode: canSpread(schedule) ? t(`spreadsheetFile.bookingMode.${item.bookingMode}`) : '',
-      category: escapeFormula(categoriesById.get(item.categoryId)?.name ?? ''),
-      person: escapeFormula(people[personIndex]?.name ?? ''),
+      category: escapeText(categoriesById.get(item.categoryId)?.name ?? ''),
+      person: escapeText(people[personIndex]?.name ?? ''),
       status: t(`spreadsheetFile.status.${status}`),
-      note: escapeFormula(item.note?.trim() ?? ''),
+      note: escapeText(item.note?.trim() ?? ''),
     };
     return { cells, personIndex, kindIndex: ITEM_KINDS.indexOf(item.kind) };
   }

@@ -1,5 +1,5 @@
 import { formatAmountCell } from './cells/amounts';
-import { escapeFormula } from './cells/text';
+import { escapeText } from './cells/text';
 import type { ExportSource } from './exportItems';
 import { groupBy, indexById, sumBy } from '../../budget/collections';
 import type { BookedMonth } from '../../budget/month';
@@ -25,9 +25,9 @@ export function buildYearRows(
   const itemRows = [...groupBy(entries, ({ item }) => item.id).values()].map((itemEntries) => {
     const { name, kind, categoryId } = itemEntries[0].item;
     return [
-      escapeFormula(name),
+      escapeText(name),
       t(`common.kind.${kind}`),
-      escapeFormula(categoriesById.get(categoryId)?.name ?? ''),
+      escapeText(categoriesById.get(categoryId)?.name ?? ''),
       ...formatAmounts(({ month }) =>
         sumBy(itemEntries, (entry) => (entry.month === month ? entry.amountCents : 0)),
       ),

@@ -1,15 +1,18 @@
 import { isAmountLike } from './cells/amounts';
 import { cleanCell } from './cells/text';
+import { parseKind } from './cells/words';
 import { detectColumnRoles } from './columnRoles';
-import { listTitleRoles } from './columnTitles';
+import { isNameTitle, isYearTitle, listTitleRoles } from './columnTitles';
 import {
   HEADER_SEARCH_ROWS,
   MAX_FILLED_ROWS,
   MAX_SPREADSHEET_COLUMNS,
   MAX_SPREADSHEET_ROWS,
 } from './limits';
+import { splitSections } from './sections';
 import { stackLists } from './sideBySideLists';
 import { SpreadsheetError } from './SpreadsheetError';
+import { sumBy } from '../../budget/collections';
 import type { Table, TableRow, Worksheet } from '../../types/spreadsheet';
 
 /** Includes the dashes below a Markdown table's header and the fence around it. */
@@ -30,10 +33,18 @@ function listFilledRows(sheet: Worksheet): TableRow[] {
   return rows;
 }
 
+/** Whether each cell is an amount. Beside a title such as "Bill", "2027" is a year. */
+function flagAmounts({ cells }: TableRow): boolean[] {
+  const firstCell = cells.find(Boolean) ?? '';
+  const hasYears =
+    cells.some(isYearTitle) && isNameTitle(firstCell) && parseKind(firstCell) !== 'income';
+  return cells.map((cell) => isAmountLike(cell) && !(hasYears && isYearTitle(cell)));
+}
+
 /** The row with the most known titles, among those that hold no amount and stand above one. */
 function findHeader(allRows: readonly TableRow[]): TableRow | undefined {
   const rows = allRows.slice(0, HEADER_SEARCH_ROWS);
-  const amountFlags = rows.map(({ cells }) => cells.map(isAmountLike));
+  const amountFlags = rows.map(flagAmounts);
   const firstDataIndex = amountFlags.findIndex((flags) => flags.includes(true));
 
   function countKnownTitles({ cells }: TableRow, rowIndex: number): number {
@@ -57,11 +68,29 @@ function findHeader(allRows: readonly TableRow[]): TableRow | undefined {
 export function findTable(sheet: Worksheet): Table | undefined {
   const allRows = stackLists(listFilledRows(sheet));
   const header = findHeader(allRows);
-  const preamble = header ? allRows.slice(0, allRows.indexOf(header)) : [];
-  const rows = header ? allRows.slice(preamble.length + 1) : allRows;
-  if (rows.length > MAX_SPREADSHEET_ROWS) throw new SpreadsheetError('tooManyRows');
+  const { preamble, sections }: Pick<Table, 'preamble' | 'sections'> = header
+    ? splitSections(allRows, header)
+    : { preamble: [], sections: [{ rows: allRows }] };
+  if (sumBy(sections, ({ rows }) => rows.length) > MAX_SPREADSHEET_ROWS) {
+    throw new SpreadsheetError('tooManyRows');
+  }
 
+  const rows = sections.flatMap((section) => (section.roles ? [] : section.rows));
   const roles = detectColumnRoles(header?.cells ?? [], rows);
   if (!roles.includes('name') || !roles.includes('amount')) return undefined;
-  return { sheetName: sheet.name, preamble, header, rows, roles };
+  return { sheetName: sheet.name, preamble, sections, header, rows, roles };
+}
+
+/** Scores how well `sheet` reads as a list: its most known titles in one row, plus its items. */
+export function countTitlesAndItems(sheet: Worksheet): number {
+  const rows = sheet.rows
+    .map((cells) => cells.slice(0, MAX_SPREADSHEET_COLUMNS).filter(Boolean))
+    .filter((cells) => cells.length > 1)
+    .slice(0, HEADER_SEARCH_ROWS)
+    .map((cells) => cells.map(cleanCell));
+  const textRows = rows.filter((cells) => !cells.some(isAmountLike));
+  const titleCounts = textRows.map(
+    (cells) => cells.filter((cell) => listTitleRoles(cell).length > 0).length,
+  );
+  return Math.max(0, ...titleCounts) + rows.length - textRows.length;
 }

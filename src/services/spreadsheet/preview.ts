@@ -1,9 +1,10 @@
 import { buildItem } from './buildItem';
+import { classifyRows } from './classifyRows';
 import type { DraftRow, ItemDraft } from './draft';
 import { matchCategories } from './matchCategories';
 import { matchPeople, namesBothPeople } from './matchPeople';
 import { readDrafts } from './readDrafts';
-import { resolveLayout, type TableSettings } from './tableLayout';
+import { resolveLayout, resolveSectionLayout, type TableSettings } from './tableLayout';
 import { getMonth } from '../../budget/calendar';
 import type { CategorySuggester } from '../../budget/categorySuggestion';
 import type { NonEmpty } from '../../budget/collections';
@@ -65,7 +66,12 @@ export function buildPreview(
 ) {
   const { format, today, categories, suggestCategory, people } = target;
   const layout = resolveLayout(table, settings, format.region);
-  const draftRows = readDrafts(table, layout, format);
+  const sections = table.sections.map((section) => ({
+    ...section,
+    layout: resolveSectionLayout(section, layout, settings, format.region),
+  }));
+  const layouts = sections.map((section) => section.layout);
+  const draftRows = readDrafts(classifyRows({ ...table, layout, sections }, format), layout);
 
   const categoryNames = draftRows.map(({ draft }) => draft.categoryName);
   const categoriesByName = matchCategories(categoryNames, categories, suggestCategory, session.id);
@@ -112,13 +118,20 @@ export function buildPreview(
     };
   }
 
+  const rows = draftRows.map(buildRow);
+  const itemRows = rows.filter(({ item, exclusion }) => item && !exclusion);
   return {
-    rows: draftRows.map(buildRow),
-    assumedDateOrder: layout.assumedDateOrder,
-    assumedDecimalSign: layout.assumedDecimalSign,
+    rows,
+    isEveryIntervalAssumed:
+      itemRows.length > 0 && itemRows.every(({ assumptions }) => assumptions.includes('monthly')),
+    assumedDateOrder: layouts.map(({ assumedDateOrder }) => assumedDateOrder).find(Boolean),
+    assumedDecimalSign: layouts.map(({ assumedDecimalSign }) => assumedDecimalSign).find(Boolean),
     /** The user has seen the whole row in the form, so a corrected row has no problems. */
     correctRow: ({ source, draft, index }: PreviewRow, correction: Partial<ItemDraft>) =>
-      buildRow({ source, draft: { ...draft, ...correction }, problems: [] }, index),
+      buildRow(
+        { source, draft: { ...draft, ...correction }, problems: [], assumptions: [] },
+        index,
+      ),
   };
 }
 

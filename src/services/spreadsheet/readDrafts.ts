@@ -1,74 +1,13 @@
-// The decisions that need more than one row: headings, sums, and which rows are income.
+// The decisions that need more than one row: which rows are income, and which repeat another.
 
-import { isIncomeName, isSumLabel, parseKind } from './cells/words';
-import type { DraftRow } from './draft';
-import { readRow, type RowReading } from './readRow';
+import { hasSumWord, isIncomeName, parseKind } from './cells/words';
+import type { ClassifiedRow } from './classifyRows';
+import type { Assumption, DraftRow } from './draft';
+import type { RowReading } from './readRow';
+import { isDated } from './sums';
 import type { TableLayout } from './tableLayout';
-import type { Format } from '../../i18n/format';
+import { groupBy } from '../../budget/collections';
 import type { ItemKind } from '../../types/item';
-import type { Table } from '../../types/spreadsheet';
-
-interface ClassifiedRow extends RowReading {
-  /** Undefined for a row that describes an item. */
-  structure?: 'aboveHeader' | 'heading' | 'sum';
-}
-
-const getLabel = ({ fields, source }: RowReading) =>
-  fields.name || (source.cells.find(Boolean) ?? '');
-
-const lacksAmount = ({ problems }: RowReading) => problems.some(({ type }) => type === 'noAmount');
-
-/** A section's title such as "Income", or a repetition of the header. */
-function isHeading(row: RowReading, layout: TableLayout): boolean {
-  const repeatsHeader = layout.amountColumns.some(
-    ({ index, title }) => title !== '' && row.source.cells[index] === title,
-  );
-  return repeatsHeader || (lacksAmount(row) && parseKind(getLabel(row)) !== undefined);
-}
-
-function isSum(row: RowReading, section: { rowCount: number; totalCents: number }): boolean {
-  const { name, amountCents, due, interval } = row.fields;
-  // These details tell an item such as "Total Fitness" from a sum.
-  const hasItemDetails = due.date ?? due.dayRules ?? (row.statedKind && interval);
-  if (isSumLabel(getLabel(row))) return !hasItemDetails;
-  return name === '' && section.rowCount > 1 && amountCents === Math.abs(section.totalCents);
-}
-
-function classifyRows(table: Table, layout: TableLayout, format: Format): ClassifiedRow[] {
-  let section = { rowCount: 0, totalCents: 0 };
-  return [...table.preamble, ...table.rows].map((source, index) => {
-    const row = readRow(source, layout, format);
-    if (index < table.preamble.length) return { ...row, structure: 'aboveHeader' };
-    const structure = isHeading(row, layout) ? 'heading' : isSum(row, section) ? 'sum' : undefined;
-    if (structure) {
-      section = { rowCount: 0, totalCents: 0 };
-    } else {
-      section.rowCount += 1;
-      section.totalCents += (row.fields.amountCents ?? 0) * (row.isNegative ? -1 : 1);
-    }
-    return { ...row, structure };
-  });
-}
-
-/** The kind that the nearest heading above each row names. */
-function listSectionKinds(rows: ClassifiedRow[], layout: TableLayout): (ItemKind | undefined)[] {
-  const hasExpenseHeading = rows.some(
-    (row) => row.structure === 'heading' && parseKind(getLabel(row)) === 'expense',
-  );
-  const titleKind = parseKind(layout.columnsByRole.get('name')?.[0].title ?? '');
-  let sectionKind = titleKind;
-  return rows.map((row) => {
-    if (row.structure === 'aboveHeader') {
-      sectionKind = titleKind ?? (lacksAmount(row) ? parseKind(getLabel(row)) : undefined);
-      return undefined;
-    }
-    if (row.structure === 'heading') sectionKind = parseKind(getLabel(row));
-    // Without an "Expenses" heading, a lone label such as "Housing" ends the income section.
-    const isLoneLabel = row.source.cells.filter(Boolean).length === 1 && !row.structure;
-    if (row.structure === 'sum' || (isLoneLabel && !hasExpenseHeading)) sectionKind = undefined;
-    return sectionKind;
-  });
-}
 
 /** The kind that a cell of the row, or the choice between two amount columns, states. */
 function findStatedKind(row: RowReading, layout: TableLayout): ItemKind | undefined {
@@ -83,34 +22,58 @@ function findIncomeSign(rows: ClassifiedRow[], layout: TableLayout) {
   const pricedRows = rows.filter(({ structure, fields }) => !structure && fields.amountCents);
   const negativeCount = pricedRows.filter(({ isNegative }) => isNegative).length;
   if (negativeCount === 0 || negativeCount === pricedRows.length) return undefined;
-  // In a column of costs that are mostly positive, a negative one is a refund.
+  // Among costs that are positive, a negative one is a refund.
   const isCostColumn = layout.amountColumns.every(({ kind }) => kind === 'expense');
-  return isCostColumn && negativeCount < pricedRows.length / 2 ? 'negative' : 'positive';
+  const maxRefundShare = isCostColumn ? 1 / 2 : 1 / 4;
+  return negativeCount < pricedRows.length * maxRefundShare ? 'negative' : 'positive';
 }
 
-/** Returns one draft for each row of `table`, its preamble included. */
-export function readDrafts(table: Table, layout: TableLayout, format: Format): DraftRow[] {
-  const rows = classifyRows(table, layout, format);
-  const sectionKinds = listSectionKinds(rows, layout);
-  const incomeSign = findIncomeSign(rows, layout);
+/** A bank statement has a row for each payment. Those before an item's latest month repeat it. */
+function findEarlierPayments(rows: ClassifiedRow[]): Set<ClassifiedRow> {
+  const payments = rows.flatMap((row) => {
+    const { name, personName, interval, due } = row.fields;
+    if (interval || !due.date?.year || row.isInactive || row.problems.length > 0) return [];
+    const identity = [name, personName, row.statedKind, row.columnKind, row.isNegative].join();
+    return { row, identity, monthIndex: due.date.year * 12 + due.date.month };
+  });
+  const earlier = [...groupBy(payments, ({ identity }) => identity).values()].flatMap((group) => {
+    const latestIndex = Math.max(...group.map(({ monthIndex }) => monthIndex));
+    return group.filter(({ monthIndex }) => monthIndex < latestIndex);
+  });
+  return new Set(earlier.map(({ row }) => row));
+}
 
-  function findIncomeEvidence({ fields, isNegative }: RowReading): DraftRow['incomeEvidence'] {
-    if (incomeSign && fields.amountCents) {
-      return incomeSign === (isNegative ? 'negative' : 'positive') ? 'sign' : undefined;
-    }
-    return !isNegative && isIncomeName(fields.name) ? 'name' : undefined;
+/** What is assumed about a row, apart from its kind. */
+function listAssumptions(row: RowReading): Assumption[] {
+  const { name, interval, due } = row.fields;
+  const assumptions: Assumption[] = [];
+  if (!interval && !due.months) assumptions.push('monthly');
+  if (!interval && due.months?.length === 1) assumptions.push('yearly');
+  if (!isDated(row) && hasSumWord(name)) assumptions.push('notSum');
+  return assumptions;
+}
+
+export function readDrafts(rows: ClassifiedRow[], layout: TableLayout): DraftRow[] {
+  const incomeSign = findIncomeSign(rows, layout);
+  const earlierPayments = findEarlierPayments(rows);
+
+  function findIncomeEvidence({ fields, isNegative }: RowReading): Assumption | undefined {
+    const sign = isNegative ? 'negative' : 'positive';
+    if (fields.amountCents && sign === incomeSign) return 'incomeBySign';
+    return !isNegative && isIncomeName(fields.name) ? 'incomeByName' : undefined;
   }
 
-  return rows.map((row, index) => {
-    const isInIncomeSection = sectionKinds[index] === 'income' && !row.isNegative;
+  return rows.map((row) => {
+    const isInIncomeSection = row.sectionKind === 'income' && !row.isNegative;
     const statedKind = findStatedKind(row, layout) ?? (isInIncomeSection ? 'income' : undefined);
     const incomeEvidence = statedKind ? undefined : findIncomeEvidence(row);
+    const repetition = earlierPayments.has(row) ? 'earlierPayment' : undefined;
     return {
       source: row.source,
       draft: { ...row.fields, kind: statedKind ?? (incomeEvidence ? 'income' : 'expense') },
       problems: row.problems,
-      exclusion: row.structure ?? (row.isInactive ? 'inactive' : undefined),
-      incomeEvidence,
+      exclusion: row.structure ?? (row.isInactive ? 'inactive' : repetition),
+      assumptions: [...(incomeEvidence ? [incomeEvidence] : []), ...listAssumptions(row)],
     };
   });
 }

@@ -32,6 +32,13 @@ export interface RowReading {
   problems: RowProblem[];
 }
 
+/** The row's name, or else its first cell. */
+export const getLabel = ({ fields, source }: RowReading) =>
+  fields.name || (source.cells.find(Boolean) ?? '');
+
+export const lacksAmount = ({ problems }: RowReading) =>
+  problems.some(({ type }) => type === 'noAmount');
+
 interface Cell {
   text: string;
   title: string;

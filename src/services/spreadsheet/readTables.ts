@@ -1,4 +1,4 @@
-import { findTable } from './findTable';
+import { countTitlesAndItems, findTable } from './findTable';
 import { MAX_SPREADSHEET_BYTES } from './limits';
 import { splitNoteLines } from './noteLines';
 import { SpreadsheetError } from './SpreadsheetError';
@@ -13,6 +13,9 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const JSON_START = /^\s*(\{|\[\s*[[{"\d\]])/;
 const NOT_PLAIN_TEXT = /^\s*(%PDF|<[?!a-z])|[\u0001-\u0008]/i;
+/** In order of preference. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const SCORED_ROW_COUNT = 1000;
 
 const hasSignature = (bytes: Bytes, signature: number[]) =>
   signature.every((byte, index) => bytes[index] === byte);
@@ -27,13 +30,26 @@ function findTables(sheets: Worksheet[]): NonEmpty<Table> {
   return [best, ...others];
 }
 
+/**
+ * Uses the delimiter with which `text` reads as a list. A later one needs over twice the score,
+ * because a comma also splits the amounts of a list that has another delimiter.
+ */
+async function readDelimitedText(text: string): Promise<Worksheet> {
+  const { parseCsv, parseFirstRows } = await import('./csv');
+  const readings = DELIMITERS.map((delimiter) => ({
+    delimiter,
+    score: countTitlesAndItems({ rows: parseFirstRows(text, delimiter, SCORED_ROW_COUNT) }),
+  }));
+  const best = readings.reduce((first, later) => (later.score > 2 * first.score ? later : first));
+  return { rows: parseCsv(text, best.delimiter) };
+}
+
 async function readTextTables(text: string): Promise<NonEmpty<Table>> {
   const start = text.slice(0, 1000);
   if (text.trim() === '') throw new SpreadsheetError('empty');
   if (JSON_START.test(start)) throw new SpreadsheetError('json');
   if (NOT_PLAIN_TEXT.test(start)) throw new SpreadsheetError('unsupported');
-  const { parseCsv } = await import('./csv');
-  return findTables([{ rows: parseCsv(text) }]);
+  return findTables([await readDelimitedText(text.replace(/\r\n?/g, '\n'))]);
 }
 
 /** Reads a CSV, TSV or .xlsx file, by its content. Rejects with a `SpreadsheetError`. */

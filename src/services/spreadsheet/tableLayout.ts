@@ -3,7 +3,7 @@ import { detectDateOrder } from './cells/dates';
 import { describeAmountColumn } from './rowAmount';
 import { groupBy } from '../../budget/collections';
 import type { DateOrder, DecimalSign, Region } from '../../i18n/region';
-import type { ColumnRole, Table } from '../../types/spreadsheet';
+import type { ColumnRole, TableSection } from '../../types/spreadsheet';
 
 const DATE_ROLES: readonly ColumnRole[] = ['due', 'start', 'end'];
 
@@ -19,7 +19,7 @@ export interface TableSettings {
  * Decides the date order and decimal sign of each whole column. A column that proves neither
  * follows the table's other columns, and then `settings` or `region`.
  */
-export function resolveLayout(table: Table, settings: TableSettings, region: Region) {
+export function resolveLayout(table: TableSection, settings: TableSettings, region: Region) {
   const columns = settings.roles.map((role, index) => ({
     role,
     index,
@@ -64,3 +64,17 @@ export function resolveLayout(table: Table, settings: TableSettings, region: Reg
 }
 
 export type TableLayout = ReturnType<typeof resolveLayout>;
+
+/** A section with the table's columns follows `layout`, but can retitle its amounts "Per year". */
+export function resolveSectionLayout(
+  section: TableSection,
+  layout: TableLayout,
+  settings: TableSettings,
+  region: Region,
+): TableLayout {
+  if (section.roles) return resolveLayout(section, { ...settings, roles: section.roles }, region);
+  const amountColumns = layout.amountColumns.map(({ index, title, decimalSign }) =>
+    describeAmountColumn(index, section.header?.cells[index] || title, decimalSign),
+  );
+  return { ...layout, amountColumns };
+}

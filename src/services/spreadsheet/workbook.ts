@@ -8,8 +8,10 @@ import { SpreadsheetError } from './SpreadsheetError';
 import type { Worksheet } from '../../types/spreadsheet';
 import type { Bytes } from '../cryptography';
 
+const NON_EMPTY_VALUE = /[^>]<\/[vt]>/;
+
 const countFilledRows = (xml: string) =>
-  xml.split('</row>').filter((row) => row.includes('</v>') || row.includes('</is>')).length;
+  xml.split('</row>').filter((row) => NON_EMPTY_VALUE.test(row)).length;
 
 /**
  * Repacks the workbook's XML without compression, and enforces the size limits.
@@ -25,7 +27,7 @@ function decompressArchive(bytes: Bytes): ArrayBuffer {
       return true;
     },
   });
-  // Parsing takes seconds for a long worksheet, so its rows are counted first.
+  // read-excel-file has no row limit, and takes seconds for a worksheet that is far above ours.
   for (const entry of Object.values(entries)) {
     if (countFilledRows(strFromU8(entry)) > MAX_FILLED_ROWS) {
       throw new SpreadsheetError('tooManyRows');

@@ -4,7 +4,7 @@ import { detectDecimalSign, parseAmountCell } from '../cells/amounts';
 import { detectDateOrder, parseDate } from '../cells/dates';
 import { parseDue } from '../cells/due';
 import { parseInterval } from '../cells/intervals';
-import { cleanCell, escapeFormula } from '../cells/text';
+import { cleanCell, escapeText } from '../cells/text';
 import { isIncomeName, parseStatus } from '../cells/words';
 
 describe('intervals', () => {
@@ -14,11 +14,20 @@ describe('intervals', () => {
     '1 week': ['Weekly', 'wöchentlich', 'woechentl.', 'per week', 'jede Woche'],
     '2 week': ['fortnightly', 'Bi-weekly', 'every other week', '14-tägig', 'zweiwöchentlich'],
     '4 week': ['4-weekly', 'four weekly', 'alle vier Wochen'],
-    '1 month': ['MONTHLY', 'mtl.', 'pro Monat', '/mo', 'pcm', 'once a month', '1 Month(s)'],
+    '1 month': [
+      'MONTHLY',
+      'mtl.',
+      'pro Monat',
+      '/mo',
+      'pcm',
+      'once a month',
+      '1 Month(s)',
+      'Monthly DD',
+    ],
     '2 month': ['zweimonatlich', 'jeden zweiten Monat', '6 times a year'],
     '3 month': ['Quarterly', 'vierteljährlich', '1/4-jährlich', 'Quartal', '4x im Jahr'],
     '6 month': ['half-yearly', 'Semi-annually', 'halbjährl.', 'twice a year', 'zweimal jährlich'],
-    '1 year': ['annual', 'JAEHRLICH', 'p.a.', 'einmal im Jahr', 'billed annually'],
+    '1 year': ['annual', 'JAEHRLICH', 'p.a.', 'J', 'einmal im Jahr', 'billed annually'],
     '2 year': ['every 2 years', 'biennial', 'alle zwei Jahre'],
     '1 once': ['once', 'One-off', 'einmalig'],
   };
@@ -150,7 +159,11 @@ test.each(['Income tax', 'Income protection', 'Lohnsteuerhilfe', 'Riester-Rente'
   (name) => expect(isIncomeName(name)).toBe(false),
 );
 
-test.each(['=1+1', '+Gym', '-5', '@home', "'=quoted", "'Tis"])(
-  'cleanCell reverses escapeFormula for %s',
-  (text) => expect(cleanCell(escapeFormula(text))).toBe(text),
+test.each(['=1+1', '+Gym', '-5', '@home', '00123456789012345678', '1/2'])('%s is escaped', (text) =>
+  expect(escapeText(text)).toBe(`'${text}`),
+);
+
+test.each(['=1+1', '+Gym', '-5', '@home', "'=quoted", "'Tis", '007', "'007", '1&1'])(
+  'cleanCell reverses escapeText for %s',
+  (text) => expect(cleanCell(escapeText(text))).toBe(text),
 );

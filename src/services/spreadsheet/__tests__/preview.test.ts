@@ -120,6 +120,7 @@ describe('income is told from costs', () => {
       'by two amount columns': 'Name,Income,Expense\nGrant,900,\nChoir,,12',
       'by lists side by side': 'Income,Amount,,Bills,Amount\nGrant,900,,Choir,12',
       'by headings side by side': 'Income,,,Bills,\nGrant,900,,Choir,12',
+      'by the columns of a bank statement': 'Name,Paid in,Paid out\nGrant,900,\nChoir,,12',
       'by the category': 'Name,Amount,Category\nGrant,900,Income\nChoir,12,Hobby',
     }),
   )('%s', async (_, text) => {
@@ -128,7 +129,10 @@ describe('income is told from costs', () => {
 
   test('by the name, which the row then says', async () => {
     const { rows } = await preview('Bill,Cost\nSalary,900\nChoir,12');
-    expect(rows.map(({ incomeEvidence }) => incomeEvidence)).toEqual(['name', undefined]);
+    expect(rows.map(({ assumptions }) => assumptions.includes('incomeByName'))).toEqual([
+      true,
+      false,
+    ]);
   });
 
   test('a negative amount among positive costs is a refund', async () => {
@@ -139,6 +143,11 @@ describe('income is told from costs', () => {
     ]);
   });
 
+  test('one rebate does not turn many positive costs into income', async () => {
+    const { items } = await preview('Salary,900\nChoir,12\nClay,5\nFlat,600\nRebate,-3');
+    expect(getAvailable(items)).toBe(28_600);
+  });
+
   test('a row without an amount stays a cost among mixed signs', async () => {
     const { rows } = await preview('Grant,900\nChoir,-12\nWater,');
     expect(rows[2].draft.kind).toBe('expense');
@@ -147,6 +156,30 @@ describe('income is told from costs', () => {
   test('a negative sum does not turn costs into income', async () => {
     expect(listKinds(await preview('Choir,12\nTotal,-12'))).toEqual(['Choir: expense']);
   });
+});
+
+describe('an assumed interval is marked', () => {
+  test('on each row that lacks one', async () => {
+    const { rows, isEveryIntervalAssumed } = await preview(
+      'Name,Amount,Frequency,Due\nChoir,12,monthly,\nClay,5,,\nLocker,60,,March',
+    );
+    expect(rows.map(({ assumptions }) => assumptions)).toEqual([[], ['monthly'], ['yearly']]);
+    expect(isEveryIntervalAssumed).toBe(false);
+  });
+
+  test.each([
+    ['Amount', true],
+    ['Monthly cost', false],
+  ])('once for a whole list under the title %s: %s', async (title, expected) => {
+    expect((await preview(`Name,${title}\nChoir,12`)).isEveryIntervalAssumed).toBe(expected);
+  });
+});
+
+test('a bank statement gives the payments of its latest month for each name', async () => {
+  const { rows } = await preview(
+    'Date,Payee,Amount\n2026-12-03,Choir,-10\n2027-01-03,Choir,-12\n2027-01-05,Choir,-3',
+  );
+  expect(rows.map(getReason)).toEqual(['earlierPayment', 'none', 'none']);
 });
 
 describe('conventions that the column leaves open', () => {

@@ -15,18 +15,23 @@ const listCells = ([table]) => table.rows.map(({ cells }) => cells);
 const repeatRow = (count) => `Name,Amount\n${'Locker,5\n'.repeat(count)}`;
 
 describe('encodings', () => {
-  const text = 'Name,Amount\r\nThe rent and the heating at the café,£640.00';
+  const ENCODERS = {
+    'UTF-8': (text) => Buffer.from(text),
+    'UTF-8 with a byte order mark': (text) => Buffer.from(`\uFEFF${text}`),
+    'UTF-16LE': (text) => Buffer.from(`\uFEFF${text}`, 'utf16le'),
+    'UTF-16BE': (text) => Buffer.from(`\uFEFF${text}`, 'utf16le').swap16(),
+    'Windows-1252': (text) => Buffer.from(text.replace('€', '\x80'), 'latin1'),
+  };
 
-  test.each([
-    ['UTF-8', Buffer.from(text)],
-    ['UTF-8 with a byte order mark', Buffer.from(`\uFEFF${text}`)],
-    ['UTF-16LE', Buffer.from(`\uFEFF${text}`, 'utf16le')],
-    ['UTF-16BE', Buffer.from(`\uFEFF${text}`, 'utf16le').swap16()],
-    ['Windows-1252', Buffer.from(text, 'latin1')],
-  ])('%s', async (_, bytes) => {
-    expect(listCells(await readFile(bytes))).toEqual([
+  describe.each(Object.entries(ENCODERS))('%s', (_, encode) => {
+    test.each([
       ['The rent and the heating at the café', '£640.00'],
-    ]);
+      ['Müll', '5'],
+      ['Fußball', '9 €'],
+    ])('%s, %s', async (name, amount) => {
+      const bytes = encode(`Name,Amount\r\n${name},${amount}`);
+      expect(listCells(await readFile(bytes))).toEqual([[name, amount]]);
+    });
   });
 
   test('an accent far into a file is decoded', async () => {
@@ -48,6 +53,16 @@ describe('delimiters', () => {
     expect(listCells(await readFile('Garage;45,50\nChor;12,00;jährlich'))).toEqual([
       ['Garage', '45,50'],
       ['Chor', '12,00', 'jährlich'],
+    ]);
+  });
+
+  test('an unreadable amount does not make the decimal comma the delimiter', async () => {
+    expect(listCells(await readFile('Garage;ca. 45,50\nChor;12,00'))[1]).toEqual(['Chor', '12,00']);
+  });
+
+  test('a semicolon in a note is not the delimiter', async () => {
+    expect(listCells(await readFile('Name,Amount,Note\nChoir,12,room; 5'))).toEqual([
+      ['Choir', '12', 'room; 5'],
     ]);
   });
 
@@ -92,6 +107,11 @@ describe('column roles', () => {
       'Name,Price,Last paid,Next due,Renewal\nChoir,12,2026-12-03,2027-02-01,Automatic',
       'name amount ignored due ignored',
     ],
+    ['Bill,2026,2027\nChoir,10,12', 'name ignored amount'],
+    ['Who to,What for,Amount\nTown hall,Choir,12', 'note name amount'],
+    ['Details,Description,Amount\nDEBIT,Choir,-12', 'note name amount'],
+    ['Transaction Type,Description,Amount\nDD,Choir,12', 'ignored name amount'],
+    ['Name,Amount,,Category,Amount\nChoir,12,,Hobby,12', 'name amount ignored category ignored'],
     ['Category,Budget\nChoir,12', 'name amount'],
     ['Item,Amount,Per year,Total\nChoir,12,144,144', 'name amount ignored ignored'],
     ['Loan,Balance,Payment,Number of payments\nBike,900,75,12', 'name ignored amount paymentCount'],
@@ -133,6 +153,11 @@ describe('workbooks', () => {
     ]);
   });
 
+  test('rows of empty text do not count towards the row limit', async () => {
+    const workbook = buildWorkbook({ Bills: [['Choir', 12], ...Array(3000).fill([''])] });
+    expect(listCells(await readFile(workbook))).toHaveLength(1);
+  });
+
   test('a worksheet over 512 KB is read without a worker', async () => {
     const rows = Array.from({ length: 1000 }, (_, index) => [
       `Item ${index}`,
@@ -148,6 +173,15 @@ describe('limits and refusals', () => {
     expect(listCells(await readFile(repeatRow(2000)))).toHaveLength(2000);
   });
 
+  test('a million empty rows below a list are ignored', async () => {
+    expect(listCells(await readFile(repeatRow(2) + ',\n'.repeat(1e6)))).toHaveLength(2);
+  });
+
+  test('a row below a million empty ones is not dropped silently', async () => {
+    const content = `${repeatRow(2)}${',\n'.repeat(1e6)}Choir,12`;
+    await expect(readFile(content)).rejects.toMatchObject({ problem: 'tooManyRows' });
+  });
+
   test('a file over 5 MB is refused before it is read', async () => {
     const read = jest.fn();
     await expect(readFileTables({ size: 5_000_001, read })).rejects.toMatchObject({
@@ -159,6 +193,7 @@ describe('limits and refusals', () => {
   test.each([
     ['tooManyRows', repeatRow(2001)],
     ['tooManyColumns', `Choir${',1'.repeat(100)}`],
+    ['tooManyRows', buildWorkbook({ Bills: Array(2001).fill(['Locker', 5]) })],
     ['tooLargeUnpacked', zipSync({ 'xl/workbook.xml': new Uint8Array(10_000_001) }, { level: 1 })],
     ['empty', ' \r\n'],
     ['json', '{"format": "fixedcosts-backup", "version": 1}'],

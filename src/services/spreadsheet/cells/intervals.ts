@@ -30,7 +30,7 @@ const UNITS: Vocabulary<Interval> = [
     createInterval(6, 'month'),
   ],
   [
-    /^(yrs?|years?|yearly|annual(ly)?|annum|p ?a|jahr(e[ns]?)?|jae?hr(l|lich|ig))$/,
+    /^(y|j|yrs?|years?|yearly|annual(ly)?|annum|p ?a|jahr(e[ns]?)?|jae?hr(l|lich|ig))$/,
     createInterval(1, 'year'),
   ],
 ];
@@ -56,6 +56,7 @@ const NUMBER_WORDS: Vocabulary<string> = [
   [/^(twelve|zwoe?lf)/, '12'],
 ];
 const FILLER_WORDS = /\b(every|each|per|a|billed|paid|alle|jede[nrs]?|pro|je|im) /g;
+const PAYMENT_METHOD = / (by )?(dd|so|direct debit|standing order|lastschrift|dauerauftrag)$/;
 /** An optional count, an optional "times", and a unit. */
 const COUNT_AND_UNIT = /^(\d*) ?(x|times|mal)? ?([a-z ]+)$/;
 
@@ -76,7 +77,9 @@ export function parseInterval(cell: string): ParsedInterval | undefined {
 
   const words = NUMBER_WORDS.reduce(
     (text, [pattern, digits]) => text.replace(pattern, digits),
-    normalizeWords(cell.replace(/\((s|e|n)\)/i, '')).replace(FILLER_WORDS, ''),
+    normalizeWords(cell.replace(/\((s|e|n)\)/i, ''))
+      .replace(FILLER_WORDS, '')
+      .replace(PAYMENT_METHOD, ''),
   );
   const [, digits, times, unitWords = ''] = COUNT_AND_UNIT.exec(words) ?? [];
   const unit = lookUpWords(UNITS, unitWords);
@@ -98,3 +101,14 @@ const TITLE_INTERVALS: Vocabulary<Interval> = [
 
 /** The period that a column's `title` names, as in "Cost per year" or "Monatsbeitrag". */
 export const findIntervalInTitle = (title: string) => lookUpWords(TITLE_INTERVALS, title);
+
+const HEADING_NOUN =
+  / ?(fixed )?(bills|costs|expenses|outgoings|payments|subscriptions|income|(fix)?kosten|ausgaben|zahlungen|beitrae?ge|abos|einnahmen)$/;
+
+/** The period that a heading names, as in "Yearly", "Annual bills" or "Jahreskosten". */
+export function parseHeadingInterval(heading: string): ParsedInterval | undefined {
+  const words = normalizeWords(heading);
+  // A bare noun such as "Semester" is more likely the name of an item.
+  if (!HEADING_NOUN.test(words) && !/^(per|pro) |(ly|lich|annual)$/.test(words)) return undefined;
+  return parseInterval(words.replace(HEADING_NOUN, '').replace(/liche$/, 'lich'));
+}

@@ -1,16 +1,17 @@
 import { countCharacters, toSearchKey } from '../../../budget/names';
 
-const FORMULA_START = /^'*[=+\-@]/;
-const ESCAPING_APOSTROPHE = /^'(?='*[=+\-@])/;
+/** A formula, a number or a numeric date, after any apostrophes. */
+const CONVERTIBLE_TEXT = /^'*([=+\-@]|\d[\d .,:/%-]*$)/;
 /** Direction marks, zero-width spaces and control characters. The joiner in emoji is not included. */
 const INVISIBLE = /[\u0000\u001A\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 
-/** Prefixes an apostrophe where a spreadsheet program would evaluate `text` as a formula. */
-export const escapeFormula = (text: string) => (FORMULA_START.test(text) ? `'${text}` : text);
+/** Prefixes an apostrophe where a spreadsheet program would evaluate or convert `text`. */
+export const escapeText = (text: string) => (CONVERTIBLE_TEXT.test(text) ? `'${text}` : text);
 
-/** Trims `cell`, and reverses `escapeFormula`. */
+/** Trims `cell`, and reverses `escapeText`. */
 export function cleanCell(cell: string): string {
-  return cell && cell.replace(INVISIBLE, '').trim().replace(ESCAPING_APOSTROPHE, '');
+  const text = cell && cell.replace(INVISIBLE, '').trim();
+  return text.startsWith("'") && CONVERTIBLE_TEXT.test(text) ? text.slice(1) : text;
 }
 
 /** Lower-case words without accents or punctuation: "Fällig_am:" becomes "fallig am". */

@@ -5,15 +5,15 @@ import type { BookingMode, ItemKind } from '../../../types/item';
 import type { WeekendShift } from '../../../types/schedule';
 
 const KIND_QUALIFIERS =
-  /\b(my|our|monthly|fixed|regular|recurring|other|meine|unsere|monatliche[sr]?|feste[sr]?|fixe[sr]?|laufende|sonstige) /g;
+  /\b(my|our|(week|month|quarter|year)ly|annual|fixed|regular|recurring|other|meine|unsere|(woe?chent|monat|(viertel|halb)?jae?hr)liche[sr]?|feste[sr]?|fixe[sr]?|laufende|sonstige) /g;
 
 const KINDS: Vocabulary<ItemKind> = [
   [
-    /^(incomes?|incomings?|earnings|revenue|credit|(money )?in|einnahmen?|einkommen|einkue?nfte|eingang|gutschrift|haben)$/,
+    /^(incomes?|incomings?|earnings|revenue|credits?( amount)?|deposits|inflow|(money |paid )?in|einnahmen?|einkommen|einkue?nfte|eingang|gutschrift|haben)$/,
     'income',
   ],
   [
-    /^(expenses?|expenditure|costs?|bills?|outgoings?|spending|debit|(money )?out|ausgaben?|(fix)?kosten|ausgang|soll)$/,
+    /^(expenses?|expenditure|costs?|bills?|outgoings?|spending|debits?( amount)?|withdrawals?|outflow|(money |paid )?out|ausgaben?|(fix)?kosten|ausgang|belastung|soll)$/,
     'expense',
   ],
 ];
@@ -34,13 +34,29 @@ export function isIncomeName(name: string): boolean {
 }
 
 const SUM_WORD =
-  /\b((sub)?totals?|sum|(zwischen|gesamt|end|monats|jahres)?summen?|(ins)?gesamt(kosten|ausgaben|einnahmen|betrag|ergebnis)?)\b/;
-const BALANCE_LABEL =
-  /^(balance|net|remaining|left( ?over)?|available|difference|saldo|rest|ue?brig|verfue?gbar|differenz|ue?berschuss)$/;
+  /\b((sub)?totals?|sum|(zwischen|gesamt|end|monats|jahres)?summen?|(ins)?gesamt(kosten|ausgaben|einnahmen|einkommen|betrag|ergebnis|belastung)?|zusammen)\b/;
+const BALANCE_WORD =
+  /\b(balance|net|remaining|left(over)?|available|disposable|surplus|difference|saldo|rest(betrag|budget)?|ue?brig|(ver)?bleibt|verbleibend|verfue?gbar(es)?|differenz|ue?berschuss)\b/;
+/** Words that say what kind of figure a sum is, and name no item. */
+const SUM_QUALIFIER =
+  /^(\d+|a|all|annual(ly)?|amount|bills|costs?|expen(ses?|diture)|fixed|grand|in|month(ly)?|of|out(goings?)?|over|payments|per|sub|week(ly)?|year(ly)?|aller?|ausgaben|der|fix(e|kosten)|frei|im|jae?hr(liche?[nr]?)?|kosten|monat(liche?[nr]?)?|mtl|pro)$/;
 
-export function isSumLabel(cell: string): boolean {
+export const hasSumWord = (cell: string) => SUM_WORD.test(normalizeWords(cell));
+
+/** Whether `cell` can be the label of a sum, like "Total Fitness", "Money left" and "Bills". */
+export function suggestsSum(cell: string): boolean {
   const words = normalizeWords(cell);
-  return SUM_WORD.test(words) || BALANCE_LABEL.test(words);
+  return SUM_WORD.test(words) || BALANCE_WORD.test(words) || parseKind(words) !== undefined;
+}
+
+/** Whether `cell` can only be the label of a sum, like "Total per month" and "Saldo". */
+export function isSumLabel(cell: string): boolean {
+  const words = normalizeWords(cell).split(' ');
+  const isKeyword = (word: string) => SUM_WORD.test(word) || BALANCE_WORD.test(word);
+  // "Total income" is a sum, but "Net income" can be a salary.
+  const isQualifier = (word: string) =>
+    SUM_QUALIFIER.test(word) || (hasSumWord(cell) && parseKind(word));
+  return words.some(isKeyword) && words.every((word) => isKeyword(word) || isQualifier(word));
 }
 
 const STATUSES: Vocabulary<'active' | 'inactive'> = [
