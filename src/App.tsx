@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FeedbackContext } from './components/common/useFeedback';
+import { WindowProvider } from './components/common/WindowProvider';
 import { ServicesContext } from './hooks/useServices';
 import { RecoveryGate } from './navigation/RecoveryGate';
 import { Shell } from './navigation/Shell';
@@ -25,9 +26,11 @@ export function App({ services }: { services: Services }) {
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <RecoveryGate>
-                <Shell />
-              </RecoveryGate>
+              <WindowProvider>
+                <RecoveryGate>
+                  <Shell />
+                </RecoveryGate>
+              </WindowProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Presentation } from './Presentation';
 import { OverlayHost } from '../components/common/OverlayHost';
+import { FormatAndTodayProvider } from '../hooks/store';
 import { useLaunch } from '../hooks/useLaunch';
 import { useServices } from '../hooks/useServices';
 import { type RecoveryContext, RecoveryScreen } from '../screens/data/RecoveryScreen';
@@ -45,7 +46,9 @@ export function RecoveryGate({ children }: { children: ReactNode }) {
         renderRecovery({ reason: 'crashed', knownState: store.getState(), retry })
       }
     >
-      <Provider store={store}>{children}</Provider>
+      <Provider store={store}>
+        <FormatAndTodayProvider>{children}</FormatAndTodayProvider>
+      </Provider>
     </ErrorBoundary>
   );
 }

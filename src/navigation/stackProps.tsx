@@ -1,12 +1,12 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { StackNavigationOptions } from '@react-navigation/stack';
-import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { ThemeContext, useTheme } from 'styled-components/native';
 
 import { Coverable } from '../components/common/Coverable';
 import { PressGuard } from '../components/common/PressGuard';
 import { IsContentReadyContext } from '../components/common/Screen';
-import { waitForNextPaint } from '../components/common/waitForNextPaint';
+import { useIsPainted } from '../components/common/useIsPainted';
 import { useIsActiveRoute } from '../hooks/useIsActiveRoute';
 
 const screenOptions: StackNavigationOptions = {
@@ -18,8 +18,7 @@ const screenOptions: StackNavigationOptions = {
 
 function StackScene({ children }: { children: ReactNode }) {
   const isActive = useIsActiveRoute();
-  const [isContentReady, setContentReady] = useState(false);
-  useEffect(() => void waitForNextPaint().then(() => setContentReady(true)), []);
+  const isContentReady = useIsPainted();
   // A covered screen follows a theme switch after the visible one has painted.
   const theme = useTheme();
   const deferredTheme = useDeferredValue(theme);

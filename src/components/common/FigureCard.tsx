@@ -1,9 +1,9 @@
-import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Card } from './Card';
 import { Text } from './Text';
 import { useFontScale } from './useFontScale';
+import { useWindow } from './WindowProvider';
 import type { Tone } from '../../constants/themes';
 import { space, textStyles } from '../../constants/tokens';
 
@@ -25,7 +25,7 @@ interface Props {
 /** A screen's main figure, as large as fits on one line. */
 export function FigureCard({ label, value, tone, note, spoken, testID }: Props) {
   const ems = value.length * CHARACTER_WIDTH_EM * useFontScale();
-  const maxWidth = useWindowDimensions().width - FRAME_WIDTH;
+  const maxWidth = useWindow().width - FRAME_WIDTH;
   const variant = SIZES.find((size) => textStyles[size].fontSize * ems <= maxWidth) ?? 'heading';
   return (
     <Card raised accessible role="summary" aria-label={spoken}>

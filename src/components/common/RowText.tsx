@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 import { chooseRowLayout } from './textFit';
+import { useWindow } from './WindowProvider';
 import type { Tone } from '../../constants/themes';
 import { MAX_FONT_SCALE, space } from '../../constants/tokens';
 
@@ -32,7 +33,7 @@ interface Props extends RowTextProps {
 /** A row's texts and amounts: two columns where they fit, otherwise full-width lines. */
 export function RowText(props: Props) {
   const { detail, detailTone, footnote, value, valueDetail, isMuted } = props;
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   const layout = chooseRowLayout(props, width - props.reservedWidth, fontScale);
   const variant = isMuted ? 'rowMuted' : 'row';
 

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { createContext, memo, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +13,7 @@ import { NoticeOutlet } from './NoticeOutlet';
 import { useCurrentNotice } from './notices';
 import { Text } from './Text';
 import { estimateLongestWordWidth } from './textFit';
+import { useWindow } from './WindowProvider';
 import { MAX_TITLE_FONT_SCALE, size, space } from '../../constants/tokens';
 
 const BAR_PADDING = 6;
@@ -81,7 +82,7 @@ const ScreenBottom = memo(function ScreenBottom({ footer, keyboardOffset }: Bott
 
 /** A title whose longest word does not fit is set smaller, and then truncated rather than broken. */
 export function ScreenTitle({ children }: { children: string }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   const availableWidth =
     (width - 2 * (size.target + BAR_PADDING)) / Math.min(fontScale, MAX_TITLE_FONT_SCALE);
   const variant =

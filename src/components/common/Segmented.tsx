@@ -1,10 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from './createThemedStyles';
 import { Text } from './Text';
 import { estimateLongestWordWidth } from './textFit';
 import { Touchable } from './Touchable';
 import { useFontScale } from './useFontScale';
+import { useWindow } from './WindowProvider';
 import { size, space } from '../../constants/tokens';
 
 export interface ChoiceProps<Value> {
@@ -17,7 +18,7 @@ export interface ChoiceProps<Value> {
 /** One choice among two or three: side by side, or stacked if a word would break. */
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
-  const segmentWidth = (useWindowDimensions().width - 2 * space.md) / options.length;
+  const segmentWidth = (useWindow().width - 2 * space.md) / options.length;
   const maxWordWidth = (segmentWidth - 2 * space.sm) / useFontScale();
   const fitsInRow = options.every(
     (option) => estimateLongestWordWidth(option.label, 'label') <= maxWordWidth,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextStyle, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 
 import { createMonthRow, listDroppedLines, listPaymentRows, type PreviewRow } from './previewRows';
 import { getMonth } from '../../budget/calendar';
@@ -13,6 +13,7 @@ import { Panel } from '../common/layout';
 import { Text } from '../common/Text';
 import { estimateTextWidth } from '../common/textFit';
 import { useFontScale } from '../common/useFontScale';
+import { useWindow } from '../common/WindowProvider';
 
 /** The sheet's margins and the panel's padding. */
 const FRAME_WIDTH = 4 * space.md;
@@ -90,7 +91,7 @@ export function EditPreviewTable({ before, after }: Props) {
 /** Gives all cells the width of the widest, so that the columns line up and all rows wrap alike. */
 function useCellStyle(rows: readonly PreviewRow[]): TextStyle {
   const fontScale = useFontScale();
-  const maxWidth = (useWindowDimensions().width - FRAME_WIDTH) / 2;
+  const maxWidth = (useWindow().width - FRAME_WIDTH) / 2;
   const textWidths = rows
     .flatMap(({ before, after }) => [before, after])
     .map((text) => estimateTextWidth(text, 'label') + space.xs);

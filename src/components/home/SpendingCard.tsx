@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { LEGEND_LABEL_WIDTH, LegendRow } from './LegendRow';
@@ -14,6 +14,7 @@ import { Donut, DONUT_SIZE } from '../charts/Donut';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { estimateLongestWordWidth } from '../common/textFit';
+import { useWindow } from '../common/WindowProvider';
 
 const PADDING = 12;
 /** The screen's margins, the card's borders and padding, and the donut with its gap. */
@@ -27,7 +28,7 @@ export function SpendingCard({ totals }: { totals: MonthTotals }) {
   const { t } = useTranslation();
   const { money, percent } = useFormat();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   const navigation = useNavigation();
   const otherLabel = useOtherLabel();
   const { top, other } = useRootSelector((state) => selectLegend(state, month), isSameLegend);

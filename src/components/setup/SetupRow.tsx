@@ -1,7 +1,7 @@
 import { memo, useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SetupField } from './SetupField';
 import { isFilled } from './setupRows';
@@ -16,6 +16,7 @@ import { Field } from '../common/Field';
 import { Disc } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useFontScale } from '../common/useFontScale';
+import { useWindow } from '../common/WindowProvider';
 
 const VALIDATED_FIELDS = ['name', 'amount', 'day', 'month', 'date'] as const;
 
@@ -44,7 +45,7 @@ export const SetupRow = memo(function SetupRow({ form, index }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const { width } = useWindowDimensions();
+  const { width } = useWindow();
   const fontScale = useFontScale();
   const path = `rows.${index}` as const;
   // A plain subscription to `rows.1` matches by prefix, and so would also render for `rows.12`.
