@@ -1,13 +1,4 @@
-import {
-  createContext,
-  Fragment,
-  memo,
-  type ReactElement,
-  type ReactNode,
-  use,
-  useDeferredValue,
-  useMemo,
-} from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,9 +9,10 @@ import type { Payment } from '../../budget/payments';
 import { space } from '../../constants/tokens';
 import { useRootSelector } from '../../hooks/store';
 import { selectPendingPredicate } from '../../store/selectors/upcoming';
+import type { Month } from '../../types/calendar';
 import type { ItemKind } from '../../types/item';
 import { getRowPosition, type RowPosition } from '../common/ListRow';
-import { List } from '../common/scrolling';
+import { SlotList } from '../common/SlotList';
 import { Text } from '../common/Text';
 
 /** As many as Home shows below its summary without scrolling. */
@@ -33,6 +25,7 @@ export interface EntryGroup {
 }
 
 interface Props {
+  month: Month;
   groups: readonly EntryGroup[];
   header?: ReactElement;
   footer?: ReactElement;
@@ -63,11 +56,6 @@ function listRows(
   return rows;
 }
 
-/** Rows hold no state, so with index keys another month updates the mounted views in place. */
-const getRowKey = (_: Row, index: number) => String(index);
-
-const renderCell = ({ item: row }: { item: Row }) => renderRow(row);
-
 function renderRow(row: Row) {
   switch (row.type) {
     case 'heading':
@@ -79,45 +67,37 @@ function renderRow(row: Row) {
   }
 }
 
-/** Lets the top of the list update without a render of the list and its cells. */
-const ListTopContext = createContext<ReactNode>(null);
-
-function ListTop() {
-  return use(ListTopContext);
-}
-
 /**
- * Entries under headings, with the pending ones first. A group without entries is omitted. The
- * header and the first rows update at once, and the rest after they have been painted.
+ * Entries under headings, with the pending ones first. A group without entries is omitted. For
+ * another `month`, the header and the first rows update at once, and the rest after their paint.
  */
-export function EntryList({ groups, header, footer, empty }: Props) {
+export function EntryList({ month, groups, header, footer, empty }: Props) {
   const isPending = useRootSelector(selectPendingPredicate);
   const rows = useMemo(
     () => groups.flatMap((group) => listRows(group, isPending)),
     [groups, isPending],
   );
+  const isSwitching = useDeferredValue(month) !== month;
+  const [settledRows, setSettledRows] = useState(rows);
+  if (!isSwitching && settledRows !== rows) setSettledRows(rows);
 
-  const top = (
-    <>
-      {header}
-      {rows.slice(0, IMMEDIATE_ROW_COUNT).map((row, index) => (
-        <Fragment key={index}>{renderRow(row)}</Fragment>
-      ))}
-      {rows.length === 0 && empty}
-    </>
+  return (
+    <SlotList
+      rows={
+        isSwitching
+          ? [...rows.slice(0, IMMEDIATE_ROW_COUNT), ...settledRows.slice(IMMEDIATE_ROW_COUNT)]
+          : rows
+      }
+      renderRow={renderRow}
+      header={
+        <>
+          {header}
+          {rows.length === 0 && empty}
+        </>
+      }
+      footer={footer}
+    />
   );
-  const deferredList = useDeferredValue(
-    <List
-      grouped
-      data={rows.slice(IMMEDIATE_ROW_COUNT)}
-      initialNumToRender={3}
-      keyExtractor={getRowKey}
-      renderItem={renderCell}
-      ListHeaderComponent={ListTop}
-      ListFooterComponent={footer}
-    />,
-  );
-  return <ListTopContext value={top}>{deferredList}</ListTopContext>;
 }
 
 const SectionLabel = memo(function SectionLabel({ section, kind }: LabelProps) {

@@ -24,6 +24,7 @@ export function MonthEntries({ month }: { month: Month }) {
 
   return (
     <EntryList
+      month={month}
       groups={[
         { kind: 'expense', heading: renderHeading('expense', expenseCents), entries: expenses },
         { kind: 'income', heading: renderHeading('income', incomeCents), entries: income },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,8 +14,12 @@ interface Props {
   month: Month;
 }
 
-/** The part of Home below the month's entries. */
-export const MonthFooter = memo(function MonthFooter({ month }: Props) {
+/** The part of Home below the month's entries. It follows a month switch after the first paint. */
+export function MonthFooter({ month }: Props) {
+  return <FooterContent month={useDeferredValue(month)} />;
+}
+
+const FooterContent = memo(function FooterContent({ month }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deletedCount = useRootSelector((state) => selectMonth(state, month).deleted.length);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +11,7 @@ import { useRootSelector } from '../../hooks/store';
 import { selectUpcomingSections } from '../../store/selectors/upcoming';
 import { LinkButton } from '../common/Button';
 import { getRowPosition, ListRow, type RowPosition } from '../common/ListRow';
-import { List } from '../common/scrolling';
+import { SlotList } from '../common/SlotList';
 import { Text } from '../common/Text';
 import { PaymentListRow } from '../entries/PaymentListRow';
 
@@ -38,7 +38,7 @@ function listRows({ period, events }: UpcomingSection): Row[] {
   ];
 }
 
-function renderRow({ item: row }: { item: Row }) {
+function renderRow(row: Row) {
   switch (row.type) {
     case 'currentHeading':
       return <CurrentPeriodHeading period={row.period} />;
@@ -61,14 +61,17 @@ export function UpcomingList({ firstIndex, onShowFromToday }: Props) {
     selectUpcomingSections(state, firstIndex, minRowCount),
   );
   const rows = sections.flatMap(listRows);
+  const showNextPage = useCallback(
+    () => setMinRowCount(rows.length + PAGE_ROW_COUNT),
+    [rows.length],
+  );
 
   return (
-    <List
-      grouped
-      data={rows}
-      renderItem={renderRow}
+    <SlotList
+      rows={rows}
+      renderRow={renderRow}
       initialNumToRender={14}
-      ListHeaderComponent={
+      header={
         firstIndex > 0 ? (
           <LinkButton
             icon="arrow-up"
@@ -77,9 +80,9 @@ export function UpcomingList({ firstIndex, onShowFromToday }: Props) {
           />
         ) : undefined
       }
-      ListFooterComponent={isComplete ? EndNote : undefined}
+      footer={isComplete && <EndNote />}
       onEndReachedThreshold={1}
-      onEndReached={() => setMinRowCount(rows.length + PAGE_ROW_COUNT)}
+      onEndReached={showNextPage}
     />
   );
 }

@@ -44,6 +44,7 @@ export function CategoryEntriesScreen({ route }: ScreenProps<'CategoryEntries'>)
   return (
     <StackedScreen title={isOther ? otherLabel : (categories[0]?.name ?? otherLabel)}>
       <EntryList
+        month={month}
         groups={groups}
         header={
           <FigureCard
