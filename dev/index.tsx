@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import './preview.css';
 import { emulateFontScale } from './fontScale';
+import { keepFocusOutOfHiddenViews } from './hiddenViews';
 import { PhoneFrame } from './PhoneFrame';
 import { App } from '../src/App';
 import { seedSample } from './samples/seed';
@@ -10,6 +11,7 @@ import { createStandIns } from './standIns';
 const options = new URLSearchParams(location.search);
 const services = createStandIns(options);
 if (options.has('fontScale')) emulateFontScale(Number(options.get('fontScale')));
+keepFocusOutOfHiddenViews();
 
 void seedSample(services, options.get('sample')).then(() =>
   registerRootComponent(() => (

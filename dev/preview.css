@@ -12,3 +12,8 @@
 [aria-hidden='true'][style*='z-index: -1'] {
   visibility: hidden;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on, and draws this teal instead. */
+[style*='background-color: rgb(0, 150, 136)']:has(+ [role='switch']) {
+  background-color: white !important;
+}

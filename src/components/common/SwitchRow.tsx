@@ -26,14 +26,12 @@ export function SwitchRow({ isOn, onChange, ...rest }: Props) {
 /** A switch to look at. What holds it takes the press. */
 export function SwitchIndicator({ isOn }: { isOn: boolean }) {
   const { colors } = useTheme();
-  // A browser has a prop of its own for the thumb of a switch that is on.
-  const thumb = { thumbColor: INK.light, activeThumbColor: INK.light };
   return (
     <Inert>
       <Switch
         value={isOn}
         trackColor={{ false: colors.outline, true: colors.primary }}
-        {...thumb}
+        thumbColor={INK.light}
       />
     </Inert>
   );
