@@ -1,9 +1,10 @@
 import { createContext, type ReactNode, use, useCallback, useRef, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Inert } from './Inert';
+import { Coverable } from './Coverable';
 import { Page } from './layout';
 import { NoticeProvider } from './notices';
+import { Overlay } from './Overlay';
 import { PressGuard } from './PressGuard';
 
 /** Shows an overlay until it calls `close`, and resolves to the argument of that call. */
@@ -45,14 +46,24 @@ export function OverlayHost({ children }: { children: ReactNode }) {
     <PresentContext value={present}>
       <Page>
         <NoticeProvider>
-          {[{ key: 0, content: children }, ...overlays].map(({ key, content }, index) => (
-            <Inert key={key} when={index < overlays.length} style={StyleSheet.absoluteFill}>
-              {content}
-            </Inert>
+          <Layer isCovered={overlays.length > 0}>{children}</Layer>
+          {overlays.map(({ key, content }, index) => (
+            <Layer key={key} isCovered={index < overlays.length - 1}>
+              <Overlay>{content}</Overlay>
+            </Layer>
           ))}
         </NoticeProvider>
         <PressGuard key={overlays.at(-1)?.key} />
       </Page>
     </PresentContext>
+  );
+}
+
+/** The scrim of the overlay above a covered layer keeps touches from it. */
+function Layer({ isCovered, children }: { isCovered: boolean; children: ReactNode }) {
+  return (
+    <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>
+      <Coverable isCovered={isCovered}>{children}</Coverable>
+    </View>
   );
 }

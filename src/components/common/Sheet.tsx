@@ -1,22 +1,9 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Pressable,
-  StyleSheet,
-  type Text as NativeText,
-  useWindowDimensions,
-  View,
-  type ViewProps,
-} from 'react-native';
+import { Pressable, StyleSheet, type Text as NativeText, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-  Easing,
-  FadeIn,
-  FadeOut,
-  SlideInDown,
-  SlideOutDown,
-} from 'react-native-reanimated';
+import Animated, { Easing, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from './createThemedStyles';
@@ -29,10 +16,9 @@ import { useBackButton } from './useBackButton';
 import { useDragToClose } from './useDragToClose';
 import { useFeedback } from './useFeedback';
 import { useScrollToFocusedField } from './useScrollToFocusedField';
+import { useWindow } from './WindowProvider';
 import { duration, MAX_TITLE_FONT_SCALE, radius, size, space } from '../../constants/tokens';
 
-const SCRIM_ENTERING = FadeIn.duration(duration.fade);
-const SCRIM_EXITING = FadeOut.duration(duration.fade);
 const PANEL_ENTERING = SlideInDown.duration(duration.slide).easing(
   Easing.bezier(0.05, 0.7, 0.1, 1),
 );
@@ -53,7 +39,7 @@ interface Props {
 export function Sheet({ title, children, footer, onClose }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const isFooterFixed = useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
+  const isFooterFixed = useWindow().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
   const close = () => onClose();
   const { dragGesture, dragStyle } = useDragToClose(close);
   const { scrollRef, contentRef } = useScrollToFocusedField();
@@ -65,9 +51,7 @@ export function Sheet({ title, children, footer, onClose }: Props) {
       keyboardVerticalOffset={-bottom}
       style={styles.container}
     >
-      <Animated.View entering={SCRIM_ENTERING} exiting={SCRIM_EXITING} style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={close} />
-      </Animated.View>
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={close} />
       <View style={[styles.noticeArea, { marginTop: top }]}>
         <NoticeOutlet isInSheet />
       </View>
@@ -135,7 +119,6 @@ export function SheetSurface(props: ViewProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, justifyContent: 'flex-end' },
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   noticeArea: { minHeight: size.bar, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: { flexShrink: 1 },
   surface: {

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
@@ -6,7 +7,6 @@ import { Layer } from './layout';
 import { usePresent } from './OverlayHost';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
-import { useBackButton } from './useBackButton';
 import { waitForNextPaint } from './waitForNextPaint';
 import { space } from '../../constants/tokens';
 
@@ -14,33 +14,33 @@ import { space } from '../../constants/tokens';
 export function useProgress() {
   const present = usePresent();
   return async <Result,>(label: string, task: () => Promise<Result>): Promise<Result> => {
-    const running = waitForNextPaint().then(task);
+    let startTask = () => {};
+    const running = new Promise<void>((resolve) => (startTask = resolve)).then(task);
     await present((close) => {
       void Promise.allSettled([running]).then(() => close());
-      return <ProgressOverlay label={label} />;
+      return <ProgressOverlay label={label} onPainted={startTask} />;
     });
     return running;
   };
 }
 
-function ProgressOverlay({ label }: { label: string }) {
+function ProgressOverlay({ label, onPainted }: { label: string; onPainted(): void }) {
   const { colors } = useTheme();
   useAnnouncement(label);
-  useBackButton();
+  useEffect(() => void waitForNextPaint().then(onPainted), [onPainted]);
   return (
-    <Scrim role="dialog" aria-modal aria-label={label} testID="progress">
+    <CenteringLayer role="dialog" aria-modal aria-label={label} testID="progress">
       <Box raised flush>
         <ActivityIndicator size="large" color={colors.primary} aria-label={label} />
         <Text align="center">{label}</Text>
       </Box>
-    </Scrim>
+    </CenteringLayer>
   );
 }
 
-const Scrim = styled(Layer)`
+const CenteringLayer = styled(Layer)`
   padding: ${space.xxl}px;
   justify-content: center;
-  background-color: ${({ theme }) => theme.colors.scrim};
 `;
 
 const Box = styled(Card)`

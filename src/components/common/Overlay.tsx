@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { createThemedStyles } from './createThemedStyles';
+import { useBackButton } from './useBackButton';
+import { useIsPainted } from './useIsPainted';
+import { duration } from '../../constants/tokens';
+
+const ENTERING = FadeIn.duration(duration.fade);
+const EXITING = FadeOut.duration(duration.fade);
+
+/** Its first render holds only the scrim, so that the fade starts at once and runs while `children` render. */
+export function Overlay({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const isPainted = useIsPainted();
+  useBackButton();
+  return (
+    <>
+      <Animated.View entering={ENTERING} exiting={EXITING} style={styles.scrim} testID="scrim" />
+      {isPainted && children}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+}));
