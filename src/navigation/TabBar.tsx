@@ -3,6 +3,7 @@ import { memo, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
+import { useSetPressedTabKey } from './PressedTabProvider';
 import { createThemedStyles } from '../components/common/createThemedStyles';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
@@ -66,6 +67,7 @@ const TabButton = memo(function TabButton({
 }: TabButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const setPressedTabKey = useSetPressedTabKey();
   const label = t(`common.tabs.${name}`);
   const tone = isSelected ? 'primary' : 'secondary';
 
@@ -84,6 +86,8 @@ const TabButton = memo(function TabButton({
       accessibilityLargeContentTitle={label}
       testID={`tab-${name.toLowerCase()}`}
       style={[styles.tab, name === 'Analytics' && styles.afterAddButton]}
+      onPressIn={() => setPressedTabKey(routeKey)}
+      onPressOut={() => setPressedTabKey(undefined)}
       onPress={selectTab}
     >
       <Icon name={isSelected ? ICONS[name] : `${ICONS[name]}-outline`} size={24} tone={tone} />

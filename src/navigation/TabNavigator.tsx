@@ -3,6 +3,7 @@ import { useCallback, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MenuNavigator } from './MenuNavigator';
+import { PressedTabProvider } from './PressedTabProvider';
 import { TabBar } from './TabBar';
 import { TabScene } from './TabScene';
 import { size } from '../constants/tokens';
@@ -24,21 +25,24 @@ export function TabNavigator() {
 
   return (
     <SetNewItemDefaultsContext value={setNewItemDefaults}>
-      <Tab.Navigator
-        tabBar={(props) => <TabBar {...props} defaultsRef={newItemDefaults} />}
-        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-        screenOptions={{
-          headerShown: false,
-          lazy: false,
-          // Screens read the bar's height from here.
-          tabBarStyle: { height: size.tabBar + bottom },
-        }}
-      >
-        <Tab.Screen name="Home" component={HomeScreen} />
-        <Tab.Screen name="Items" component={ItemsScreen} />
-        <Tab.Screen name="Analytics" component={AnalyticsScreen} />
-        <Tab.Screen name="More" component={MenuNavigator} options={{ popToTopOnBlur: true }} />
-      </Tab.Navigator>
+      <PressedTabProvider>
+        {' '}
+        <Tab.Navigator
+          tabBar={(props) => <TabBar {...props} defaultsRef={newItemDefaults} />}
+          screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+          screenOptions={{
+            headerShown: false,
+            lazy: false,
+            // Screens read the bar's height from here.
+            tabBarStyle: { height: size.tabBar + bottom },
+          }}
+        >
+          <Tab.Screen name="Home" component={HomeScreen} />
+          <Tab.Screen name="Items" component={ItemsScreen} />
+          <Tab.Screen name="Analytics" component={AnalyticsScreen} />
+          <Tab.Screen name="More" component={MenuNavigator} options={{ popToTopOnBlur: true }} />
+        </Tab.Navigator>
+      </PressedTabProvider>
     </SetNewItemDefaultsContext>
   );
 }

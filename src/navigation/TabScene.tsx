@@ -1,8 +1,10 @@
+import { useRoute } from '@react-navigation/native';
 import { Activity, type ReactNode, useEffect, useState } from 'react';
 
+import { usePressedTabKey } from './PressedTabProvider';
 import { Coverable } from '../components/common/Coverable';
 import { PressGuard } from '../components/common/PressGuard';
-import { useRootDispatch } from '../hooks/store';
+import { FormatAndTodayProvider, useRootDispatch } from '../hooks/store';
 import { useIsActiveRoute } from '../hooks/useIsActiveRoute';
 
 /** Lets the next tab paint, and a nested stack pop to its first screen, before a tab is paused. */
@@ -11,23 +13,29 @@ const PAUSE_DELAY_MS = 300;
 /**
  * Pauses a tab that is not in front: it keeps its state, but runs no selector and does not render.
  * A tab that has never been opened renders once, when React is idle, so that it opens at once.
+ * A tab resumes when its button is touched, which makes use of the time until the finger lifts.
  * The navigator's `freezeOnBlur` is no alternative. With three frozen tabs, React 19.2 retries
  * their suspended renders in an endless loop.
  */
 export function TabScene({ children }: { children: ReactNode }) {
   const isInFront = useIsActiveRoute();
-  const [isPaused, setPaused] = useState(!isInFront);
-  if (isInFront && isPaused) setPaused(false);
+  const isPressed = usePressedTabKey() === useRoute().key;
+  const isNeeded = isInFront || isPressed;
+  const [isPaused, setPaused] = useState(!isNeeded);
+  if (isNeeded && isPaused) setPaused(false);
 
   useEffect(() => {
-    if (isInFront) return undefined;
+    if (isNeeded) return undefined;
     const timeout = setTimeout(() => setPaused(true), PAUSE_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [isInFront]);
+  }, [isNeeded]);
 
   return (
     <Activity mode={isPaused ? 'hidden' : 'visible'}>
-      <Coverable isCovered={!isInFront}>{children}</Coverable>
+      <Coverable isCovered={!isInFront}>
+        {/* A provider of its own pauses with the tab. A change of the outer one would render it. */}
+        <FormatAndTodayProvider>{children}</FormatAndTodayProvider>
+      </Coverable>
       {isInFront && <PressGuard />}
       <SelectorRefresh />
     </Activity>
