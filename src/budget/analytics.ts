@@ -1,9 +1,10 @@
 import { countMonthsBetween, shiftMonth } from './calendar';
 import { pickLater, sumBy } from './collections';
 import { type Entry, getCentsPaidBy } from './entries';
+import { sumEntries } from './entries';
 import { divideHalfUp, calculateMedian, calculatePercent } from './money';
 import { calculateIncomeShares, type Ledger, type MonthTotals } from './month';
-import { createMonthSums, mapItemMonths, sumEntries, toMonthTotals } from './monthSeries';
+import { createMonthSums, mapItemMonths, toMonthTotals } from './monthSeries';
 import type { Month } from '../types/calendar';
 import type { Person } from '../types/household';
 

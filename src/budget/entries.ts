@@ -154,6 +154,10 @@ export function listEntryPayments({ payment, sources, month }: Entry): Payment[]
     .filter((source) => isCounted(source) && getMonth(source.scheduledDate) === month);
 }
 
+const addEntryAmount = (sum: number, { amountCents }: Entry) => sum + amountCents;
+
+export const sumEntries = (entries: readonly Entry[]): number => entries.reduce(addEntryAmount, 0);
+
 export const isEntryShared = ({ item, month }: Entry): boolean =>
   getChangeAt(item.shared, month).value;
 

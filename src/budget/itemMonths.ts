@@ -1,5 +1,5 @@
-import { compareText, groupBy, type NonEmpty, sumBy } from './collections';
-import { type Entry, listEntryPayments } from './entries';
+import { compareText, groupBy, type NonEmpty } from './collections';
+import { type Entry, listEntryPayments, sumEntries } from './entries';
 import type { Payment } from './payments';
 import type { Day } from '../types/calendar';
 import type { RecurringItem } from '../types/item';
@@ -16,7 +16,7 @@ export interface ItemMonth {
 const SECTION_NAMES = ['pending', 'past', 'shares'] as const;
 type SectionName = (typeof SECTION_NAMES)[number];
 
-interface Section {
+export interface Section {
   name: SectionName;
   itemMonths: ItemMonth[];
 }
@@ -24,7 +24,7 @@ interface Section {
 export function createItemMonth(entries: NonEmpty<Entry>): ItemMonth {
   const payments = entries.flatMap(listEntryPayments).filter(({ isSkipped }) => !isSkipped);
   if (payments.length > 1) payments.sort((a, b) => compareText(a.dueDate, b.dueDate));
-  const cents = sumBy(entries, ({ amountCents }) => amountCents);
+  const cents = sumEntries(entries);
   return { item: entries[0].item, entries, payments, cents };
 }
 

@@ -1,6 +1,6 @@
 import { groupBy } from './collections';
+import { sumEntries } from './entries';
 import type { BookedMonth } from './month';
-import { sumEntries } from './monthSeries';
 import { isRoundingDifference } from './remainders';
 import type { RecurringItem } from '../types/item';
 

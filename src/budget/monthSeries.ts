@@ -1,7 +1,7 @@
 // Books a range of months faster than `bookMonth` would, by reusing the months that repeat.
 import { getCalendarMonth, getMonthIndex, listMonthsFrom } from './calendar';
 import { type CompiledItem, compileItem } from './compiledItem';
-import { type Entry, forEachEntry } from './entries';
+import { type Entry, forEachEntry, sumEntries } from './entries';
 import { getCycleLength, isDayBased, isOneOff } from './interval';
 import type { Ledger, MonthTotals } from './month';
 import { findPreviousDueIndex } from './schedule';
@@ -123,10 +123,6 @@ export function toMonthTotals(sums: MonthSums, range: MonthRange): MonthTotals[]
     return { month, incomeCents, expenseCents, availableCents: incomeCents - expenseCents };
   });
 }
-
-const addEntryAmount = (sum: number, { amountCents }: Entry) => sum + amountCents;
-
-export const sumEntries = (entries: readonly Entry[]): number => entries.reduce(addEntryAmount, 0);
 
 /** The totals that `bookMonth` gives for each month of `range`. */
 export function listMonthTotals({ items, roundingUnit }: Ledger, range: MonthRange): MonthTotals[] {

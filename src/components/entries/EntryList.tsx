@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { EntryRow } from './EntryRow';
 import type { Entry } from '../../budget/entries';
-import { type ItemMonth, listSections } from '../../budget/itemMonths';
-import type { Payment } from '../../budget/payments';
+import type { ItemMonth, Section } from '../../budget/itemMonths';
 import { space } from '../../constants/tokens';
 import { useRootSelector } from '../../hooks/store';
-import { selectPendingPredicate } from '../../store/selectors/upcoming';
+import { selectSectionLister } from '../../store/selectors/upcoming';
 import type { Month } from '../../types/calendar';
 import type { ItemKind } from '../../types/item';
 import { getRowPosition, type RowPosition } from '../common/ListRow';
@@ -16,7 +15,7 @@ import { SlotList } from '../common/SlotList';
 import { Text } from '../common/Text';
 
 /** As many as Home shows below its summary without scrolling. */
-const IMMEDIATE_ROW_COUNT = 6;
+const IMMEDIATE_ROW_COUNT = 5;
 
 export interface EntryGroup {
   kind: ItemKind;
@@ -42,12 +41,9 @@ type Row =
   | ({ type: 'label' } & LabelProps)
   | { type: 'entry'; itemMonth: ItemMonth; position: RowPosition };
 
-function listRows(
-  { kind, heading, entries }: EntryGroup,
-  isPending: (payment: Payment) => boolean,
-) {
+function listRows({ kind, heading, entries }: EntryGroup, sections: readonly Section[]) {
   const rows: Row[] = entries.length > 0 ? [{ type: 'heading', heading }] : [];
-  listSections(entries, isPending).forEach(({ name, itemMonths }, sectionIndex) => {
+  sections.forEach(({ name, itemMonths }, sectionIndex) => {
     if (sectionIndex > 0 && name !== 'pending') rows.push({ type: 'label', section: name, kind });
     itemMonths.forEach((itemMonth, index) => {
       rows.push({ type: 'entry', itemMonth, position: getRowPosition(index, itemMonths.length) });
@@ -72,10 +68,10 @@ function renderRow(row: Row) {
  * another `month`, the header and the first rows update at once, and the rest after their paint.
  */
 export function EntryList({ month, groups, header, footer, empty }: Props) {
-  const isPending = useRootSelector(selectPendingPredicate);
+  const listSections = useRootSelector(selectSectionLister);
   const rows = useMemo(
-    () => groups.flatMap((group) => listRows(group, isPending)),
-    [groups, isPending],
+    () => groups.flatMap((group) => listRows(group, listSections(group.entries))),
+    [groups, listSections],
   );
   const isSwitching = useDeferredValue(month) !== month;
   const [settledRows, setSettledRows] = useState(rows);

@@ -1,40 +1,22 @@
-import { useTranslation } from 'react-i18next';
-
-import { shiftMonth } from '../../budget/calendar';
-import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { MonthEntries } from '../../components/home/MonthEntries';
+import { MonthStepButton } from '../../components/home/MonthStepButton';
 import { MonthTitle } from '../../components/home/MonthTitle';
+import { useMonthPrefetch } from '../../hooks/useMonthPrefetch';
 import { useNewItemDefaults } from '../../hooks/useNewItemDefaults';
 import { useShownMonth } from '../../hooks/useShownMonth';
 
 export function HomeScreen() {
-  const { t } = useTranslation();
   const shownMonth = useShownMonth();
-  const { month, min, max, showMonth } = shownMonth;
+  const { month, min, max, stepMonth } = shownMonth;
   useNewItemDefaults({ month });
+  useMonthPrefetch(month);
 
   return (
     <Screen
       title={<MonthTitle {...shownMonth} />}
-      left={
-        <IconButton
-          icon="chevron-back"
-          label={t('forms.previousMonth')}
-          disabled={month <= min}
-          testID="month-prev"
-          onPress={() => showMonth(shiftMonth(month, -1))}
-        />
-      }
-      right={
-        <IconButton
-          icon="chevron-forward"
-          label={t('forms.nextMonth')}
-          disabled={month >= max}
-          testID="month-next"
-          onPress={() => showMonth(shiftMonth(month, 1))}
-        />
-      }
+      left={<MonthStepButton step={-1} isDisabled={month <= min} onStep={stepMonth} />}
+      right={<MonthStepButton step={1} isDisabled={month >= max} onStep={stepMonth} />}
     >
       <MonthEntries month={month} />
     </Screen>

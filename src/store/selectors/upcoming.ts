@@ -6,6 +6,9 @@ import { selectMonthPaymentLookup } from './months';
 import { shiftDay } from '../../budget/calendar';
 import { compareText } from '../../budget/collections';
 import { listCancelDeadlines } from '../../budget/contracts';
+import type { Entry } from '../../budget/entries';
+import { listSections } from '../../budget/itemMonths';
+import { memoizeByIdentity } from '../../budget/memoize';
 import type { Payment } from '../../budget/payments';
 import {
   filterUnpaidBills,
@@ -38,6 +41,11 @@ export const selectPendingPredicate = createSelector(
       if (payment.dueDate >= today || getPaymentStatus(payment, today) === 'overdue') return true;
       return !!payment.override?.isPaid && tickedPaymentIds.includes(getPaymentId(payment));
     },
+);
+
+/** Returns a `listSections` that is cached for each list of entries. */
+export const selectSectionLister = createSelector([selectPendingPredicate], (isPending) =>
+  memoizeByIdentity((entries: readonly Entry[]) => listSections(entries, isPending)),
 );
 
 /** The pending payments up to the end of the current pay period, unsorted. */
