@@ -1,6 +1,7 @@
 // Pictures of every screen, sheet and dialog in dist/screenshots, and the README's in docs/images.
 
-import { test } from '../test/browser/support/test';
+import { listBrokenWords } from '../test/browser/support/listBrokenWords';
+import { expect, test } from '../test/browser/support/test';
 import { startWithTourHousehold, TAB_TOURS, tourEmpty } from '../test/browser/support/tour';
 import { cost, household, income, quarterly, yearly } from '../test/builders';
 
@@ -8,39 +9,43 @@ const LOCALES = { en: 'en-IE', de: 'de-DE' };
 const DISPLAYS = {
   320: { viewport: { width: 320, height: 640 }, query: '' },
   390: { viewport: { width: 390, height: 844 }, query: '' },
-  'large-text': { viewport: { width: 390, height: 844 }, query: 'fontScale=2' },
+  '320-large': { viewport: { width: 320, height: 640 }, query: 'fontScale=2' },
+  '390-large': { viewport: { width: 390, height: 844 }, query: 'fontScale=2' },
 };
 
-for (const [language, locale] of Object.entries(LOCALES)) {
-  for (const colorScheme of ['light', 'dark'] as const) {
-    for (const [display, { viewport, query }] of Object.entries(DISPLAYS)) {
-      test.describe(() => {
-        test.use({ locale, colorScheme, viewport });
-        test.describe.configure({ timeout: 600_000 });
-
-        for (const content of ['empty', 'full', 'extreme']) {
-          const folder = `${language}-${colorScheme}-${display}-${content}`;
-          test(folder, async ({ app, page }) => {
-            let count = 0;
-            const saveScreenshot = async (name) => {
-              count += 1;
-              await page.waitForTimeout(120);
-              await app.waitForPressGuard();
-              await page.screenshot({
-                path: `dist/screenshots/${folder}/${String(count).padStart(2, '0')}-${name}.png`,
-              });
-            };
-            if (content === 'empty') return tourEmpty(app, saveScreenshot, { query });
-            await startWithTourHousehold(app, {
-              language,
-              isExtreme: content === 'extreme',
-              query,
-            });
-            for (const tourTab of Object.values(TAB_TOURS)) await tourTab(app, saveScreenshot);
-          });
-        }
-      });
+/** Returns a function that saves the screen in light and dark, and checks its line breaks. */
+function createInspector({ app, page }, folder) {
+  let count = 0;
+  return async (name) => {
+    count += 1;
+    const fileName = `${String(count).padStart(2, '0')}-${name}.png`;
+    await page.waitForTimeout(120);
+    await app.waitForPressGuard();
+    expect.soft(await listBrokenWords(page), fileName).toEqual([]);
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(120);
+      await page.screenshot({ path: `dist/screenshots/${folder}-${colorScheme}/${fileName}` });
     }
+  };
+}
+
+for (const [language, locale] of Object.entries(LOCALES)) {
+  for (const [display, { viewport, query }] of Object.entries(DISPLAYS)) {
+    test.describe(() => {
+      test.use({ locale, viewport });
+      test.describe.configure({ timeout: 600_000 });
+
+      for (const content of ['empty', 'full', 'extreme']) {
+        const folder = `${language}-${display}-${content}`;
+        test(folder, async ({ app, page }) => {
+          const inspect = createInspector({ app, page }, folder);
+          if (content === 'empty') return tourEmpty(app, inspect, { query });
+          await startWithTourHousehold(app, { language, isExtreme: content === 'extreme', query });
+          for (const tourTab of Object.values(TAB_TOURS)) await tourTab(app, inspect);
+        });
+      }
+    });
   }
 }
 

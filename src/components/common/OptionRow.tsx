@@ -5,7 +5,11 @@ import { Icon } from './Icon';
 import { Note } from './Note';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useWindow } from './WindowProvider';
 import { size, space } from '../../constants/tokens';
+
+/** The sheet's margins, a disc, the check mark and a button beside the row. */
+const MAX_WIDTH_BESIDE_LABEL = 150;
 
 export interface OptionContent {
   label: string;
@@ -20,6 +24,7 @@ interface Props extends OptionContent {
 }
 
 export function OptionRow({ label, detail, leading, isOn, testID, onPress }: Props) {
+  const lineWidth = useWindow().width - MAX_WIDTH_BESIDE_LABEL;
   return (
     <Touchable
       style={styles.row}
@@ -30,7 +35,11 @@ export function OptionRow({ label, detail, leading, isOn, testID, onPress }: Pro
     >
       {leading}
       <View style={styles.lines}>
-        <Text variant={isOn ? 'strong' : 'body'} tone={isOn ? 'primary' : 'text'}>
+        <Text
+          variant={isOn ? 'strong' : 'body'}
+          tone={isOn ? 'primary' : 'text'}
+          lineWidth={lineWidth}
+        >
           {label}
         </Text>
         {detail !== undefined && <Note>{detail}</Note>}

@@ -4,7 +4,9 @@ import { Text } from './Text';
 import { chooseRowLayout } from './textFit';
 import { useWindow } from './WindowProvider';
 import type { Tone } from '../../constants/themes';
-import { MAX_FONT_SCALE, space } from '../../constants/tokens';
+import { space } from '../../constants/tokens';
+
+const MAX_TITLE_LINE_COUNT = 4;
 
 export interface RowTextProps {
   title: string;
@@ -34,15 +36,26 @@ interface Props extends RowTextProps {
 export function RowText(props: Props) {
   const { detail, detailTone, footnote, value, valueDetail, isMuted } = props;
   const { width, fontScale } = useWindow();
-  const layout = chooseRowLayout(props, width - props.reservedWidth, fontScale);
+  const lineWidth = width - props.reservedWidth;
+  const layout = chooseRowLayout(props, lineWidth, fontScale);
+  const smallTextWidth = layout.valuePosition === 'ownColumn' ? layout.titleWidth : lineWidth;
   const variant = isMuted ? 'rowMuted' : 'row';
+
+  function renderSmallText(text: string | undefined, tone: Tone = 'secondary') {
+    if (!text) return null;
+    return (
+      <Text variant="small" tone={tone} lineWidth={smallTextWidth}>
+        {text}
+      </Text>
+    );
+  }
 
   const title = (
     <Text
       variant={variant}
       tone={isMuted ? 'secondary' : 'text'}
-      numberOfLines={props.showsFullTitle ? undefined : layout.titleLineCount}
-      maxFontSizeMultiplier={layout.maxTitleFontScale ?? MAX_FONT_SCALE}
+      numberOfLines={props.showsFullTitle ? undefined : MAX_TITLE_LINE_COUNT}
+      lineWidth={layout.titleWidth}
     >
       {props.title}
     </Text>
@@ -51,6 +64,7 @@ export function RowText(props: Props) {
     <Text
       variant={variant}
       tone={isMuted ? 'secondary' : props.valueTone}
+      lineWidth={lineWidth}
       style={layout.valuePosition !== 'ownLine' && styles.amount}
     >
       {value}
@@ -105,15 +119,6 @@ export function RowText(props: Props) {
       {renderSmallText(valueDetail)}
       {highlight}
     </View>
-  );
-}
-
-function renderSmallText(text: string | undefined, tone: Tone = 'secondary') {
-  if (!text) return null;
-  return (
-    <Text variant="small" tone={tone}>
-      {text}
-    </Text>
   );
 }
 

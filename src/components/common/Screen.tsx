@@ -80,11 +80,11 @@ const ScreenBottom = memo(function ScreenBottom({ footer, keyboardOffset }: Bott
   );
 });
 
-/** A title whose longest word does not fit is set smaller, and then truncated rather than broken. */
+/** A title whose longest word does not fit is set smaller, and then hyphenated. */
 export function ScreenTitle({ children }: { children: string }) {
   const { width, fontScale } = useWindow();
-  const availableWidth =
-    (width - 2 * (size.target + BAR_PADDING)) / Math.min(fontScale, MAX_TITLE_FONT_SCALE);
+  const lineWidth = width - 2 * (size.target + BAR_PADDING);
+  const availableWidth = lineWidth / Math.min(fontScale, MAX_TITLE_FONT_SCALE);
   const variant =
     estimateLongestWordWidth(children, 'title') <= availableWidth ? 'title' : 'strong';
   return (
@@ -92,7 +92,8 @@ export function ScreenTitle({ children }: { children: string }) {
       variant={variant}
       align="center"
       role="heading"
-      numberOfLines={estimateLongestWordWidth(children, variant) <= availableWidth ? 2 : 1}
+      numberOfLines={2}
+      lineWidth={lineWidth}
       maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
     >
       {children}

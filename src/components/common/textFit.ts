@@ -1,11 +1,12 @@
-import { MAX_FONT_SCALE, textStyles, type TextVariant } from '../../constants/tokens';
+import { textStyles, type TextVariant } from '../../constants/tokens';
 
 const NARROW_CHARACTERS = /[\sfijlrtI.,'’]/g;
+const LONG_WORDS = /[A-Za-zÀ-ÿ]{7,}/g;
 const NARROW_WIDTH_EM = 0.35;
 const NORMAL_WIDTH_EM = 0.66;
 /** The narrowest text column in which a detail line still reads well, at a font scale of 1. */
 const MIN_COLUMN_WIDTH = 132;
-/** The narrowest space in which a truncated title is still recognisable. */
+/** The narrowest space in which a hyphenated title still reads well. */
 const MIN_TITLE_WIDTH = 72;
 /** In a narrower row only short amounts could have a column, and a list's amounts would zigzag. */
 const MIN_TWO_COLUMN_WIDTH = 220;
@@ -24,6 +25,21 @@ export function estimateLongestWordWidth(text: string, variant: TextVariant): nu
   return Math.max(...text.split(/[ -]/).map((word) => estimateTextWidth(word, variant)));
 }
 
+/** The words of `text` that are wider than `lineWidth`, at a font scale of 1. */
+export function listOverlongWords(text: string, variant: TextVariant, lineWidth: number): string[] {
+  if (text.length * NORMAL_WIDTH_EM * textStyles[variant].fontSize <= lineWidth) return [];
+  return (
+    text.match(LONG_WORDS)?.filter((word) => estimateTextWidth(word, variant) > lineWidth) ?? []
+  );
+}
+
+/** The largest font scale, at least 1, at which every amount in `text` fits into `lineWidth`. */
+export function findMaxAmountScale(text: string, variant: TextVariant, lineWidth: number): number {
+  const amounts = text.split(' ').filter((word) => /\d/.test(word));
+  const width = Math.max(0, ...amounts.map((amount) => estimateTextWidth(amount, variant)));
+  return Math.max(lineWidth / width, 1);
+}
+
 interface RowTexts {
   title: string;
   value?: string;
@@ -33,36 +49,27 @@ interface RowTexts {
 
 interface RowLayout {
   valuePosition: 'ownColumn' | 'besideTitle' | 'belowTitle' | 'ownLine';
-  /** 1 truncates a word that is wider than the row, which would otherwise break with no hyphen. */
-  titleLineCount: number;
-  /** Keeps a large title small enough for its longest word. */
-  maxTitleFontScale?: number;
+  /** The width that is left for the title, in points. */
+  titleWidth: number;
 }
 
-/** Places a row's amount so that it is never truncated and no word of the title breaks. */
+/** Places a row's amount so that it is never truncated, and so that few words of the title break. */
 export function chooseRowLayout(texts: RowTexts, width: number, fontScale: number): RowLayout {
+  if (fontScale >= MIN_STACKED_FONT_SCALE) return { valuePosition: 'ownLine', titleWidth: width };
+
   const { title, value = '', valueDetail = '' } = texts;
-  const unscaledWidth = width / Math.min(fontScale, MAX_FONT_SCALE);
-  const wordWidth = estimateLongestWordWidth(title, 'row');
-  if (fontScale >= MIN_STACKED_FONT_SCALE) {
-    return {
-      valuePosition: 'ownLine',
-      titleLineCount: wordWidth <= width ? 4 : 1,
-      maxTitleFontScale: Math.max(1, Math.min(width / wordWidth, MAX_FONT_SCALE)),
-    };
-  }
+  const valueWidth = estimateTextWidth(value, 'row') * fontScale;
+  const titleWidth = width - valueWidth;
+  if (texts.hasFullWidthLines && titleWidth >= MIN_TITLE_WIDTH * fontScale)
+    return { valuePosition: 'besideTitle', titleWidth };
 
-  const valueWidth = estimateTextWidth(value, 'row');
-  const titleWidth = unscaledWidth - valueWidth;
-  if (texts.hasFullWidthLines && titleWidth >= MIN_TITLE_WIDTH)
-    return { valuePosition: 'besideTitle', titleLineCount: wordWidth <= titleWidth ? 2 : 1 };
+  const columnWidth = Math.max(valueWidth, estimateTextWidth(valueDetail, 'small') * fontScale);
+  if (columnWidth === 0) return { valuePosition: 'ownColumn', titleWidth };
 
-  const valueColumnWidth = Math.max(valueWidth, estimateTextWidth(valueDetail, 'small'));
-  const titleLineCount = wordWidth <= unscaledWidth ? 2 : 1;
-  const columnsWidth = Math.max(wordWidth, MIN_COLUMN_WIDTH) + valueColumnWidth;
-
-  if (valueColumnWidth === 0 || Math.max(columnsWidth, MIN_TWO_COLUMN_WIDTH) <= unscaledWidth)
-    return { valuePosition: 'ownColumn', titleLineCount };
-  if (wordWidth <= titleWidth) return { valuePosition: 'besideTitle', titleLineCount };
-  return { valuePosition: 'belowTitle', titleLineCount };
+  const wordWidth = estimateLongestWordWidth(title, 'row') * fontScale;
+  const columnsWidth = Math.max(wordWidth, MIN_COLUMN_WIDTH * fontScale) + columnWidth;
+  if (Math.max(columnsWidth, MIN_TWO_COLUMN_WIDTH * fontScale) <= width)
+    return { valuePosition: 'ownColumn', titleWidth: width - columnWidth };
+  if (wordWidth <= titleWidth) return { valuePosition: 'besideTitle', titleWidth };
+  return { valuePosition: 'belowTitle', titleWidth: width };
 }

@@ -15,7 +15,10 @@ const LIST = [
 
 /** Starts and ends on a screen that has the `spreadsheet-start` button. */
 export async function tourSpreadsheet(app: Driver, inspect: Inspect) {
-  const { closeSheet, confirmDiscard, visitSheet } = createTourSteps(app, inspect);
+  const { closeSheet, confirmDiscard, scrollUntilMounted, visitSheet } = createTourSteps(
+    app,
+    inspect,
+  );
   await app.tap('spreadsheet-start');
   await inspect('spreadsheet-source');
   await app.tap('spreadsheet-paste');
@@ -33,7 +36,9 @@ export async function tourSpreadsheet(app: Driver, inspect: Inspect) {
   await app.tap('spreadsheet-row', 'Car insurance');
   await inspect('spreadsheet-row');
   await app.tap('sheet-submit');
-  await app.get('spreadsheet-left-out', 'Total').scrollIntoViewIfNeeded();
+  const sumRow = app.get('spreadsheet-left-out', 'Total');
+  await scrollUntilMounted(sumRow);
+  await sumRow.scrollIntoViewIfNeeded();
   await inspect('spreadsheet-left-out');
   await app.tap('back');
   await confirmDiscard();

@@ -5,9 +5,21 @@ export type Inspect = (name: string) => Promise<void>;
 
 export function createTourSteps(app: Driver, inspect: Inspect) {
   const { page } = app;
+  /** With large text, a virtualised list mounts few rows. */
+  const scrollUntilMounted = async (locator) => {
+    const isMounted = () =>
+      locator.waitFor({ timeout: 2000 }).then(
+        () => true,
+        () => false,
+      );
+    for (let attempt = 0; attempt < 10 && !(await isMounted()); attempt += 1) {
+      await page.mouse.move(8, 300);
+      await page.mouse.wheel(0, 900);
+    }
+  };
   const click = async (target) => {
     const locator = typeof target === 'string' ? app.get(target).first() : target;
-    await locator.waitFor();
+    await scrollUntilMounted(locator);
     await app.waitForPressGuard();
     await locator.click();
   };
@@ -35,6 +47,7 @@ export function createTourSteps(app: Driver, inspect: Inspect) {
     closeSheet,
     confirmDiscard: () => clickSheetButton(1),
     inspectEnd,
+    scrollUntilMounted,
     visitSheet: createVisitor(closeSheet),
     visitScreen: createVisitor(() => app.tap('back')),
   };

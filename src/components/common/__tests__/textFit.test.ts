@@ -1,4 +1,4 @@
-import { chooseRowLayout } from '../textFit';
+import { chooseRowLayout, findMaxAmountScale, listOverlongWords } from '../textFit';
 
 /** The width left for the texts of a row with a disc, on screens of 320 and 390 points. */
 const NARROW = 206;
@@ -25,16 +25,23 @@ test('at double text size even a short amount gets a line of its own', () => {
 test('a long word moves the amount below the title', () => {
   expect(chooseRowLayout({ title: 'Haftpflichtversicherung', value }, NARROW, 1)).toEqual({
     valuePosition: 'belowTitle',
-    titleLineCount: 2,
+    titleWidth: NARROW,
   });
 });
 
-test('a title grows only until its longest word fills the row', () => {
-  const layout = chooseRowLayout({ title: 'Haftpflichtversicherung', value }, WIDE, 2);
-  expect(layout.maxTitleFontScale).toBeCloseTo(1.5, 1);
+test('only a word that is wider than its line is listed for hyphenation', () => {
+  const text = 'Monatlicher Wohngebäudeversicherungsbeitrag';
+  expect(listOverlongWords(text, 'row', NARROW)).toEqual(['Wohngebäudeversicherungsbeitrag']);
 });
 
-test('a word that is wider than the row at the default size is truncated', () => {
-  const title = 'Wohngebäudeversicherungsbeitrag';
-  expect(chooseRowLayout({ title, value }, NARROW, 1).titleLineCount).toBe(1);
+test('an amount is never listed for hyphenation', () => {
+  expect(listOverlongWords('CHF 123’456’789.00', 'row', 40)).toEqual([]);
+});
+
+test('an amount is enlarged only until it fills its line', () => {
+  expect(findMaxAmountScale('+999.999.999,99\u00A0€', 'row', NARROW)).toBeCloseTo(1.4, 1);
+});
+
+test('an amount is never set smaller than at the default text size', () => {
+  expect(findMaxAmountScale('€999,999,999.99', 'row', 40)).toBe(1);
 });

@@ -1,0 +1,30 @@
+import { useEffect, useReducer } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, type TextProps } from 'react-native';
+
+import { findLoadedHyphenator, loadHyphenator } from '../../i18n/hyphenation';
+
+interface Props extends TextProps {
+  /** The words of `children` that are wider than a line. */
+  words: readonly string[];
+  children: string;
+}
+
+/** Breaks `words` at their syllables. iOS would break them at any letter, without a hyphen. */
+export function HyphenatedText({ words, children, ...rest }: Props) {
+  const language = useTranslation().i18n.language === 'de' ? 'de' : 'en';
+  const [, forceRender] = useReducer((count: number) => count + 1, 0);
+  const hyphenate = findLoadedHyphenator(language);
+  useEffect(() => {
+    if (!hyphenate) void loadHyphenator(language).then(forceRender);
+  }, [hyphenate, language]);
+
+  return (
+    // Android ignores soft hyphens at its default frequency. A screen reader can pause at them.
+    <Text android_hyphenationFrequency="normal" aria-label={children} {...rest}>
+      {hyphenate
+        ? words.reduce((text, word) => text.replace(word, hyphenate(word)), children)
+        : children}
+    </Text>
+  );
+}
