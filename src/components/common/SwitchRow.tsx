@@ -1,11 +1,11 @@
 import { Switch } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { CardRow, type CardRowProps } from './CardRow';
 import { Inert } from './Inert';
+import { ListRow, type ListRowProps } from './ListRow';
 import { INK } from '../../constants/palette';
 
-interface Props extends CardRowProps {
+interface Props extends ListRowProps {
   isOn: boolean;
   onChange(isOn: boolean): void;
 }
@@ -13,7 +13,7 @@ interface Props extends CardRowProps {
 /** The whole row is the switch, which makes it one large target and one thing to read out. */
 export function SwitchRow({ isOn, onChange, ...rest }: Props) {
   return (
-    <CardRow
+    <ListRow
       {...rest}
       role="switch"
       aria-checked={isOn}

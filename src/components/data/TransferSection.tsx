@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { DataSectionProps } from './useDataTasks';
 import { useRootDispatch } from '../../hooks/store';
 import { exportHousehold } from '../../store/thunks/backups';
-import { MenuRow } from '../common/CardRow';
+import { MenuRow } from '../common/MenuRow';
 import { SectionTitle } from '../common/SectionTitle';
 
 export function TransferSection({ tasks }: DataSectionProps) {

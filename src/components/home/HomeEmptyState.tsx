@@ -5,8 +5,8 @@ import { useRootSelector } from '../../hooks/store';
 import { selectHasItems } from '../../store/selectors/household';
 import type { Month } from '../../types/calendar';
 import { Button } from '../common/Button';
-import { MenuRow } from '../common/CardRow';
 import { EmptyState } from '../common/EmptyState';
+import { MenuRow } from '../common/MenuRow';
 import { SpreadsheetButton } from '../spreadsheet/SpreadsheetButton';
 
 /** The next step for a household that still lacks its income, its fixed costs or both. */

@@ -1,8 +1,8 @@
 import { useCategory } from '../../hooks/useCategory';
 import type { RecurringItem } from '../../types/item';
-import { CardRow, type CardRowProps } from '../common/CardRow';
+import { ListRow, type ListRowProps } from '../common/ListRow';
 
-interface Props extends Omit<CardRowProps, 'title'> {
+interface Props extends Omit<ListRowProps, 'title'> {
   item: RecurringItem;
 }
 
@@ -10,7 +10,7 @@ interface Props extends Omit<CardRowProps, 'title'> {
 export function ItemCardRow({ item, ...rest }: Props) {
   const { icon, color } = useCategory(item.categoryId);
   return (
-    <CardRow
+    <ListRow
       title={item.name}
       icon={icon}
       color={color}

@@ -7,7 +7,7 @@ import { selectSettings } from '../../store/selectors/household';
 import { settingsChanged } from '../../store/slices/settingsSlice';
 import { LANGUAGES } from '../../types/settings';
 import { usePickers } from '../calendar/usePickers';
-import { MenuRow } from '../common/CardRow';
+import { MenuRow } from '../common/MenuRow';
 import { useOptionPicker } from '../common/useOptionPicker';
 
 /** Each under its own name, so that it can be found from the other. */

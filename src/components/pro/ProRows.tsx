@@ -5,7 +5,8 @@ import { useRequirePro } from './useRequirePro';
 import { useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
 import { selectProOwned } from '../../store/selectors/household';
-import { CardRow, MenuRow } from '../common/CardRow';
+import { ListRow } from '../common/ListRow';
+import { MenuRow } from '../common/MenuRow';
 
 export function ProRows() {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ export function ProRows() {
 
   if (proOwned)
     return (
-      <CardRow
+      <ListRow
         position="first"
         icon="star"
         title={t('pro.title')}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/store';
 import { useScenarioOutcome } from '../../hooks/useScenarioOutcome';
 import type { Scenario } from '../../types/scenario';
-import { CardRow } from '../common/CardRow';
 import { getBalanceTone } from '../common/FigureCard';
+import { ListRow } from '../common/ListRow';
 
 export function ScenarioRow({ scenario: { id, name } }: { scenario: Scenario }) {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function ScenarioRow({ scenario: { id, name } }: { scenario: Scenario }) 
   const navigation = useNavigation();
   const { availableCents, differenceCents } = useScenarioOutcome(id);
   return (
-    <CardRow
+    <ListRow
       icon="git-branch"
       title={name}
       detail={t('scenarios.againstReal', { amount: signedMoney(differenceCents) })}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { MenuRow } from '../../components/common/CardRow';
 import { getRowPosition } from '../../components/common/ListRow';
+import { MenuRow } from '../../components/common/MenuRow';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
 import licences from '../../constants/licences.json';

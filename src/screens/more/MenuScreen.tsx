@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CardRow, MenuRow } from '../../components/common/CardRow';
 import { DeferredContent } from '../../components/common/DeferredContent';
+import { ListRow } from '../../components/common/ListRow';
+import { MenuRow } from '../../components/common/MenuRow';
 import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';
@@ -92,7 +93,7 @@ export function MenuScreen() {
               title={t('more.licences')}
               {...leadingTo('Licences')}
             />
-            <CardRow
+            <ListRow
               position="last"
               icon="information-circle"
               title={t('more.version')}
