@@ -183,6 +183,7 @@ export class Driver {
   async saveItem(running = 'no') {
     await this.tap('item-save');
     await expect(this.get('item-save')).toBeHidden();
+    await this.waitForPressGuard();
     for (const testId of ['sheet-submit', `running-${running}`]) {
       if ((await this.page.getByTestId(testId).count()) > 0) await this.tap(testId);
     }
