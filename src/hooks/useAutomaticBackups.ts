@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { useRootDispatch, useRootSelector, useToday } from './store';
 import { showNotice } from '../components/common/notices';
+import { useTranslation } from '../i18n/useTranslation';
 import { selectDailyBackupError } from '../store/selectors/backups';
 import { selectDevice } from '../store/selectors/household';
 import { deliverBackup } from '../store/thunks/backups';

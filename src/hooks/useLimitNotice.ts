@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { useRootDispatch, useRootSelector } from './store';
 import { showNotice } from '../components/common/notices';
 import { describeLimit } from '../i18n/limits';
+import { useTranslation } from '../i18n/useTranslation';
 import { exceededLimitAnnounced } from '../store/slices/sessionSlice';
 
 /** Shows a notice when the store has discarded a change because of a limit. */

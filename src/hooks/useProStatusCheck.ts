@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { useRootDispatch } from './store';
 import { showNotice } from '../components/common/notices';
+import { useTranslation } from '../i18n/useTranslation';
 import { callBilling } from '../store/thunks/pro';
 
 export function useProStatusCheck(resumeCount: number): void {

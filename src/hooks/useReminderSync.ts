@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { useRootDispatch, useRootSelector, useToday } from './store';
 import { showNotice } from '../components/common/notices';
 import { waitForNextPaint } from '../components/common/waitForNextPaint';
+import { useTranslation } from '../i18n/useTranslation';
 import { selectDevice, selectSettings } from '../store/selectors/household';
 import { selectLedger } from '../store/selectors/months';
 import { syncReminders } from '../store/thunks/reminders';

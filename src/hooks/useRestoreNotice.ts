@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { useRootSelector, useRootStore } from './store';
 import { useSavedNotice } from './useSavedNotice';
+import { useTranslation } from '../i18n/useTranslation';
 import { selectHasReminders } from '../store/selectors/reminders';
 import { restoreAnnounced } from '../store/slices/sessionSlice';
 import { askToRemind, syncReminders } from '../store/thunks/reminders';

@@ -1,8 +1,8 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showNotice } from '../components/common/notices';
+import { useTranslation } from '../i18n/useTranslation';
 import type { AppThunk } from '../store';
 import { useRootStore } from './store';
 import { waitUntilSaved } from '../store/thunks/saving';

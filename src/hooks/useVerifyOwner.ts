@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useServices } from './useServices';
+import { useTranslation } from '../i18n/useTranslation';
 import { verifyOwner } from '../services/lock';
 
 export function useVerifyOwner() {

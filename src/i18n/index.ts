@@ -1,6 +1,6 @@
 import 'intl-pluralrules';
 
-import { createInstance, type i18n, type TFunction } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
 
 import { TEXTS } from './texts';
 import type { Language } from '../types/settings';
@@ -11,7 +11,20 @@ declare module 'i18next' {
   }
 }
 
-function createI18n(language: Language): i18n {
+/** Caches the texts that take no values. i18next resolves a key anew on every call. */
+function cacheConstantTexts(t: TFunction): TFunction {
+  const textsByKey = new Map<unknown, unknown>();
+  return new Proxy(t, {
+    apply(translate, thisArgument, args: unknown[]): unknown {
+      if (args.length > 1) return Reflect.apply(translate, thisArgument, args);
+      const key = args[0];
+      if (!textsByKey.has(key)) textsByKey.set(key, Reflect.apply(translate, thisArgument, args));
+      return textsByKey.get(key);
+    },
+  });
+}
+
+function createTranslator(language: Language): TFunction {
   const translation = Object.fromEntries(
     Object.entries(TEXTS).map(([feature, texts]) => [feature, texts[language]]),
   );
@@ -23,10 +36,10 @@ function createI18n(language: Language): i18n {
     // Texts end up in native views, never in markup.
     interpolation: { escapeValue: false },
   });
-  return instance;
+  return cacheConstantTexts(instance.t);
 }
 
 /** One instance for each language, so that a switch shows in the very next render. */
-export const I18N: Record<Language, i18n> = { en: createI18n('en'), de: createI18n('de') };
+const TRANSLATORS = { en: createTranslator('en'), de: createTranslator('de') };
 
-export const translatorFor = (language: Language): TFunction => I18N[language].t;
+export const translatorFor = (language: Language): TFunction => TRANSLATORS[language];

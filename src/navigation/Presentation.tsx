@@ -1,12 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 
 import { accentOf, buildTheme } from '../constants/themes';
 import { useServices } from '../hooks/useServices';
-import { I18N } from '../i18n';
+import { LanguageContext } from '../i18n/useTranslation';
 import type { Settings } from '../types/settings';
 
 interface Props {
@@ -31,11 +30,11 @@ export function Presentation({ settings, proOwned = false, children }: Props) {
   );
 
   return (
-    <I18nextProvider i18n={I18N[settings.language]}>
+    <LanguageContext value={settings.language}>
       <ThemeProvider theme={theme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         {children}
       </ThemeProvider>
-    </I18nextProvider>
+    </LanguageContext>
   );
 }

@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { useSetPressedTabKey } from './PressedTabProvider';
@@ -10,6 +9,7 @@ import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { radius, size } from '../constants/tokens';
 import type { NewItemDefaults } from '../hooks/useNewItemDefaults';
+import { useTranslation } from '../i18n/useTranslation';
 import type { TabRoutes } from '../types/routes';
 
 type Navigation = BottomTabBarProps['navigation'];

@@ -1,6 +1,5 @@
 import { act, fireEvent, render, renderHook, screen, within } from '@testing-library/react-native';
 import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
-import { I18nextProvider } from 'react-i18next';
 import { Dimensions, Platform, ScrollView } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 
@@ -16,7 +15,6 @@ import { FeedbackContext } from '../../src/components/common/useFeedback';
 import { ACCENTS, buildTheme } from '../../src/constants/themes';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { useUnlockPrompt } from '../../src/hooks/useUnlockPrompt';
-import { I18N } from '../../src/i18n';
 
 jest.useFakeTimers();
 
@@ -28,9 +26,7 @@ function wrapper({ children }) {
   return (
     <ServicesContext value={services}>
       <FeedbackContext value={feedback}>
-        <I18nextProvider i18n={I18N.en}>
-          <ThemeProvider theme={theme}>{children}</ThemeProvider>
-        </I18nextProvider>
+        <ThemeProvider theme={theme}>{children}</ThemeProvider>
       </FeedbackContext>
     </ServicesContext>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { Breakdowns } from './Breakdowns';
 import { KeyFigures } from './KeyFigures';
@@ -10,6 +10,7 @@ import { shiftMonth } from '../../budget/calendar';
 import { pickLater } from '../../budget/collections';
 import { MONTH_REACH } from '../../constants/limits';
 import { useFormat, useRootSelector, useThisMonth } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectFirstReportMonth, selectReportGetter } from '../../store/selectors/analytics';
 import { DeferredContent } from '../common/DeferredContent';
 import { MenuRow } from '../common/MenuRow';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { listAverageCosts, type Report } from '../../budget/analytics';
 import { useFormat, useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectCategories } from '../../store/selectors/categories';
 import { selectPeople } from '../../store/selectors/household';
 import { ShareBars } from '../charts/ShareBars';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 
 import { type MonthChartProps, useMonthColumn } from './useMonthColumn';
 import { shiftMonth } from '../../budget/calendar';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ColumnChart } from '../charts/ColumnChart';
 import { Card } from '../common/Card';
 import { FigureLine } from '../common/FigureLine';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 
 import { FlowKey } from './FlowKey';
 import { type MonthChartProps, useMonthColumn } from './useMonthColumn';
 import { shiftMonth } from '../../budget/calendar';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ColumnChart } from '../charts/ColumnChart';
 import { Card } from '../common/Card';
 import { getBalanceTone } from '../common/FigureCard';

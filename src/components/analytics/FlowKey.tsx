@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { Hatching } from '../charts/Hatching';
 import { Row, Wrap } from '../common/layout';
 import { Text } from '../common/Text';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 
 import { calculateKeyFigures } from '../../budget/analytics';
 import type { MonthTotals } from '../../budget/month';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Wrap } from '../common/layout';
 import { Tile } from '../common/Tile';
 

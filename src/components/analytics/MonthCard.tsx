@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 
 import { REPORT_MONTH_COUNT } from '../../budget/analytics';
 import { countMonthsBetween, shiftMonth } from '../../budget/calendar';
 import { textStyles } from '../../constants/tokens';
 import { useFormat, useRootSelector, useThisMonth } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectFirstReportMonth, selectReportGetter } from '../../store/selectors/analytics';
 import type { Month } from '../../types/calendar';
 import { Card } from '../common/Card';

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { DeviationCard } from './DeviationCard';
 import { FlowCard } from './FlowCard';
 import type { MonthTrend } from '../../budget/analytics';
 import { useThisMonth } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { DeferredContent } from '../common/DeferredContent';
 import { SectionTitle } from '../common/SectionTitle';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CalendarCell, CalendarGrid, cellWidths } from './CalendarCell';
@@ -10,6 +9,7 @@ import { getMonth, shiftMonth } from '../../budget/calendar';
 import { FIRST_MONTH, LAST_MONTH } from '../../constants/limits';
 import { size, space } from '../../constants/tokens';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Day, Month } from '../../types/calendar';
 import { LinkButton } from '../common/Button';
 import { PressGuard } from '../common/PressGuard';

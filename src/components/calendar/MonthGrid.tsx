@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { CalendarCell, CalendarGrid } from './CalendarCell';
 import { clampValue } from './calendarLayout';
@@ -8,6 +8,7 @@ import { YearGrid } from './YearGrid';
 import { countMonthsBetween, listMonthsFrom, getYear } from '../../budget/calendar';
 import { FIRST_MONTH, LAST_MONTH } from '../../constants/limits';
 import { useFormat, useThisMonth } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Month } from '../../types/calendar';
 import { PressGuard } from '../common/PressGuard';
 import { Stepper } from '../common/Stepper';

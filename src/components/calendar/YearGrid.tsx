@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { CalendarCell, CalendarGrid } from './CalendarCell';
 import { listPageYears, YEARS_PER_PAGE } from './calendarLayout';
 import { getYear } from '../../budget/calendar';
 import { useThisMonth } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { PressGuard } from '../common/PressGuard';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';

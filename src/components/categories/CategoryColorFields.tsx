@@ -1,9 +1,10 @@
 import { memo, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
 
 import type { CategoryValues } from './useCategoryForm';
 import { parseHex } from '../../constants/colorMath';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ColorMixer } from '../colors/ColorMixer';
 import { PaletteChoice } from '../colors/PaletteChoice';
 import { LinkButton } from '../common/Button';

@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { colouredOption } from './colouredOption';
 import { NewCategorySheet } from './NewCategorySheet';
 import { useRootSelector } from '../../hooks/store';
 import { useCategory } from '../../hooks/useCategory';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectCategories } from '../../store/selectors/categories';
 import type { Category } from '../../types/category';
 import { Button } from '../common/Button';

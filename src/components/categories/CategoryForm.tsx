@@ -1,10 +1,11 @@
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
 
 import { CategoryColorFields } from './CategoryColorFields';
 import { CategoryRow } from './CategoryRow';
 import { IconChoice } from './IconChoice';
 import type { CategoryFormApi } from './useCategoryForm';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Category } from '../../types/category';
 import { LinkButton } from '../common/Button';
 import { Column } from '../common/layout';

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { type CategoryTotals, EMPTY_CATEGORY_TOTALS } from '../../budget/categoryList';
 import { radius } from '../../constants/tokens';
 import { useFormat, useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectCategoryTotals } from '../../store/selectors/categoryList';
 import type { Category } from '../../types/category';
 import { createThemedStyles } from '../common/createThemedStyles';

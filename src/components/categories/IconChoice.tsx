@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CategoryValues } from './useCategoryForm';
 import { radius, size } from '../../constants/tokens';
+import { useTranslation } from '../../i18n/useTranslation';
 import { CATEGORY_ICONS } from '../../types/category';
 import { ChoiceGrid } from '../common/ChoiceGrid';
 import { createThemedStyles } from '../common/createThemedStyles';

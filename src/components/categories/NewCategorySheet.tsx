@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { CategoryForm } from './CategoryForm';
 import { useCategoryForm } from './useCategoryForm';
 import { leastLikeColor } from '../../constants/colorMath';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectCategories } from '../../store/selectors/categories';
 import { categorySaved } from '../../store/slices/categoriesSlice';
 import type { Category } from '../../types/category';

@@ -1,6 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import { findCategoryTopic } from '../../budget/categoryTopics';
@@ -9,6 +8,7 @@ import { parseHex } from '../../constants/colorMath';
 import { MAX_CATEGORY_NAME_LENGTH } from '../../constants/limits';
 import { getTopicIcon } from '../../constants/starterCategories';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectCategories } from '../../store/selectors/categories';
 import { type Category, CATEGORY_ICONS } from '../../types/category';
 import { nameRule, textRule } from '../forms/rules';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 
 import { useChooseOtherCategory } from './useChooseOtherCategory';
 import { useRootStore } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
+import { useTranslation } from '../../i18n/useTranslation';
 import { categoryDeleted } from '../../store/events';
 import { selectCategoryUses, selectUncategorised } from '../../store/selectors/categories';
 import type { Category } from '../../types/category';

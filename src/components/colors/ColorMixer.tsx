@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { GradientSlider } from './GradientSlider';
 import { hexToHsl, hslToHex } from '../../constants/hsl';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Column } from '../common/layout';
 
 const CHANNELS = [

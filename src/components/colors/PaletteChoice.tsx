@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { PALETTE, PALETTE_NAMES } from '../../constants/palette';
 import { radius } from '../../constants/tokens';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ChoiceGrid } from '../common/ChoiceGrid';
 import { Disc } from '../common/Icon';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { IconButton } from './IconButton';
+import { useTranslation } from '../../i18n/useTranslation';
+
 
 /** The bin at the right of an editor's title. */
 export function DeleteButton({ onPress }: { onPress(): void }) {

@@ -1,8 +1,8 @@
 import { useEffect, useReducer } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text, type TextProps } from 'react-native';
 
 import { findLoadedHyphenator, loadHyphenator } from '../../i18n/hyphenation';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface Props extends TextProps {
   /** The words of `children` that are wider than a line. */
@@ -12,7 +12,7 @@ interface Props extends TextProps {
 
 /** Breaks `words` at their syllables. iOS would break them at any letter, without a hyphen. */
 export function HyphenatedText({ words, children, ...rest }: Props) {
-  const language = useTranslation().i18n.language === 'de' ? 'de' : 'en';
+  const { language } = useTranslation();
   const [, forceRender] = useReducer((count: number) => count + 1, 0);
   const hyphenate = findLoadedHyphenator(language);
   useEffect(() => {

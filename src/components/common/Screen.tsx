@@ -1,7 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { createContext, memo, type ReactNode, use, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +14,7 @@ import { Text } from './Text';
 import { estimateLongestWordWidth } from './textFit';
 import { useWindow } from './WindowProvider';
 import { MAX_TITLE_FONT_SCALE, size, space } from '../../constants/tokens';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const BAR_PADDING = 6;
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, type Text as NativeText, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -18,6 +17,7 @@ import { useFeedback } from './useFeedback';
 import { useScrollToFocusedField } from './useScrollToFocusedField';
 import { useWindow } from './WindowProvider';
 import { duration, MAX_TITLE_FONT_SCALE, radius, size, space } from '../../constants/tokens';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const PANEL_ENTERING = SlideInDown.duration(duration.slide).easing(
   Easing.bezier(0.05, 0.7, 0.1, 1),

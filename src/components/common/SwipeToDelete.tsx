@@ -1,5 +1,4 @@
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -10,6 +9,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useFeedback } from './useFeedback';
 import { radius, space } from '../../constants/tokens';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface Props {
   children: ReactNode;

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonKind } from './Button';
 import { usePresent } from './OverlayHost';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface Question<Answer> {
   title: string;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type ContractFields, getRenewal } from './contractValues';
@@ -10,6 +9,7 @@ import { getFirstOccurrence } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useSaveItem } from '../../hooks/useSaveItem';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Day } from '../../types/calendar';
 import type { Contract, RecurringItem } from '../../types/item';
 import { usePickers } from '../calendar/usePickers';

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -13,6 +12,7 @@ import {
   parseContract,
 } from './contractValues';
 import { TermFields } from './TermFields';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 import { FormText } from '../forms/FormFields';
 import { FormSheet } from '../forms/FormSheet';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 
 import { useCancellation } from './useCancellation';
 import { countDaysBetween } from '../../budget/calendar';
 import type { CancelDeadline } from '../../budget/contracts';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../common/Button';
 import { FigureCard } from '../common/FigureCard';
 import { Column } from '../common/layout';

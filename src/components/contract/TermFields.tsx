@@ -1,5 +1,5 @@
 import { type Control, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
 
 import {
   type ContractChoices,
@@ -9,6 +9,7 @@ import {
 } from './contractValues';
 import { findCancelDeadline, suggestTermEndDate } from '../../budget/contracts';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { NOTICE_UNITS, type RecurringItem } from '../../types/item';
 import { DayField } from '../calendar/CalendarFields';
 import { LinkButton } from '../common/Button';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { findCancelDeadline } from '../../budget/contracts';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 
 const MAX_EXCERPT_LENGTH = 36;

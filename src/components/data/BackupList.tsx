@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { LoadedList } from './useStoredLists';
 import { useTimestampFormat } from './useTimestampFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { DeviceBackup } from '../../services/backup/deviceBackups';
 import { IconButton } from '../common/IconButton';
 import { getRowPosition, ListRow } from '../common/ListRow';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DestinationField } from './DestinationField';
 import type { DataSectionProps } from './useDataTasks';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { MAX_AUTOMATIC_BACKUPS } from '../../services/backup/automaticBackups';
 import { selectDailyBackupError } from '../../store/selectors/backups';
 import { selectDevice } from '../../store/selectors/household';

@@ -1,10 +1,10 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useTaskRunner } from './useTaskRunner';
 import type { BackupReminder } from '../../budget/backupReminder';
 import { useRootDispatch, useRootSelector, useRootStore, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { OperationErrorCode } from '../../services/OperationError';
 import { selectBackupReminder, selectDailyBackupError } from '../../store/selectors/backups';
 import { deviceSettingsChanged } from '../../store/slices/deviceSlice';

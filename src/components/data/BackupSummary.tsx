@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { DeviceBackup } from '../../services/backup/deviceBackups';
 import type { Timestamp } from '../../types/calendar';
 import { FigureLine } from '../common/FigureLine';

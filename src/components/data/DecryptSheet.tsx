@@ -1,8 +1,9 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
 
 import { describeError } from './describeError';
 import { PassphraseField } from './PassphraseField';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Household } from '../../types/household';
 import { Button } from '../common/Button';
 import { Note, ErrorMessage } from '../common/Note';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 
 import type { DataSectionProps } from './useDataTasks';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectDevice } from '../../store/selectors/household';
 import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
 import { pickBackupFolder } from '../../store/thunks/backups';

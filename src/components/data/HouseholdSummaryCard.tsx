@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useTimestampFormat } from './useTimestampFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Timestamp } from '../../types/calendar';
 import type { Household } from '../../types/household';
 import { ITEM_KINDS } from '../../types/item';

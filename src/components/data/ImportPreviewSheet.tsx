@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { HouseholdSummaryCard } from './HouseholdSummaryCard';
 import { useTimestampFormat } from './useTimestampFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RollbackSnapshot } from '../../services/storage/rollbackRepository';
 import type { Timestamp } from '../../types/calendar';
 import type { Household } from '../../types/household';

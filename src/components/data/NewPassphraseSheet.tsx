@@ -1,10 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object, ref, string } from 'yup';
 
 import { PassphraseField } from './PassphraseField';
 import { MIN_PASSPHRASE_LENGTH as min } from '../../constants/limits';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Note } from '../common/Note';
 import { FormSheet } from '../forms/FormSheet';
 

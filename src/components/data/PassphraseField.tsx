@@ -1,7 +1,7 @@
 import { type ComponentProps, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { IconButton } from '../common/IconButton';
 import { FormText } from '../forms/FormFields';
 

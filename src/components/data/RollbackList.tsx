@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTimestampFormat } from './useTimestampFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RollbackSnapshot } from '../../services/storage/rollbackRepository';
 import { IconButton } from '../common/IconButton';
 import { getRowPosition, ListRow } from '../common/ListRow';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DataSectionProps } from './useDataTasks';
 import { useRootDispatch } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { exportHousehold } from '../../store/thunks/backups';
 import { MenuRow } from '../common/MenuRow';
 import { SectionTitle } from '../common/SectionTitle';

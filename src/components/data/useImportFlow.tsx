@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { DecryptSheet } from './DecryptSheet';
 import { describeError } from './describeError';
 import { ImportPreviewSheet, type Replacement } from './ImportPreviewSheet';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { openBackup } from '../../services/backup/backupFile';
 import type { DeviceBackup } from '../../services/backup/deviceBackups';
 import type { Bytes } from '../../services/cryptography';

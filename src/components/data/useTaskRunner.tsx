@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { describeError } from './describeError';
 import { NewPassphraseSheet } from './NewPassphraseSheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import { usePresent } from '../common/OverlayHost';
 import { useProgress } from '../common/useProgress';
 import { usePresentProSheet } from '../pro/usePresentProSheet';

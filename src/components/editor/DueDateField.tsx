@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { type FormState, hasFixedStart } from './buildItem';
 import type { ItemFormProps } from './useItemForm';
@@ -7,6 +6,7 @@ import { setDraftDueDate, setDueDate } from '../../budget/edits/anchors';
 import { isOneOff } from '../../budget/interval';
 import { LAST_MONTH_INDEX } from '../../budget/schedule';
 import { MONTH_REACH } from '../../constants/limits';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Day } from '../../types/calendar';
 import type { Schedule } from '../../types/schedule';
 import { DayField } from '../calendar/CalendarFields';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextStyle, View } from 'react-native';
 
 import { createMonthRow, listDroppedLines, listPaymentRows, type PreviewRow } from './previewRows';
@@ -7,6 +6,7 @@ import { summarizeEdit } from '../../budget/edits/previewSummary';
 import { findSplitChange } from '../../budget/edits/splitChanges';
 import { space } from '../../constants/tokens';
 import { useFormat, useRootSelector, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectPeople, selectRoundingUnit } from '../../store/selectors/household';
 import type { RecurringItem } from '../../types/item';
 import { Panel } from '../common/layout';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { buildWholeItem } from './buildItem';
 import { DueDateField } from './DueDateField';
@@ -6,6 +5,7 @@ import { type ItemFormProps, useItemTexts } from './useItemForm';
 import { sumBy } from '../../budget/collections';
 import { listPayments } from '../../budget/payments';
 import { MAX_PAYMENT_COUNT } from '../../constants/limits';
+import { useTranslation } from '../../i18n/useTranslation';
 import { END_TYPES, type EndType } from '../../types/item';
 import { DayField } from '../calendar/CalendarFields';
 import { usePickers } from '../calendar/usePickers';

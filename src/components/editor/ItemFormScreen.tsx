@@ -1,10 +1,10 @@
 import { createContext, type ReactNode, type RefObject, use, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { LeaveGuard, type LeaveGuardHandle } from './LeaveGuard';
 import type { ItemFormProps, Submission } from './useItemForm';
 import { space } from '../../constants/tokens';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../common/Button';
 import { DeleteButton } from '../common/DeleteButton';
 import { ErrorMessage } from '../common/Note';

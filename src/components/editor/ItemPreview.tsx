@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { buildTermsEdit, buildWholeItem, getBookingMode } from './buildItem';
 import { type ItemFormProps, useItemTexts } from './useItemForm';
@@ -9,6 +8,7 @@ import type { RunningOption } from '../../budget/newItem';
 import { listPayments } from '../../budget/payments';
 import { calculateMonthlyCents } from '../../budget/rates';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectRoundingUnit } from '../../store/selectors/household';
 import type { RecurringItem } from '../../types/item';
 import { LinkButton } from '../common/Button';

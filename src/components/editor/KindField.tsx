@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ItemFormProps } from './useItemForm';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ITEM_KINDS } from '../../types/item';
 import { Segmented } from '../common/Segmented';
 

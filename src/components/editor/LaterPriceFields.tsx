@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { getTrialEndDate } from './buildItem';
 import { applyDueDate } from './DueDateField';
@@ -8,6 +7,7 @@ import { type ItemFormProps, useItemTexts } from './useItemForm';
 import { shiftDay } from '../../budget/calendar';
 import { pickLater } from '../../budget/collections';
 import { LAST_DAY } from '../../constants/limits';
+import { useTranslation } from '../../i18n/useTranslation';
 import { usePickers } from '../calendar/usePickers';
 import { ChipChoice } from '../common/Chip';
 import { Field, PickerField } from '../common/Field';

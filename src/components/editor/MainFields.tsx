@@ -1,6 +1,6 @@
 import { memo, useCallback } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
 
 import { getBookingMode } from './buildItem';
 import { DueDateField } from './DueDateField';
@@ -10,6 +10,7 @@ import { PresetSuggestions } from './PresetSuggestions';
 import type { ItemFormProps } from './useItemForm';
 import { canSpread } from '../../budget/interval';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectDefaultCategoryId } from '../../store/selectors/categories';
 import { CategoryField } from '../categories/CategoryField';
 import { Column, Half, Wrap } from '../common/layout';

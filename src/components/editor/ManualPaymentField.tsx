@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ItemFormProps } from './useItemForm';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SwitchRow } from '../common/SwitchRow';
 
 export function ManualPaymentField({ form: { choices, choose } }: ItemFormProps) {

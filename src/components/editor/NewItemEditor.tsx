@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { buildWholeItem } from './buildItem';
 import { ItemFormScreen } from './ItemFormScreen';
@@ -10,6 +9,7 @@ import { WholeItemFields } from './WholeItemFields';
 import { getFirstOccurrence } from '../../budget/terms';
 import { useRootDispatch } from '../../hooks/store';
 import { useSaveItem } from '../../hooks/useSaveItem';
+import { useTranslation } from '../../i18n/useTranslation';
 import { askToRemind } from '../../store/thunks/reminders';
 import { waitUntilSaved } from '../../store/thunks/saving';
 import type { Month } from '../../types/calendar';

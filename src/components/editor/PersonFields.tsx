@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import type { ItemFormProps } from './useItemForm';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectPeople } from '../../store/selectors/household';
 import { selectCouple } from '../../store/selectors/split';
 import { ChipChoice } from '../common/Chip';

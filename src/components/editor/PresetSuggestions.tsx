@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
 
 import type { ItemFormProps } from './useItemForm';
 import { INTERVAL_PRESETS } from '../../budget/interval';
 import { toSearchKey } from '../../budget/names';
 import { isSameSchedule } from '../../budget/schedule';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { type ItemPreset, selectPresets } from '../../store/selectors/presets';
 import { Chip } from '../common/Chip';
 import { Wrap } from '../common/layout';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EditPreviewTable } from './EditPreviewTable';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';

@@ -1,12 +1,13 @@
 import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
 
 import { isReminderOn } from './buildItem';
 import { useFormScrollRef } from './ItemFormScreen';
 import type { ItemFormProps } from './useItemForm';
 import { useRootDispatch } from '../../hooks/store';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useTranslation } from '../../i18n/useTranslation';
 import { askToRemind } from '../../store/thunks/reminders';
 import { Column } from '../common/layout';
 import { SwitchRow } from '../common/SwitchRow';

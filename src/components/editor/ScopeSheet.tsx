@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PreviewSheet } from './PreviewSheet';
@@ -7,6 +6,7 @@ import { useScopeLabels } from './useScopeLabels';
 import { listStartPayments, type ScopeOptions } from '../../budget/edits/scopes';
 import { applyTermsEdit, getDefaultScope, type TermsEdit } from '../../budget/edits/termsEdit';
 import type { Occurrence } from '../../budget/occurrences';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 import { PressGuard } from '../common/PressGuard';
 import { RadioRow } from '../common/RadioRow';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { ItemFormScreen } from './ItemFormScreen';
 import { KindField } from './KindField';
@@ -11,6 +10,7 @@ import { type ItemForm, useItemForm } from './useItemForm';
 import { useSaveChanges } from './useSaveChanges';
 import type { Occurrence } from '../../budget/occurrences';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectPeople } from '../../store/selectors/household';
 import type { RecurringItem } from '../../types/item';
 import { LinkButton } from '../common/Button';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { hasPlanFields } from './buildItem';
 import { EndFields } from './EndFields';
@@ -10,6 +10,7 @@ import { OptionalFields } from './OptionalFields';
 import { PersonFields } from './PersonFields';
 import type { ItemFormProps } from './useItemForm';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectPeople } from '../../store/selectors/household';
 
 interface Props extends ItemFormProps {

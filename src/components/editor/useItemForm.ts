@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useCallback, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
 
 import { type FormState, isScheduleEdited } from './buildItem';
 import { createTextSchema, findChoiceErrors } from './itemRules';
@@ -15,6 +15,7 @@ import {
   readTexts,
 } from './itemValues';
 import { useFormat, useRootSelector, useRootStore, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectDefaultCategoryId } from '../../store/selectors/categories';
 import { selectReminderThreshold } from '../../store/selectors/items';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import type { RunningOption } from '../../budget/newItem';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 import { useChoiceDialog } from '../common/useChoiceDialog';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { applyItemFields, buildTermsEdit, getTrialEndDate } from './buildItem';
 import { PreviewSheet } from './PreviewSheet';
@@ -11,6 +10,7 @@ import { applyTermsEdit } from '../../budget/edits/termsEdit';
 import { getFirstOccurrence } from '../../budget/terms';
 import { useRootSelector } from '../../hooks/store';
 import { useSaveItem } from '../../hooks/useSaveItem';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectRoundingUnit } from '../../store/selectors/household';
 import type { RecurringItem } from '../../types/item';
 import { usePresent } from '../common/OverlayHost';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { getCorrectionStart, type ScopeOptions } from '../../budget/edits/scopes';
 import { getDefaultScope, type TermsEdit } from '../../budget/edits/termsEdit';
@@ -6,6 +5,7 @@ import type { Occurrence } from '../../budget/occurrences';
 import { findNextPayment } from '../../budget/payments';
 import { getFirstOccurrence, getTerms } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Day } from '../../types/calendar';
 import type { RecurringItem } from '../../types/item';
 

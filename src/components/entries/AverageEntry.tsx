@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EntryFacts } from './EntryFacts';
@@ -7,6 +6,7 @@ import { ShareForm } from './ShareForm';
 import { type Entry, listEntryPayments } from '../../budget/entries';
 import { sumPayments } from '../../budget/paymentTotals';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Column, Panel } from '../common/layout';
 import { getRowPosition } from '../common/ListRow';
 import { Note } from '../common/Note';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Payment } from '../../budget/payments';
 import { isRepeating } from '../../budget/terms';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Month } from '../../types/calendar';
 import type { PaymentKey } from '../../types/item';
 import { ListRow } from '../common/ListRow';

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSaveItem } from '../../hooks/useSaveItem';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 import { Button } from '../common/Button';
 import { PressGuard } from '../common/PressGuard';

@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EntryRow } from './EntryRow';
@@ -7,6 +6,7 @@ import type { Entry } from '../../budget/entries';
 import type { ItemMonth, Section } from '../../budget/itemMonths';
 import { space } from '../../constants/tokens';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectSectionLister } from '../../store/selectors/upcoming';
 import type { Month } from '../../types/calendar';
 import type { ItemKind } from '../../types/item';

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { usePaymentStatusProps } from './usePaymentStatusProps';
 import { findBillDueDate, getEntryId } from '../../budget/entries';
 import type { ItemMonth } from '../../budget/itemMonths';
 import { getPaymentStatus } from '../../budget/paymentStatus';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RowPosition } from '../common/ListRow';
 import { ItemCardRow } from '../items/ItemCardRow';
 

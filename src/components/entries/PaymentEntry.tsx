@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 
 import { EntryFacts } from './EntryFacts';
 import { PaymentForm } from './PaymentForm';
 import type { Payment } from '../../budget/payments';
 import { isRepeating } from '../../budget/terms';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Month } from '../../types/calendar';
 import { SectionTitle } from '../common/SectionTitle';
 

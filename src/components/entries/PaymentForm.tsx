@@ -1,6 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Controller, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { boolean, object, string } from 'yup';
 
 import { EntryFormScreen, type EntryScreenProps } from './EntryFormScreen';
@@ -12,6 +11,7 @@ import { getBookingMonth, isSpread } from '../../budget/entries';
 import { isUndated, type Payment } from '../../budget/payments';
 import { isPaidManually } from '../../budget/paymentStatus';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Day } from '../../types/calendar';
 import { DayField } from '../calendar/CalendarFields';
 import { LinkButton } from '../common/Button';

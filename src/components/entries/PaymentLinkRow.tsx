@@ -1,12 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { getEntryParams } from './getEntryParams';
 import { getPlannedDueDate } from '../../budget/edits/singlePayments';
 import type { Payment } from '../../budget/payments';
 import { getPaymentStatus } from '../../budget/paymentStatus';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ListRow, type RowPosition } from '../common/ListRow';
 
 interface Props {

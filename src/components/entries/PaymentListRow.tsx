@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { getEntryParams } from './getEntryParams';
 import { usePaymentStatusProps } from './usePaymentStatusProps';
@@ -8,6 +8,7 @@ import type { Payment } from '../../budget/payments';
 import { isPaidManually } from '../../budget/paymentStatus';
 import { findPreviousPrice } from '../../budget/previousPrice';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RowPosition } from '../common/ListRow';
 import { ItemCardRow } from '../items/ItemCardRow';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 
 import type { EntryScreenProps } from './EntryFormScreen';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSaveItem } from '../../hooks/useSaveItem';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 import { Button } from '../common/Button';
 import { Panel } from '../common/layout';

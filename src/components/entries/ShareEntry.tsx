@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EntryFacts } from './EntryFacts';
@@ -8,6 +7,7 @@ import { ShareForm } from './ShareForm';
 import { listRelatedBills } from '../../budget/edits/singlePayments';
 import { type Entry, listEntryPayments } from '../../budget/entries';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { PaymentKey } from '../../types/item';
 import { RadioRow } from '../common/RadioRow';
 import { SectionTitle } from '../common/SectionTitle';

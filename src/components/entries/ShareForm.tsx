@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { EntryFormScreen, type EntryScreenProps } from './EntryFormScreen';
 import { RestoreForm } from './RestoreForm';
@@ -6,6 +5,7 @@ import { deleteEntry, restoreEntry, setEntryAmount } from '../../budget/edits/ov
 import { skipEntryPayments } from '../../budget/edits/singlePayments';
 import { type Entry, listEntryPayments } from '../../budget/entries';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { LinkButton } from '../common/Button';
 import { Column } from '../common/layout';
 import { Note } from '../common/Note';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 
 import { isUndated, type Payment } from '../../budget/payments';
 import { getPaymentStatus, isPaidManually } from '../../budget/paymentStatus';
 import { useFormat, useRootDispatch, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { setPaymentPaid } from '../../store/thunks/payments';
 import type { ListRowProps } from '../common/ListRow';
 

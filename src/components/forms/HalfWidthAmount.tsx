@@ -1,7 +1,7 @@
 import { type Control, type FieldPathByValue, type FieldValues, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormAmount } from './FormFields';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Half } from '../common/layout';
 
 const MAX_HALF_WIDTH_AMOUNT_LENGTH = 10;

@@ -1,10 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { nameRule } from './rules';
 import { cleanName } from '../../budget/names';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** A form with one field, `name`. */
 export function useNameForm(name: string, maxLength: number, takenNames?: readonly string[]) {

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { HistoryTotals } from './HistoryTotals';
 import { PriceSheet } from './PriceSheet';
@@ -10,6 +10,7 @@ import { type HistoryStep, listHistorySteps } from '../../budget/historySteps';
 import { isUndated, listPayments, type Payment } from '../../budget/payments';
 import { isRepeating } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Day } from '../../types/calendar';
 import type { RecurringItem } from '../../types/item';
 import { getRowPosition, ListRow, type RowPosition } from '../common/ListRow';

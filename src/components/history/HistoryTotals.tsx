@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { calculatePlanProgress } from '../../budget/itemOutlook';
 import { listMadePayments, sumPayments } from '../../budget/paymentTotals';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 import { FigureCard } from '../common/FigureCard';
 import { Column } from '../common/layout';

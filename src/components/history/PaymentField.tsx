@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 
 import { listStartPayments } from '../../budget/edits/scopes';
 import type { Occurrence } from '../../budget/occurrences';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 import { PickerField } from '../common/Field';
 import { usePaymentPicker } from '../schedule/usePaymentPicker';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { PaymentField } from './PaymentField';
 import { useAmountInput } from './useAmountInput';
@@ -9,6 +9,7 @@ import type { Occurrence } from '../../budget/occurrences';
 import { findNextPayment } from '../../budget/payments';
 import { getReferencePayment } from '../../budget/terms';
 import { useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { FormAmount } from '../forms/FormFields';
 import { ItemEditSheet, type ItemSheetProps } from '../items/ItemEditSheet';
 

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { getMonth } from '../../budget/calendar';
 import { pickLater } from '../../budget/collections';
 import { moveStart } from '../../budget/edits/lifecycle';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { MonthField } from '../calendar/CalendarFields';
 import { ItemEditSheet, type ItemSheetProps } from '../items/ItemEditSheet';
 

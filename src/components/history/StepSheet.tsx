@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { StepStartField } from './StepStartField';
@@ -8,6 +7,7 @@ import { useAmountInput } from './useAmountInput';
 import { useStepTexts } from './useStepTexts';
 import { correctStep, getStepOrigin, moveStep, removeStep } from '../../budget/edits/steps';
 import { canMoveStep, getStepTerms, type HistoryStep } from '../../budget/historySteps';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Note } from '../common/Note';
 import { PressGuard } from '../common/PressGuard';
 import { FormAmount } from '../forms/FormFields';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 
 import { PaymentField } from './PaymentField';
 import { getMonth } from '../../budget/calendar';
 import { getStepTargets } from '../../budget/edits/steps';
 import type { HistoryStep } from '../../budget/historySteps';
 import type { Occurrence } from '../../budget/occurrences';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 import { MonthField } from '../calendar/CalendarFields';
 

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 
 import { getFirstDay, getLastDay, getMonth } from '../../budget/calendar';
 import { setDueDate } from '../../budget/edits/anchors';
 import type { HistoryStep } from '../../budget/historySteps';
 import type { Terms } from '../../budget/terms';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectPeople } from '../../store/selectors/household';
 import { DayField } from '../calendar/CalendarFields';
 import { ChipChoice } from '../common/Chip';

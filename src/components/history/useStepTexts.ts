@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 
 import { getFirstDay, getMonth } from '../../budget/calendar';
 import type { HistoryStep } from '../../budget/historySteps';
 import { getTerms } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
 import { usePersonName } from '../../hooks/usePersonName';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 
 /** The value that `step` sets, and from when. */

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { calculateIncomeShares, type MonthTotals } from '../../budget/month';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { getBalanceTone, FigureCard } from '../common/FigureCard';
 import { Wrap } from '../common/layout';
 import { Tile } from '../common/Tile';

@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { shiftMonth } from '../../budget/calendar';
 import { MONTH_REACH } from '../../constants/limits';
 import { useFormat, useRootSelector, useThisMonth } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectFirstMonth } from '../../store/selectors/household';
 import { settingsChanged } from '../../store/slices/settingsSlice';
 import { usePickers } from '../calendar/usePickers';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectHasItems } from '../../store/selectors/household';
 import type { Month } from '../../types/calendar';
 import { Button } from '../common/Button';

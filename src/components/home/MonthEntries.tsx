@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 
 import { HomeEmptyState } from './HomeEmptyState';
 import { MonthFooter } from './MonthFooter';
 import { MonthSummary } from './MonthSummary';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { useMonth } from '../../hooks/useMonth';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectItems } from '../../store/selectors/household';
 import type { Month } from '../../types/calendar';
 import type { ItemKind } from '../../types/item';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { AvailableCard } from './AvailableCard';
@@ -9,6 +8,7 @@ import { SpendingCard } from './SpendingCard';
 import { StillToPayCard } from './StillToPayCard';
 import type { BookedMonth } from '../../budget/month';
 import { useFormat, useRootSelector, useThisMonth } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectFirstMonth, selectHasItems } from '../../store/selectors/household';
 import { selectMonth } from '../../store/selectors/months';
 import type { Month } from '../../types/calendar';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { size } from '../../constants/tokens';
 import { useFormat } from '../../hooks/store';
 import type { ShownMonth } from '../../hooks/useShownMonth';
+import { useTranslation } from '../../i18n/useTranslation';
 import { usePickers } from '../calendar/usePickers';
 import { IconButton } from '../common/IconButton';
 import { ScreenTitle } from '../common/Screen';

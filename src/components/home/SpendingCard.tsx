@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -9,6 +8,7 @@ import { isSameLegend } from '../../budget/legend';
 import { calculateIncomeShares, type MonthTotals } from '../../budget/month';
 import { space } from '../../constants/tokens';
 import { useFormat, useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectLegend } from '../../store/selectors/months';
 import { Donut, DONUT_SIZE } from '../charts/Donut';
 import { Card } from '../common/Card';

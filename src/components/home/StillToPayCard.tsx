@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WarningRow } from './WarningRow';
 import { sumPayments } from '../../budget/paymentTotals';
 import { useFormat, useRootSelector, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import {
   selectFirstShortfall,
   selectNextCancelDeadline,

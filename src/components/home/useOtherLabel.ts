@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { isSameName } from '../../budget/names';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectCategories } from '../../store/selectors/categories';
 
 /** The name of the legend's last row. It differs from the name of every category. */

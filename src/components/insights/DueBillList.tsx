@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 
 import { InsightHeader } from './InsightHeader';
 import { sortPayments } from '../../budget/monthPayments';
 import { filterUnpaidBills, getPaymentId } from '../../budget/paymentStatus';
 import { sumPayments } from '../../budget/paymentTotals';
 import { useFormat, useRootSelector, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectDueBills } from '../../store/selectors/months';
 import type { Month } from '../../types/calendar';
 import { getRowPosition } from '../common/ListRow';

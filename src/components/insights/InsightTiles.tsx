@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -11,6 +10,7 @@ import { sumPayments } from '../../budget/paymentTotals';
 import type { Tone } from '../../constants/themes';
 import { radius, space } from '../../constants/tokens';
 import { useFormat, useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RootState } from '../../store/rootReducer';
 import {
   selectDueBills,

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+
 
 import { InsightHeader } from './InsightHeader';
 import { shiftMonth } from '../../budget/calendar';
 import { sumBy } from '../../budget/collections';
 import { useFormat, useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectMonthChanges } from '../../store/selectors/months';
 import type { Month } from '../../types/calendar';
 import { getBalanceTone } from '../common/FigureCard';

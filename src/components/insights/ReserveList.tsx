@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+
 
 import { InsightHeader } from './InsightHeader';
 import { useReserveLabel } from './useReserveLabel';
 import { sumBy } from '../../budget/collections';
 import { useFormat, useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectReserves } from '../../store/selectors/months';
 import type { Month } from '../../types/calendar';
 import { getRowPosition } from '../common/ListRow';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { getLastDay } from '../../budget/calendar';
 import { useFormat, useThisMonth } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Month } from '../../types/calendar';
 
 /** Names the day as of which `calculateReserves` computes the reserve of `month`. */

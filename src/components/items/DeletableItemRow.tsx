@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { ItemRow } from './ItemRow';
 import { useDeleteItem } from './useDeleteItem';
 import type { ItemSummary } from '../../budget/itemList';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RowPosition } from '../common/ListRow';
 import { SwipeToDelete } from '../common/SwipeToDelete';
 

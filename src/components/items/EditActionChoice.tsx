@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../i18n/useTranslation';
 import { Segmented } from '../common/Segmented';
 
 export type EditAction = 'change' | 'move' | 'remove';

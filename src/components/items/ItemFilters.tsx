@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { type Frequency, ITEM_STATUSES, type ItemFilter } from '../../budget/itemList';
 import { space } from '../../constants/tokens';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectCategories } from '../../store/selectors/categories';
 import { selectPeople } from '../../store/selectors/household';
 import { selectUsedFrequencies } from '../../store/selectors/items';

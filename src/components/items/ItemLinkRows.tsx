@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { getPauseEnd } from '../../budget/pauses';
 import { listMadePayments, sumPayments } from '../../budget/paymentTotals';
 import { findEndDate, isRepeating } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 import { ListRow } from '../common/ListRow';
 import { useContractSummary } from '../contract/useContractSummary';

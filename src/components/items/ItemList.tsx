@@ -1,9 +1,9 @@
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
 import { type ItemSummary, sumMonthlyCents } from '../../budget/itemList';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ITEM_KINDS, type ItemKind } from '../../types/item';
 import { getRowPosition, type RowPosition } from '../common/ListRow';
 import { List } from '../common/scrolling';

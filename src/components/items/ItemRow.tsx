@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { describeItem } from './describeItem';
 import type { ItemSummary } from '../../budget/itemList';
 import { useFormat, useRootSelector, useToday } from '../../hooks/store';
 import { useCategory } from '../../hooks/useCategory';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectPeople } from '../../store/selectors/household';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { useRootDispatch } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { NotificationPermission } from '../../services/notifier';
 import { askToRemind } from '../../store/thunks/reminders';
 import { LinkButton } from '../common/Button';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 
 import { getMonth } from '../../budget/calendar';
 import { findEndDate } from '../../budget/terms';
 import { useToday } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
+import { useTranslation } from '../../i18n/useTranslation';
 import { itemsDeleted } from '../../store/events';
 import type { RecurringItem } from '../../types/item';
 import { useChoiceDialog } from '../common/useChoiceDialog';

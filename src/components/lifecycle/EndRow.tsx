@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 
 import { useEndSheet } from './useEndSheet';
 import { useLifecycleTexts } from './useLifecycleTexts';
 import { removeOpenPause } from '../../budget/pauses';
 import { findLastPayment } from '../../budget/payments';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 import { ListRow, type RowPosition } from '../common/ListRow';
 

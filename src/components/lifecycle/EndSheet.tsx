@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { object } from 'yup';
 
@@ -17,6 +16,7 @@ import { listPayments } from '../../budget/payments';
 import { getFirstOccurrence } from '../../budget/terms';
 import { MAX_PAYMENT_COUNT } from '../../constants/limits';
 import { useFormat, useRootSelector, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectRoundingUnit } from '../../store/selectors/household';
 import type { Day } from '../../types/calendar';
 import { END_TYPES, type EndType, type ItemEnd, type RecurringItem } from '../../types/item';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EndRow } from './EndRow';
@@ -12,6 +11,7 @@ import { findPause, getPauseEnd } from '../../budget/pauses';
 import { findEndDate } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
 import { useSaveItem } from '../../hooks/useSaveItem';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Pause, RecurringItem } from '../../types/item';
 import { getRowPosition, ListRow, type ListRowProps } from '../common/ListRow';
 import { usePresent } from '../common/OverlayHost';

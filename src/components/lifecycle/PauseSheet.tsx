@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { useLifecycleTexts } from './useLifecycleTexts';
@@ -8,6 +7,7 @@ import { pickEarlier, pickLater } from '../../budget/collections';
 import { changePause, suggestPauseMonth } from '../../budget/edits/interruptions';
 import { pauseItem, removePause } from '../../budget/edits/lifecycle';
 import { useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Pause } from '../../types/item';
 import { MonthField } from '../calendar/CalendarFields';
 import { LinkButton } from '../common/Button';

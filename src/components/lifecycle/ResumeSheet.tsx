@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { shiftDay } from '../../budget/calendar';
 import { convertToDateEnd, suggestResumeDate } from '../../budget/edits/interruptions';
 import { resumeItem } from '../../budget/edits/lifecycle';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { DayField } from '../calendar/CalendarFields';
 import { Note } from '../common/Note';
 import { ItemEditSheet, type ItemSheetProps } from '../items/ItemEditSheet';

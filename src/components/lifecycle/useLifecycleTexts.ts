@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 
 import { getMonth } from '../../budget/calendar';
 import { findEndDate } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Pause, RecurringItem } from '../../types/item';
 
 export function useLifecycleTexts() {

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { useVerifyOwner } from '../../hooks/useVerifyOwner';
+import { useTranslation } from '../../i18n/useTranslation';
 import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
 import { showNotice } from '../common/notices';
 import { SwitchRow } from '../common/SwitchRow';

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+
 
 import { useFormat, useRootDispatch, useRootSelector } from '../../hooks/store';
 import { getCurrencyName } from '../../i18n/currencies';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectSettings } from '../../store/selectors/household';
 import { settingsChanged } from '../../store/slices/settingsSlice';
 import { LANGUAGES } from '../../types/settings';

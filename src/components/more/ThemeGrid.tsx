@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { styled, useTheme } from 'styled-components/native';
 
 import { accentOf, ACCENTS } from '../../constants/themes';
 import { space } from '../../constants/tokens';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { settingsChanged } from '../../store/slices/settingsSlice';
 import { Disc } from '../common/Icon';
 import { Text } from '../common/Text';

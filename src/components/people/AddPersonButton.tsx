@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 
 import { PersonSheet } from './PersonSheet';
 import { leastLikeColor } from '../../constants/colorMath';
 import { useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectFirstPerson } from '../../store/selectors/household';
 import { Button } from '../common/Button';
 import { usePresentProSheet } from '../pro/usePresentProSheet';

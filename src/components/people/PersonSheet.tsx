@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { MAX_PERSON_NAME_LENGTH } from '../../constants/limits';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectPeople } from '../../store/selectors/household';
 import { personSaved } from '../../store/slices/peopleSlice';
 import type { Person } from '../../types/household';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 
 import { endItemsOfPerson } from '../../budget/personRemoval';
 import { useRootStore } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectFirstPerson, selectItems, selectToday } from '../../store/selectors/household';
 import { removePerson } from '../../store/thunks/people';
 import type { Person } from '../../types/household';

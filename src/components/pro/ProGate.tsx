@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { UnlockOffer } from './UnlockOffer';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectProOwned } from '../../store/selectors/household';
 import { Inert } from '../common/Inert';
 import { Layer } from '../common/layout';

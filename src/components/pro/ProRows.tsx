@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 
 import { useBillingRequest } from './useBillingRequest';
 import { useRequirePro } from './useRequirePro';
 import { useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectProOwned } from '../../store/selectors/household';
 import { ListRow } from '../common/ListRow';
 import { MenuRow } from '../common/MenuRow';

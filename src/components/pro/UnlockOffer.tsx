@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { useBillingRequest } from './useBillingRequest';
 import { useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectProOwned } from '../../store/selectors/household';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';

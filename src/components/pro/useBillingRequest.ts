@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useRootDispatch } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { callBilling } from '../../store/thunks/pro';
 import { showNotice } from '../common/notices';
 

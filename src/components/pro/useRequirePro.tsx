@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { UnlockOffer } from './UnlockOffer';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectProOwned } from '../../store/selectors/household';
 import { usePresent } from '../common/OverlayHost';
 import { Sheet } from '../common/Sheet';

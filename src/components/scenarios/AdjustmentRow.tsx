@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { type OverrideResult, OverrideSheet } from './OverrideSheet';
@@ -10,6 +9,7 @@ import { getReferencePayment, getTerms } from '../../budget/terms';
 import { size } from '../../constants/tokens';
 import { useFormat, useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectRoundingUnit } from '../../store/selectors/household';
 import { adjustmentSaved } from '../../store/slices/adjustmentsSlice';
 import type { RecurringItem } from '../../types/item';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { LinkButton } from '../common/Button';
 import { FormAmount } from '../forms/FormFields';
 import { FormSheet } from '../forms/FormSheet';

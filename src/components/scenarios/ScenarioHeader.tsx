@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+
 
 import { ScenarioNameSheet } from './ScenarioNameSheet';
 import { useFormat, useRootDispatch } from '../../hooks/store';
 import { useOutcomeSpan, useScenarioOutcome } from '../../hooks/useScenarioOutcome';
+import { useTranslation } from '../../i18n/useTranslation';
 import { scenarioRenamed } from '../../store/slices/scenariosSlice';
 import type { Scenario } from '../../types/scenario';
 import { LinkButton } from '../common/Button';

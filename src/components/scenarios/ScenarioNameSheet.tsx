@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { MAX_SCENARIO_NAME_LENGTH } from '../../constants/limits';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectScenarios } from '../../store/selectors/scenarios';
 import type { Scenario } from '../../types/scenario';
 import { FormText } from '../forms/FormFields';

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+
 
 import { useFormat } from '../../hooks/store';
 import { useScenarioOutcome } from '../../hooks/useScenarioOutcome';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Scenario } from '../../types/scenario';
 import { getBalanceTone } from '../common/FigureCard';
 import { ListRow } from '../common/ListRow';

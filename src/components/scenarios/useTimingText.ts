@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 
 import { getMonth } from '../../budget/calendar';
 import { isOneOff } from '../../budget/interval';
 import { getPauseEnd } from '../../budget/pauses';
 import { findEndDate, getFirstOccurrence } from '../../budget/terms';
 import { useFormat, useThisMonth } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 
 /** Names a later start, the next pause and the end of `item`. Empty if it runs throughout. */

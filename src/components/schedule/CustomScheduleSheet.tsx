@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { TFunction } from 'i18next';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { array, type InferType, number, object, string } from 'yup';
 
 import { MonthsField } from './MonthsField';
@@ -12,6 +11,7 @@ import {
   splitDayRules,
 } from '../../budget/scheduleChoices';
 import { MAX_INTERVAL_COUNT } from '../../constants/limits';
+import { useTranslation } from '../../i18n/useTranslation';
 import { INTERVAL_UNITS, type Schedule, WEEKEND_SHIFTS } from '../../types/schedule';
 import { ChipChoice } from '../common/Chip';
 import { Field } from '../common/Field';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MONTH_NUMBERS } from '../../budget/scheduleChoices';
 import { radius, size, space } from '../../constants/tokens';
 import { useFormat } from '../../hooks/store';
 import { createSampleMonth } from '../../i18n/schedules';
+import { useTranslation } from '../../i18n/useTranslation';
 import { CheckboxIndicator } from '../common/Checkbox';
 import { Field } from '../common/Field';
 import { Text } from '../common/Text';

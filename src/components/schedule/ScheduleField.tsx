@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { useSchedulePicker, useUndatedSchedulePicker } from './useSchedulePicker';
 import { getFirstDay, getMonth } from '../../budget/calendar';
@@ -6,6 +5,7 @@ import { pickEarlier } from '../../budget/collections';
 import { setDueDate } from '../../budget/edits/anchors';
 import { findScheduledDate, moveAnchor } from '../../budget/schedule';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Schedule } from '../../types/schedule';
 import { usePickers } from '../calendar/usePickers';
 import { PickerField } from '../common/Field';

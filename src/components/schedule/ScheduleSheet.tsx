@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isSameSchedule } from '../../budget/schedule';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Schedule } from '../../types/schedule';
 import { OptionRow } from '../common/OptionRow';
 import { Sheet } from '../common/Sheet';

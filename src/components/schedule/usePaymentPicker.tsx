@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getYear } from '../../budget/calendar';
@@ -7,6 +6,7 @@ import { groupBy } from '../../budget/collections';
 import type { Payment } from '../../budget/payments';
 import { size } from '../../constants/tokens';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { PaymentKey } from '../../types/item';
 import { CalendarCell, CalendarGrid } from '../calendar/CalendarCell';
 import { OptionRow } from '../common/OptionRow';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { type FieldErrors, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
 
 import { buildItemInput, isFilled, type RowValues, type SetupValues } from './setupRows';
 import type { SetupForm } from './useSetupForm';
@@ -16,6 +16,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMonth } from '../../hooks/useMonth';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useUndoable } from '../../hooks/useUndoable';
+import { useTranslation } from '../../i18n/useTranslation';
 import { itemsSaved } from '../../store/events';
 import { selectRoundingUnit } from '../../store/selectors/household';
 import { askToRemind } from '../../store/thunks/reminders';

@@ -1,6 +1,5 @@
 import { memo, useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SetupField } from './SetupField';
@@ -10,6 +9,7 @@ import type { SetupForm } from './useSetupForm';
 import { radius, size, space } from '../../constants/tokens';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { useCategory } from '../../hooks/useCategory';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectDefaultCategoryId } from '../../store/selectors/categories';
 import { createThemedStyles } from '../common/createThemedStyles';
 import { Field } from '../common/Field';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SetupField } from './SetupField';
@@ -16,6 +15,7 @@ import { getCycleLength } from '../../budget/interval';
 import { getApplicableParts } from '../../budget/undatedSchedule';
 import { space } from '../../constants/tokens';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Schedule } from '../../types/schedule';
 import { usePickers } from '../calendar/usePickers';
 import { Chip } from '../common/Chip';

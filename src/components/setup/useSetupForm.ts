@@ -1,11 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { AnyObjectSchema } from 'yup';
 
 import { createRow, createSetupSchema, isFilled, type SetupValues } from './setupRows';
 import { useFormat, useRootStore, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectUnusedPresets } from '../../store/selectors/presets';
 import { ITEM_KINDS } from '../../types/item';
 

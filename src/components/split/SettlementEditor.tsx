@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCorrectionText } from './useCorrectionText';
@@ -8,6 +7,7 @@ import { deleteSettlement, editSettlement, type Settlement } from '../../budget/
 import { useFormat } from '../../hooks/store';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useUndoable } from '../../hooks/useUndoable';
+import { useTranslation } from '../../i18n/useTranslation';
 import { settlementSaved } from '../../store/slices/settlementsSlice';
 import type { SettlementRecord } from '../../types/split';
 import { Button, LinkButton } from '../common/Button';

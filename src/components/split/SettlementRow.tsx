@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+
 
 import { useCorrectionText } from './useCorrectionText';
 import { useDebtText } from './useDebtText';
 import { getFirstDay, shiftMonth } from '../../budget/calendar';
 import { isSettlementEdited, type Settlement } from '../../budget/settlements';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ListRow, type RowPosition } from '../common/ListRow';
 
 interface Props {

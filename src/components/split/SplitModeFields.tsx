@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { getSplitRule } from '../../budget/split';
 import { useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectFirstPerson } from '../../store/selectors/household';
 import { selectSplitSettings } from '../../store/selectors/split';
 import { splitRuleChanged } from '../../store/slices/splitSlice';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SettlementRow } from './SettlementRow';
@@ -10,6 +9,7 @@ import { SplitShares } from './SplitShares';
 import type { MonthSplit } from '../../budget/split';
 import { space } from '../../constants/tokens';
 import { useFormat, useRootSelector, useThisMonth } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import {
   selectHasSharedCost,
   selectSettledMonths,

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SettlementRow } from './SettlementRow';
 import type { MonthSplit } from '../../budget/split';
 import { useFormat, useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectSettlementFinder } from '../../store/selectors/split';
 import { getRowPosition, ListRow } from '../common/ListRow';
 

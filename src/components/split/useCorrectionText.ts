@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import type { Settlement } from '../../budget/settlements';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Names the earlier amount and the difference, if the settlement's month has been corrected. */
 export function useCorrectionText({ amountCents, calculatedCents, record }: Settlement) {

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { useRootSelector } from '../../hooks/store';
 import { starters } from '../../i18n/texts/starters';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectPeople } from '../../store/selectors/household';
 import type { Person } from '../../types/household';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getColumnTitle, shortenCell } from './describeRow';
+import { useTranslation } from '../../i18n/useTranslation';
 import { changeColumnRole } from '../../services/spreadsheet/columnRoles';
 import { COLUMN_ROLES, type ColumnRole, type Table } from '../../types/spreadsheet';
 import { Button } from '../common/Button';

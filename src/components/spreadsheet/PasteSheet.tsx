@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { describeRefusal } from './describeRefusal';
 import type { NonEmpty } from '../../budget/collections';
 import { useFormat } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { readPastedTables } from '../../services/spreadsheet/readTables';
 import type { Table } from '../../types/spreadsheet';
 import { FormText } from '../forms/FormFields';

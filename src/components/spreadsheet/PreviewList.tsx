@@ -1,10 +1,11 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { PreviewListRow } from './PreviewListRow';
 import { RowSheet } from './RowSheet';
 import type { PreviewProps } from './usePreview';
 import { groupBy, sumBy } from '../../budget/collections';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ItemDraft } from '../../services/spreadsheet/draft';
 import type { PreviewRow } from '../../services/spreadsheet/preview';
 import { ITEM_KINDS } from '../../types/item';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { describeReason, describeTiming, shortenCell } from './describeRow';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ImportTarget, PreviewRow } from '../../services/spreadsheet/preview';
 import { ListRow, type RowPosition } from '../common/ListRow';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ColumnsSheet } from './ColumnsSheet';
@@ -7,6 +6,7 @@ import type { PreviewProps } from './usePreview';
 import { isSameName } from '../../budget/names';
 import { useFormat } from '../../hooks/store';
 import type { DateOrder, DecimalSign } from '../../i18n/region';
+import { useTranslation } from '../../i18n/useTranslation';
 import { COLUMN_ROLES, type ColumnRole } from '../../types/spreadsheet';
 import { getRowPosition, ListRow, type ListRowProps } from '../common/ListRow';
 import { usePresent } from '../common/OverlayHost';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 
 import { getColumnTitle, joinNames, shortenCell } from './describeRow';
 import type { PreviewProps } from './usePreview';
 import { groupBy } from '../../budget/collections';
 import { toSearchKey } from '../../budget/names';
+import { useTranslation } from '../../i18n/useTranslation';
 import { namesBothPeople } from '../../services/spreadsheet/matchPeople';
 import { Panel } from '../common/layout';
 import { Note } from '../common/Note';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 
 import { shortenCell } from './describeRow';
 import { RowTimingFields } from './RowTimingFields';
 import { useRowForm } from './useRowForm';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ItemDraft } from '../../services/spreadsheet/draft';
 import type { ImportTarget, PreviewRow } from '../../services/spreadsheet/preview';
 import { ITEM_KINDS } from '../../types/item';

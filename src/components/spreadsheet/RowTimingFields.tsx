@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 
 import type { RowForm } from './useRowForm';
 import { pickLater } from '../../budget/collections';
 import { setDueDate } from '../../budget/edits/anchors';
 import { findScheduledDate, moveAnchor } from '../../budget/schedule';
+import { useTranslation } from '../../i18n/useTranslation';
 import {
   buildSchedule,
   getDraftInterval,

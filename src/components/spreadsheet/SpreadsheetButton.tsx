@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { SourceRows } from './SourceRows';
 import { useSpreadsheetImport } from './useSpreadsheetImport';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../common/Button';
 import { usePresent } from '../common/OverlayHost';
 import { Sheet } from '../common/Sheet';

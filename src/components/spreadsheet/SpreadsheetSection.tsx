@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SourceRows } from './SourceRows';
@@ -6,6 +5,7 @@ import { useSpreadsheetImport } from './useSpreadsheetImport';
 import { getYear } from '../../budget/calendar';
 import { MONTH_REACH } from '../../constants/limits';
 import { useRootDispatch, useRootSelector, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectItems } from '../../store/selectors/household';
 import { exportItemsAsCsv, exportYearAsCsv } from '../../store/thunks/spreadsheet';
 import type { RecurringItem } from '../../types/item';

@@ -1,12 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { cleanName } from '../../budget/names';
 import { MAX_ITEM_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../constants/limits';
 import type { Format } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ItemDraft } from '../../services/spreadsheet/draft';
 import type { PreviewRow } from '../../services/spreadsheet/preview';
 import { amountRule, nameRule, textRule } from '../forms/rules';

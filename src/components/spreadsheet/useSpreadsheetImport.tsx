@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+
 
 import { describeRefusal } from './describeRefusal';
 import { PasteSheet } from './PasteSheet';
 import type { NonEmpty } from '../../budget/collections';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Bytes } from '../../services/cryptography';
 import type { ReadableFile } from '../../services/files';
 import { readFileTables } from '../../services/spreadsheet/readTables';

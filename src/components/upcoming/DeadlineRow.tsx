@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+
 
 import type { CancelDeadline } from '../../budget/contracts';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Icon } from '../common/Icon';
 import type { RowPosition } from '../common/ListRow';
 import { ItemCardRow } from '../items/ItemCardRow';

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findDefaultPayday, listPaydayCandidates } from '../../budget/paydays';
 import { useFormat, useRootDispatch, useRootSelector, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectItems } from '../../store/selectors/household';
 import { setPaydayIncomes } from '../../store/thunks/payments';
 import { Button } from '../common/Button';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatPeriod } from './formatPeriod';
@@ -7,6 +6,7 @@ import { sumPayments } from '../../budget/paymentTotals';
 import type { PayPeriod } from '../../budget/payPeriods';
 import { space } from '../../constants/tokens';
 import { useFormat, useRootSelector, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectUnpaidBills } from '../../store/selectors/upcoming';
 import { getBalanceTone } from '../common/FigureCard';
 import { SectionTitle } from '../common/SectionTitle';

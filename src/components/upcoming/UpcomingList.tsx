@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DeadlineRow } from './DeadlineRow';
@@ -8,6 +7,7 @@ import type { PayPeriod } from '../../budget/payPeriods';
 import type { UpcomingEvent, UpcomingSection } from '../../budget/upcoming';
 import { space } from '../../constants/tokens';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectUpcomingSections } from '../../store/selectors/upcoming';
 import { LinkButton } from '../common/Button';
 import { getRowPosition, ListRow, type RowPosition } from '../common/ListRow';

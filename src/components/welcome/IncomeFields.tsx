@@ -1,11 +1,12 @@
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
 
 import type { IncomeValues } from './useIncomeForm';
 import { getFirstDay, getMonth } from '../../budget/calendar';
 import { setDraftDueDate } from '../../budget/edits/anchors';
 import { findScheduledDate, moveAnchor } from '../../budget/schedule';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { DayField } from '../calendar/CalendarFields';
 import { PickerField } from '../common/Field';
 import { Half, Wrap } from '../common/layout';

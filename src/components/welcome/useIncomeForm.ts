@@ -1,6 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { mixed, object } from 'yup';
 
 import { getFirstDay, getMonth } from '../../budget/calendar';
@@ -8,6 +7,7 @@ import { getIntervalName, INTERVAL_PRESETS } from '../../budget/interval';
 import { markUndated } from '../../budget/scheduleChoices';
 import { MAX_ITEM_NAME_LENGTH } from '../../constants/limits';
 import { useFormat, useToday } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Schedule } from '../../types/schedule';
 import { amountRule, nameRule } from '../forms/rules';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+
 
 import { AnalyticsReport } from '../../components/analytics/AnalyticsReport';
 import { Button } from '../../components/common/Button';
@@ -8,6 +8,7 @@ import { Screen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { ProGate } from '../../components/pro/ProGate';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectItems } from '../../store/selectors/household';
 
 export function AnalyticsScreen() {

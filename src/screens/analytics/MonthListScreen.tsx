@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { listMonths, shiftMonth } from '../../budget/calendar';
 import { getMonthCardHeight, MonthCard } from '../../components/analytics/MonthCard';
@@ -9,6 +8,7 @@ import { ProGate } from '../../components/pro/ProGate';
 import { MONTH_REACH } from '../../constants/limits';
 import { space } from '../../constants/tokens';
 import { useRootSelector, useThisMonth } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectFirstReportMonth } from '../../store/selectors/analytics';
 
 export function MonthListScreen() {

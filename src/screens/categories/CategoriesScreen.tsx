@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { CategoryRow } from '../../components/categories/CategoryRow';
@@ -16,6 +15,7 @@ import { Segmented } from '../../components/common/Segmented';
 import { space } from '../../constants/tokens';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { useSavedNotice } from '../../hooks/useSavedNotice';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectCategorySort, selectSortedCategories } from '../../store/selectors/categoryList';
 import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
 import { type Category, CATEGORY_SORTS } from '../../types/category';

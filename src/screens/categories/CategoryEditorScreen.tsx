@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { CategoryForm } from '../../components/categories/CategoryForm';
 import { useCategoryForm } from '../../components/categories/useCategoryForm';
@@ -12,6 +12,7 @@ import { Scroll } from '../../components/common/scrolling';
 import { useCategory } from '../../hooks/useCategory';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useUndoable } from '../../hooks/useUndoable';
+import { useTranslation } from '../../i18n/useTranslation';
 import { categorySaved } from '../../store/slices/categoriesSlice';
 import type { ScreenProps } from '../../types/routes';
 

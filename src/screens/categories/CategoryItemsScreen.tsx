@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import type { ItemSummary } from '../../budget/itemList';
 import { useChooseOtherCategory } from '../../components/categories/useChooseOtherCategory';
@@ -14,6 +14,7 @@ import { ItemRow } from '../../components/items/ItemRow';
 import { useRootSelector } from '../../hooks/store';
 import { useCategory } from '../../hooks/useCategory';
 import { useUndoable } from '../../hooks/useUndoable';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectSummariesByCategory } from '../../store/selectors/items';
 import { itemsMoved } from '../../store/slices/itemsSlice';
 import type { ScreenProps } from '../../types/routes';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { ErrorMessage } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
@@ -13,6 +12,7 @@ import { useListActions } from '../../components/data/useListActions';
 import { useDeviceBackups, useRollbackSnapshots } from '../../components/data/useStoredLists';
 import { SpreadsheetSection } from '../../components/spreadsheet/SpreadsheetSection';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function DataScreen() {
   const { t } = useTranslation();

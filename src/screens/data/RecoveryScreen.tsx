@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { isEmptyHousehold } from '../../budget/emptyHousehold';
 import { Button } from '../../components/common/Button';
@@ -16,6 +15,7 @@ import { useTimestampFormat } from '../../components/data/useTimestampFormat';
 import type { Launcher } from '../../hooks/useLaunch';
 import { useServices } from '../../hooks/useServices';
 import { useVerifyOwner } from '../../hooks/useVerifyOwner';
+import { useTranslation } from '../../i18n/useTranslation';
 import { OperationError, withErrorCode } from '../../services/OperationError';
 import { createRescueFile } from '../../services/storage/rescueFile';
 import type { Snapshot } from '../../services/storage/snapshot';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { sumBy } from '../../budget/collections';
@@ -12,6 +11,7 @@ import { NoEntries } from '../../components/entries/NoEntries';
 import { useOtherLabel } from '../../components/home/useOtherLabel';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { useMonth } from '../../hooks/useMonth';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectCategory } from '../../store/selectors/categories';
 import type { ScreenProps } from '../../types/routes';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { restoreEntry } from '../../budget/edits/overrides';
 import { calculateRestoredCents } from '../../budget/edits/singlePayments';
@@ -15,6 +14,7 @@ import { space } from '../../constants/tokens';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { useMonth } from '../../hooks/useMonth';
 import { useSaveItem } from '../../hooks/useSaveItem';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectRoundingUnit } from '../../store/selectors/household';
 import type { ScreenProps } from '../../types/routes';
 

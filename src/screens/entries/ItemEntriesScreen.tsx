@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { compareText, sumBy } from '../../budget/collections';
 import { createItemMonth } from '../../budget/itemMonths';
@@ -10,6 +9,7 @@ import { EntryRow } from '../../components/entries/EntryRow';
 import { NoEntries } from '../../components/entries/NoEntries';
 import { useFormat } from '../../hooks/store';
 import { useMonth } from '../../hooks/useMonth';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../types/routes';
 
 /** The entries of an item that is due several times in a month. */

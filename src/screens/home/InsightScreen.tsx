@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 
 import { StackedScreen } from '../../components/common/Screen';
 import { DueBillList } from '../../components/insights/DueBillList';
 import { MonthChangeList } from '../../components/insights/MonthChangeList';
 import { ReserveList } from '../../components/insights/ReserveList';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../types/routes';
 
 const LIST_BY_TOPIC = { due: DueBillList, reserve: ReserveList, changes: MonthChangeList };

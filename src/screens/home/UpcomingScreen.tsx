@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/common/IconButton';
 import { usePresent } from '../../components/common/OverlayHost';
@@ -6,6 +5,7 @@ import { PressGuard } from '../../components/common/PressGuard';
 import { StackedScreen } from '../../components/common/Screen';
 import { PaydaySheet } from '../../components/upcoming/PaydaySheet';
 import { UpcomingList } from '../../components/upcoming/UpcomingList';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../types/routes';
 
 export function UpcomingScreen({ route, navigation }: ScreenProps<'Upcoming'>) {

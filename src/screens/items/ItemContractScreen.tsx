@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { ContractOverview } from '../../components/contract/ContractOverview';
 import { ItemScreen } from '../../components/items/ItemScreen';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../types/routes';
 
 export function ItemContractScreen({ route }: ScreenProps<'ItemContract'>) {

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { HistoryList } from '../../components/history/HistoryList';
 import { ItemScreen } from '../../components/items/ItemScreen';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../types/routes';
 
 export function ItemHistoryScreen({ route }: ScreenProps<'ItemHistory'>) {

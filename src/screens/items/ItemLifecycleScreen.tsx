@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 
 import { ItemScreen } from '../../components/items/ItemScreen';
 import { LifecycleOverview } from '../../components/lifecycle/LifecycleOverview';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../types/routes';
 
 export function ItemLifecycleScreen({ route }: ScreenProps<'ItemLifecycle'>) {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
 import { filterItems } from '../../budget/itemList';
@@ -15,6 +14,7 @@ import { ItemList, type ItemListLine } from '../../components/items/ItemList';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { NO_FILTER, useItemFilter } from '../../hooks/useItemFilter';
 import { useNewItemDefaults } from '../../hooks/useNewItemDefaults';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectCategories } from '../../store/selectors/categories';
 import { selectItemSort, selectSortedSummaries } from '../../store/selectors/items';
 import { deviceSettingsChanged } from '../../store/slices/deviceSlice';

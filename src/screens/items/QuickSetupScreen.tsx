@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { Controller } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { type FlatList, StyleSheet } from 'react-native';
 
 import { Note } from '../../components/common/Note';
@@ -13,6 +12,7 @@ import { SetupRow } from '../../components/setup/SetupRow';
 import { useSetupForm } from '../../components/setup/useSetupForm';
 import { DEFAULT_REMINDER_DAYS } from '../../constants/defaults';
 import { space } from '../../constants/tokens';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ITEM_KINDS } from '../../types/item';
 
 export function QuickSetupScreen() {

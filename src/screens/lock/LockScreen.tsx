@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
@@ -11,6 +10,7 @@ import { space } from '../../constants/tokens';
 import { useRootDispatch } from '../../hooks/store';
 import { useUnlockPrompt } from '../../hooks/useUnlockPrompt';
 import { useVerifyOwner } from '../../hooks/useVerifyOwner';
+import { useTranslation } from '../../i18n/useTranslation';
 import { deviceSettingsChanged } from '../../store/slices/deviceSlice';
 
 export function LockScreen({ onUnlock }: { onUnlock(): void }) {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { EmptyState } from '../../components/common/EmptyState';
@@ -13,6 +12,7 @@ import { space } from '../../constants/tokens';
 import { useFormat, useRootDispatch } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
 import { getCurrencyName, searchCurrencies } from '../../i18n/currencies';
+import { useTranslation } from '../../i18n/useTranslation';
 import { settingsChanged } from '../../store/slices/settingsSlice';
 import type { ScreenProps } from '../../types/routes';
 

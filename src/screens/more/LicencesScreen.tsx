@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+
 
 import { getRowPosition } from '../../components/common/ListRow';
 import { MenuRow } from '../../components/common/MenuRow';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
 import licences from '../../constants/licences.json';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function LicencesScreen() {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DeferredContent } from '../../components/common/DeferredContent';
@@ -15,6 +14,7 @@ import { SettingRows } from '../../components/more/SettingRows';
 import { ProRows } from '../../components/pro/ProRows';
 import { useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectProOwned } from '../../store/selectors/household';
 import type { MoreRoutes } from '../../types/routes';
 

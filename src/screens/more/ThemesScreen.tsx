@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { StackedScreen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
@@ -6,6 +5,7 @@ import { SectionTitle } from '../../components/common/SectionTitle';
 import { Segmented } from '../../components/common/Segmented';
 import { ThemeGrid } from '../../components/more/ThemeGrid';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectSettings } from '../../store/selectors/household';
 import { settingsChanged } from '../../store/slices/settingsSlice';
 import { APPEARANCES } from '../../types/settings';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/common/IconButton';
@@ -11,6 +10,7 @@ import { AddPersonButton } from '../../components/people/AddPersonButton';
 import { PersonSheet } from '../../components/people/PersonSheet';
 import { useRemovePerson } from '../../components/people/useRemovePerson';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectPeople, selectProOwned } from '../../store/selectors/household';
 import { selectItemSummaries } from '../../store/selectors/items';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { sumBy } from '../../budget/collections';
 import type { MonthTotals } from '../../budget/month';
@@ -12,6 +12,7 @@ import { Scroll } from '../../components/common/scrolling';
 import { useOptionPicker } from '../../components/common/useOptionPicker';
 import { ProGate } from '../../components/pro/ProGate';
 import { useFormat, useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import {
   SCENARIO_MONTH_COUNT,
   selectScenarioMonths,

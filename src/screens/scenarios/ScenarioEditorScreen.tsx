@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
 import { DeleteButton } from '../../components/common/DeleteButton';
@@ -11,6 +10,7 @@ import { ScenarioHeader } from '../../components/scenarios/ScenarioHeader';
 import { space } from '../../constants/tokens';
 import { useRootSelector } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
+import { useTranslation } from '../../i18n/useTranslation';
 import { scenarioDeleted } from '../../store/events';
 import { selectProOwned } from '../../store/selectors/household';
 import { selectCurrentSummaries } from '../../store/selectors/items';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { getFirstOccurrence } from '../../budget/terms';
 import { buildWholeItem } from '../../components/editor/buildItem';
@@ -8,6 +8,7 @@ import { type Submission, useItemForm } from '../../components/editor/useItemFor
 import { WholeItemFields } from '../../components/editor/WholeItemFields';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectProOwned } from '../../store/selectors/household';
 import { selectAdjustments } from '../../store/selectors/scenarios';
 import { adjustmentDeleted, adjustmentSaved } from '../../store/slices/adjustmentsSlice';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+
 
 import { AddButton } from '../../components/common/AddButton';
 import { Button, LinkButton } from '../../components/common/Button';
@@ -14,6 +14,7 @@ import { ScenarioNameSheet } from '../../components/scenarios/ScenarioNameSheet'
 import { ScenarioRow } from '../../components/scenarios/ScenarioRow';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { useOutcomeSpan } from '../../hooks/useScenarioOutcome';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectProOwned } from '../../store/selectors/household';
 import { selectScenarios } from '../../store/selectors/scenarios';
 import { createScenario } from '../../store/thunks/scenarios';

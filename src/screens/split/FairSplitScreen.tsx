@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/common/EmptyState';
 import { StackedScreen } from '../../components/common/Screen';
@@ -7,6 +6,7 @@ import { AddPersonButton } from '../../components/people/AddPersonButton';
 import { ProGate } from '../../components/pro/ProGate';
 import { SplitOverview } from '../../components/split/SplitOverview';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectSplitGetter } from '../../store/selectors/split';
 
 export function FairSplitScreen() {

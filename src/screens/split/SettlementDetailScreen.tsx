@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 
 import { StackedScreen } from '../../components/common/Screen';
 import { ProGate } from '../../components/pro/ProGate';
 import { SettlementEditor } from '../../components/split/SettlementEditor';
 import { useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectSettlementFinder } from '../../store/selectors/split';
 import type { ScreenProps } from '../../types/routes';
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { changeShared } from '../../budget/edits/values';
@@ -14,6 +13,7 @@ import { ProGate } from '../../components/pro/ProGate';
 import { space } from '../../constants/tokens';
 import { useFormat, useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
 import { usePersonName } from '../../hooks/usePersonName';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectCurrentSummaries } from '../../store/selectors/items';
 import { saveItem } from '../../store/thunks/items';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 
 import { sumBy } from '../../budget/collections';
 import { Button } from '../../components/common/Button';
@@ -16,6 +16,7 @@ import { useRootStore } from '../../hooks/store';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useUndoable } from '../../hooks/useUndoable';
 import { describeLimit } from '../../i18n/limits';
+import { useTranslation } from '../../i18n/useTranslation';
 import { findExceededLimit } from '../../store/selectors/spreadsheet';
 import { importSpreadsheet } from '../../store/thunks/spreadsheet';
 import type { ScreenProps } from '../../types/routes';

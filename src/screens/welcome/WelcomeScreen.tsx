@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 
 import { Button, LinkButton } from '../../components/common/Button';
 import { Between, Fill, Half, Row, Wrap } from '../../components/common/layout';
@@ -16,6 +15,7 @@ import { IncomeFields } from '../../components/welcome/IncomeFields';
 import { useIncomeForm } from '../../components/welcome/useIncomeForm';
 import { MAX_PERSON_NAME_LENGTH } from '../../constants/limits';
 import { useFormat, useRootDispatch, useRootSelector } from '../../hooks/store';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectFirstPerson } from '../../store/selectors/household';
 import { finishOnboarding } from '../../store/thunks/setup';
 
