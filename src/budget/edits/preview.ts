@@ -79,20 +79,36 @@ const getFirstIndex = (item: RecurringItem) =>
       .reduce(pickEarlier, item.startDate),
   );
 
-/** Covers the months that the app shows: `MONTH_REACH` either side of `today`. */
+/** The months in which either item can book, within `MONTH_REACH` of `today`. */
+function listShownIndexes(before: RecurringItem, after: RecurringItem, today: Day): number[] {
+  const todayIndex = getMonthIndex(today);
+  const startIndex = Math.min(getFirstIndex(before), getFirstIndex(after), todayIndex);
+  const firstIndex = Math.max(startIndex, todayIndex - MONTH_REACH);
+  const length = todayIndex + MONTH_REACH - firstIndex + 1;
+  return Array.from({ length }, (_, offset) => firstIndex + offset);
+}
+
+/** Whether two items have the same payments and totals in every month that the app shows. */
+export function hasSameBookings(first: RecurringItem, second: RecurringItem, today: Day): boolean {
+  return listShownIndexes(first, second, today).every((index) => {
+    const previous = bookItem(first, index, 1);
+    const next = bookItem(second, index, 1);
+    return (
+      previous.cents === next.cents && diffPayments(previous.payments, next.payments).length === 0
+    );
+  });
+}
+
+/** Covers the months that the app shows. */
 export function previewEdit(
   before: RecurringItem,
   after: RecurringItem,
   today: Day,
   roundingUnit: number,
 ): EditPreview {
-  const todayIndex = getMonthIndex(today);
-  const startIndex = Math.min(getFirstIndex(before), getFirstIndex(after), todayIndex);
-  const firstIndex = Math.max(startIndex, todayIndex - MONTH_REACH);
-
   const payments: PaymentDiff[] = [];
   const months: ExactMonthRun[] = [];
-  for (let index = firstIndex; index <= todayIndex + MONTH_REACH; index += 1) {
+  for (const index of listShownIndexes(before, after, today)) {
     const previous = bookItem(before, index, roundingUnit);
     const next = bookItem(after, index, roundingUnit);
     payments.push(...diffPayments(previous.payments, next.payments));

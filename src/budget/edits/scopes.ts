@@ -1,6 +1,6 @@
 // The ways in which an edit of an item's terms can be applied.
 import { setDueDate } from './anchors';
-import { previewEdit } from './preview';
+import { hasSameBookings } from './preview';
 import { changeSchedule } from './schedules';
 import { applyTermsEdit, getDefaultScope, type TermsEdit } from './termsEdit';
 import { MONTH_REACH } from '../../constants/limits';
@@ -120,10 +120,8 @@ export function findScopeOptions(
 ): ScopeOptions | undefined {
   function hasSameFigures(first: RecurringItem, second: RecurringItem): boolean {
     if (first === second) return true;
-    const { payments, months } = previewEdit(first, second, today, 1);
     const hasSameSharing = JSON.stringify(first.shared) === JSON.stringify(second.shared);
-    const hasSameMonths = months.every((run) => run.beforeCents === run.afterCents);
-    return payments.length === 0 && hasSameMonths && hasSameSharing;
+    return hasSameSharing && hasSameBookings(first, second, today);
   }
 
   const edited = applyTermsEdit(item, edit);
