@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-
 import { useRootDispatch, useRootSelector, useToday } from './store';
 import { showNotice } from '../components/common/notices';
 import { useTranslation } from '../i18n/useTranslation';

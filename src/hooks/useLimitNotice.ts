@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-
 import { useRootDispatch, useRootSelector } from './store';
 import { showNotice } from '../components/common/notices';
 import { describeLimit } from '../i18n/limits';

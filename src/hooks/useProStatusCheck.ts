@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
 
-
 import { useRootDispatch } from './store';
 import { showNotice } from '../components/common/notices';
 import { useTranslation } from '../i18n/useTranslation';

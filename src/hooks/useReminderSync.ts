@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-
 import { useRootDispatch, useRootSelector, useToday } from './store';
 import { showNotice } from '../components/common/notices';
 import { waitForNextPaint } from '../components/common/waitForNextPaint';

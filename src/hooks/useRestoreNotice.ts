@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
 
-
 import { useRootSelector, useRootStore } from './store';
 import { useSavedNotice } from './useSavedNotice';
 import { useTranslation } from '../i18n/useTranslation';

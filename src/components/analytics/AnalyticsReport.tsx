@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-
 import { Breakdowns } from './Breakdowns';
 import { KeyFigures } from './KeyFigures';
 import { TrendCharts } from './TrendCharts';

@@ -1,4 +1,3 @@
-
 import { listAverageCosts, type Report } from '../../budget/analytics';
 import { useFormat, useRootSelector } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';

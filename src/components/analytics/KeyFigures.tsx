@@ -1,4 +1,3 @@
-
 import { calculateKeyFigures } from '../../budget/analytics';
 import type { MonthTotals } from '../../budget/month';
 import { useFormat } from '../../hooks/store';

@@ -1,4 +1,3 @@
-
 import { REPORT_MONTH_COUNT } from '../../budget/analytics';
 import { countMonthsBetween, shiftMonth } from '../../budget/calendar';
 import { textStyles } from '../../constants/tokens';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { DeviationCard } from './DeviationCard';
 import { FlowCard } from './FlowCard';
 import type { MonthTrend } from '../../budget/analytics';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { CalendarCell, CalendarGrid } from './CalendarCell';
 import { clampValue } from './calendarLayout';
 import { PickerTitle } from './PickerTitle';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { CalendarCell, CalendarGrid } from './CalendarCell';
 import { listPageYears, YEARS_PER_PAGE } from './calendarLayout';
 import { getYear } from '../../budget/calendar';

@@ -1,7 +1,6 @@
 import { memo, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
-
 import type { CategoryValues } from './useCategoryForm';
 import { parseHex } from '../../constants/colorMath';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,6 +1,5 @@
 import { useController, useWatch } from 'react-hook-form';
 
-
 import { CategoryColorFields } from './CategoryColorFields';
 import { CategoryRow } from './CategoryRow';
 import { IconChoice } from './IconChoice';

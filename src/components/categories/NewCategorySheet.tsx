@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { CategoryForm } from './CategoryForm';
 import { useCategoryForm } from './useCategoryForm';
 import { leastLikeColor } from '../../constants/colorMath';

@@ -1,4 +1,3 @@
-
 import { useChooseOtherCategory } from './useChooseOtherCategory';
 import { useRootStore } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';

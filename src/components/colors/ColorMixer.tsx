@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { GradientSlider } from './GradientSlider';
 import { hexToHsl, hslToHex } from '../../constants/hsl';
 import { useTranslation } from '../../i18n/useTranslation';

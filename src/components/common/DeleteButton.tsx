@@ -1,7 +1,6 @@
 import { IconButton } from './IconButton';
 import { useTranslation } from '../../i18n/useTranslation';
 
-
 /** The bin at the right of an editor's title. */
 export function DeleteButton({ onPress }: { onPress(): void }) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-
 import { Button, type ButtonKind } from './Button';
 import { usePresent } from './OverlayHost';
 import { Sheet } from './Sheet';

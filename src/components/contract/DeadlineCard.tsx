@@ -1,4 +1,3 @@
-
 import { useCancellation } from './useCancellation';
 import { countDaysBetween } from '../../budget/calendar';
 import type { CancelDeadline } from '../../budget/contracts';

@@ -1,6 +1,5 @@
 import { type Control, useWatch } from 'react-hook-form';
 
-
 import {
   type ContractChoices,
   type ContractTexts,

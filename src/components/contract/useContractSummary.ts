@@ -1,4 +1,3 @@
-
 import { findCancelDeadline } from '../../budget/contracts';
 import { useFormat, useToday } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';

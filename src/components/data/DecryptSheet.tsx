@@ -1,6 +1,5 @@
 import { useForm } from 'react-hook-form';
 
-
 import { describeError } from './describeError';
 import { PassphraseField } from './PassphraseField';
 import { useTranslation } from '../../i18n/useTranslation';

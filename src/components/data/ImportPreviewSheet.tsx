@@ -1,4 +1,3 @@
-
 import { HouseholdSummaryCard } from './HouseholdSummaryCard';
 import { useTimestampFormat } from './useTimestampFormat';
 import { useTranslation } from '../../i18n/useTranslation';

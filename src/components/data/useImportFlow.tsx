@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { DecryptSheet } from './DecryptSheet';
 import { describeError } from './describeError';
 import { ImportPreviewSheet, type Replacement } from './ImportPreviewSheet';

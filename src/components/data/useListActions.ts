@@ -1,4 +1,3 @@
-
 import type { DataSectionProps } from './useDataTasks';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';

@@ -1,4 +1,3 @@
-
 import { describeError } from './describeError';
 import { NewPassphraseSheet } from './NewPassphraseSheet';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-
 import { useServices } from '../../hooks/useServices';
 import { createDateFormat } from '../../i18n/dates';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,4 +1,3 @@
-
 import { type FormState, hasFixedStart } from './buildItem';
 import type { ItemFormProps } from './useItemForm';
 import { getCalendarMonth, getLastDay, getMonthIndex } from '../../budget/calendar';

@@ -1,4 +1,3 @@
-
 import { buildWholeItem } from './buildItem';
 import { DueDateField } from './DueDateField';
 import { type ItemFormProps, useItemTexts } from './useItemForm';

@@ -1,4 +1,3 @@
-
 import { buildTermsEdit, buildWholeItem, getBookingMode } from './buildItem';
 import { type ItemFormProps, useItemTexts } from './useItemForm';
 import { removeSupersededPlans } from '../../budget/edits/plannedFrequencies';

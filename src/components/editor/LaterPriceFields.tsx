@@ -1,4 +1,3 @@
-
 import { getTrialEndDate } from './buildItem';
 import { applyDueDate } from './DueDateField';
 import { listLaterPricePayments } from './itemRules';

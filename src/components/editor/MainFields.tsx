@@ -1,7 +1,6 @@
 import { memo, useCallback } from 'react';
 import { useWatch } from 'react-hook-form';
 
-
 import { getBookingMode } from './buildItem';
 import { DueDateField } from './DueDateField';
 import { ItemPreview } from './ItemPreview';

@@ -1,4 +1,3 @@
-
 import { buildWholeItem } from './buildItem';
 import { ItemFormScreen } from './ItemFormScreen';
 import { ManualPaymentField } from './ManualPaymentField';

@@ -1,4 +1,3 @@
-
 import type { ItemFormProps } from './useItemForm';
 import { useRootSelector } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';

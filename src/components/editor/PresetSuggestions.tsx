@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-
 import type { ItemFormProps } from './useItemForm';
 import { INTERVAL_PRESETS } from '../../budget/interval';
 import { toSearchKey } from '../../budget/names';

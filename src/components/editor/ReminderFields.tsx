@@ -1,7 +1,6 @@
 import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-
 import { isReminderOn } from './buildItem';
 import { useFormScrollRef } from './ItemFormScreen';
 import type { ItemFormProps } from './useItemForm';

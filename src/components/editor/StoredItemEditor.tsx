@@ -1,4 +1,3 @@
-
 import { ItemFormScreen } from './ItemFormScreen';
 import { KindField } from './KindField';
 import { MainFields } from './MainFields';

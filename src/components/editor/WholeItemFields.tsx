@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-
 import { hasPlanFields } from './buildItem';
 import { EndFields } from './EndFields';
 import { KindField } from './KindField';

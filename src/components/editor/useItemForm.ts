@@ -2,7 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useCallback, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-
 import { type FormState, isScheduleEdited } from './buildItem';
 import { createTextSchema, findChoiceErrors } from './itemRules';
 import {

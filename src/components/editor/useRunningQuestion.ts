@@ -1,4 +1,3 @@
-
 import type { RunningOption } from '../../budget/newItem';
 import { useFormat, useToday } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,4 +1,3 @@
-
 import { applyItemFields, buildTermsEdit, getTrialEndDate } from './buildItem';
 import { PreviewSheet } from './PreviewSheet';
 import { ScopeSheet } from './ScopeSheet';

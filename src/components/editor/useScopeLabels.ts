@@ -1,4 +1,3 @@
-
 import { getCorrectionStart, type ScopeOptions } from '../../budget/edits/scopes';
 import { getDefaultScope, type TermsEdit } from '../../budget/edits/termsEdit';
 import type { Occurrence } from '../../budget/occurrences';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSaveItem } from '../../hooks/useSaveItem';
 import { useTranslation } from '../../i18n/useTranslation';

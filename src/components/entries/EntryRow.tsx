@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-
 import { usePaymentStatusProps } from './usePaymentStatusProps';
 import { findBillDueDate, getEntryId } from '../../budget/entries';
 import type { ItemMonth } from '../../budget/itemMonths';

@@ -1,4 +1,3 @@
-
 import { EntryFacts } from './EntryFacts';
 import { PaymentForm } from './PaymentForm';
 import type { Payment } from '../../budget/payments';

@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-
 import { getEntryParams } from './getEntryParams';
 import { getPlannedDueDate } from '../../budget/edits/singlePayments';
 import type { Payment } from '../../budget/payments';

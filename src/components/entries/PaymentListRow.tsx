@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-
 import { getEntryParams } from './getEntryParams';
 import { usePaymentStatusProps } from './usePaymentStatusProps';
 import type { Payment } from '../../budget/payments';

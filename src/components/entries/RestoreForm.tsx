@@ -1,4 +1,3 @@
-
 import type { EntryScreenProps } from './EntryFormScreen';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSaveItem } from '../../hooks/useSaveItem';

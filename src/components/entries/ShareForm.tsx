@@ -1,4 +1,3 @@
-
 import { EntryFormScreen, type EntryScreenProps } from './EntryFormScreen';
 import { RestoreForm } from './RestoreForm';
 import { deleteEntry, restoreEntry, setEntryAmount } from '../../budget/edits/overrides';

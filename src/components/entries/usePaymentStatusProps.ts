@@ -1,4 +1,3 @@
-
 import { isUndated, type Payment } from '../../budget/payments';
 import { getPaymentStatus, isPaidManually } from '../../budget/paymentStatus';
 import { useFormat, useRootDispatch, useToday } from '../../hooks/store';

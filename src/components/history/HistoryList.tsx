@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-
 import { HistoryTotals } from './HistoryTotals';
 import { PriceSheet } from './PriceSheet';
 import { StartSheet } from './StartSheet';

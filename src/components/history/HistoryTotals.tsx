@@ -1,6 +1,5 @@
 import { memo } from 'react';
 
-
 import { calculatePlanProgress } from '../../budget/itemOutlook';
 import { listMadePayments, sumPayments } from '../../budget/paymentTotals';
 import { useFormat, useToday } from '../../hooks/store';

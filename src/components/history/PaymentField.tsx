@@ -1,4 +1,3 @@
-
 import { listStartPayments } from '../../budget/edits/scopes';
 import type { Occurrence } from '../../budget/occurrences';
 import { useFormat } from '../../hooks/store';

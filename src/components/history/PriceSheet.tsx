@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { PaymentField } from './PaymentField';
 import { useAmountInput } from './useAmountInput';
 import { getMonth } from '../../budget/calendar';

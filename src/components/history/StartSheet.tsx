@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { getMonth } from '../../budget/calendar';
 import { pickLater } from '../../budget/collections';
 import { moveStart } from '../../budget/edits/lifecycle';

@@ -1,4 +1,3 @@
-
 import { PaymentField } from './PaymentField';
 import { getMonth } from '../../budget/calendar';
 import { getStepTargets } from '../../budget/edits/steps';

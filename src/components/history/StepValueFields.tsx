@@ -1,4 +1,3 @@
-
 import { getFirstDay, getLastDay, getMonth } from '../../budget/calendar';
 import { setDueDate } from '../../budget/edits/anchors';
 import type { HistoryStep } from '../../budget/historySteps';

@@ -1,4 +1,3 @@
-
 import { getFirstDay, getMonth } from '../../budget/calendar';
 import type { HistoryStep } from '../../budget/historySteps';
 import { getTerms } from '../../budget/terms';

@@ -1,4 +1,3 @@
-
 import { calculateIncomeShares, type MonthTotals } from '../../budget/month';
 import { useFormat } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';

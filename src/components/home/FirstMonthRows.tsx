@@ -1,6 +1,5 @@
 import { memo } from 'react';
 
-
 import { shiftMonth } from '../../budget/calendar';
 import { MONTH_REACH } from '../../constants/limits';
 import { useFormat, useRootSelector, useThisMonth } from '../../hooks/store';

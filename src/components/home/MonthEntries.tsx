@@ -1,4 +1,3 @@
-
 import { HomeEmptyState } from './HomeEmptyState';
 import { MonthFooter } from './MonthFooter';
 import { MonthSummary } from './MonthSummary';

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-
 import { isSameName } from '../../budget/names';
 import { useRootSelector } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,4 +1,3 @@
-
 import { InsightHeader } from './InsightHeader';
 import { sortPayments } from '../../budget/monthPayments';
 import { filterUnpaidBills, getPaymentId } from '../../budget/paymentStatus';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-
 import { InsightHeader } from './InsightHeader';
 import { useReserveLabel } from './useReserveLabel';
 import { sumBy } from '../../budget/collections';

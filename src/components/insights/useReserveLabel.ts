@@ -1,4 +1,3 @@
-
 import { getLastDay } from '../../budget/calendar';
 import { useFormat, useThisMonth } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';

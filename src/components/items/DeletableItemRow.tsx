@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-
 import { ItemRow } from './ItemRow';
 import { useDeleteItem } from './useDeleteItem';
 import type { ItemSummary } from '../../budget/itemList';

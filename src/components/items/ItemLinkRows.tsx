@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-
 import { getPauseEnd } from '../../budget/pauses';
 import { listMadePayments, sumPayments } from '../../budget/paymentTotals';
 import { findEndDate, isRepeating } from '../../budget/terms';

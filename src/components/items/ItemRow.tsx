@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-
 import { describeItem } from './describeItem';
 import type { ItemSummary } from '../../budget/itemList';
 import { useFormat, useRootSelector, useToday } from '../../hooks/store';

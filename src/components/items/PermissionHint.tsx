@@ -1,4 +1,3 @@
-
 import { useRootDispatch } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,4 +1,3 @@
-
 import { getMonth } from '../../budget/calendar';
 import { findEndDate } from '../../budget/terms';
 import { useToday } from '../../hooks/store';

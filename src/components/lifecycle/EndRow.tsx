@@ -1,4 +1,3 @@
-
 import { useEndSheet } from './useEndSheet';
 import { useLifecycleTexts } from './useLifecycleTexts';
 import { removeOpenPause } from '../../budget/pauses';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { shiftDay } from '../../budget/calendar';
 import { convertToDateEnd, suggestResumeDate } from '../../budget/edits/interruptions';
 import { resumeItem } from '../../budget/edits/lifecycle';

@@ -1,4 +1,3 @@
-
 import { getMonth } from '../../budget/calendar';
 import { findEndDate } from '../../budget/terms';
 import { useFormat, useToday } from '../../hooks/store';

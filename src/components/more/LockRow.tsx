@@ -1,4 +1,3 @@
-
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { useVerifyOwner } from '../../hooks/useVerifyOwner';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-
 import { useFormat, useRootDispatch, useRootSelector } from '../../hooks/store';
 import { getCurrencyName } from '../../i18n/currencies';
 import { useTranslation } from '../../i18n/useTranslation';

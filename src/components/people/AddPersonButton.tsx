@@ -1,4 +1,3 @@
-
 import { PersonSheet } from './PersonSheet';
 import { leastLikeColor } from '../../constants/colorMath';
 import { useRootSelector } from '../../hooks/store';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { MAX_PERSON_NAME_LENGTH } from '../../constants/limits';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';

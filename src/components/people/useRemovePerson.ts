@@ -1,4 +1,3 @@
-
 import { endItemsOfPerson } from '../../budget/personRemoval';
 import { useRootStore } from '../../hooks/store';
 import { useUndoable } from '../../hooks/useUndoable';

@@ -1,4 +1,3 @@
-
 import { useBillingRequest } from './useBillingRequest';
 import { useRequirePro } from './useRequirePro';
 import { useRootSelector } from '../../hooks/store';

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-
 import { useBillingRequest } from './useBillingRequest';
 import { useRootSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';

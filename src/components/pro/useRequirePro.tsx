@@ -1,4 +1,3 @@
-
 import { UnlockOffer } from './UnlockOffer';
 import { useRootSelector } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-
 import { ScenarioNameSheet } from './ScenarioNameSheet';
 import { useFormat, useRootDispatch } from '../../hooks/store';
 import { useOutcomeSpan, useScenarioOutcome } from '../../hooks/useScenarioOutcome';

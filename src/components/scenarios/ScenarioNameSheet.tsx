@@ -1,4 +1,3 @@
-
 import { MAX_SCENARIO_NAME_LENGTH } from '../../constants/limits';
 import { useRootSelector } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-
 import { useFormat } from '../../hooks/store';
 import { useScenarioOutcome } from '../../hooks/useScenarioOutcome';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,4 +1,3 @@
-
 import { getMonth } from '../../budget/calendar';
 import { isOneOff } from '../../budget/interval';
 import { getPauseEnd } from '../../budget/pauses';

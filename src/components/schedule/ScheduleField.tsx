@@ -1,4 +1,3 @@
-
 import { useSchedulePicker, useUndatedSchedulePicker } from './useSchedulePicker';
 import { getFirstDay, getMonth } from '../../budget/calendar';
 import { pickEarlier } from '../../budget/collections';

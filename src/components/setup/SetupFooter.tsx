@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { type FieldErrors, useFormState, useWatch } from 'react-hook-form';
 
-
 import { buildItemInput, isFilled, type RowValues, type SetupValues } from './setupRows';
 import type { SetupForm } from './useSetupForm';
 import { bookMonth } from '../../budget/month';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-
 import { useCorrectionText } from './useCorrectionText';
 import { useDebtText } from './useDebtText';
 import { getFirstDay, shiftMonth } from '../../budget/calendar';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { getSplitRule } from '../../budget/split';
 import { useRootDispatch, useRootSelector, useThisMonth } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';

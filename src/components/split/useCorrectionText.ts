@@ -1,4 +1,3 @@
-
 import type { Settlement } from '../../budget/settlements';
 import { useFormat } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,4 +1,3 @@
-
 import { useRootSelector } from '../../hooks/store';
 import { starters } from '../../i18n/texts/starters';
 import { useTranslation } from '../../i18n/useTranslation';

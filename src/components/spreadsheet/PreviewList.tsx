@@ -1,6 +1,5 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
 
-
 import { PreviewListRow } from './PreviewListRow';
 import { RowSheet } from './RowSheet';
 import type { PreviewProps } from './usePreview';

@@ -1,4 +1,3 @@
-
 import { getColumnTitle, joinNames, shortenCell } from './describeRow';
 import type { PreviewProps } from './usePreview';
 import { groupBy } from '../../budget/collections';

@@ -1,4 +1,3 @@
-
 import { shortenCell } from './describeRow';
 import { RowTimingFields } from './RowTimingFields';
 import { useRowForm } from './useRowForm';

@@ -1,4 +1,3 @@
-
 import type { RowForm } from './useRowForm';
 import { pickLater } from '../../budget/collections';
 import { setDueDate } from '../../budget/edits/anchors';

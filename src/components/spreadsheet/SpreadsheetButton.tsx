@@ -1,4 +1,3 @@
-
 import { SourceRows } from './SourceRows';
 import { useSpreadsheetImport } from './useSpreadsheetImport';
 import { useTranslation } from '../../i18n/useTranslation';

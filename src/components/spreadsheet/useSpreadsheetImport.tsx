@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-
 import { describeRefusal } from './describeRefusal';
 import { PasteSheet } from './PasteSheet';
 import type { NonEmpty } from '../../budget/collections';

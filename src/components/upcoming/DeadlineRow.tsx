@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-
 import type { CancelDeadline } from '../../budget/contracts';
 import { useFormat, useToday } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,6 +1,5 @@
 import { type Control, useController } from 'react-hook-form';
 
-
 import type { IncomeValues } from './useIncomeForm';
 import { getFirstDay, getMonth } from '../../budget/calendar';
 import { setDraftDueDate } from '../../budget/edits/anchors';

@@ -26,6 +26,8 @@ export const spreadsheet = defineTexts({
         'This list has more than {{columns}} columns. Remove those that you do not need.',
       json: 'This is a JSON file, not a spreadsheet. If it is a backup, import it as one.',
       unsupported: 'This file is not a spreadsheet. Save your list as .xlsx or CSV.',
+      unknownEncoding:
+        'This file’s character set cannot be read. Save your list as .xlsx or CSV UTF-8.',
       legacyWorkbook:
         'This is an old .xls file, or it has a password. Save it as .xlsx or CSV without a password.',
       unreadableWorkbook:
@@ -168,6 +170,8 @@ export const spreadsheet = defineTexts({
         'Diese Liste hat mehr als {{columns}} Spalten. Entferne die, die du nicht brauchst.',
       json: 'Das ist eine JSON-Datei, keine Tabelle. Falls es ein Backup ist, importiere es als Backup.',
       unsupported: 'Diese Datei ist keine Tabelle. Speichere deine Liste als .xlsx oder CSV.',
+      unknownEncoding:
+        'Der Zeichensatz dieser Datei lässt sich nicht lesen. Speichere deine Liste als .xlsx oder CSV UTF-8.',
       legacyWorkbook:
         'Das ist eine alte .xls-Datei, oder sie hat ein Passwort. Speichere sie ohne Passwort als .xlsx oder CSV.',
       unreadableWorkbook:

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-
 import { AnalyticsReport } from '../../components/analytics/AnalyticsReport';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';

@@ -1,4 +1,3 @@
-
 import { listMonths, shiftMonth } from '../../budget/calendar';
 import { getMonthCardHeight, MonthCard } from '../../components/analytics/MonthCard';
 import { StackedScreen } from '../../components/common/Screen';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { CategoryForm } from '../../components/categories/CategoryForm';
 import { useCategoryForm } from '../../components/categories/useCategoryForm';
 import { useDeleteCategory } from '../../components/categories/useDeleteCategory';

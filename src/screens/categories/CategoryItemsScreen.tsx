@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import type { ItemSummary } from '../../budget/itemList';
 import { useChooseOtherCategory } from '../../components/categories/useChooseOtherCategory';
 import { Button, LinkButton } from '../../components/common/Button';

@@ -1,4 +1,3 @@
-
 import { ErrorMessage } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';

@@ -1,4 +1,3 @@
-
 import { isEmptyHousehold } from '../../budget/emptyHousehold';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';

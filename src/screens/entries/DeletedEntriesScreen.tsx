@@ -1,4 +1,3 @@
-
 import { restoreEntry } from '../../budget/edits/overrides';
 import { calculateRestoredCents } from '../../budget/edits/singlePayments';
 import type { Entry } from '../../budget/entries';

@@ -1,4 +1,3 @@
-
 import { compareText, sumBy } from '../../budget/collections';
 import { createItemMonth } from '../../budget/itemMonths';
 import { getRowPosition } from '../../components/common/ListRow';

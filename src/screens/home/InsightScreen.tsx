@@ -1,4 +1,3 @@
-
 import { StackedScreen } from '../../components/common/Screen';
 import { DueBillList } from '../../components/insights/DueBillList';
 import { MonthChangeList } from '../../components/insights/MonthChangeList';

@@ -1,4 +1,3 @@
-
 import { IconButton } from '../../components/common/IconButton';
 import { usePresent } from '../../components/common/OverlayHost';
 import { PressGuard } from '../../components/common/PressGuard';

@@ -1,4 +1,3 @@
-
 import { ContractOverview } from '../../components/contract/ContractOverview';
 import { ItemScreen } from '../../components/items/ItemScreen';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,4 +1,3 @@
-
 import { HistoryList } from '../../components/history/HistoryList';
 import { ItemScreen } from '../../components/items/ItemScreen';
 import { useTranslation } from '../../i18n/useTranslation';

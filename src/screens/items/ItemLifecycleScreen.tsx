@@ -1,4 +1,3 @@
-
 import { ItemScreen } from '../../components/items/ItemScreen';
 import { LifecycleOverview } from '../../components/lifecycle/LifecycleOverview';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-
 import { getRowPosition } from '../../components/common/ListRow';
 import { MenuRow } from '../../components/common/MenuRow';
 import { StackedScreen } from '../../components/common/Screen';

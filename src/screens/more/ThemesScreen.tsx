@@ -1,4 +1,3 @@
-
 import { StackedScreen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';
 import { SectionTitle } from '../../components/common/SectionTitle';

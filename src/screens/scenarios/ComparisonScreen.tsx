@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { sumBy } from '../../budget/collections';
 import type { MonthTotals } from '../../budget/month';
 import { PickerField } from '../../components/common/Field';

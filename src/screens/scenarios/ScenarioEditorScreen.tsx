@@ -1,4 +1,3 @@
-
 import { Button } from '../../components/common/Button';
 import { DeleteButton } from '../../components/common/DeleteButton';
 import { getRowPosition } from '../../components/common/ListRow';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { getFirstOccurrence } from '../../budget/terms';
 import { buildWholeItem } from '../../components/editor/buildItem';
 import { ItemFormScreen } from '../../components/editor/ItemFormScreen';

@@ -1,4 +1,3 @@
-
 import { EmptyState } from '../../components/common/EmptyState';
 import { StackedScreen } from '../../components/common/Screen';
 import { Scroll } from '../../components/common/scrolling';

@@ -1,4 +1,3 @@
-
 import { StackedScreen } from '../../components/common/Screen';
 import { ProGate } from '../../components/pro/ProGate';
 import { SettlementEditor } from '../../components/split/SettlementEditor';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { sumBy } from '../../budget/collections';
 import { Button } from '../../components/common/Button';
 import { Column } from '../../components/common/layout';

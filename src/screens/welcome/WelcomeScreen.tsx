@@ -1,4 +1,3 @@
-
 import { Button, LinkButton } from '../../components/common/Button';
 import { Between, Fill, Half, Row, Wrap } from '../../components/common/layout';
 import { Logo } from '../../components/common/Logo';

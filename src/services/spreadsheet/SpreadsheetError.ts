@@ -6,6 +6,7 @@ export type SpreadsheetProblem =
   | 'tooManyColumns'
   | 'json'
   | 'unsupported'
+  | 'unknownEncoding'
   | 'legacyWorkbook'
   | 'unreadableWorkbook'
   | 'unclosedQuote'

@@ -49,6 +49,7 @@ async function readTextTables(text: string): Promise<NonEmpty<Table>> {
   if (text.trim() === '') throw new SpreadsheetError('empty');
   if (JSON_START.test(start)) throw new SpreadsheetError('json');
   if (NOT_PLAIN_TEXT.test(start)) throw new SpreadsheetError('unsupported');
+  if (start.includes('\0')) throw new SpreadsheetError('unknownEncoding');
   return findTables([await readDelimitedText(text.replace(/\r\n?/g, '\n'))]);
 }
 

@@ -198,6 +198,7 @@ describe('limits and refusals', () => {
     ['empty', ' \r\n'],
     ['json', '{"format": "fixedcosts-backup", "version": 1}'],
     ['unsupported', '%PDF-1.7\nChoir,12'],
+    ['unknownEncoding', Buffer.from('Name,Amount\nChoir,12 €', 'utf16le')],
     ['legacyWorkbook', [0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1]],
     ['unreadableWorkbook', buildWorkbook({ Bills: [['Choir', 12]] }).slice(0, 200)],
     ['unclosedQuote', 'Name,Amount\n"Choir,12\nLocker,5'],
