@@ -15,7 +15,7 @@ import { SlotList } from '../common/SlotList';
 import { Text } from '../common/Text';
 
 /** As many as Home shows below its summary without scrolling. */
-const IMMEDIATE_ROW_COUNT = 5;
+const IMMEDIATE_ROW_COUNT = 4;
 
 export interface EntryGroup {
   kind: ItemKind;
