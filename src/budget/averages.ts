@@ -60,13 +60,21 @@ export function calculateAverage(
   let averageSum = 0;
   let plannedCents = 0;
   let paidCents = 0;
+  let previous: Payment | undefined;
+  let plannedAverage = 0;
+  // Without a JIT, `for...of` would cost more than the body of this loop.
   for (let index = 0, payment = payments[0]; payment; payment = payments[(index += 1)]) {
-    if (!isDayBased(payment.schedule)) continue;
+    // Most payments of a month have the terms of the one before them.
+    if (payment.schedule !== previous?.schedule || payment.plannedCents !== previous.plannedCents) {
+      if (!isDayBased(payment.schedule)) continue;
+      plannedAverage = calculatePlannedAverage(payment, roundingUnit);
+      previous = payment;
+    }
     dayBasedCount += 1;
     if (!isCounted(payment)) continue;
     const cents = payment.isSkipped ? 0 : payment.amountCents;
     sources.push({ payment, cents });
-    averageSum += calculatePlannedAverage(payment, roundingUnit);
+    averageSum += plannedAverage;
     plannedCents += payment.plannedCents;
     paidCents += cents;
   }

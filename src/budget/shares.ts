@@ -71,13 +71,13 @@ function getSeasonStartIndex(compiled: CompiledItem, schedule: Schedule, index: 
  */
 function findShare(
   payment: Payment,
+  end: DateEnd | undefined,
   dueIndex: number,
   index: number,
   roundingUnit: number,
 ): Share | undefined {
   if (payment.isSkipped) return index === dueIndex ? { payment, cents: 0 } : undefined;
   const offset = index - dueIndex;
-  const end = findEndAfter(payment);
   if (end && index > getMonthIndex(end.date)) return undefined;
   const booksRest = end && !end.isRefunded && index === getMonthIndex(end.date);
   return {
@@ -115,7 +115,8 @@ export function listShares(
     for (; dueIndex <= lastIndex; dueIndex += 1) {
       const bills = listBills(compiled, period, dueIndex);
       for (let billIndex = 0, bill = bills[0]; bill; bill = bills[(billIndex += 1)]) {
-        const share = findShare(bill, dueIndex, index, roundingUnit);
+        const end = compiled.hasEndOrPause ? findEndAfter(bill) : undefined;
+        const share = findShare(bill, end, dueIndex, index, roundingUnit);
         if (share) shares = shares === NO_SHARES ? [share] : [...shares, share];
       }
     }
