@@ -22,8 +22,9 @@ export const statesLimitWaiver = (bytes: Bytes): boolean =>
 
 export async function verifyLimitWaiver(
   crypto: Cryptography,
-  { limitWaiver, payload }: Record<string, unknown>,
+  { limitWaiver, payload, version, waivedLimits }: Record<string, unknown>,
 ): Promise<boolean> {
-  if (typeof limitWaiver !== 'string') return false;
+  // Release 1.1.0 named the exceeded limits instead, and its files must keep opening.
+  if (typeof limitWaiver !== 'string') return version === 2 && Array.isArray(waivedLimits);
   return limitWaiver === (await calculateChecksum(crypto, JSON.stringify(payload)));
 }

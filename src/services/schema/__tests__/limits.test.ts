@@ -72,8 +72,15 @@ describe('stored data beyond scenarioCount', () => {
     expect(opened.household.scenarios).toHaveLength(2000);
   });
 
+  test('is restored from an export of 1.1.0, which names the limit instead', async () => {
+    const payload = (await launchOnVersion1(createPayload())).household();
+    const header = { format: 'fixedcosts-backup', version: 2, encrypted: false };
+    const file = JSON.stringify({ ...header, waivedLimits: ['scenarioCount'], payload });
+    expect((await openFile(file)).household.scenarios).toHaveLength(2000);
+  });
+
   test.each([{ waivedLimits: ['scenarioCount'] }, { limitWaiver: 'typed by hand' }])(
-    'is refused in a file with the header %j',
+    'is refused in a version 1 file with the header %j',
     async (header) => {
       const file = encodeVersion1(createPayload(), header);
       await expect(openFile(file)).rejects.toMatchObject({ limit: 'scenarioCount' });
