@@ -45,6 +45,20 @@ const described = [
   { name: 'Ionicons', licence: 'MIT', text: textFor('MIT', '2015-present Ionic') },
   // The source of src/i18n/currencyNames.ts and of the currencies' fraction digits.
   { name: 'Unicode CLDR', licence: 'Unicode-3.0', text: textFor('Unicode-3.0') },
+  // The hyphen package ships these patterns without their licences.
+  {
+    name: 'Hyphenation patterns, English',
+    licence: 'MIT',
+    text: textFor('MIT', '1992, 1996, 2005, 2016 Dominik Wujastyk, Graham Toal'),
+  },
+  {
+    name: 'Hyphenation patterns, German',
+    licence: 'MIT',
+    text: textFor(
+      'MIT',
+      '2013-2024 Stephan Hennig, Werner Lemberg, Günter Milde, Sander van Geloven, Georg Pfeiffer, Gisbert W. Selke, Tobias Wendorf, Keno Wehr',
+    ),
+  },
 ];
 const byName = new Map(described.map((entry) => [entry.name, entry]));
 const sortKey = (name) => name.replace('@', '').toLowerCase();
