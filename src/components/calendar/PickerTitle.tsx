@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { radius, size, space } from '../../constants/tokens';
+import { MAX_TITLE_FONT_SCALE, radius, size, space } from '../../constants/tokens';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -17,7 +17,13 @@ interface Props {
 export function PickerTitle({ text, actionLabel, testID, onPress }: Props) {
   return (
     <Touchable aria-label={`${text}: ${actionLabel}`} style={styles.title} onPress={onPress}>
-      <Text variant="strong" tone="primary" aria-live="polite" testID={testID}>
+      <Text
+        variant="strong"
+        tone="primary"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        aria-live="polite"
+        testID={testID}
+      >
         {text}
       </Text>
       <Icon name="chevron-down" size={16} tone="primary" />

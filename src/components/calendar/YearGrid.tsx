@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { CalendarCell, CalendarGrid } from './CalendarCell';
 import { listPageYears, YEARS_PER_PAGE } from './calendarLayout';
 import { getYear } from '../../budget/calendar';
+import { MAX_TITLE_FONT_SCALE } from '../../constants/tokens';
 import { useThisMonth } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';
 import { PressGuard } from '../common/PressGuard';
@@ -34,7 +35,12 @@ export function YearGrid({ value, min, max, onPick }: Props) {
         canGoForward={lastYear < max}
         onStep={(step) => setYears(listPageYears(firstYear + step * YEARS_PER_PAGE, min, max))}
       >
-        <Text variant="strong" align="center" aria-live="polite">
+        <Text
+          variant="strong"
+          align="center"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          aria-live="polite"
+        >
           {`${firstYear} – ${lastYear}`}
         </Text>
       </Stepper>

@@ -36,6 +36,7 @@ export function Half({ style, ...rest }: ViewProps) {
 
 /** Text at the left and a figure at the right, which moves to its own line when space runs out. */
 export const Between = styled(Wrap)`
+  column-gap: ${space.md}px;
   align-items: center;
   justify-content: space-between;
 `;
