@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import * as app from './driver';
@@ -219,6 +219,28 @@ describe('resuming past midnight', () => {
     await app.resumeAt('2027-02-01T00:01');
     await app.tap('tab-home');
     expect(app.get('month-title')).toHaveTextContent('February 2027');
+  });
+});
+
+describe('a paused tab', () => {
+  const findHiddenGymRow = () =>
+    screen
+      .queryAllByTestId('entry-row', { includeHiddenElements: true })
+      .find((row) => within(row).queryByText('Gym', { includeHiddenElements: true }));
+
+  beforeEach(async () => {
+    await app.launchWith(SALARY_AND_RENT);
+    await app.tap('tab-items');
+    await app.addCost('Gym', '30');
+  });
+
+  test('does not render a new item', () => {
+    expect(findHiddenGymRow()).toBeUndefined();
+  });
+
+  test('renders it as soon as its button is touched', async () => {
+    await app.emitEvent(() => fireEvent(app.get('tab-home'), 'pressIn'));
+    expect(findHiddenGymRow()).toBeDefined();
   });
 });
 
