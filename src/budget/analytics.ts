@@ -1,7 +1,6 @@
 import { countMonthsBetween, shiftMonth } from './calendar';
 import { pickLater, sumBy } from './collections';
-import { type Entry, getCentsPaidBy } from './entries';
-import { sumEntries } from './entries';
+import { type Entry, getCentsPaidBy, sumEntries } from './entries';
 import { divideHalfUp, calculateMedian, calculatePercent } from './money';
 import { calculateIncomeShares, type Ledger, type MonthTotals } from './month';
 import { createMonthSums, mapItemMonths, toMonthTotals } from './monthSeries';

@@ -11,7 +11,7 @@ export function divideDown(cents: number, divisor: number, roundingUnit: number)
 
 /**
  * Divides `cents` into `partCount` equal parts, of which the last takes the remainder, and sums
- * those from index `start` up to `end`, exclusive.
+ * those from index `start` up to `end`, exclusive. Returns `cents` if `partCount` is 0.
  */
 export function sumParts(
   cents: number,
@@ -20,6 +20,7 @@ export function sumParts(
   end: number,
   roundingUnit: number,
 ): number {
+  if (partCount === 0) return cents;
   const partCents = divideDown(cents, partCount, roundingUnit);
   return (end >= partCount ? cents : partCents * end) - partCents * start;
 }

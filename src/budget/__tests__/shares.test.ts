@@ -105,3 +105,9 @@ describe('a spread item with a week unit', () => {
     ).toEqual([652.23, 0]);
   });
 });
+
+test('a spread bill whose chosen months are all twelve books each payment in full', () => {
+  const months = Array.from({ length: 12 }, (_, index) => index + 1);
+  const item = cost('Childcare', 50, { months, bookingMode: 'spread' });
+  expect(bookMonth(createLedger([item]), '2027-03').expenseCents).toBe(5000);
+});
