@@ -47,6 +47,10 @@ const COLOUR_LITERAL = {
     ':matches(Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i], TemplateElement[value.raw=/#[0-9a-f]{3,8}\\b|rgba?\\(/i])',
   message: 'Colours come from the theme.',
 };
+const JSX_SPACE = {
+  selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+  message: 'React Native allows text only within Text, but the browser and Jest accept it.',
+};
 const SYSTEM_CLOCK = {
   selector:
     'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"]',
@@ -114,6 +118,7 @@ module.exports = defineConfig([
         'error',
         NUMBER_OPTIONS_MISSING_ON_IOS,
         COLOUR_LITERAL,
+        JSX_SPACE,
         SYSTEM_CLOCK,
       ],
       'no-restricted-imports': ['error', { patterns: [NATIVE_LIBRARIES, WHOLE_LIBRARIES] }],

@@ -26,7 +26,6 @@ export function TabNavigator() {
   return (
     <SetNewItemDefaultsContext value={setNewItemDefaults}>
       <PressedTabProvider>
-        {' '}
         <Tab.Navigator
           tabBar={(props) => <TabBar {...props} defaultsRef={newItemDefaults} />}
           screenLayout={({ children }) => <TabScene>{children}</TabScene>}
