@@ -16,7 +16,8 @@ export function HyphenatedText({ words, children, ...rest }: Props) {
   const [, forceRender] = useReducer((count: number) => count + 1, 0);
   const hyphenate = findLoadedHyphenator(language);
   useEffect(() => {
-    if (!hyphenate) void loadHyphenator(language).then(forceRender);
+    // After a failed load, the text stays readable without hyphens.
+    if (!hyphenate) loadHyphenator(language).then(forceRender, () => undefined);
   }, [hyphenate, language]);
 
   return (

@@ -9,10 +9,11 @@ import { duration } from '../../constants/tokens';
 const ENTERING = FadeIn.duration(duration.fade);
 const EXITING = FadeOut.duration(duration.fade);
 
-/** Its first render holds only the scrim, so that the fade starts at once and runs while `children` render. */
+/** Its first render holds only the scrim, so that the fade runs while `children` render. */
 export function Overlay({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const isPainted = useIsPainted();
+  // A sheet subscribes one commit later, so its own handler takes precedence over this one.
   useBackButton();
   return (
     <>

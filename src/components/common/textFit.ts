@@ -2,6 +2,8 @@ import { textStyles, type TextVariant } from '../../constants/tokens';
 
 const NARROW_CHARACTERS = /[\sfijlrtI.,'’]/g;
 const LONG_WORDS = /[A-Za-zÀ-ÿ]{7,}/g;
+/** A word that starts with a sign or currency and grouped digits, unlike an account number or URL. */
+const AMOUNT = /^\D{0,6}\d{1,3}[.,'’\s]\d/;
 const NARROW_WIDTH_EM = 0.35;
 const NORMAL_WIDTH_EM = 0.66;
 /** The narrowest text column in which a detail line still reads well, at a font scale of 1. */
@@ -35,7 +37,7 @@ export function listOverlongWords(text: string, variant: TextVariant, lineWidth:
 
 /** The largest font scale, at least 1, at which every amount in `text` fits into `lineWidth`. */
 export function findMaxAmountScale(text: string, variant: TextVariant, lineWidth: number): number {
-  const amounts = text.split(' ').filter((word) => /\d/.test(word));
+  const amounts = text.split(/[ \n]/).filter((word) => AMOUNT.test(word));
   const width = Math.max(0, ...amounts.map((amount) => estimateTextWidth(amount, variant)));
   return Math.max(lineWidth / width, 1);
 }

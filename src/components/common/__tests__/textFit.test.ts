@@ -45,3 +45,7 @@ test('an amount is enlarged only until it fills its line', () => {
 test('an amount is never set smaller than at the default text size', () => {
   expect(findMaxAmountScale('€999,999,999.99', 'row', 40)).toBe(1);
 });
+
+test('an account number does not limit the size of its text', () => {
+  expect(findMaxAmountScale('Pay to XX00123456781234567890', 'body', NARROW)).toBe(Infinity);
+});
