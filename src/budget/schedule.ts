@@ -9,7 +9,13 @@ import {
   getMonthIndexOfDayNumber,
 } from './calendar';
 import { getDayRules, listRuleDays } from './dayRules';
-import { getCycleLength, isDayBased, isOneOff, isSameFrequency } from './interval';
+import {
+  countPaymentsPerCycle,
+  getCycleLength,
+  isDayBased,
+  isOneOff,
+  isSameFrequency,
+} from './interval';
 import { memoizeByIdentity } from './memoize';
 import { LAST_MONTH } from '../constants/limits';
 import type { Day } from '../types/calendar';
@@ -26,14 +32,24 @@ export interface Grid {
   step: number;
   /** For a schedule in chosen months, whether each month from January is among them. */
   seasonFlags: boolean[] | undefined;
-  /** Month and year units: caches the due days by a month's `layoutIndex`. */
-  daysByLayout: number[][];
+  /** Caches the due days by a month's length, and by its first weekday or first due day. */
+  cachedDays: number[][];
 }
 
 const NO_DAYS: readonly number[] = [];
 
-/** Schedules without day rules share one `daysByLayout` for each day of the month. */
-const sharedDaysByLayout: number[][][] = [];
+const sharedCaches = new Map<string, number[][]>();
+
+/** Schedules with the same step in days, or with the same due day, share one cache. */
+function getDayCache(schedule: Schedule): number[][] {
+  if (schedule.dayRules) return [];
+  const key = isDayBased(schedule)
+    ? `step ${getCycleLength(schedule)}`
+    : `day ${getDayOfMonth(schedule.anchorDate)}`;
+  const cache = sharedCaches.get(key) ?? [];
+  sharedCaches.set(key, cache);
+  return cache;
+}
 
 export function createGrid(schedule: Schedule): Grid {
   const { anchorDate } = schedule;
@@ -46,7 +62,7 @@ export function createGrid(schedule: Schedule): Grid {
     step: isOneOff(schedule) ? LAST_MONTH_INDEX + 1 : getCycleLength(schedule),
     seasonFlags:
       schedule.months && Array.from({ length: 12 }, (_, index) => includesMonth(schedule, index)),
-    daysByLayout: schedule.dayRules ? [] : (sharedDaysByLayout[getDayOfMonth(anchorDate)] ??= []),
+    cachedDays: getDayCache(schedule),
   };
 }
 
@@ -61,38 +77,66 @@ function roundUpToStep(min: number, anchor: number, step: number): number {
 export const includesMonth = ({ months }: Schedule, index: number): boolean =>
   !months || months.includes((index % 12) + 1);
 
-/** It computes the first day directly, so the cost does not depend on the distance from the anchor. */
-function listStepDays({ anchor, step }: Grid, { firstDay, length }: CalendarMonth): number[] {
+function listStepDays(firstDay: number, step: number, monthLength: number): number[] {
   const days: number[] = [];
-  const first = roundUpToStep(firstDay, anchor, step) - firstDay + 1;
-  for (let day = first; day <= length; day += step) days.push(day);
+  for (let day = firstDay; day <= monthLength; day += step) days.push(day);
   return days;
 }
 
-/** Lists the days of one month on which a schedule is due. `getDate` clamps them. */
+/**
+ * Lists the days of one month on which a schedule is due, for `getDate` to clamp. The cost does not
+ * depend on the distance from the anchor.
+ */
 export function listDueDays(grid: Grid, calendar: CalendarMonth): readonly number[] {
   if (grid.seasonFlags && !grid.seasonFlags[calendar.index % 12]) return NO_DAYS;
-  if (grid.usesDays) return listStepDays(grid, calendar);
+  if (grid.usesDays) {
+    const { firstDay, length } = calendar;
+    const offset = roundUpToStep(firstDay, grid.anchor, grid.step) - firstDay;
+    if (offset >= length) return NO_DAYS;
+    const cacheIndex = offset * 4 + (length - 28);
+    return (grid.cachedDays[cacheIndex] ??= listStepDays(offset + 1, grid.step, length));
+  }
   if ((calendar.index - grid.anchor) % grid.step !== 0) return NO_DAYS;
-  return (grid.daysByLayout[calendar.layoutIndex] ??= listRuleDays(grid.schedule, calendar));
+  return (grid.cachedDays[calendar.layoutIndex] ??= listRuleDays(grid.schedule, calendar));
 }
 
-/** Lists the scheduled dates within consecutive `calendars`, before any weekend shift. */
-export function listScheduledDates(schedule: Schedule, calendars: readonly CalendarMonth[]): Day[] {
-  const grid = getGrid(schedule);
-  const monthStep = grid.usesDays ? 1 : grid.step;
-  const cachedDays = grid.usesDays || grid.seasonFlags ? undefined : grid.daysByLayout;
+function listDayBasedDates(grid: Grid, calendars: readonly CalendarMonth[]): Day[] {
+  const { step, seasonFlags } = grid;
   const dates: Day[] = [];
-  let offset = roundUpToStep(0, grid.anchor - (calendars[0]?.index ?? 0), monthStep);
-  // Without a JIT, `for...of` would cost more than the bodies of these loops.
-  for (let calendar = calendars[offset]; calendar; calendar = calendars[(offset += monthStep)]) {
-    const days = cachedDays?.[calendar.layoutIndex] ?? listDueDays(grid, calendar);
-    for (let position = 0; position < days.length; position += 1) {
-      const day = days[position];
-      if (day) dates.push(calendar.dates[day] ?? getDate(calendar, day));
+  let day = roundUpToStep(0, grid.anchor - (calendars[0]?.firstDay ?? 0), step) + 1;
+  for (let offset = 0, calendar = calendars[0]; calendar; calendar = calendars[(offset += 1)]) {
+    const isInSeason = !seasonFlags || seasonFlags[calendar.index % 12];
+    for (; day <= calendar.length; day += step) {
+      if (isInSeason) dates.push(calendar.dates[day] ?? getDate(calendar, day));
     }
+    day -= calendar.length;
   }
   return dates;
+}
+
+function listMonthBasedDates(grid: Grid, calendars: readonly CalendarMonth[]): Day[] {
+  const { step, seasonFlags, cachedDays } = grid;
+  const hasSecondDay = countPaymentsPerCycle(grid.schedule) > 1;
+  const dates: Day[] = [];
+  let offset = roundUpToStep(0, grid.anchor - (calendars[0]?.index ?? 0), step);
+  for (let calendar = calendars[offset]; calendar; calendar = calendars[(offset += step)]) {
+    if (seasonFlags && !seasonFlags[calendar.index % 12]) continue;
+    const days = cachedDays[calendar.layoutIndex] ?? listDueDays(grid, calendar);
+    const first = days[0];
+    const second = hasSecondDay && days[1];
+    if (first) dates.push(calendar.dates[first] ?? getDate(calendar, first));
+    if (second) dates.push(calendar.dates[second] ?? getDate(calendar, second));
+  }
+  return dates;
+}
+
+/**
+ * Lists the scheduled dates within consecutive `calendars`, before any weekend shift. Its loops avoid
+ * calls and `for...of`, which without a JIT would cost more than their bodies.
+ */
+export function listScheduledDates(schedule: Schedule, calendars: readonly CalendarMonth[]): Day[] {
+  const grid = getGrid(schedule);
+  return grid.usesDays ? listDayBasedDates(grid, calendars) : listMonthBasedDates(grid, calendars);
 }
 
 /** The index of the first month from `minIndex` on that the interval hits. Ignores `months`. */

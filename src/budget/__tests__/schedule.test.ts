@@ -11,13 +11,21 @@ import {
   yearly,
 } from '../../../test/builders';
 import { toDay, toRRule } from '../../../test/rrule';
-import { getLastDay, getLocalDay, listMonthsFrom, shiftMonth } from '../calendar';
+import {
+  getCalendarMonth,
+  getDate,
+  getLastDay,
+  getLocalDay,
+  getMonthIndex,
+  listMonthsFrom,
+  shiftMonth,
+} from '../calendar';
 import { sumBy } from '../collections';
 import { pauseItem } from '../edits/lifecycle';
 import { overridePayment } from '../edits/overrides';
 import { listPayments } from '../payments';
 import { calculateMonthlyCents, calculateYearlyCents } from '../rates';
-import { findScheduledDate } from '../schedule';
+import { findScheduledDate, getGrid, listDueDays, listScheduledDates } from '../schedule';
 import { findEndDate } from '../terms';
 
 const LAST_DAY_RULE = { type: 'dayOfMonth', day: 31 };
@@ -216,4 +224,19 @@ describe('findScheduledDate with chosen months', () => {
     const neverDue = { ...schedule, intervalCount: 3, months: [2] };
     expect(findScheduledDate(neverDue, '2027-01-01')).toBeUndefined();
   });
+});
+
+test('a range has the same dates as its months have one by one', () => {
+  const calendars = listMonthsFrom('2025-01', 60).map((month) =>
+    getCalendarMonth(getMonthIndex(month)),
+  );
+  fc.assert(
+    fc.property(anySchedule, (schedule) => {
+      const expected = calendars.flatMap((calendar) =>
+        listDueDays(getGrid(schedule), calendar).map((day) => getDate(calendar, day)),
+      );
+      expect(listScheduledDates(schedule, calendars)).toEqual(expected);
+    }),
+    { numRuns: 500 },
+  );
 });
