@@ -7,6 +7,7 @@ import { setAppState } from './fakes/system';
 import { feedback } from '../../device/feedback';
 import { Coverable } from '../../src/components/common/Coverable';
 import { FieldSequence } from '../../src/components/common/FieldSequence';
+import { Overlay } from '../../src/components/common/Overlay';
 import { PressGuard } from '../../src/components/common/PressGuard';
 import { Sheet } from '../../src/components/common/Sheet';
 import { TextField } from '../../src/components/common/TextField';
@@ -39,6 +40,17 @@ test.each([
   render(<PressGuard />);
   await advanceTime(elapsedMs);
   expect(screen.queryAllByTestId('press-guard')).toHaveLength(expectedCount);
+});
+
+test("an overlay's content mounts under a press guard of its own", async () => {
+  render(
+    <Overlay>
+      <Touchable />
+    </Overlay>,
+    { wrapper },
+  );
+  await advanceTime(50);
+  expect(screen.getByTestId('press-guard')).toBeOnTheScreen();
 });
 
 test('a press that arrives after its control was covered is ignored', () => {

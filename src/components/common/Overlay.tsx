@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { createThemedStyles } from './createThemedStyles';
+import { PressGuard } from './PressGuard';
 import { useBackButton } from './useBackButton';
 import { useIsPainted } from './useIsPainted';
 import { duration } from '../../constants/tokens';
@@ -19,6 +20,8 @@ export function Overlay({ children }: { children: ReactNode }) {
     <>
       <Animated.View entering={ENTERING} exiting={EXITING} style={styles.scrim} testID="scrim" />
       {isPainted && children}
+      {/* The host's guard starts with the scrim, and a slow render would use up its time. */}
+      {isPainted && <PressGuard />}
     </>
   );
 }
