@@ -3,8 +3,8 @@ import type { Language } from '../types/settings';
 /** Inserts a soft hyphen wherever `word` can break. */
 type Hyphenator = (word: string) => string;
 
-/** Five letters that five more follow. The patterns leave such runs in words of other languages. */
-const UNBROKEN_RUN = /[^\u00AD]{5}(?=[^\u00AD]{5})/g;
+/** Four letters that four more follow. The patterns leave such runs in words of other languages. */
+const UNBROKEN_RUN = /[^\u00AD]{4}(?=[^\u00AD]{4})/g;
 
 const loadedHyphenators: Partial<Record<Language, Hyphenator>> = {};
 

@@ -10,7 +10,7 @@ test('a German word breaks at its syllables', async () => {
   expect(await splitWord('de', 'Haftpflichtversicherung')).toEqual(expected);
 });
 
-test('a word of another language can break within every ten letters', async () => {
+test('a word of another language can break within every eight letters', async () => {
   const parts = await splitWord('en', 'Versicherungsbeitragsnachzahlung');
-  expect(Math.max(...parts.map((part) => part.length))).toBeLessThan(10);
+  expect(Math.max(...parts.map((part) => part.length))).toBeLessThan(8);
 });
