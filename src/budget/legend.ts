@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from './collections';
-import type { Entry } from './entries';
+import { type Entry, sumEntries } from './entries';
 import type { Category } from '../types/category';
 
 const LEGEND_LENGTH = 5;
@@ -23,7 +23,7 @@ export function sumByCategory(
   return categories
     .flatMap((category) => {
       const group = groups.get(category.id);
-      return group ? [{ category, cents: sumBy(group, (entry) => entry.amountCents) }] : [];
+      return group ? [{ category, cents: sumEntries(group) }] : [];
     })
     .sort((a, b) => b.cents - a.cents || a.category.name.localeCompare(b.category.name));
 }

@@ -5,7 +5,7 @@ import type { Day, Month } from '../../types/calendar';
 import type { RecurringItem } from '../../types/item';
 import { getCalendarMonth, getMonthIndex } from '../calendar';
 import { pickEarlier, subtractRows, sumBy } from '../collections';
-import { listEntries } from '../entries';
+import { listEntries, sumEntries } from '../entries';
 import { generatePayments, isCounted, listMovedPayments, type Payment } from '../payments';
 import { calculateRemainderCents } from '../remainders';
 
@@ -60,7 +60,7 @@ function bookItem(item: RecurringItem, index: number, roundingUnit: number) {
   const entries = listEntries(item, calendar, roundingUnit).filter(({ isDeleted }) => !isDeleted);
   return {
     payments: generatePayments(item, calendar).filter(isCounted),
-    cents: sumBy(entries, ({ amountCents }) => amountCents),
+    cents: sumEntries(entries),
     remainderCents: sumBy(entries, (entry) => calculateRemainderCents(entry, roundingUnit)),
   };
 }

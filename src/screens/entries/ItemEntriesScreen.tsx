@@ -1,4 +1,5 @@
-import { compareText, sumBy } from '../../budget/collections';
+import { compareText } from '../../budget/collections';
+import { sumEntries } from '../../budget/entries';
 import { createItemMonth } from '../../budget/itemMonths';
 import { getRowPosition } from '../../components/common/ListRow';
 import { StackedScreen } from '../../components/common/Screen';
@@ -24,7 +25,7 @@ export function ItemEntriesScreen({ route }: ScreenProps<'ItemEntries'>) {
     <SectionTitle
       grouped
       title={t('rows.payments', { count: entries.length })}
-      note={format.money(sumBy(entries, ({ amountCents }) => amountCents))}
+      note={format.money(sumEntries(entries))}
     />
   );
 
