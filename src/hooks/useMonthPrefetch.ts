@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useRootStore } from './store';
 import { shiftMonth } from '../budget/calendar';
 import type { RootState } from '../store/rootReducer';
-import { selectLegend, selectMonth } from '../store/selectors/months';
+import { selectMonth } from '../store/selectors/months';
 import { selectSectionLister } from '../store/selectors/upcoming';
 import type { Month } from '../types/calendar';
 
@@ -13,10 +13,9 @@ const PREFETCH_DELAY_MS = 120;
 function prefetchMonth(state: RootState, month: Month): void {
   const { income, expenses } = selectMonth(state, month);
   [income, expenses].forEach(selectSectionLister(state));
-  selectLegend(state, month);
 }
 
-/** Fills the selectors' caches for the months next to `month`, so that a switch only renders. */
+/** Books and sorts the months next to `month`, so that a switch finds them cached. */
 export function useMonthPrefetch(month: Month): void {
   const store = useRootStore();
   useEffect(() => {
