@@ -1,5 +1,5 @@
 const FOCUSABLE_SELECTOR = 'button, input, textarea, [tabindex="0"]';
-const DEBOUNCE_MS = 250;
+const THROTTLE_MS = 250;
 
 function markHiddenViewsInert(): void {
   for (const view of document.querySelectorAll<HTMLElement>('[aria-hidden="true"]:not([inert])')) {
@@ -17,7 +17,7 @@ export function keepFocusOutOfHiddenViews(): void {
     }
     if (isScheduled) return;
     isScheduled = true;
-    await new Promise((resolve) => setTimeout(resolve, DEBOUNCE_MS));
+    await new Promise((resolve) => setTimeout(resolve, THROTTLE_MS));
     isScheduled = false;
     markHiddenViewsInert();
   }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['aria-hidden'] });

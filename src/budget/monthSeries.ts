@@ -94,7 +94,9 @@ export function mapItemMonths<Result extends number | object>(
   const distances = listRepeatDistances(compiled, firstIndex, monthCount);
   const results: Result[] = [];
   let entries: Entry[] = [];
-  const addEntry = (entry: Entry) => entry.isDeleted || entries.push(entry);
+  function addEntry(entry: Entry): void {
+    if (!entry.isDeleted) entries.push(entry);
+  }
   for (let offset = 0; offset < monthCount; offset += 1) {
     const distance = distances[offset];
     let result = distance ? results[offset - distance] : undefined;

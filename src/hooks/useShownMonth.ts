@@ -20,10 +20,6 @@ export function useShownMonth() {
     month: thisMonth,
     selectedIn: thisMonth,
   });
-  const showMonth = useCallback(
-    (month: Month) => setSelection({ month, selectedIn: thisMonth }),
-    [thisMonth],
-  );
   const stepMonth = useCallback(
     (step: number) =>
       setSelection((previous) => ({
@@ -38,7 +34,7 @@ export function useShownMonth() {
     thisMonth,
     min: shiftMonth(thisMonth, -MONTH_REACH),
     max: shiftMonth(thisMonth, MONTH_REACH),
-    showMonth,
+    showMonth: (month: Month) => setSelection({ month, selectedIn: thisMonth }),
     stepMonth,
   };
 }

@@ -46,11 +46,11 @@ export function OverlayHost({ children }: { children: ReactNode }) {
     <PresentContext value={present}>
       <Page>
         <NoticeProvider>
-          <Layer isCovered={overlays.length > 0}>{children}</Layer>
+          <CoverableLayer isCovered={overlays.length > 0}>{children}</CoverableLayer>
           {overlays.map(({ key, content }, index) => (
-            <Layer key={key} isCovered={index < overlays.length - 1}>
+            <CoverableLayer key={key} isCovered={index < overlays.length - 1}>
               <Overlay>{content}</Overlay>
-            </Layer>
+            </CoverableLayer>
           ))}
         </NoticeProvider>
         <PressGuard key={overlays.at(-1)?.key} />
@@ -60,7 +60,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 }
 
 /** The scrim of the overlay above a covered layer keeps touches from it. */
-function Layer({ isCovered, children }: { isCovered: boolean; children: ReactNode }) {
+function CoverableLayer({ isCovered, children }: { isCovered: boolean; children: ReactNode }) {
   return (
     <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>
       <Coverable isCovered={isCovered}>{children}</Coverable>
