@@ -20,6 +20,11 @@ export const files: FileExchange = {
     const uri = assets?.[0]?.uri;
     if (!uri) return undefined;
     const copy = new File(uri);
+    if (!copyToCacheDirectory) {
+      // A copy that is never read must be where `deleteTemporaryFiles` finds it.
+      inbox().create({ idempotent: true });
+      await copy.move(new File(inbox(), copy.name), { overwrite: true });
+    }
     return { size: copy.size, read: () => copy.bytes().finally(() => copy.delete()) };
   },
 

@@ -38,11 +38,16 @@ test('a backup that does not read back never gets its name', async () => {
 });
 
 test('any type of file can be picked, and its copy goes once it is read', async () => {
-  const uri = 'cache/DocumentPicker/picked';
-  disk.files.set(uri, BYTES);
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri }] });
+  system.responses.documentPicker = BYTES;
   expect(await (await files.pick()).read()).toEqual(BYTES);
   expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
+  expect(onDisk()).toEqual([]);
+});
+
+test('a picked file that is never read is deleted with the temporary files', async () => {
+  system.responses.documentPicker = BYTES;
+  await files.pick();
+  await files.deleteTemporaryFiles();
   expect(onDisk()).toEqual([]);
 });
 

@@ -29,10 +29,11 @@ jest.doMock('expo-notifications', () => expoNotifications);
 jest.doMock('react-native-quick-crypto', () => quickCrypto);
 
 jest.doMock('expo-document-picker', () => ({
-  getDocumentAsync: jest.fn(async () => {
+  getDocumentAsync: jest.fn(async ({ copyToCacheDirectory }) => {
     const content = await openDialog('documentPicker');
     if (content === undefined) return { canceled: true, assets: null };
-    const copy = new File(Paths.cache, 'DocumentPicker', 'copy');
+    // iOS puts its own copy into the app's temporary folder.
+    const copy = new File(copyToCacheDirectory ? `${Paths.cache}/DocumentPicker` : 'tmp', 'copy');
     copy.create({ intermediates: true, overwrite: true });
     copy.write(new Uint8Array(content));
     return { canceled: false, assets: [{ uri: copy.uri }] };

@@ -93,10 +93,11 @@ export class File extends Entry {
     return disk.files.get(this.uri);
   }
 
-  async move(destination) {
-    destination.create();
+  async move(destination, { overwrite = false } = {}) {
+    destination.create({ overwrite });
     disk.files.set(destination.uri, await this.bytes());
     this.delete();
+    this.uri = destination.uri;
   }
 
   delete() {
