@@ -13,6 +13,12 @@
   visibility: hidden;
 }
 
+/* The box around a text field shows the focus. A browser would draw a second outline. */
+input,
+textarea {
+  outline: none;
+}
+
 /* react-native-web ignores `thumbColor` while a switch is on, and draws this teal instead. */
 [style*='background-color: rgb(0, 150, 136)']:has(+ [role='switch']) {
   background-color: white !important;

@@ -6,6 +6,12 @@ import { Field, useFieldStyles } from './Field';
 import { useNextInput } from './FieldSequence';
 import { duration, MAX_FONT_SCALE, size, textStyles } from '../../constants/tokens';
 
+/**
+ * iOS labels the button above a number pad once, before the next field is known, and by default in
+ * English. This label suits Next and Done in both languages.
+ */
+const NUMBER_PAD_BUTTON_LABEL = 'OK';
+
 export interface TextFieldProps extends TextInputProps {
   label: string;
   /** For a field that its surroundings already name. Screen readers still get the label. */
@@ -46,6 +52,7 @@ export function TextField({ autoFocus, ...props }: TextFieldProps) {
           cursorColor={colors.primary}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          inputAccessoryViewButtonLabel={NUMBER_PAD_BUTTON_LABEL}
           {...input}
           {...getReturnKeyProps(input, nextInput)}
           ref={inputRef}
@@ -65,7 +72,6 @@ export function TextField({ autoFocus, ...props }: TextFieldProps) {
   );
 }
 
-/** iOS gives a number pad a Next or Done bar only if `enterKeyHint` is set. */
 function getReturnKeyProps(
   input: TextInputProps,
   nextInput: TextInput | undefined,
@@ -87,8 +93,5 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: textStyles.body.fontFamily,
     fontSize: textStyles.body.fontSize,
-    // The box around the input shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

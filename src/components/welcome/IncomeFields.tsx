@@ -40,7 +40,6 @@ export function IncomeFields({ control }: { control: Control<IncomeValues> }) {
             control={control}
             name="amount"
             label={t('welcome.amount')}
-            enterKeyHint="done"
             testID="onboarding-amount"
           />
         </Half>
