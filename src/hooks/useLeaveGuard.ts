@@ -1,29 +1,29 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { type EventArg, type NavigationAction, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
 import { useConfirmDiscard } from '../components/common/useChoiceDialog';
 
-/** Asks before a screen with unsaved input is left. Returns the way out for after a save. */
-export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
+type RemoveEvent = EventArg<'beforeRemove', true, { action: NavigationAction }>;
+
+/**
+ * Asks before a screen with unsaved input is left. Returns a function that leaves without asking.
+ * `usePreventRemove` would render the screen and the navigator on the first keystroke.
+ */
+export function useLeaveGuard(isDirty: () => boolean): () => void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
-  const isDone = useRef(false);
+  const isLeavingRef = useRef(false);
 
-  usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (isDone.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  const onBeforeRemove = useEffectEvent(async (event: RemoveEvent) => {
+    if (isLeavingRef.current || !isDirty()) return;
+    event.preventDefault();
+    if (await confirmDiscard()) navigation.dispatch(event.data.action);
   });
-
-  // After a prevented swipe back, the stack would focus the field again under the question.
-  useEffect(() => {
-    if (!hasUnsavedInput || Platform.OS !== 'ios') return undefined;
-    navigation.setOptions({ gestureEnabled: false });
-    return () => navigation.setOptions({ gestureEnabled: true });
-  }, [hasUnsavedInput, navigation]);
+  useEffect(() => navigation.addListener('beforeRemove', onBeforeRemove), [navigation]);
 
   return useCallback(() => {
-    if (isDone.current) return;
-    isDone.current = true;
+    if (isLeavingRef.current) return;
+    isLeavingRef.current = true;
     navigation.goBack();
   }, [navigation]);
 }

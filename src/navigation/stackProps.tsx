@@ -1,6 +1,7 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { StackNavigationOptions } from '@react-navigation/stack';
 import { type ReactNode, useDeferredValue } from 'react';
+import { Keyboard } from 'react-native';
 import { ThemeContext, useTheme } from 'styled-components/native';
 
 import { Coverable } from '../components/common/Coverable';
@@ -14,7 +15,11 @@ const screenOptions: StackNavigationOptions = {
   headerShown: false,
   headerMode: 'float',
   cardStyle: { flex: 1 },
+  // After a prevented swipe back, the stack would raise the keyboard under the question.
+  keyboardHandlingEnabled: false,
 };
+
+const dismissKeyboard = () => Keyboard.dismiss();
 
 function StackScene({ children }: { children: ReactNode }) {
   const isActive = useIsActiveRoute();
@@ -34,6 +39,7 @@ function StackScene({ children }: { children: ReactNode }) {
 
 export const STACK_PROPS = {
   screenOptions,
+  screenListeners: { gestureStart: dismissKeyboard, focus: dismissKeyboard },
   screenLayout: ({ children }: { children: ReactNode }) => <StackScene>{children}</StackScene>,
   layout: ({ state, children }: { state: NavigationState; children: ReactNode }) => (
     <>

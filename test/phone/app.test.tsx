@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform, TextInput } from 'react-native';
+import { PanGestureHandler, State } from 'react-native-gesture-handler';
 
 import * as app from './driver';
 import { asyncStorage } from './fakes/asyncStorage';
@@ -159,6 +160,51 @@ describe('leaving a form with unsaved input', () => {
     await app.pressButton('Keep editing');
     expect(app.get('item-amount')).toHaveDisplayValue('1100');
   });
+});
+
+if (Platform.OS === 'ios') {
+  describe('swiping back from the editor', () => {
+    async function swipeBack() {
+      const handler = screen.UNSAFE_getAllByType(PanGestureHandler).at(-1);
+      for (const state of [State.ACTIVE, State.END]) {
+        const nativeEvent = { state, translationX: 700, velocityX: 1000 };
+        await app.emitEvent(() => handler.props.onHandlerStateChange({ nativeEvent }));
+      }
+    }
+
+    beforeEach(async () => {
+      await app.launchWith(SALARY_AND_RENT);
+      await app.openItem('Rent');
+    });
+
+    test('leaves an unchanged form', async () => {
+      await swipeBack();
+      expect(app.queryAll('item-amount')).toHaveLength(0);
+    });
+
+    test('asks before it discards input', async () => {
+      await app.typeText('item-amount', '1100');
+      await swipeBack();
+      expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    });
+
+    test('does not raise the keyboard under that question', async () => {
+      await app.typeText('item-amount', '1100');
+      const input = { blur: jest.fn(), focus: jest.fn() };
+      const spy = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(input);
+      await swipeBack();
+      spy.mockRestore();
+      expect(input.focus).not.toHaveBeenCalled();
+    });
+  });
+}
+
+test('leaving a form dismisses the keyboard', async () => {
+  await app.launchWith(SALARY_AND_RENT);
+  await app.tap('add-item');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await app.saveNewItem('Gym', '29');
+  expect(dismiss).toHaveBeenCalled();
 });
 
 describe('Undo', () => {

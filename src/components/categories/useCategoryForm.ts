@@ -11,6 +11,7 @@ import { useRootSelector } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';
 import { selectCategories } from '../../store/selectors/categories';
 import { type Category, CATEGORY_ICONS } from '../../types/category';
+import { hasChangedValues } from '../forms/hasChangedValues';
 import { nameRule, textRule } from '../forms/rules';
 
 export type CategoryValues = Pick<Category, 'name' | 'color' | 'icon'>;
@@ -25,7 +26,7 @@ export function useCategoryForm(category: Category) {
   );
   const takenNames = otherCategories.map(({ name }) => name);
 
-  const { control, formState, getFieldState, handleSubmit, setValue } = useForm<CategoryValues>({
+  const form = useForm<CategoryValues>({
     defaultValues: { name: category.name, color: category.color, icon: category.icon },
     resolver: yupResolver(
       object({
@@ -35,6 +36,7 @@ export function useCategoryForm(category: Category) {
       }),
     ),
   });
+  const { control, getFieldState, handleSubmit, setValue } = form;
 
   function applyValues(values: CategoryValues): Category {
     const name = cleanName(values.name);
@@ -45,7 +47,7 @@ export function useCategoryForm(category: Category) {
 
   return {
     control,
-    isDirty: formState.isDirty,
+    isDirty: () => hasChangedValues(form),
     applyValues,
     findCategoryByName: (typedName: string) =>
       otherCategories.find(({ name }) => isSameName(name, typedName)),

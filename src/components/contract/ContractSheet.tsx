@@ -16,6 +16,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 import type { RecurringItem } from '../../types/item';
 import { FormText } from '../forms/FormFields';
 import { FormSheet } from '../forms/FormSheet';
+import { hasChangedValues } from '../forms/hasChangedValues';
 
 interface Props {
   item: RecurringItem;
@@ -28,18 +29,19 @@ export function ContractSheet({ item, onlyField, onClose }: Props) {
   const { t } = useTranslation();
   const initialChoices = getContractChoices(item);
   const [choices, setChoices] = useState(initialChoices);
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     defaultValues: getContractTexts(item),
     resolver: yupResolver(createContractSchema(t, choices)),
   });
-  const isDirty = formState.isDirty || !shallowEqual(choices, initialChoices);
+  const { control, handleSubmit } = form;
+  const isDirty = () => hasChangedValues(form) || !shallowEqual(choices, initialChoices);
 
   const submitFields = handleSubmit((texts) => {
     const fields = {
       contract: parseContract(choices, texts),
       note: texts.note.trim() || undefined,
     };
-    onClose(isDirty ? fields : undefined);
+    onClose(isDirty() ? fields : undefined);
   });
 
   return (

@@ -7,6 +7,7 @@ import { MIN_PASSPHRASE_LENGTH as min } from '../../constants/limits';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Note } from '../common/Note';
 import { FormSheet } from '../forms/FormSheet';
+import { hasChangedValues } from '../forms/hasChangedValues';
 
 interface Props {
   submitLabel: string;
@@ -19,7 +20,7 @@ const normalised = string()
 
 export function NewPassphraseSheet({ submitLabel, onClose }: Props) {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     defaultValues: { passphrase: '', again: '' },
     resolver: yupResolver(
       object({
@@ -32,13 +33,14 @@ export function NewPassphraseSheet({ submitLabel, onClose }: Props) {
       }),
     ),
   });
+  const { control, handleSubmit } = form;
   const submit = () => handleSubmit(({ passphrase }) => onClose(passphrase))();
 
   return (
     <FormSheet
       title={t('data.passphrase.choose')}
       submitLabel={submitLabel}
-      isDirty={formState.isDirty}
+      isDirty={() => hasChangedValues(form)}
       onSubmit={submit}
       onClose={onClose}
     >

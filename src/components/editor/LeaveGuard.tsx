@@ -14,7 +14,7 @@ export interface LeaveGuardHandle {
 export function LeaveGuard({ form, ref }: ItemFormProps & { ref: Ref<LeaveGuardHandle> }) {
   const { dirtyFields } = useFormState({ control: form.control });
   const isDirty = form.hasChangedChoices || Object.values(dirtyFields).some(Boolean);
-  const leave = useLeaveGuard(isDirty);
+  const leave = useLeaveGuard(() => isDirty);
   useImperativeHandle(ref, () => ({ isDirty, leave }), [isDirty, leave]);
   return null;
 }

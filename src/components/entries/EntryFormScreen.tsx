@@ -11,12 +11,12 @@ import { Scroll } from '../common/scrolling';
 
 export interface EntryScreenProps {
   title: string;
-  /** Renders what is above the fields. `isDirty` is whether they hold unsaved input. */
-  renderHeader(isDirty: boolean): ReactNode;
+  /** Renders what is above the fields. `isDirty` returns whether they hold unsaved input. */
+  renderHeader(isDirty: () => boolean): ReactNode;
 }
 
 interface Props extends EntryScreenProps {
-  isDirty: boolean;
+  isDirty(): boolean;
   savedMessage: string;
   removal: { label: string; savedMessage: string; item: RecurringItem };
   children: ReactNode;
@@ -44,7 +44,7 @@ export function EntryFormScreen(props: Props) {
         <Button
           label={t('common.save')}
           testID="entry-save"
-          onPress={isDirty ? submitForm : leave}
+          onPress={() => (isDirty() ? submitForm() : leave())}
         />
       }
     >

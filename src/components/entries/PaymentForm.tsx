@@ -18,6 +18,7 @@ import { LinkButton } from '../common/Button';
 import { Column, Half, Wrap } from '../common/layout';
 import { ListRow } from '../common/ListRow';
 import { HalfWidthAmount } from '../forms/HalfWidthAmount';
+import { hasChangedValues } from '../forms/hasChangedValues';
 import { amountRule } from '../forms/rules';
 import { DeferredEditPreview } from '../items/DeferredEditPreview';
 
@@ -51,7 +52,7 @@ export function PaymentForm({ payment, ...screenProps }: EntryScreenProps & { pa
       }),
     ),
   });
-  const { control, formState, handleSubmit } = form;
+  const { control, handleSubmit } = form;
 
   if (payment.isSkipped) {
     const restored = overridePayment(item, key, { isSkipped: false });
@@ -61,7 +62,7 @@ export function PaymentForm({ payment, ...screenProps }: EntryScreenProps & { pa
   return (
     <EntryFormScreen
       {...screenProps}
-      isDirty={formState.isDirty}
+      isDirty={() => hasChangedValues(form)}
       savedMessage={t('entries.paymentSaved')}
       removal={{
         label: t('entries.skip'),

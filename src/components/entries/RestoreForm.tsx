@@ -18,7 +18,7 @@ interface Props extends EntryScreenProps {
 export function RestoreForm({ title, renderHeader, note, restored }: Props) {
   const { t } = useTranslation();
   const saveItem = useSaveItem();
-  const leave = useLeaveGuard(false);
+  const leave = useLeaveGuard(() => false);
 
   function restoreAndLeave() {
     saveItem(restored, t('entries.restored'));
@@ -33,7 +33,7 @@ export function RestoreForm({ title, renderHeader, note, restored }: Props) {
       }
     >
       <Scroll form>
-        {renderHeader(false)}
+        {renderHeader(() => false)}
         <Panel>
           <Text>{note}</Text>
         </Panel>

@@ -24,9 +24,10 @@ export function ShareEntry({ entry, paymentKey }: { entry: Entry; paymentKey?: P
   const bills = listRelatedBills(entry);
   const selectedBill = bills.find(({ key }) => key === selectedKey);
 
-  function renderHeader(isDirty: boolean) {
+  function renderHeader(isDirty: () => boolean) {
     async function selectBill(key: PaymentKey | undefined) {
-      if (key !== selectedBill?.key && (!isDirty || (await confirmDiscard()))) setSelectedKey(key);
+      if (key !== selectedBill?.key && (!isDirty() || (await confirmDiscard())))
+        setSelectedKey(key);
     }
 
     return (

@@ -7,7 +7,7 @@ import { useConfirmDiscard } from '../common/useChoiceDialog';
 
 interface Props {
   title: string;
-  isDirty: boolean;
+  isDirty(): boolean;
   submitLabel?: string;
   submitID?: string;
   children: ReactNode;
@@ -28,7 +28,7 @@ export function FormSheet({
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
   const close = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
+    if (!isDirty() || (await confirmDiscard())) onClose();
   };
   return (
     <Sheet

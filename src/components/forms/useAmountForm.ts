@@ -2,19 +2,21 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
+import { hasChangedValues } from './hasChangedValues';
 import { amountRule } from './rules';
 import { useFormat } from '../../hooks/store';
 
 /** A form with one field, `amount`. */
 export function useAmountForm(currentCents: number, { allowZero = false } = {}) {
   const format = useFormat();
-  const { control, handleSubmit, formState, setValue } = useForm({
+  const form = useForm({
     values: { amount: format.amountInput(currentCents) },
     resolver: yupResolver(object({ amount: amountRule(format, { allowZero }) })),
   });
+  const { control, handleSubmit, setValue } = form;
   return {
     control,
-    isDirty: formState.isDirty,
+    isDirty: () => hasChangedValues(form),
     setAmount: (cents: number) =>
       setValue('amount', format.amountInput(cents), { shouldDirty: true, shouldValidate: true }),
     submitTo: (onValid: (cents: number) => void) => () =>

@@ -24,7 +24,8 @@ interface Props extends ItemSheetProps {
 
 /** A sheet that shows the effect of one edit, and saves it with Undo. */
 export function ItemEditSheet(props: Props) {
-  const { item, edited, savedMessage, children, handleSubmit, onClose, ...sheetProps } = props;
+  const { item, edited, savedMessage, isDirty, children, handleSubmit, onClose, ...sheetProps } =
+    props;
   const saveItem = useSaveItem();
 
   function saveEdit() {
@@ -33,7 +34,12 @@ export function ItemEditSheet(props: Props) {
   }
 
   return (
-    <FormSheet {...sheetProps} onSubmit={handleSubmit?.(saveEdit) ?? saveEdit} onClose={onClose}>
+    <FormSheet
+      {...sheetProps}
+      isDirty={() => isDirty}
+      onSubmit={handleSubmit?.(saveEdit) ?? saveEdit}
+      onClose={onClose}
+    >
       {children}
       <DeferredEditPreview item={item} edited={edited} />
     </FormSheet>

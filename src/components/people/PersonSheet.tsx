@@ -36,7 +36,7 @@ export function PersonSheet({ title, person, onClose }: Props) {
   return (
     <FormSheet
       title={title}
-      isDirty={isDirty || color !== person.color}
+      isDirty={() => isDirty() || color !== person.color}
       onSubmit={submitTo(save)}
       onClose={onClose}
     >

@@ -66,6 +66,7 @@ export function CustomScheduleSheet({ current, onClose }: Props) {
     defaultValues: createValues(current),
     resolver: yupResolver(createSchema(t, current)),
   });
+  const { isDirty } = formState;
   const unit = useController({ control, name: 'unit' }).field;
   const shift = useController({ control, name: 'shift' }).field;
   const months = useController({ control, name: 'months' });
@@ -86,7 +87,7 @@ export function CustomScheduleSheet({ current, onClose }: Props) {
     <FormSheet
       title={t('schedule.custom.title')}
       submitLabel={t('common.done')}
-      isDirty={formState.isDirty}
+      isDirty={() => isDirty}
       onSubmit={submit}
       onClose={onClose}
     >

@@ -47,7 +47,7 @@ export function SetupFooter({ form: { control, handleSubmit }, onInvalidRow }: P
   const [storedCents] = useState(useMonth(thisMonth).availableCents);
   const rows = useWatch({ control, name: 'rows' });
   const { errors } = useFormState({ control });
-  const leave = useLeaveGuard(rows.some(isFilled));
+  const leave = useLeaveGuard(() => rows.some(isFilled));
   const isSavedRef = useRef(false);
 
   const draftItems = (values: readonly RowValues[]) =>

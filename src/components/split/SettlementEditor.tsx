@@ -32,7 +32,7 @@ export function SettlementEditor({ settlement }: { settlement: Settlement }) {
   const storedSign = (amountCents || calculatedCents) < 0 ? -1 : 1;
   const [sign, setSign] = useState<number>(storedSign);
   const form = useAmountForm(Math.abs(amountCents), { allowZero: true });
-  const isDirty = form.isDirty || sign !== storedSign;
+  const isDirty = () => form.isDirty() || sign !== storedSign;
   const leave = useLeaveGuard(isDirty);
   const isDeleted = !!record?.isDeleted;
 
@@ -43,8 +43,8 @@ export function SettlementEditor({ settlement }: { settlement: Settlement }) {
 
   const saveAmount = (cents: number) =>
     saveRecord(editSettlement(settlement, cents), t('split.detail.saved'));
-  const submit =
-    isDirty || isDeleted ? form.submitTo((cents) => saveAmount(cents && sign * cents)) : leave;
+  const submitForm = form.submitTo((cents) => saveAmount(cents && sign * cents));
+  const submit = () => (isDirty() || isDeleted ? submitForm() : leave());
 
   return (
     <StackedScreen

@@ -9,11 +9,13 @@ import { readPastedTables } from '../../services/spreadsheet/readTables';
 import type { Table } from '../../types/spreadsheet';
 import { FormText } from '../forms/FormFields';
 import { FormSheet } from '../forms/FormSheet';
+import { hasChangedValues } from '../forms/hasChangedValues';
 
 export function PasteSheet({ onClose }: { onClose(tables?: NonEmpty<Table>): void }) {
   const { t } = useTranslation();
   const { region } = useFormat();
-  const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { text: '' } });
+  const form = useForm({ defaultValues: { text: '' } });
+  const { control, handleSubmit, setError } = form;
 
   async function readText({ text }: { text: string }) {
     try {
@@ -27,7 +29,7 @@ export function PasteSheet({ onClose }: { onClose(tables?: NonEmpty<Table>): voi
   return (
     <FormSheet
       title={t('spreadsheet.paste.title')}
-      isDirty={formState.isDirty}
+      isDirty={() => hasChangedValues(form)}
       submitLabel={t('spreadsheet.showPreview')}
       onSubmit={handleSubmit(readText)}
       onClose={onClose}

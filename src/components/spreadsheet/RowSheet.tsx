@@ -26,7 +26,7 @@ export function RowSheet({ row, target, onClose }: Props) {
   return (
     <FormSheet
       title={t('spreadsheet.rowNumber', { number: row.source.number })}
-      isDirty={form.isDirty}
+      isDirty={() => form.isDirty}
       submitLabel={t('common.done')}
       onSubmit={form.submitTo(onClose)}
       onClose={onClose}

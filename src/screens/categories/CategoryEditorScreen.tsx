@@ -24,7 +24,8 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
   const { mergeCategory, startMerge, startDeletion } = useDeleteCategory(category, leave);
 
   const saveCategory = form.submitTo((edited) => {
-    if (form.isDirty) undoable(categorySaved(edited), t('categories.saved', { name: edited.name }));
+    if (form.isDirty())
+      undoable(categorySaved(edited), t('categories.saved', { name: edited.name }));
     leave();
   });
 

@@ -44,7 +44,7 @@ function TablePreview({ table, tables, isPasted = false, onChangeTable }: Props)
   const store = useRootStore();
   const [limitMessage, setLimitMessage] = useState<string>();
   const preview = usePreview(table);
-  const leave = useLeaveGuard(preview.isChanged || isPasted);
+  const leave = useLeaveGuard(() => preview.isChanged || isPasted);
   const count = preview.selectedRows.length;
 
   async function chooseSheet() {
