@@ -10,13 +10,6 @@ async function clickCenter(locator) {
   await locator.page().mouse.click(x + width / 2, y + height / 2);
 }
 
-/** A sheet turns visible with its CSS animation, which starts in real time and not by the clock. */
-const becomesVisible = (locator) =>
-  locator.waitFor({ timeout: 300 }).then(
-    () => true,
-    () => false,
-  );
-
 /**
  * Taps `first`, and 250 ms later the control that it revealed, as if that lay under the finger.
  * The page's clock is paused meanwhile, so the interval does not depend on the machine.
@@ -26,9 +19,8 @@ async function doubleTap(app, first, revealed) {
   await first.click({ trial: true });
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
   await clickCenter(first);
-  while (!(await becomesVisible(revealed))) await page.clock.runFor(FRAME_MS);
+  while (!(await revealed.isVisible())) await page.clock.runFor(FRAME_MS);
   await page.clock.runFor(TAP_INTERVAL_MS);
-  await page.evaluate(() => document.getAnimations().forEach((animation) => animation.finish()));
   await clickCenter(revealed);
   await page.clock.resume();
   await app.waitForPressGuard();

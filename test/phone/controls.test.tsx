@@ -8,6 +8,7 @@ import { feedback } from '../../device/feedback';
 import { Coverable } from '../../src/components/common/Coverable';
 import { FieldSequence } from '../../src/components/common/FieldSequence';
 import { Overlay } from '../../src/components/common/Overlay';
+import { OverlayHost, usePresent } from '../../src/components/common/OverlayHost';
 import { PressGuard } from '../../src/components/common/PressGuard';
 import { Sheet } from '../../src/components/common/Sheet';
 import { TextField } from '../../src/components/common/TextField';
@@ -53,6 +54,49 @@ test("an overlay's content mounts under a press guard of its own", async () => {
   expect(screen.getByTestId('press-guard')).toBeOnTheScreen();
 });
 
+describe('an overlay that has just been closed', () => {
+  const queryAnswer = () => screen.queryByTestId('answer', { includeHiddenElements: true });
+  let onAnswer;
+
+  function OpenButton() {
+    const present = usePresent();
+    const renderAnswer = (close) => <Touchable testID="answer" onPress={() => close(onAnswer())} />;
+    return <Touchable testID="open" onPress={() => void present(renderAnswer)} />;
+  }
+
+  beforeEach(async () => {
+    onAnswer = jest.fn();
+    render(
+      <OverlayHost>
+        <OpenButton />
+      </OverlayHost>,
+      { wrapper },
+    );
+    fireEvent.press(screen.getByTestId('open'));
+    await advanceTime(50);
+    fireEvent.press(queryAnswer());
+  });
+
+  test('stays mounted during its exit animation', async () => {
+    await advanceTime(200);
+    expect(queryAnswer()).not.toBeNull();
+  });
+
+  test('is unmounted after it', async () => {
+    await advanceTime(300);
+    expect(queryAnswer()).toBeNull();
+  });
+
+  test('ignores a second press', () => {
+    fireEvent.press(queryAnswer());
+    expect(onAnswer).toHaveBeenCalledTimes(1);
+  });
+
+  test('no longer hides the screen from a screen reader', () => {
+    expect(screen.getByTestId('open')).toBeOnTheScreen();
+  });
+});
+
 test('a press that arrives after its control was covered is ignored', () => {
   const onPress = jest.fn();
   render(
@@ -81,6 +125,11 @@ test('every field but the last has a Next key', () => {
   );
   const hints = screen.getAllByLabelText(/Field/).map(({ props }) => props.enterKeyHint);
   expect(hints).toEqual(['next', 'done']);
+});
+
+test("a number pad's button has a label that suits both Next and Done", () => {
+  render(<TextField label="Amount" inputMode="decimal" />, { wrapper });
+  expect(screen.getByLabelText('Amount')).toHaveProp('inputAccessoryViewButtonLabel', 'OK');
 });
 
 test("a sheet's answers scroll at the largest text size", () => {

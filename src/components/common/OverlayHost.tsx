@@ -6,6 +6,9 @@ import { Page } from './layout';
 import { NoticeProvider } from './notices';
 import { Overlay } from './Overlay';
 import { PressGuard } from './PressGuard';
+import { IsClosingContext } from './useOverlayProgress';
+import { waitForNextPaint } from './waitForNextPaint';
+import { duration } from '../../constants/tokens';
 
 /** Shows an overlay until it calls `close`, and resolves to the argument of that call. */
 type Present = <Result = never>(
@@ -25,41 +28,68 @@ export function usePresent(): Present {
  * views rather than native modals, so none can show above the app lock or block a system picker.
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
-  const [overlays, setOverlays] = useState<{ key: number; content: ReactNode }[]>([]);
+  return (
+    <Page>
+      <NoticeProvider>
+        <OverlayStack>{children}</OverlayStack>
+      </NoticeProvider>
+    </Page>
+  );
+}
+
+interface MountedOverlay {
+  key: number;
+  content: ReactNode;
+  isClosing: boolean;
+}
+
+function OverlayStack({ children }: { children: ReactNode }) {
+  const [overlays, setOverlays] = useState<MountedOverlay[]>([]);
   const lastKey = useRef(0);
+  const topKey = overlays.filter(({ isClosing }) => !isClosing).at(-1)?.key;
+
+  const closeOverlay = useCallback((key: number) => {
+    Keyboard.dismiss();
+    setOverlays((mounted) =>
+      mounted.map((overlay) => (overlay.key === key ? { ...overlay, isClosing: true } : overlay)),
+    );
+    setTimeout(
+      () => setOverlays((mounted) => mounted.filter((overlay) => overlay.key !== key)),
+      duration.slide,
+    );
+  }, []);
 
   const present = useCallback<Present>(
     (render) =>
       new Promise((resolve) => {
         const key = (lastKey.current += 1);
         const content = render((result) => {
-          setOverlays((open) => open.filter((overlay) => overlay.key !== key));
-          resolve(result);
+          closeOverlay(key);
+          // The caller's work then runs during the exit animation, and does not delay it.
+          void waitForNextPaint().then(() => resolve(result));
         });
         Keyboard.dismiss();
-        setOverlays((open) => [...open, { key, content }]);
+        setOverlays((mounted) => [...mounted, { key, content, isClosing: false }]);
       }),
-    [],
+    [closeOverlay],
   );
 
   return (
     <PresentContext value={present}>
-      <Page>
-        <NoticeProvider>
-          <CoverableLayer isCovered={overlays.length > 0}>{children}</CoverableLayer>
-          {overlays.map(({ key, content }, index) => (
-            <CoverableLayer key={key} isCovered={index < overlays.length - 1}>
-              <Overlay>{content}</Overlay>
-            </CoverableLayer>
-          ))}
-        </NoticeProvider>
-        <PressGuard key={overlays.at(-1)?.key} />
-      </Page>
+      <CoverableLayer isCovered={topKey !== undefined}>{children}</CoverableLayer>
+      {overlays.map(({ key, content, isClosing }) => (
+        <CoverableLayer key={key} isCovered={key !== topKey}>
+          <IsClosingContext value={isClosing}>
+            <Overlay>{content}</Overlay>
+          </IsClosingContext>
+        </CoverableLayer>
+      ))}
+      <PressGuard key={topKey} />
     </PresentContext>
   );
 }
 
-/** The scrim of the overlay above a covered layer keeps touches from it. */
+/** A scrim keeps touches from a covered layer, and the `PressGuard` from a closing one. */
 function CoverableLayer({ isCovered, children }: { isCovered: boolean; children: ReactNode }) {
   return (
     <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, type Text as NativeText, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { Easing, SlideInDown, SlideOutDown } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from './createThemedStyles';
@@ -14,15 +14,11 @@ import { Text } from './Text';
 import { useBackButton } from './useBackButton';
 import { useDragToClose } from './useDragToClose';
 import { useFeedback } from './useFeedback';
+import { useOverlayProgress } from './useOverlayProgress';
 import { useScrollToFocusedField } from './useScrollToFocusedField';
 import { useWindow } from './WindowProvider';
 import { duration, MAX_TITLE_FONT_SCALE, radius, size, space } from '../../constants/tokens';
 import { useTranslation } from '../../i18n/useTranslation';
-
-const PANEL_ENTERING = SlideInDown.duration(duration.slide).easing(
-  Easing.bezier(0.05, 0.7, 0.1, 1),
-);
-const PANEL_EXITING = SlideOutDown.duration(duration.slide);
 
 /** Above this font scale a footer can be taller than the screen, so it scrolls with the content. */
 const MAX_FIXED_FOOTER_FONT_SCALE = 1.2;
@@ -55,7 +51,7 @@ export function Sheet({ title, children, footer, onClose }: Props) {
       <View style={[styles.noticeArea, { marginTop: top }]}>
         <NoticeOutlet isInSheet />
       </View>
-      <Animated.View entering={PANEL_ENTERING} exiting={PANEL_EXITING} style={styles.panel}>
+      <SlidingPanel>
         <Animated.View
           role="dialog"
           aria-label={title}
@@ -76,9 +72,18 @@ export function Sheet({ title, children, footer, onClose }: Props) {
           </Scroll>
           {isFooterFixed && footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
-      </Animated.View>
+      </SlidingPanel>
     </KeyboardAvoidingView>
   );
+}
+
+function SlidingPanel({ children }: { children: ReactNode }) {
+  const { height } = useWindow();
+  const progress = useOverlayProgress(duration.slide);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * height }],
+  }));
+  return <Animated.View style={[useStyles().panel, slideStyle]}>{children}</Animated.View>;
 }
 
 function SheetHeaderContent({ title, onClose }: Pick<Props, 'title' | 'onClose'>) {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
@@ -7,6 +7,7 @@ import { Layer } from './layout';
 import { usePresent } from './OverlayHost';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { IsClosingContext } from './useOverlayProgress';
 import { waitForNextPaint } from './waitForNextPaint';
 import { space } from '../../constants/tokens';
 
@@ -28,6 +29,8 @@ function ProgressOverlay({ label, onPainted }: { label: string; onPainted(): voi
   const { colors } = useTheme();
   useAnnouncement(label);
   useEffect(() => void waitForNextPaint().then(onPainted), [onPainted]);
+  if (use(IsClosingContext)) return null;
+
   return (
     <CenteringLayer role="dialog" aria-modal aria-label={label} testID="progress">
       <Box raised flush>
