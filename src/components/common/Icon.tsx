@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { inkOn, needsOutline } from '../../constants/colorMath';
@@ -13,20 +13,20 @@ interface Props {
   name: IconName;
   size?: number;
   tone?: Tone;
-  /** Overrides `tone`. */
-  color?: string;
 }
 
+const getGlyph = (name: IconName) => String.fromCodePoint(Number(Ionicons.glyphMap[name]));
+
 /** One text node. The library's component adds two wrappers that wait for the font, as App does. */
-export const Icon = memo(function Icon({ name, size = 22, tone = 'text', color }: Props) {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }: Props) {
   const { colors } = useTheme();
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, { fontSize: size, color: color ?? colors[tone] }]}
+      style={[styles.glyph, { fontSize: size, color: colors[tone] }]}
     >
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+      {getGlyph(name)}
     </Text>
   );
 });
@@ -38,19 +38,33 @@ interface DiscProps {
   size?: number;
 }
 
+/** A text node with a round background, so that a row needs no view for it. */
 export const Disc = memo(function Disc({ icon, color, size = sizes.disc }: DiscProps) {
   const { colors } = useTheme();
-  const fill = { width: size, height: size, backgroundColor: color ?? colors.primaryTint };
-  const hasOutline = color !== undefined && needsOutline(color, colors.card);
-  const outline = hasOutline && { borderWidth: 1, borderColor: colors.outline };
+  const borderWidth = color && needsOutline(color, colors.card) ? 1 : 0;
+  const style = {
+    width: size,
+    height: size,
+    fontSize: size / 2,
+    lineHeight: size - 2 * borderWidth,
+    borderWidth,
+    borderColor: colors.outline,
+    backgroundColor: color ?? colors.primaryTint,
+    color: color ? inkOn(color) : colors.primary,
+  };
   return (
-    <View style={[styles.disc, fill, outline]} testID="disc">
-      {icon && <Icon name={icon} size={size / 2} color={color ? inkOn(color) : colors.primary} />}
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, styles.disc, style]}
+      testID="disc"
+    >
+      {icon && getGlyph(icon)}
+    </Text>
   );
 });
 
 const styles = StyleSheet.create({
   glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  disc: { flexShrink: 0, textAlign: 'center', borderRadius: radius.pill },
 });

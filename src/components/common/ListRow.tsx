@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Checkbox, CheckboxIndicator, type CheckboxProps } from './Checkbox';
 import { createThemedStyles } from './createThemedStyles';
@@ -110,27 +110,34 @@ export function ListRow({
       )}
     </>
   );
-  const lineStyle = accessory ? styles.contentBeforeAccessory : styles.content;
-  const contentStyle = footer ? [lineStyle, styles.contentWithFooter] : lineStyle;
+  const divider = (position === 'middle' || position === 'last') && <View style={styles.divider} />;
 
+  function renderContent(style: StyleProp<ViewStyle>, lastChild?: ReactNode) {
+    const contentStyle = [styles.content, !!footer && styles.contentWithFooter, style];
+    return touchableProps.onPress ? (
+      <Touchable
+        role={isChecked === undefined ? 'button' : 'checkbox'}
+        aria-checked={isChecked}
+        {...touchableProps}
+        style={contentStyle}
+      >
+        {content}
+        {lastChild}
+      </Touchable>
+    ) : (
+      <View accessible testID={touchableProps.testID} style={contentStyle}>
+        {content}
+        {lastChild}
+      </View>
+    );
+  }
+
+  if (!accessory) return renderContent(styles[position], divider);
   return (
     <View style={styles[position]}>
-      {touchableProps.onPress ? (
-        <Touchable
-          role={isChecked === undefined ? 'button' : 'checkbox'}
-          aria-checked={isChecked}
-          {...touchableProps}
-          style={contentStyle}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View accessible testID={touchableProps.testID} style={contentStyle}>
-          {content}
-        </View>
-      )}
+      {renderContent(styles.contentBeforeAccessory)}
       {accessory}
-      {(position === 'middle' || position === 'last') && <View style={styles.divider} />}
+      {divider}
     </View>
   );
 }
@@ -154,25 +161,22 @@ const useStyles = createThemedStyles(({ colors }) => {
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   };
-  const content = {
-    flex: 1,
-    minHeight: size.row,
-    paddingVertical: space.sm,
-    paddingLeft: PADDING,
-    paddingRight: PADDING,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP,
-    borderRadius: radius.card,
-  } as const;
 
   return {
     only: { ...middle, ...top, ...bottom },
     first: { ...middle, ...top },
     middle,
     last: { ...middle, ...bottom },
-    content,
-    contentBeforeAccessory: { ...content, paddingRight: 0 },
+    content: {
+      minHeight: size.row,
+      paddingVertical: space.sm,
+      paddingLeft: PADDING,
+      paddingRight: PADDING,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: GAP,
+    },
+    contentBeforeAccessory: { flex: 1, paddingRight: 0, borderRadius: radius.card },
     contentWithFooter: { paddingBottom: FOOTER_HEIGHT + space.xs },
     footer: {
       position: 'absolute',

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -16,18 +16,24 @@ interface Props {
   onDelete(): void;
 }
 
-const renderDeleteAction = () => <DeleteAction />;
-
 /** Calls `onDelete` on a swipe to the left. The row returns, because `onDelete` may ask first. */
 export function SwipeToDelete({ children, onDelete }: Props) {
+  const styles = useStyles();
   const feedback = useFeedback();
+  // Most rows are never swiped, and need no views for the label.
+  const [wasDragged, setDragged] = useState(false);
   const swipeableRef = useRef<SwipeableMethods>(null);
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       rightThreshold={80}
       overshootRight={false}
-      renderRightActions={renderDeleteAction}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.action}>
+          {wasDragged && <DeleteLabel />}
+        </View>
+      )}
+      onSwipeableOpenStartDrag={() => setDragged(true)}
       onSwipeableOpen={() => swipeableRef.current?.close()}
       onSwipeableWillOpen={() => {
         feedback.playImpactHaptic();
@@ -39,15 +45,15 @@ export function SwipeToDelete({ children, onDelete }: Props) {
   );
 }
 
-function DeleteAction() {
+function DeleteLabel() {
   const { t } = useTranslation();
   return (
-    <View aria-hidden style={useStyles().action}>
+    <>
       <Icon name="trash-outline" tone="expense" />
       <Text variant="tag" tone="expense">
         {t('common.delete')}
       </Text>
-    </View>
+    </>
   );
 }
 
