@@ -14,6 +14,7 @@ import { useIsCoveredRef } from './Coverable';
 import { useFeedback } from './useFeedback';
 import { RIPPLE_COLOR } from '../../constants/themes';
 
+const HAS_RIPPLE = Platform.OS === 'android';
 const RIPPLE = { color: RIPPLE_COLOR, foreground: true };
 const SELECTION_ROLES: readonly Role[] = ['checkbox', 'radio', 'switch'];
 
@@ -34,17 +35,14 @@ export function Touchable({ style, role = 'button', onPress, ...rest }: Touchabl
     onPress?.(event);
   }
 
+  const restingStyle = [styles.base, style, rest.disabled && styles.disabled];
   return (
     <Pressable
       {...rest}
       role={role}
       android_ripple={RIPPLE}
-      style={({ pressed }) => [
-        styles.base,
-        style,
-        pressed && styles.pressed,
-        rest.disabled && styles.disabled,
-      ]}
+      // A style function renders the control on every press and release, which a ripple does not need.
+      style={HAS_RIPPLE ? restingStyle : ({ pressed }) => [restingStyle, pressed && styles.pressed]}
       onPress={handlePress}
     />
   );
@@ -52,7 +50,7 @@ export function Touchable({ style, role = 'button', onPress, ...rest }: Touchabl
 
 const styles = StyleSheet.create({
   // Clips the ripple to the control's corners.
-  base: Platform.OS === 'android' ? { overflow: 'hidden' } : {},
-  pressed: Platform.OS === 'android' ? {} : { opacity: 0.6 },
+  base: HAS_RIPPLE ? { overflow: 'hidden' } : {},
+  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });
