@@ -1,4 +1,4 @@
-import { styled } from 'styled-components/native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from './Card';
 import { Text } from './Text';
@@ -29,9 +29,9 @@ export function FigureCard({ label, value, tone, note, spoken, testID }: Props) 
   const variant = SIZES.find((size) => textStyles[size].fontSize * ems <= maxWidth) ?? 'heading';
   return (
     <Card raised accessible role="summary" aria-label={spoken}>
-      <Capitals variant="label" tone="secondary">
+      <Text variant="label" tone="secondary" style={styles.label}>
         {label}
-      </Capitals>
+      </Text>
       <Text variant={variant} tone={tone} testID={testID}>
         {value}
       </Text>
@@ -47,7 +47,6 @@ export function FigureCard({ label, value, tone, note, spoken, testID }: Props) 
 /** Red when money is short. The minus sign says the same without colour. */
 export const getBalanceTone = (cents: number): Tone => (cents < 0 ? 'expense' : 'income');
 
-const Capitals = styled(Text)`
-  text-transform: uppercase;
-  letter-spacing: 0.4px;
-`;
+const styles = StyleSheet.create({
+  label: { textTransform: 'uppercase', letterSpacing: 0.4 },
+});

@@ -1,6 +1,7 @@
-import { styled } from 'styled-components/native';
+import { View } from 'react-native';
 
 import { Card } from './Card';
+import { createThemedStyles } from './createThemedStyles';
 import { Between } from './layout';
 import { Text } from './Text';
 import type { Tone } from '../../constants/themes';
@@ -19,18 +20,19 @@ interface Props {
 
 /** Two columns of figures side by side, each row under its own title and note. */
 export function FigureTable({ headings, rows, rowID }: Props) {
+  const styles = useStyles();
   return (
     <Card>
       <Between aria-hidden>
         <Text variant="label" tone="secondary" numberOfLines={1}>
           {headings[0]}
         </Text>
-        <RightCell variant="label" tone="secondary" numberOfLines={1}>
+        <Text variant="label" tone="secondary" numberOfLines={1} style={styles.rightCell}>
           {headings[1]}
-        </RightCell>
+        </Text>
       </Between>
       {rows.map(({ title, note, noteTone = 'secondary', cells }) => (
-        <Ruled
+        <View
           key={title}
           accessible
           role="group"
@@ -40,6 +42,7 @@ export function FigureTable({ headings, rows, rowID }: Props) {
             note,
           ].join(', ')}
           testID={rowID}
+          style={styles.row}
         >
           <Between>
             <Text variant="small" tone="secondary">
@@ -51,21 +54,22 @@ export function FigureTable({ headings, rows, rowID }: Props) {
           </Between>
           <Between>
             <Text variant="strong">{cells[0]}</Text>
-            <RightCell variant="strong">{cells[1]}</RightCell>
+            <Text variant="strong" style={styles.rightCell}>
+              {cells[1]}
+            </Text>
           </Between>
-        </Ruled>
+        </View>
       ))}
     </Card>
   );
 }
 
-const RightCell = styled(Text)`
-  margin-left: auto;
-`;
-
-const Ruled = styled.View`
-  margin-top: ${space.sm}px;
-  padding-top: ${space.sm}px;
-  border-top-width: 1px;
-  border-top-color: ${({ theme }) => theme.colors.divider};
-`;
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    marginTop: space.sm,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  rightCell: { marginLeft: 'auto' },
+}));

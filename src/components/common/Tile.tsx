@@ -1,39 +1,43 @@
 import { memo } from 'react';
-import { styled } from 'styled-components/native';
+import { View } from 'react-native';
 
+import { createThemedStyles } from './createThemedStyles';
 import { Text } from './Text';
-import { radius } from '../../constants/tokens';
-
-type TileTone = 'income' | 'expense' | 'primary';
+import { radius, space } from '../../constants/tokens';
 
 interface Props {
   label: string;
   value: string;
-  tone: TileTone;
+  tone: 'income' | 'expense' | 'primary';
   testID?: string;
 }
 
 /** A tinted figure. Two share a line of a `Wrap` while their amounts fit. */
 export const Tile = memo(function Tile({ label, value, tone, testID }: Props) {
+  const styles = useStyles();
   return (
-    <Frame $tone={tone} accessible>
+    <View accessible style={[styles.tile, styles[tone]]}>
       <Text variant="label" tone="secondary">
         {label}
       </Text>
       <Text variant="heading" tone={tone} testID={testID}>
         {value}
       </Text>
-    </Frame>
+    </View>
   );
 });
 
-const Frame = styled.View<{ $tone: TileTone }>`
-  flex-grow: 1;
-  min-width: 48.5%;
-  max-width: 100%;
-  padding: 8px 12px;
-  border-radius: ${radius.card}px;
-  border-left-width: 4px;
-  border-left-color: ${({ theme, $tone }) => theme.colors[$tone]};
-  background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`]};
-`;
+const useStyles = createThemedStyles(({ colors }) => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: '48.5%',
+    maxWidth: '100%',
+    paddingVertical: space.sm,
+    paddingHorizontal: 12,
+    borderRadius: radius.card,
+    borderLeftWidth: 4,
+  },
+  income: { borderLeftColor: colors.income, backgroundColor: colors.incomeTint },
+  expense: { borderLeftColor: colors.expense, backgroundColor: colors.expenseTint },
+  primary: { borderLeftColor: colors.primary, backgroundColor: colors.primaryTint },
+}));

@@ -35,11 +35,9 @@ export function Half({ style, ...rest }: ViewProps) {
 }
 
 /** Text at the left and a figure at the right, which moves to its own line when space runs out. */
-export const Between = styled(Wrap)`
-  column-gap: ${space.md}px;
-  align-items: center;
-  justify-content: space-between;
-`;
+export function Between({ style, ...rest }: ViewProps) {
+  return <View {...rest} style={[styles.between, style]} />;
+}
 
 export const Panel = styled.View`
   padding: 12px ${space.md}px;
@@ -64,4 +62,11 @@ export const Layer = styled.View`
 
 const styles = StyleSheet.create({
   half: { flexGrow: 1, flexShrink: 1 },
+  between: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -1,4 +1,5 @@
-import { styled, useTheme } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { accentOf, ACCENTS } from '../../constants/themes';
 import { space } from '../../constants/tokens';
@@ -16,19 +17,19 @@ export function ThemeGrid() {
   const { scheme } = useTheme();
   const dispatch = useRootDispatch();
   const requirePro = useRequirePro();
-  const columnCount = useHasLargeText() ? 2 : 4;
+  const widthStyle = useHasLargeText() ? styles.halfWidth : styles.quarterWidth;
   const current = useRootSelector(({ settings, device }) =>
     accentOf(settings.themeId, device.proOwned),
   );
 
   return (
-    <Grid role="radiogroup" aria-label={t('more.theme')}>
+    <View role="radiogroup" aria-label={t('more.theme')} style={styles.grid}>
       {ACCENTS.map((accent) => (
-        <Cell
+        <Touchable
           key={accent.id}
           role="radio"
           aria-checked={accent === current}
-          style={{ width: `${100 / columnCount}%` }}
+          style={[styles.cell, widthStyle]}
           testID={`theme-${accent.id}`}
           onPress={async () =>
             (!accent.isPro || (await requirePro())) &&
@@ -48,18 +49,15 @@ export function ThemeGrid() {
               {t('pro.badge')}
             </Text>
           )}
-        </Cell>
+        </Touchable>
       ))}
-    </Grid>
+    </View>
   );
 }
 
-const Grid = styled.View`
-  flex-flow: row wrap;
-`;
-
-const Cell = styled(Touchable)`
-  padding: ${space.sm}px 0;
-  align-items: center;
-  gap: ${space.xs}px;
-`;
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { paddingVertical: space.sm, alignItems: 'center', gap: space.xs },
+  halfWidth: { width: '50%' },
+  quarterWidth: { width: '25%' },
+});
