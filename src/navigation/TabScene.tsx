@@ -1,9 +1,10 @@
 import { useRoute } from '@react-navigation/native';
-import { Activity, type ReactNode, useEffect, useState } from 'react';
+import { Activity, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 
 import { usePressedTabKey } from './PressedTabProvider';
 import { Coverable } from '../components/common/Coverable';
 import { PressGuard } from '../components/common/PressGuard';
+import { HasOverscanContext } from '../components/common/scrolling';
 import { FormatAndTodayProvider, useRootDispatch } from '../hooks/store';
 import { useIsActiveRoute } from '../hooks/useIsActiveRoute';
 
@@ -24,6 +25,8 @@ export function TabScene({ children }: { children: ReactNode }) {
   const isNeeded = isInFront || isPressed;
   const [isPaused, setPaused] = useState(!isNeeded);
   if (isNeeded && isPaused) setPaused(false);
+  // iOS creates a resumed tab's native views again, so its lists keep only their visible rows.
+  const hasOverscan = useDeferredValue(isInFront);
 
   useEffect(() => {
     if (isNeeded) return undefined;
@@ -35,7 +38,9 @@ export function TabScene({ children }: { children: ReactNode }) {
     <Activity mode={isPaused ? 'hidden' : 'visible'}>
       <Coverable isCovered={!isInFront}>
         {/* A provider of its own pauses with the tab. A change of the outer one would render it. */}
-        <FormatAndTodayProvider>{children}</FormatAndTodayProvider>
+        <FormatAndTodayProvider>
+          <HasOverscanContext value={hasOverscan}>{children}</HasOverscanContext>
+        </FormatAndTodayProvider>
       </Coverable>
       {isInFront && <PressGuard />}
       <SelectorRefresh />

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { createContext, type Ref, use } from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -37,6 +37,9 @@ export function Scroll({ form, ...rest }: ScrollProps) {
   );
 }
 
+/** False where lists should mount only the rows within their viewport. */
+export const HasOverscanContext = createContext(true);
+
 interface ListProps<Row> extends FlatListProps<Row> {
   /** Leaves no gap between rows, so that `ListRow`s join into cards. */
   grouped?: boolean;
@@ -52,7 +55,7 @@ export function List<Row>({ grouped, form, ...rest }: ListProps<Row>) {
       {...SHARED_PROPS}
       initialNumToRender={9}
       maxToRenderPerBatch={5}
-      windowSize={3}
+      windowSize={use(HasOverscanContext) ? 3 : 1}
       renderScrollComponent={(props) => renderListScrollView(props, form)}
       ItemSeparatorComponent={grouped ? undefined : Gap}
       ListHeaderComponentStyle={grouped ? undefined : styles.header}

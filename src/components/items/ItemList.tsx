@@ -9,6 +9,9 @@ import { getRowPosition, type RowPosition } from '../common/ListRow';
 import { List } from '../common/scrolling';
 import { SectionTitle } from '../common/SectionTitle';
 
+/** As many as fill a tall phone. */
+const VISIBLE_LINE_COUNT = 11;
+
 export type ItemListLine =
   | { type: 'heading'; key: string; kind: ItemKind; itemCount: number; monthlyCents: number }
   | { type: 'item'; key: string; summary: ItemSummary; position: RowPosition };
@@ -58,6 +61,7 @@ export function ItemList({ summaries, header, footer, empty, ref, renderRow }: P
     <List
       grouped
       ref={ref}
+      initialNumToRender={VISIBLE_LINE_COUNT}
       data={ITEM_KINDS.flatMap((kind) => buildSection(summaries, kind))}
       renderItem={({ item: line }) => renderLine(line)}
       ListHeaderComponent={header}
