@@ -8,7 +8,6 @@ import { RootNavigator } from './RootNavigator';
 import { useReminderNavigation } from './useReminderNavigation';
 import { OverlayHost } from '../components/common/OverlayHost';
 import { UnsavedBanner } from '../components/data/UnsavedBanner';
-import { font } from '../constants/tokens';
 import { useRootSelector } from '../hooks/store';
 import { useLifecycleTasks } from '../hooks/useLifecycleTasks';
 import { selectProOwned, selectSettings } from '../store/selectors/household';
@@ -32,27 +31,21 @@ export function Shell() {
   );
 }
 
-// The font file has the weight. A second one would make Android fall back to the system's font.
-const NAVIGATION_FONTS = {
-  ...DefaultTheme.fonts,
-  medium: { fontFamily: font.semibold, fontWeight: 'normal' },
-} as const;
-
 function Screens() {
-  const theme = useTheme();
+  const {
+    scheme,
+    colors: { page },
+  } = useTheme();
   const reminderProps = useReminderNavigation();
-  const navigationTheme = useMemo(() => {
-    const { primary, page, text, divider, expense } = theme.colors;
-    const colors = {
-      primary,
-      background: page,
-      card: page,
-      text,
-      border: divider,
-      notification: expense,
-    };
-    return { dark: theme.scheme === 'dark', colors, fonts: NAVIGATION_FONTS };
-  }, [theme]);
+  // The navigators draw only backgrounds, so another accent need not render them.
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: page },
+    }),
+    [scheme, page],
+  );
 
   return (
     <NavigationContainer
