@@ -1,9 +1,10 @@
-import type { ItemFormProps } from './useItemForm';
+import { memoByChoices } from './memoByChoices';
 import { useTranslation } from '../../i18n/useTranslation';
 import { ITEM_KINDS } from '../../types/item';
 import { Segmented } from '../common/Segmented';
 
-export function KindField({ form: { choices, choose } }: ItemFormProps) {
+export const KindField = memoByChoices(['kind'], function KindField({ form }) {
+  const { choices, choose } = form;
   const { t } = useTranslation();
   return (
     <Segmented
@@ -17,4 +18,4 @@ export function KindField({ form: { choices, choose } }: ItemFormProps) {
       onChange={(kind) => choose({ kind })}
     />
   );
-}
+});

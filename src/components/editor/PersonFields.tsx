@@ -1,4 +1,4 @@
-import type { ItemFormProps } from './useItemForm';
+import { memoByChoices } from './memoByChoices';
 import { useRootSelector } from '../../hooks/store';
 import { useTranslation } from '../../i18n/useTranslation';
 import { selectPeople } from '../../store/selectors/household';
@@ -8,30 +8,34 @@ import { Field } from '../common/Field';
 import { Column } from '../common/layout';
 import { SwitchRow } from '../common/SwitchRow';
 
-export function PersonFields({ form: { choices, choose } }: ItemFormProps) {
-  const { t } = useTranslation();
-  const people = useRootSelector(selectPeople);
-  const couple = useRootSelector(selectCouple);
-  const label = t(`editor.person.${choices.kind}`);
-  return (
-    <Column $gap="sm">
-      <Field label={label}>
-        <ChipChoice
-          label={label}
-          options={people.map(({ id, name }) => ({ value: id, label: name }))}
-          value={choices.personId}
-          onChange={(personId) => choose({ personId })}
-        />
-      </Field>
-      {couple && choices.kind === 'expense' && (
-        <SwitchRow
-          title={t('editor.shared')}
-          detail={t('editor.sharedDetail')}
-          isOn={choices.isShared}
-          testID="item-shared"
-          onChange={(isShared) => choose({ isShared })}
-        />
-      )}
-    </Column>
-  );
-}
+export const PersonFields = memoByChoices(
+  ['kind', 'personId', 'isShared'],
+  function PersonFields({ form }) {
+    const { choices, choose } = form;
+    const { t } = useTranslation();
+    const people = useRootSelector(selectPeople);
+    const couple = useRootSelector(selectCouple);
+    const label = t(`editor.person.${choices.kind}`);
+    return (
+      <Column $gap="sm">
+        <Field label={label}>
+          <ChipChoice
+            label={label}
+            options={people.map(({ id, name }) => ({ value: id, label: name }))}
+            value={choices.personId}
+            onChange={(personId) => choose({ personId })}
+          />
+        </Field>
+        {couple && choices.kind === 'expense' && (
+          <SwitchRow
+            title={t('editor.shared')}
+            detail={t('editor.sharedDetail')}
+            isOn={choices.isShared}
+            testID="item-shared"
+            onChange={(isShared) => choose({ isShared })}
+          />
+        )}
+      </Column>
+    );
+  },
+);
