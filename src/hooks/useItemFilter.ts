@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useRootSelector } from './store';
 import type { ItemFilter } from '../budget/itemList';
@@ -6,7 +6,7 @@ import { selectCategories } from '../store/selectors/categories';
 import { selectPeople } from '../store/selectors/household';
 import { selectUsedFrequencies } from '../store/selectors/items';
 
-export const NO_FILTER: ItemFilter = { search: '' };
+const NO_FILTER: ItemFilter = { search: '' };
 
 const findId = (rows: readonly { id: string }[], expectedId: string | undefined) =>
   rows.find(({ id }) => id === expectedId)?.id;
@@ -23,5 +23,9 @@ export function useItemFilter() {
     personId: people.length > 1 ? findId(people, chosen.personId) : undefined,
     interval: frequencies.find((frequency) => frequency === chosen.interval),
   };
-  return [filter, setChosen] as const;
+  const changeFilter = useCallback(
+    (changes: Partial<ItemFilter>) => setChosen((previous) => ({ ...previous, ...changes })),
+    [],
+  );
+  return { filter, changeFilter, clearFilter: () => setChosen(NO_FILTER) };
 }

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { type Frequency, ITEM_STATUSES, type ItemFilter } from '../../budget/itemList';
@@ -19,7 +20,7 @@ import { type Option, useOptionPicker } from '../common/useOptionPicker';
 
 interface Props {
   filter: ItemFilter;
-  onChange(filter: ItemFilter): void;
+  onChange(changes: Partial<ItemFilter>): void;
 }
 
 const FACETS = ['kind', 'categoryId', 'interval', 'personId', 'status'] as const;
@@ -40,7 +41,40 @@ function formatFrequency(t: TFunction, frequency: Frequency): string {
   }
 }
 
-export function ItemFilters({ filter, onChange }: Props) {
+export function ItemFilters({ filter: { search, ...facetValues }, onChange }: Props) {
+  const { t } = useTranslation();
+  const setSearch = (text: string) => onChange({ search: text });
+  return (
+    <Column $gap="xs">
+      <TextField
+        label={t('items.search')}
+        hideLabel
+        placeholder={t('items.search')}
+        value={search}
+        enterKeyHint="search"
+        autoCorrect={false}
+        leading={<Icon name="search" size={20} tone="secondary" />}
+        trailing={
+          search !== '' && (
+            <IconButton
+              icon="close-circle"
+              label={t('items.clearSearch')}
+              tone="secondary"
+              onPress={() => setSearch('')}
+            />
+          )
+        }
+        testID="item-search"
+        onChangeText={setSearch}
+      />
+      <FacetChips {...facetValues} onChange={onChange} />
+    </Column>
+  );
+}
+
+type FacetChipsProps = Pick<ItemFilter, Facet> & Pick<Props, 'onChange'>;
+
+const FacetChips = memo(function FacetChips({ onChange, ...filter }: FacetChipsProps) {
   const { t } = useTranslation();
   const pickOption = useOptionPicker();
   const categories = useRootSelector(selectCategories);
@@ -63,59 +97,35 @@ export function ItemFilters({ filter, onChange }: Props) {
       [all, ...options[facet]],
       filter[facet] ?? '',
     );
-    if (value !== undefined) onChange({ ...filter, [facet]: value || undefined });
+    if (value !== undefined) onChange({ [facet]: value || undefined });
   }
 
-  const setSearch = (text: string) => onChange({ ...filter, search: text });
   return (
-    <Column $gap="xs">
-      <TextField
-        label={t('items.search')}
-        hideLabel
-        placeholder={t('items.search')}
-        value={filter.search}
-        enterKeyHint="search"
-        autoCorrect={false}
-        leading={<Icon name="search" size={20} tone="secondary" />}
-        trailing={
-          filter.search !== '' && (
-            <IconButton
-              icon="close-circle"
-              label={t('items.clearSearch')}
-              tone="secondary"
-              onPress={() => setSearch('')}
-            />
-          )
-        }
-        testID="item-search"
-        onChangeText={setSearch}
-      />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.fullWidth}
-        contentContainerStyle={styles.chips}
-      >
-        {facets.map((facet) => {
-          const name = t(`items.facet.${facet}`);
-          const chosen = options[facet].find(({ value }) => value === filter[facet]);
-          return (
-            <Chip
-              key={facet}
-              label={chosen?.label ?? name}
-              aria-label={`${name}: ${chosen?.label ?? t('items.all')}`}
-              isOn={!!chosen}
-              icon="chevron-down"
-              testID={`filter-${facet}`}
-              onPress={() => pickFacetValue(facet)}
-            />
-          );
-        })}
-      </ScrollView>
-    </Column>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.fullWidth}
+      contentContainerStyle={styles.chips}
+    >
+      {facets.map((facet) => {
+        const name = t(`items.facet.${facet}`);
+        const chosen = options[facet].find(({ value }) => value === filter[facet]);
+        return (
+          <Chip
+            key={facet}
+            label={chosen?.label ?? name}
+            aria-label={`${name}: ${chosen?.label ?? t('items.all')}`}
+            isOn={!!chosen}
+            icon="chevron-down"
+            testID={`filter-${facet}`}
+            onPress={() => pickFacetValue(facet)}
+          />
+        );
+      })}
+    </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fullWidth: { marginHorizontal: -space.md },

@@ -12,7 +12,7 @@ import { DeletableItemRow } from '../../components/items/DeletableItemRow';
 import { ItemFilters } from '../../components/items/ItemFilters';
 import { ItemList, type ItemListLine } from '../../components/items/ItemList';
 import { useRootDispatch, useRootSelector } from '../../hooks/store';
-import { NO_FILTER, useItemFilter } from '../../hooks/useItemFilter';
+import { useItemFilter } from '../../hooks/useItemFilter';
 import { useNewItemDefaults } from '../../hooks/useNewItemDefaults';
 import { useTranslation } from '../../i18n/useTranslation';
 import { selectCategories } from '../../store/selectors/categories';
@@ -29,7 +29,7 @@ export function ItemsScreen() {
   const sort = useRootSelector(selectItemSort);
   const summaries = useRootSelector(selectSortedSummaries);
   const categories = useRootSelector(selectCategories);
-  const [filter, setFilter] = useItemFilter();
+  const { filter, changeFilter, clearFilter } = useItemFilter();
   const matches = filterItems(summaries, filter, categories);
   const hasItems = summaries.length > 0;
   const hiddenCount = summaries.length - matches.length;
@@ -44,7 +44,6 @@ export function ItemsScreen() {
   }
 
   const openQuickSetup = () => navigation.navigate('QuickSetup');
-  const clearFilter = () => setFilter(NO_FILTER);
 
   const empty = hasItems ? (
     <EmptyState icon="search" title={t('items.noMatch.title')} message={t('items.noMatch.message')}>
@@ -90,7 +89,7 @@ export function ItemsScreen() {
       <ItemList
         ref={listRef}
         summaries={matches}
-        header={hasItems ? <ItemFilters filter={filter} onChange={setFilter} /> : undefined}
+        header={hasItems ? <ItemFilters filter={filter} onChange={changeFilter} /> : undefined}
         footer={matches.length > 0 ? footer : undefined}
         empty={empty}
         renderRow={(summary, position) => (
