@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction, prepareAutoBatched } from '@reduxjs/toolkit';
 
 import type { LimitName } from '../../constants/limits';
 import type { OperationErrorCode } from '../../services/OperationError';
@@ -38,8 +38,12 @@ export const sessionSlice = createSlice({
       session.today = payload;
       session.tickedPaymentIds = [];
     },
-    paymentTicked(session, { payload }: PayloadAction<string>) {
-      session.tickedPaymentIds.push(payload);
+    paymentTicked: {
+      // The item is saved next, and the selectors then run once for both actions.
+      prepare: prepareAutoBatched<string>(),
+      reducer(session, { payload }: PayloadAction<string>) {
+        session.tickedPaymentIds.push(payload);
+      },
     },
     saveStatusChanged(session, { payload }: PayloadAction<SaveStatus>) {
       session.saveStatus = payload;
