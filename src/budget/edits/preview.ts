@@ -90,7 +90,12 @@ function listShownIndexes(before: RecurringItem, after: RecurringItem, today: Da
 
 /** Whether two items have the same payments and totals in every month that the app shows. */
 export function hasSameBookings(first: RecurringItem, second: RecurringItem, today: Day): boolean {
-  return listShownIndexes(first, second, today).every((index) => {
+  // Most edits differ near `today`, so those months are compared first.
+  const todayIndex = getMonthIndex(today);
+  const indexes = listShownIndexes(first, second, today).sort(
+    (left, right) => Math.abs(left - todayIndex) - Math.abs(right - todayIndex),
+  );
+  return indexes.every((index) => {
     const previous = bookItem(first, index, 1);
     const next = bookItem(second, index, 1);
     return (
