@@ -62,3 +62,25 @@ test.each(['Water,,yearly', 'Semester,,'])('the row %s starts no section', async
     'Choir expense 1200 month 2027-01-01',
   ]);
 });
+
+test.each([
+  'Our budget',
+  'Family budget',
+  'Fixed costs',
+  'January',
+  'Unser Haushaltsplan',
+  'Kostenübersicht',
+])('the year beside the title %s is not an amount', async (title) => {
+  expect(await listItems(`${title},2027\nChoir,12\nLocker,5`)).toEqual([
+    'Choir expense 1200 month 2027-01-01',
+    'Locker expense 500 month 2027-01-01',
+  ]);
+});
+
+test.each(['Rent', 'Food budget', 'Phone plan', 'Income'])(
+  'a first item %s can have the amount 2027',
+  async (name) => {
+    const [firstItem] = await listItems(`${name},2027\nChoir,12`);
+    expect(firstItem).toContain('202700');
+  },
+);
