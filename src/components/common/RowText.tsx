@@ -21,7 +21,7 @@ export interface RowTextProps {
   value?: string;
   valueTone?: Tone;
   valueDetail?: string;
-  /** Keeps the amount beside the title whatever their lengths, so that a list's amounts line up. */
+  /** Places the amount by the row's width and not by its title, so that a list's amounts line up. */
   hasFullWidthLines?: boolean;
   /** For a row that needs no attention, such as a paid bill or an ended item. */
   isMuted?: boolean;

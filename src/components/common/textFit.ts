@@ -12,6 +12,8 @@ const MIN_COLUMN_WIDTH = 132;
 const MIN_TITLE_WIDTH = 72;
 /** In a narrower row only short amounts could have a column, and a list's amounts would zigzag. */
 const MIN_TWO_COLUMN_WIDTH = 220;
+/** The same for amounts beside the title. */
+const MIN_SHARED_LINE_WIDTH = 180;
 /** From this font scale on, few amounts fit beside a title, so every row puts its amount below. */
 const MIN_STACKED_FONT_SCALE = 1.5;
 
@@ -62,8 +64,12 @@ export function chooseRowLayout(texts: RowTexts, width: number, fontScale: numbe
   const { title, value = '', valueDetail = '' } = texts;
   const valueWidth = estimateTextWidth(value, 'row') * fontScale;
   const titleWidth = width - valueWidth;
-  if (texts.hasFullWidthLines && titleWidth >= MIN_TITLE_WIDTH * fontScale)
-    return { valuePosition: 'besideTitle', titleWidth };
+  if (texts.hasFullWidthLines) {
+    if (width < MIN_SHARED_LINE_WIDTH * fontScale)
+      return { valuePosition: 'ownLine', titleWidth: width };
+    if (titleWidth >= MIN_TITLE_WIDTH * fontScale)
+      return { valuePosition: 'besideTitle', titleWidth };
+  }
 
   const columnWidth = Math.max(valueWidth, estimateTextWidth(valueDetail, 'small') * fontScale);
   if (columnWidth === 0) return { valuePosition: 'ownColumn', titleWidth };

@@ -59,6 +59,7 @@ export const PreviewListRow = memo(function PreviewListRow(props: Props) {
       value={value}
       valueTone={item.kind === 'income' ? 'income' : undefined}
       isMuted={!isSelected}
+      hasFullWidthLines
       testID="spreadsheet-row"
     />
   );

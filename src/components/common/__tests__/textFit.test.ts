@@ -18,6 +18,11 @@ test('on a narrow screen a short amount lines up with long ones', () => {
   expect(chooseRowLayout(texts, NARROW, 1).valuePosition).toBe('besideTitle');
 });
 
+test('beside a checkbox on a narrow screen, aligned amounts get a line of their own', () => {
+  const texts = { title: 'Gas', value: '€9.00', hasFullWidthLines: true };
+  expect(chooseRowLayout(texts, NARROW - 44, 1).valuePosition).toBe('ownLine');
+});
+
 test('at double text size even a short amount gets a line of its own', () => {
   expect(chooseRowLayout({ title: 'Gym', value: '€9.00' }, WIDE, 2).valuePosition).toBe('ownLine');
 });
