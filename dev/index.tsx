@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import './preview.css';
+import { BareNavigators } from './BareNavigators';
 import { emulateFontScale } from './fontScale';
 import { keepFocusOutOfHiddenViews } from './hiddenViews';
 import { PhoneFrame } from './PhoneFrame';
@@ -16,7 +17,7 @@ keepFocusOutOfHiddenViews();
 void seedSample(services, options.get('sample')).then(() =>
   registerRootComponent(() => (
     <PhoneFrame>
-      <App services={services} />
+      {options.has('bare') ? <BareNavigators /> : <App services={services} />}
     </PhoneFrame>
   )),
 );
