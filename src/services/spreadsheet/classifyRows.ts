@@ -1,10 +1,7 @@
 // Tells the rows that describe an item from headings and sums, and applies what a heading says.
 
-import { parseMonthName } from './cells/dates';
 import { parseHeadingInterval, type ParsedInterval } from './cells/intervals';
-import { normalizeWords } from './cells/text';
-import { isListTitle, parseKind } from './cells/words';
-import { isYearTitle } from './columnTitles';
+import { parseKind } from './cells/words';
 import { getLabel, lacksAmount, readRow, type RowReading } from './readRow';
 import { findSums } from './sums';
 import type { TableLayout } from './tableLayout';
@@ -31,13 +28,6 @@ interface Heading {
 }
 
 const isLoneLabel = ({ source }: RowReading) => source.cells.filter(Boolean).length === 1;
-
-/** In "Our budget, 2027" and "January, 2027", the number is not an amount. */
-function isTitleWithYear({ source }: RowReading): boolean {
-  const [label = '', year = '', ...otherCells] = source.cells.filter(Boolean);
-  if (!isYearTitle(year) || otherCells.length > 0) return false;
-  return isListTitle(label) || parseMonthName(normalizeWords(label)) !== undefined;
-}
 
 /** Reads a title such as "Income" or "Annual bills". */
 function parseHeading(row: RowReading): Heading | undefined {
@@ -92,8 +82,6 @@ export function classifyRows(table: ResolvedTable, format: Format): ClassifiedRo
       return isHeading ? { ...row, structure: 'heading' } : row;
     });
   });
-  const [firstRow] = rows;
-  if (!table.header && firstRow && isTitleWithYear(firstRow)) firstRow.structure = 'heading';
 
   const sums = findSums(rows, new Set(rows.filter(({ structure }) => structure)));
   for (const row of rows) if (sums.has(row)) row.structure ??= 'sum';

@@ -12,6 +12,7 @@ import {
 import { splitSections } from './sections';
 import { stackLists } from './sideBySideLists';
 import { SpreadsheetError } from './SpreadsheetError';
+import { isTitleWithYear } from './titleRow';
 import { sumBy } from '../../budget/collections';
 import type { Table, TableRow, Worksheet } from '../../types/spreadsheet';
 
@@ -64,13 +65,16 @@ function findHeader(allRows: readonly TableRow[]): TableRow | undefined {
   return bestScore > 0 ? rows[scores.indexOf(bestScore)] : undefined;
 }
 
+function splitTitle(rows: TableRow[]): Pick<Table, 'preamble' | 'sections'> {
+  const preamble = rows.slice(0, 1).filter(isTitleWithYear);
+  return { preamble, sections: [{ rows: rows.slice(preamble.length) }] };
+}
+
 /** Returns `undefined` if `sheet` has no column of names beside a column of amounts. */
 export function findTable(sheet: Worksheet): Table | undefined {
   const allRows = stackLists(listFilledRows(sheet));
   const header = findHeader(allRows);
-  const { preamble, sections }: Pick<Table, 'preamble' | 'sections'> = header
-    ? splitSections(allRows, header)
-    : { preamble: [], sections: [{ rows: allRows }] };
+  const { preamble, sections } = header ? splitSections(allRows, header) : splitTitle(allRows);
   if (sumBy(sections, ({ rows }) => rows.length) > MAX_SPREADSHEET_ROWS) {
     throw new SpreadsheetError('tooManyRows');
   }

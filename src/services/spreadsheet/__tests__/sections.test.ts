@@ -77,10 +77,21 @@ test.each([
   ]);
 });
 
-test.each(['Rent', 'Food budget', 'Phone plan', 'Income'])(
+test.each(['Rent', 'Household', 'Food budget', 'Phone plan', 'Income'])(
   'a first item %s can have the amount 2027',
   async (name) => {
     const [firstItem] = await listItems(`${name},2027\nChoir,12`);
     expect(firstItem).toContain('202700');
   },
 );
+
+test('the year beside a title does not turn a column of due days into amounts', async () => {
+  const [firstItem] = await listItems('Our budget,2027\nRent,1,900\nGym,15,30\nWater,3,42');
+  expect(firstItem).toBe('Rent expense 90000 month 2027-01-01');
+});
+
+test('a title with a year can name the interval', async () => {
+  expect(await listItems('Annual bills,2027\nLocker,60')).toEqual([
+    'Locker expense 6000 year 2027-01-01',
+  ]);
+});

@@ -5,7 +5,7 @@ import type { BookingMode, ItemKind } from '../../../types/item';
 import type { WeekendShift } from '../../../types/schedule';
 
 const KIND_QUALIFIERS =
-  /\b(my|our|(week|month|quarter|year)ly|annual|fixed|regular|recurring|other|meine?|unsere?|(woe?chent|monat|(viertel|halb)?jae?hr)liche[sr]?|feste[sr]?|fixe[sr]?|laufende|sonstige) /g;
+  /\b(my|our|(week|month|quarter|year)ly|annual|fixed|regular|recurring|other|meine|unsere|(woe?chent|monat|(viertel|halb)?jae?hr)liche[sr]?|feste[sr]?|fixe[sr]?|laufende|sonstige) /g;
 
 const KINDS: Vocabulary<ItemKind> = [
   [
@@ -20,15 +20,6 @@ const KINDS: Vocabulary<ItemKind> = [
 
 export function parseKind(cell: string): ItemKind | undefined {
   return lookUpWords(KINDS, normalizeWords(cell).replace(KIND_QUALIFIERS, ''));
-}
-
-const LIST_TITLE =
-  /(^|(family|household|home) |familien|haushalts|monats|jahres)(budget( ?plan(ner)?)?|finances|overview|plan|buch)$|^(household|haushalt|finanz(en|plan)|[a-z]*ue?bersicht)$/;
-
-/** Whether `cell` names a whole list, like "Our budget" and "Fixkosten", unlike "Food budget". */
-export function isListTitle(cell: string): boolean {
-  const words = normalizeWords(cell).replace(KIND_QUALIFIERS, '');
-  return LIST_TITLE.test(words) || parseKind(cell) === 'expense';
 }
 
 const INCOME_NAME =
