@@ -1,9 +1,7 @@
-import { type EventArg, type NavigationAction, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
 
 import { useConfirmDiscard } from '../components/common/useChoiceDialog';
-
-type RemoveEvent = EventArg<'beforeRemove', true, { action: NavigationAction }>;
 
 /**
  * Asks before a screen with unsaved input is left. Returns a function that leaves without asking.
@@ -14,12 +12,15 @@ export function useLeaveGuard(isDirty: () => boolean): () => void {
   const confirmDiscard = useConfirmDiscard();
   const isLeavingRef = useRef(false);
 
-  const onBeforeRemove = useEffectEvent(async (event: RemoveEvent) => {
-    if (isLeavingRef.current || !isDirty()) return;
-    event.preventDefault();
-    if (await confirmDiscard()) navigation.dispatch(event.data.action);
-  });
-  useEffect(() => navigation.addListener('beforeRemove', onBeforeRemove), [navigation]);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', async (event) => {
+        if (isLeavingRef.current || !isDirty()) return;
+        event.preventDefault();
+        if (await confirmDiscard()) navigation.dispatch(event.data.action);
+      }),
+    [navigation, isDirty, confirmDiscard],
+  );
 
   return useCallback(() => {
     if (isLeavingRef.current) return;

@@ -128,7 +128,7 @@ function ResetLink({ payment, form }: FieldProps) {
   if (!isMoved && payment.amountCents === payment.plannedCents) return null;
 
   function resetFields() {
-    const options = { shouldDirty: true, shouldValidate: true };
+    const options = { shouldValidate: true };
     form.setValue('amount', format.amountInput(payment.plannedCents), options);
     form.setValue('dueDate', plannedDate, options);
   }

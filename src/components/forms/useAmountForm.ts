@@ -18,7 +18,7 @@ export function useAmountForm(currentCents: number, { allowZero = false } = {}) 
     control,
     isDirty: () => hasChangedValues(form),
     setAmount: (cents: number) =>
-      setValue('amount', format.amountInput(cents), { shouldDirty: true, shouldValidate: true }),
+      setValue('amount', format.amountInput(cents), { shouldValidate: true }),
     submitTo: (onValid: (cents: number) => void) => () =>
       handleSubmit(({ amount }) => onValid(format.centsOf(amount)))(),
   };
