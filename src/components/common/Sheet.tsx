@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCoveredRef } from './Coverable';
 import { createThemedStyles } from './createThemedStyles';
 import { FieldSequence } from './FieldSequence';
 import { IconButton } from './IconButton';
@@ -36,7 +37,10 @@ export function Sheet({ title, children, footer, onClose }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isFooterFixed = useWindow().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
-  const close = () => onClose();
+  const isCoveredRef = useIsCoveredRef();
+  const close = () => {
+    if (!isCoveredRef.current) onClose();
+  };
   const { dragGesture, dragStyle } = useDragToClose(close);
   const { scrollRef, contentRef } = useScrollToFocusedField();
   useBackButton(close);

@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useSt
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
+import { useIsCoveredRef } from './Coverable';
 import { Field, useFieldStyles } from './Field';
 import { useNextInput } from './FieldSequence';
 import { duration, MAX_FONT_SCALE, size, textStyles } from '../../constants/tokens';
@@ -32,13 +33,16 @@ export function TextField({ autoFocus, ...props }: TextFieldProps) {
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
   const nextInput = useNextInput(inputRef);
   const fieldStyles = useFieldStyles();
+  const isCoveredRef = useIsCoveredRef();
 
   // Waits until the field's sheet has slid in, so that the keyboard does not interrupt the slide.
   useEffect(() => {
     if (!autoFocus) return undefined;
-    const timeout = setTimeout(() => inputRef.current?.focus(), duration.slide);
+    const timeout = setTimeout(() => {
+      if (!isCoveredRef.current) inputRef.current?.focus();
+    }, duration.slide);
     return () => clearTimeout(timeout);
-  }, [autoFocus]);
+  }, [autoFocus, isCoveredRef]);
 
   return (
     <Field label={hideLabel ? undefined : label} error={error}>
