@@ -1,6 +1,6 @@
 import { act, fireEvent, render, renderHook, screen, within } from '@testing-library/react-native';
 import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
-import { Dimensions, Platform, ScrollView } from 'react-native';
+import { Dimensions, Platform, ScrollView, TextInput } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 
 import { setAppState } from './fakes/system';
@@ -109,10 +109,49 @@ test('a press that arrives after its control was covered is ignored', () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
+if (Platform.OS === 'android') {
+  test.each([
+    [undefined, 0],
+    [{ borderWidth: 2 }, 2],
+    [{ borderWidth: 2, borderTopWidth: 1 }, 1],
+  ])('a control with the style %j has an explicit top border of %i', (style, borderTopWidth) => {
+    render(<Touchable style={style} />, { wrapper });
+    expect(screen.getByRole('button')).toHaveStyle({ borderTopWidth });
+  });
+}
+
 test('a selection plays a haptic', () => {
   render(<Touchable role="radio" />, { wrapper });
   fireEvent.press(screen.getByRole('radio'));
   expect(Platform.OS === 'ios' ? selectionAsync : performAndroidHapticsAsync).toHaveBeenCalled();
+});
+
+test('a covered sheet ignores a request to close', () => {
+  const onClose = jest.fn();
+  render(
+    <Coverable isCovered>
+      <Sheet title="Question" onClose={onClose} />
+    </Coverable>,
+    { wrapper },
+  );
+  fireEvent(screen.getByLabelText('Question'), 'accessibilityEscape');
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])('with isCovered %s, a field takes the focus %i times', async (isCovered, expectedCount) => {
+  const { focus } = TextInput.prototype;
+  focus.mockClear();
+  render(
+    <Coverable isCovered={isCovered}>
+      <TextField label="Name" autoFocus />
+    </Coverable>,
+    { wrapper },
+  );
+  await advanceTime(300);
+  expect(focus).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('every field but the last has a Next key', () => {

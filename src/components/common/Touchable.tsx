@@ -35,22 +35,46 @@ export function Touchable({ style, role = 'button', onPress, ...rest }: Touchabl
     onPress?.(event);
   }
 
-  const restingStyle = [styles.base, style, rest.disabled && styles.disabled];
+  const restingStyle = [style, rest.disabled && styles.disabled];
   return (
     <Pressable
       {...rest}
       role={role}
       android_ripple={RIPPLE}
       // A style function renders the control on every press and release, which a ripple does not need.
-      style={HAS_RIPPLE ? restingStyle : ({ pressed }) => [restingStyle, pressed && styles.pressed]}
+      style={
+        HAS_RIPPLE
+          ? [restingStyle, getRippleClipStyle(style)]
+          : ({ pressed }) => [restingStyle, pressed && styles.pressed]
+      }
       onPress={handlePress}
     />
   );
 }
 
+/**
+ * Clips the ripple to the control's corners. Every border width is explicit, because Android draws
+ * no children in a clipped view once one has been removed:
+ * https://github.com/react/react-native/issues/57780
+ */
+function getRippleClipStyle(style: StyleProp<ViewStyle>): ViewStyle {
+  const {
+    borderWidth = 0,
+    borderTopWidth = borderWidth,
+    borderRightWidth = borderWidth,
+    borderBottomWidth = borderWidth,
+    borderLeftWidth = borderWidth,
+  } = StyleSheet.flatten([style]);
+  return {
+    overflow: 'hidden',
+    borderTopWidth,
+    borderRightWidth,
+    borderBottomWidth,
+    borderLeftWidth,
+  };
+}
+
 const styles = StyleSheet.create({
-  // Clips the ripple to the control's corners.
-  base: HAS_RIPPLE ? { overflow: 'hidden' } : {},
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });
