@@ -5,6 +5,7 @@ import { object, ref, string } from 'yup';
 import { PassphraseField } from './PassphraseField';
 import { MIN_PASSPHRASE_LENGTH as min } from '../../constants/limits';
 import { useTranslation } from '../../i18n/useTranslation';
+import { normalizePassphrase } from '../../services/backup/encryption';
 import { Note } from '../common/Note';
 import { FormSheet } from '../forms/FormSheet';
 import { hasChangedValues } from '../forms/hasChangedValues';
@@ -14,9 +15,7 @@ interface Props {
   onClose(passphrase?: string): void;
 }
 
-const normalised = string()
-  .defined()
-  .transform((text: string) => text.normalize('NFC'));
+const normalised = string().defined().transform(normalizePassphrase);
 
 export function NewPassphraseSheet({ submitLabel, onClose }: Props) {
   const { t } = useTranslation();

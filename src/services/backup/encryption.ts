@@ -23,6 +23,15 @@ export interface EncryptedFile extends Header {
   payload: string;
 }
 
+/** Undoes iOS's smart punctuation, which applies only while a passphrase is shown. */
+export function normalizePassphrase(passphrase: string): string {
+  return passphrase
+    .normalize('NFC')
+    .replace(/[‘’‚‹›]/g, "'")
+    .replace(/[“”„«»]/g, '"')
+    .replace(/—/g, '--');
+}
+
 async function applyCipher(
   direction: 'encrypt' | 'decrypt',
   { subtle }: Cryptography,
@@ -30,13 +39,9 @@ async function applyCipher(
   passphrase: string,
   data: Bytes,
 ): Promise<Bytes> {
-  const secret = await subtle.importKey(
-    'raw',
-    toBytes(passphrase.normalize('NFC')),
-    'PBKDF2',
-    false,
-    ['deriveBits'],
-  );
+  const secret = await subtle.importKey('raw', toBytes(passphrase), 'PBKDF2', false, [
+    'deriveBits',
+  ]);
   const derivation = { name: 'PBKDF2', hash: 'SHA-256', salt: fromBase64(salt), iterations };
   const bits = await subtle.deriveBits(derivation, secret, KEY_BITS);
   const key = await subtle.importKey('raw', bits, 'AES-GCM', false, [direction]);
@@ -63,27 +68,23 @@ export async function encryptPayload(
     salt: createRandomBase64(SALT_BYTES),
     nonce: createRandomBase64(NONCE_BYTES),
   };
-  return {
-    ...header,
-    payload: fromByteArray(await applyCipher('encrypt', crypto, header, passphrase, plaintext)),
-  };
+  const normalized = normalizePassphrase(passphrase);
+  const ciphertext = await applyCipher('encrypt', crypto, header, normalized, plaintext);
+  return { ...header, payload: fromByteArray(ciphertext) };
 }
 
 export async function decryptPayload(
   crypto: Cryptography,
-  encryptedFile: EncryptedFile,
+  file: EncryptedFile,
   passphrase: string,
 ) {
-  try {
-    return await applyCipher(
-      'decrypt',
-      crypto,
-      encryptedFile,
-      passphrase,
-      fromBase64(encryptedFile.payload),
-    );
-  } catch {
-    // The cipher cannot tell a wrong key from changed bytes, and each library names that differently.
-    throw new DataError('wrongPassphrase');
+  // The key of a file from 1.1.1 or earlier derives from the punctuation as it was typed.
+  for (const candidate of new Set([normalizePassphrase(passphrase), passphrase.normalize('NFC')])) {
+    try {
+      return await applyCipher('decrypt', crypto, file, candidate, fromBase64(file.payload));
+    } catch {
+      // The cipher cannot tell a wrong key from changed bytes, and each library names that differently.
+    }
   }
+  throw new DataError('wrongPassphrase');
 }

@@ -1,4 +1,5 @@
 import { createDecipheriv, pbkdf2Sync, webcrypto } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 import { cost, fortnightly, household, PARTNER } from '../../../../test/builders';
 import { fileOf } from '../../../../test/fakes/services';
@@ -112,6 +113,24 @@ describe('a plain file', () => {
       false,
       true,
     ]);
+  });
+});
+
+describe('a passphrase with smart punctuation', () => {
+  const SMART = 'Anna’s „Haus“—1';
+  const PLAIN = `Anna's "Haus"--1`;
+
+  test.each([
+    [SMART, PLAIN],
+    [PLAIN, SMART],
+  ])('chosen as %s opens as %s', async (chosen, typed) => {
+    const { unlock } = await open(JSON.stringify(await encrypt(chosen)));
+    expect(await unlock(typed)).toEqual(data);
+  });
+
+  test('opens a file from 1.1.1', async () => {
+    const { unlock } = await open(readFileSync('test/fixtures/v2/smartPunctuation.json'));
+    expect((await unlock(SMART)).recurringItems).toMatchObject([{ name: 'Rent' }]);
   });
 });
 
