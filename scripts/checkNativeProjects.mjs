@@ -53,6 +53,7 @@ assert.deepEqual(generated('ios/Monthroom/Info.plist').match(/NS\w+UsageDescript
   'NSFaceIDUsageDescription',
 ]);
 assert.match(generated('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=/m);
+assert.match(generated('android/app/src/main/res/values/styles.xml'), /useBoundsForWidth.*>false</);
 
 const infoPlist = generated('ios/Monthroom/Info.plist');
 assert.match(
