@@ -47,6 +47,10 @@ const COLOUR_LITERAL = {
     ':matches(Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i], TemplateElement[value.raw=/#[0-9a-f]{3,8}\\b|rgba?\\(/i])',
   message: 'Colours come from the theme.',
 };
+const FLEX_BASIS = {
+  selector: "Property[key.name='flexBasis']",
+  message: 'Use width. On a phone, a mounted view keeps its first flexBasis.',
+};
 const JSX_SPACE = {
   selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
   message: 'React Native allows text only within Text, but the browser and Jest accept it.',
@@ -118,6 +122,7 @@ module.exports = defineConfig([
         'error',
         NUMBER_OPTIONS_MISSING_ON_IOS,
         COLOUR_LITERAL,
+        FLEX_BASIS,
         JSX_SPACE,
         SYSTEM_CLOCK,
       ],

@@ -54,7 +54,13 @@ export function ColumnChart(props: Props) {
       <View aria-hidden style={ticks.length > 1 ? styles.axis : styles.singleTickAxis}>
         {ticks.map((tick) => (
           <View key={tick} style={styles.tick}>
-            <Text variant="small" tone="secondary" maxFontSizeMultiplier={1.2} testID="axis-label">
+            <Text
+              variant="small"
+              tone="secondary"
+              maxFontSizeMultiplier={1.2}
+              testID="axis-label"
+              style={styles.tickLabel}
+            >
               {formatAxis(tick)}
             </Text>
           </View>
@@ -151,6 +157,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   axis: { height: HEIGHT, justifyContent: 'space-between' },
   singleTickAxis: { height: HEIGHT, justifyContent: 'center' },
   tick: { height: TICK_HEIGHT, alignItems: 'flex-end', justifyContent: 'center' },
+  // Android does not apply `maxFontSizeMultiplier` to a line height.
+  tickLabel: { lineHeight: undefined },
   plot: { flex: 1, flexDirection: 'row' },
   gridLine: { position: 'absolute', left: 0, right: 0, height: 1 },
   column: { flex: 1, paddingTop: HEIGHT, paddingBottom: 2, borderRadius: 6 },

@@ -30,8 +30,8 @@ export const Wrap = styled.View<{ $rowGap?: Space }>`
 
 /** One of two fields that share a `Wrap`. With large text, each takes a line of its own. */
 export function Half({ style, ...rest }: ViewProps) {
-  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
-  return <View {...rest} style={[styles.half, { flexBasis }, style]} />;
+  const width = MIN_FIELD_WIDTH * useFontScale();
+  return <View {...rest} style={[styles.half, { width }, style]} />;
 }
 
 /** Text at the left and a figure at the right, which moves to its own line when space runs out. */

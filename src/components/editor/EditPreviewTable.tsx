@@ -101,7 +101,7 @@ function useCellStyle(rows: readonly PreviewRow[]): TextStyle {
 
 function TableRow({ label, before, after, cellStyle }: PreviewRow & { cellStyle: TextStyle }) {
   const { t } = useTranslation();
-  const flexBasis = MIN_COLUMN_WIDTH * useFontScale();
+  const width = MIN_COLUMN_WIDTH * useFontScale();
   return (
     <View
       accessible
@@ -110,7 +110,7 @@ function TableRow({ label, before, after, cellStyle }: PreviewRow & { cellStyle:
       testID="edit-preview-row"
       style={styles.row}
     >
-      <Text variant="caption" style={[styles.label, { flexBasis }]}>
+      <Text variant="caption" style={[styles.label, { width }]}>
         {label}
       </Text>
       <View style={styles.cells}>
@@ -127,7 +127,8 @@ function TableRow({ label, before, after, cellStyle }: PreviewRow & { cellStyle:
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  label: { flexGrow: 1 },
+  // Yoga ignores the width of a row's only flexible child if that can both grow and shrink.
+  label: { flexGrow: 1, flexShrink: 0 },
   cells: {
     maxWidth: '100%',
     marginLeft: 'auto',

@@ -21,7 +21,7 @@ export function HalfWidthAmount<Values extends FieldValues>({
   const { t } = useTranslation();
   const text: string = useWatch({ control, name });
   return (
-    <Half style={text.length > MAX_HALF_WIDTH_AMOUNT_LENGTH && { flexBasis: '100%' }}>
+    <Half style={text.length > MAX_HALF_WIDTH_AMOUNT_LENGTH && { width: '100%' }}>
       <FormAmount control={control} name={name} label={t('forms.amount')} testID={testID} />
     </Half>
   );

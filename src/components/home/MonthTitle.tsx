@@ -31,23 +31,23 @@ export function MonthTitle({ month, thisMonth, min, max, showMonth }: ShownMonth
       >
         <ScreenTitle>{format.month(month)}</ScreenTitle>
       </Touchable>
-      <View style={styles.buttonArea}>
-        {month !== thisMonth && (
-          <IconButton
-            icon="today-outline"
-            label={t('home.toThisMonth')}
-            testID="month-today"
-            onPress={() => showMonth(thisMonth)}
-          />
-        )}
-      </View>
+      {month !== thisMonth && (
+        <IconButton
+          icon="today-outline"
+          label={t('home.toThisMonth')}
+          testID="month-today"
+          style={styles.button}
+          onPress={() => showMonth(thisMonth)}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  spacer: { flex: 1 },
-  title: { flexShrink: 1, minHeight: size.target, justifyContent: 'center' },
-  buttonArea: { flex: 1, minWidth: size.target, alignItems: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: size.target },
+  // Balances the button, until a long title needs the space.
+  spacer: { width: size.target, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: '100%', minHeight: size.target, justifyContent: 'center' },
+  button: { position: 'absolute', right: 0 },
 });

@@ -81,7 +81,7 @@ export const SetupRow = memo(function SetupRow({ form, index }: Props) {
               size={size.rowDisc}
             />
           )}
-          <View style={[styles.name, { flexBasis: nameWidth }]}>
+          <View style={[styles.name, { width: nameWidth }]}>
             {row.presetCategoryId ? (
               <>
                 <Text variant="row">{row.name}</Text>
@@ -132,7 +132,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1, maxWidth: '100%' },
   amount: { maxWidth: '100%', marginLeft: 'auto' },
   currencySign: { flexShrink: 0 },
 }));

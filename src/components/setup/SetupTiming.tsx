@@ -80,7 +80,7 @@ export function SetupTiming({ form: { control, setValue }, index, row, label }: 
 
   return (
     <View style={styles.line}>
-      <View style={[styles.chips, { flexBasis: MIN_CHIPS_WIDTH * fontScale }]}>
+      <View style={[styles.chips, { width: MIN_CHIPS_WIDTH * fontScale }]}>
         <Chip
           label={intervalText}
           aria-label={`${label}, ${t('schedule.repeats')}: ${intervalText}`}
@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   chips: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
