@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { useIsCoveredRef } from './Coverable';
@@ -12,6 +12,9 @@ import { duration, MAX_FONT_SCALE, size, textStyles } from '../../constants/toke
  * English. This label suits Next and Done in both languages.
  */
 const NUMBER_PAD_BUTTON_LABEL = 'OK';
+
+/** In hexadecimal. iOS makes the highlight translucent itself, and uses the colour for its cursor. */
+const SELECTION_ALPHA = Platform.OS === 'android' ? '40' : 'FF';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -54,6 +57,8 @@ export function TextField({ autoFocus, ...props }: TextFieldProps) {
           aria-label={label}
           placeholderTextColor={colors.secondary}
           cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
+          selectionColor={colors.primary + SELECTION_ALPHA}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           inputAccessoryViewButtonLabel={NUMBER_PAD_BUTTON_LABEL}
