@@ -32,6 +32,8 @@ export function Button({ label, icon, kind = 'primary', busy, disabled, style, .
   const tone = TONES[kind];
   return (
     <Touchable
+      // Without a label, TalkBack keeps saying "busy" after `busy` has ended.
+      aria-label={label}
       {...rest}
       style={[styles.button, styles[kind], style]}
       disabled={disabled || busy}

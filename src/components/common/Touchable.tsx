@@ -24,7 +24,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** The base of every control. A press shows a ripple on Android, and dims it elsewhere. */
-export function Touchable({ style, role = 'button', onPress, ...rest }: TouchableProps) {
+export function Touchable(props: TouchableProps) {
+  // Android enables a view again only for an explicit `false`.
+  const { style, role = 'button', disabled = false, onPress, ...rest } = props;
   const isCoveredRef = useIsCoveredRef();
   const feedback = useFeedback();
 
@@ -35,11 +37,12 @@ export function Touchable({ style, role = 'button', onPress, ...rest }: Touchabl
     onPress?.(event);
   }
 
-  const restingStyle = [style, rest.disabled && styles.disabled];
+  const restingStyle = [style, disabled && styles.disabled];
   return (
     <Pressable
       {...rest}
       role={role}
+      disabled={disabled}
       android_ripple={RIPPLE}
       // A style function renders the control on every press and release, which a ripple does not need.
       style={
