@@ -5,6 +5,8 @@ import { ThemeProvider } from 'styled-components/native';
 
 import { setAppState } from './fakes/system';
 import { feedback } from '../../device/feedback';
+import { GradientSlider } from '../../src/components/colors/GradientSlider';
+import { Button } from '../../src/components/common/Button';
 import { Coverable } from '../../src/components/common/Coverable';
 import { FieldSequence } from '../../src/components/common/FieldSequence';
 import { Overlay } from '../../src/components/common/Overlay';
@@ -119,6 +121,23 @@ if (Platform.OS === 'android') {
     expect(screen.getByRole('button')).toHaveStyle({ borderTopWidth });
   });
 }
+
+test('an enabled button says so explicitly', () => {
+  render(<Button label="Add" disabled={false} />, { wrapper });
+  expect(screen.getByRole('button').props.accessibilityState.disabled).toBe(false);
+});
+
+test.each([
+  ['increment', 50, 55],
+  ['increment', 98, 100],
+  ['decrement', 2, 0],
+])("a screen reader's %s moves a slider from %i to %i", (actionName, value, expected) => {
+  const onChange = jest.fn();
+  const props = { label: 'Lightness', value, max: 100, getColor: () => '#808080', onChange };
+  render(<GradientSlider {...props} />, { wrapper });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
+  expect(onChange).toHaveBeenCalledWith(expected);
+});
 
 test('a selection plays a haptic', () => {
   render(<Touchable role="radio" />, { wrapper });
