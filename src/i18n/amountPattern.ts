@@ -19,6 +19,8 @@ const RIGHT_TO_LEFT = /[\u0590-\u08FF\u200F]/;
 /** Returns `undefined` if `localeTag` writes amounts right to left or in non-Latin digits. */
 function readPattern(localeTag: string, currency: string): AmountPattern | undefined {
   const sample = new Intl.NumberFormat(localeTag, {
+    // By default, Hermes on Android replaces a tag such as de-US with the device's locale.
+    localeMatcher: 'lookup',
     style: 'currency',
     currency,
     minimumFractionDigits: 2,
