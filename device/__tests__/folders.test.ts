@@ -1,7 +1,8 @@
 import { Directory, disk, File } from '../../test/phone/fakes/fileSystem';
 import { folders } from '../folders';
 
-const URI = 'content://documents/tree/primary:Backups';
+const URI = 'content://com.android.externalstorage.documents/tree/primary:Backups';
+const CLOUD_URI = 'content://drive/tree/acc=1;doc=7';
 const BYTES = Uint8Array.of(1, 2, 3);
 const pickDirectory = jest.spyOn(Directory, 'pickDirectoryAsync');
 
@@ -13,6 +14,17 @@ beforeEach(() => {
 test('a picked folder is named without its volume', async () => {
   pickDirectory.mockResolvedValueOnce(new Directory(URI));
   expect(await folders.pick()).toEqual({ uri: URI, name: 'Backups' });
+});
+
+test('a cloud folder is not named by its id', async () => {
+  pickDirectory.mockResolvedValueOnce(new Directory(CLOUD_URI));
+  expect(await folders.pick()).toEqual({ uri: CLOUD_URI, name: '' });
+});
+
+test('a cloud folder lists its files by name, not by id', async () => {
+  disk.folders.add(CLOUD_URI);
+  await folders.open(CLOUD_URI).write('a.json', BYTES);
+  expect(await folders.open(CLOUD_URI).list()).toEqual(['a.json']);
 });
 
 test('a cancelled picker returns undefined', async () => {

@@ -8,8 +8,9 @@ export type BackupDestination = (typeof BACKUP_DESTINATIONS)[number];
 /** A folder outside the app to which the user has granted access. */
 export interface FolderLocation {
   uri: string;
+  /** Empty if the folder's provider has only an id for it. */
   name: string;
-  /** The last daily backup copied there. Some providers do not list their files by name. */
+  /** The last daily backup copied there, so that a resume need not list the folder. */
   dailyBackupName?: string;
 }
 

@@ -123,7 +123,7 @@ test.describe('backups on the device', () => {
     await createBackup(app);
     await app.tap('backup-send');
     await app.tap('send-folder');
-    await expect(app.get('notice')).toHaveText('Backup saved in “Documents”.');
+    await expect(app.get('notice')).toHaveText('Backup saved in your folder.');
   });
 
   test('a daily backup falls back to the device once the folder is revoked', async ({ app }) => {

@@ -39,7 +39,7 @@ export function useListActions({ run }: DataSectionProps['tasks']) {
     const folder = rememberedFolder ?? (await dispatch(pickBackupFolder()));
     if (!folder) return;
     await dispatch(saveBackupToFolder(backup, folder));
-    showNotice(t('data.send.savedInFolder', { name: folder.name }));
+    showNotice(t('data.send.savedInFolder'));
   }
 
   return {

@@ -56,7 +56,7 @@ export const data = defineTexts({
       title: 'Send this backup',
       message: 'It stays encrypted, and opens only with the passphrase it was made with.',
       share: 'Share',
-      savedInFolder: 'Backup saved in “{{name}}”.',
+      savedInFolder: 'Backup saved in your folder.',
     },
     transfer: 'Export and import',
     export: 'Export',
@@ -194,7 +194,7 @@ export const data = defineTexts({
       message:
         'Es bleibt verschlüsselt und lässt sich nur mit der Passphrase öffnen, mit der es erstellt wurde.',
       share: 'Teilen',
-      savedInFolder: 'Backup in „{{name}}“ gespeichert.',
+      savedInFolder: 'Backup in deinem Ordner gespeichert.',
     },
     transfer: 'Export und Import',
     export: 'Exportieren',

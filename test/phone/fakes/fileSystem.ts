@@ -15,6 +15,7 @@ export function resetDisk() {
 
 export const Paths = { document: 'documents', cache: 'cache' };
 
+const displayNamesByUri = new Map<string, string>();
 const parentOf = (uri) => uri.slice(0, uri.lastIndexOf('/'));
 
 class Entry {
@@ -39,9 +40,15 @@ export class Directory extends Entry {
   }
 
   createFile(name) {
-    const file = new File(this, name);
+    const isCloudFolder = this.uri.startsWith('content://drive/');
+    const file = new File(this, isCloudFolder ? `doc=${disk.files.size}` : name);
     file.create();
+    displayNamesByUri.set(file.uri, name);
     return file;
+  }
+
+  info() {
+    return { files: this.list().map(({ uri }) => displayNamesByUri.get(uri)) };
   }
 
   get exists() {
