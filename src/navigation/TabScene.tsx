@@ -15,9 +15,8 @@ const PAUSE_DELAY_MS = 300;
  * Pauses a tab that is not in front: it keeps its state, but runs no selector and does not render.
  * A tab that has never been opened renders once, when React is idle, so that it opens at once.
  * A tab resumes when its button is touched, which makes use of the time until the finger lifts.
- * The navigator's `freezeOnBlur` is no alternative. With three frozen tabs, React 19.2 retries
- * their suspended renders in an endless loop. Phones show similar symptoms:
- * https://github.com/software-mansion/react-native-screens/issues/2971
+ * The navigator's `freezeOnBlur` is no alternative. With two or more frozen tabs, React 19.2 retries
+ * their suspended renders in an endless loop: https://github.com/software-mansion/react-freeze/pull/42
  */
 export function TabScene({ children }: { children: ReactNode }) {
   const isInFront = useIsActiveRoute();
