@@ -21,6 +21,18 @@ test('the sort survives a relaunch', async ({ app }) => {
   await expect(app.get('item-row')).toHaveText([/Gym/, /Rent/]);
 });
 
+test('a scrolled list shows the same rows after its tab was paused', async ({ app, page }) => {
+  await app.open('?sample=usual');
+  await app.tap('tab-items');
+  await app.get('item-row').nth(14).scrollIntoViewIfNeeded();
+  await app.get('item-row').nth(22).scrollIntoViewIfNeeded();
+  const rowText = await app.get('item-row').nth(22).textContent();
+  await app.tap('tab-home');
+  await page.clock.runFor(1000);
+  await app.tap('tab-items');
+  await expect(app.get('item-row', rowText)).toBeInViewport();
+});
+
 test('sorting scrolls to the top', async ({ app }) => {
   const items = Array.from({ length: 30 }, (_, index) => cost(`Cost ${index}`, index + 1));
   await openItems(app, household(items));
