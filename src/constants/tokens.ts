@@ -18,7 +18,7 @@ export const size = {
 /** In milliseconds. */
 export const duration = { fade: 150, slide: 240 } as const;
 
-export const font = {
+const font = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
