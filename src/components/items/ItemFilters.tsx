@@ -12,10 +12,9 @@ import { selectUsedFrequencies } from '../../store/selectors/items';
 import { ITEM_KINDS } from '../../types/item';
 import { colouredOption } from '../categories/colouredOption';
 import { Chip } from '../common/Chip';
-import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Column } from '../common/layout';
-import { TextField } from '../common/TextField';
+import { SearchField } from '../common/SearchField';
 import { type Option, useOptionPicker } from '../common/useOptionPicker';
 
 interface Props {
@@ -46,14 +45,9 @@ export function ItemFilters({ filter: { search, ...facetValues }, onChange }: Pr
   const setSearch = (text: string) => onChange({ search: text });
   return (
     <Column $gap="xs">
-      <TextField
+      <SearchField
         label={t('items.search')}
-        hideLabel
-        placeholder={t('items.search')}
         value={search}
-        enterKeyHint="search"
-        autoCorrect={false}
-        leading={<Icon name="search" size={20} tone="secondary" />}
         trailing={
           search !== '' && (
             <IconButton

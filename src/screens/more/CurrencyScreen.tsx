@@ -7,7 +7,7 @@ import { getRowPosition, ListRow } from '../../components/common/ListRow';
 import { Note } from '../../components/common/Note';
 import { StackedScreen } from '../../components/common/Screen';
 import { List } from '../../components/common/scrolling';
-import { TextField } from '../../components/common/TextField';
+import { SearchField } from '../../components/common/SearchField';
 import { space } from '../../constants/tokens';
 import { useFormat, useRootDispatch } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
@@ -34,14 +34,9 @@ export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>) {
   return (
     <StackedScreen title={t('more.currency')}>
       <SearchBar>
-        <TextField
+        <SearchField
           label={t('amounts.searchCurrencies')}
-          hideLabel
-          placeholder={t('amounts.searchCurrencies')}
           value={query}
-          enterKeyHint="search"
-          autoCorrect={false}
-          leading={<Icon name="search" size={20} tone="secondary" />}
           testID="currency-search"
           onChangeText={setQuery}
         />
